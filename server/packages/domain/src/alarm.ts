@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const DUPLICATE_WINDOW_MS = 10_000;
+/** Alarms of one server that are less than this far apart form one raid. */
+export const RAID_GAP_MS = 10 * 60_000;
+const STALE_ALARM_AGE_MS = 10 * 60_000;
+
+/**
+ * `live` is an entity broadcast, which has an entity ID and no title.
+ * `smartAlarm` is its push copy, which has a title and no entity ID.
+ * `plugin` is a push without a corresponding broadcast.
+ */
+export const alarmKindSchema = z.enum(['live', 'smartAlarm', 'plugin']);
+
+export type AlarmKind = z.infer<typeof alarmKindSchema>;
+
+export function isStaleAlarm(occurredAt: number, currentTime: number): boolean {
+  return currentTime - occurredAt > STALE_ALARM_AGE_MS;
+}

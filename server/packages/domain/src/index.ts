@@ -1,0 +1,7 @@
+export * from './alarm';
+export * from './alarmDevice';
+export * from './gameServer';
+export * from './limits';
+export * from './marker';
+export * from './squad';
+export * from './text';

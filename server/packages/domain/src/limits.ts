@@ -1,0 +1,4 @@
+export const MAX_SERVERS_PER_ACCOUNT = 50;
+export const MAX_DEVICES_PER_ACCOUNT = 1_000;
+export const MAX_MARKERS_PER_ACCOUNT = 5_000;
+export const MAX_SQUAD_MEMBERS = 16;
