@@ -1,0 +1,61 @@
+import type {
+  AlarmPlayer,
+  BackgroundService,
+  CameraPermission,
+  Torch,
+} from './alerting';
+import type { Notifier } from './Notifier';
+import type { ImageCache, KeyValueStorage, SecureStorage } from './storage';
+import type {
+  AppLifecycle,
+  CompanionSocketFactory,
+  NetworkMonitor,
+  SystemFeatures,
+} from './system';
+import type { LoginViewProps, TimePickerProps } from './views';
+import type { PushChannel } from '../push/PushChannel';
+import type { Scheduler } from '@breachbell/companion';
+import type { ComponentType } from 'react';
+
+export interface AppConfig {
+  appVersion: string;
+  /** Origin of the backend, without a trailing slash. */
+  backendUrl: string;
+  /** Origin of the companion service, without a trailing slash. */
+  companionUrl: string;
+  /** Origins other than `companionUrl` that the login page may navigate to. */
+  loginOrigins: readonly string[];
+  historyPolling: HistoryPollingConfig;
+}
+
+/** Request rates for the companion service's notification history. */
+export interface HistoryPollingConfig {
+  intervalMs: number;
+  /** Minimum time between the last read and an on-demand read. */
+  minIntervalMs: number;
+  /** Length of the window that limits the number of on-demand reads. */
+  onDemandWindowMs: number;
+}
+
+/** Everything that the app needs from its platform. Entry points supply it. */
+export interface AppServices {
+  config: AppConfig;
+  scheduler: Scheduler;
+  keyValueStorage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  imageCache: ImageCache;
+  notifier: Notifier;
+  alarmPlayer: AlarmPlayer;
+  torch: Torch;
+  cameraPermission: CameraPermission;
+  /** `null` on iOS, which suspends the app in the background. */
+  backgroundService: BackgroundService | null;
+  networkMonitor: NetworkMonitor;
+  appLifecycle: AppLifecycle;
+  system: SystemFeatures;
+  createCompanionSocket: CompanionSocketFactory;
+  /** Channels to use in addition to the backend's and the companion's. */
+  additionalPushChannels: readonly PushChannel[];
+  LoginView: ComponentType<LoginViewProps>;
+  TimePicker: ComponentType<TimePickerProps>;
+}

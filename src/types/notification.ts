@@ -1,0 +1,42 @@
+import { raidResponseSchema } from '@breachbell/domain';
+import { z } from 'zod';
+import type { SoundId } from './sound';
+
+/** What a notification refers to, and so which screen a press opens. */
+export const notificationTargetSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('raid'), raidId: z.string() }),
+  z.object({ type: z.literal('server'), serverId: z.string() }),
+  z.object({ type: z.enum(['servers', 'history', 'account', 'testAlert']) }),
+]);
+
+export const notificationActionIdSchema = z.enum([
+  ...raidResponseSchema.options,
+  'silence',
+]);
+
+export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+export type NotificationActionId = z.infer<typeof notificationActionIdSchema>;
+
+export type NotificationStyle =
+  /** Accompanies the `AlarmPlayer`, which plays `soundId` and vibrates. */
+  | { type: 'alarm'; soundId: SoundId | null }
+  /** Uses the system's notification sound and vibration, once. */
+  | { type: 'standard'; sound: boolean; vibration: boolean };
+
+export interface AppNotification {
+  id: string;
+  title: string;
+  body: string;
+  subtitle?: string;
+  timestamp: number;
+  style: NotificationStyle;
+  /** Notifications with the same `raid` target are displayed as one group. */
+  target: NotificationTarget;
+  /** Android displays at most three. None of them opens the app. */
+  actions?: readonly { id: NotificationActionId; label: string }[];
+}
+
+export interface NotificationInteraction {
+  action: 'press' | 'dismiss' | NotificationActionId;
+  target: NotificationTarget;
+}

@@ -1,0 +1,6 @@
+import { z } from 'zod';
+
+export const soundIdSchema = z.enum(['air_raid', 'klaxon', 'bell', 'pulse']);
+
+/** Also the name of the sound's file, without the extension. */
+export type SoundId = z.infer<typeof soundIdSchema>;
