@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+const rejectionReasonSchema = z.enum([
+  'playerTokenRefused',
+  'companionTokenExpired',
+  'sessionRefused',
+  'companionRefused',
+  'accountLocked',
+]);
+
+export type RejectionReason = z.infer<typeof rejectionReasonSchema>;
+
+export const connectionStatusSchema = z.union([
+  z.object({ state: z.enum(['disconnected', 'connecting', 'live']) }),
+  z.object({
+    state: z.literal('offline'),
+    reason: z.enum([
+      'noNetwork',
+      'backendUnreachable',
+      'gameServerUnreachable',
+    ]),
+    failedAttemptCount: z
+      .int()
+      .min(0)
+      .describe('Consecutive attempts without a getInfo response'),
+  }),
+  z.object({ state: z.literal('rejected'), reason: rejectionReasonSchema }),
+]);
+
+export type ConnectionStatus = z.infer<typeof connectionStatusSchema>;
