@@ -1,0 +1,5 @@
+export * from './tables/accounts';
+export * from './tables/events';
+export * from './tables/libraries';
+export * from './tables/servers';
+export * from './tables/squads';

@@ -1,0 +1,42 @@
+import { sql } from 'drizzle-orm';
+import { bigint, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { epochTime, NOW } from '../columns';
+import { createAccountIdColumn } from './accounts';
+import { raids, squadMembers } from './squads';
+import type { AlarmPayload } from '../../events/schemas';
+
+export const events = pgTable(
+  'events',
+  {
+    id: uuid().primaryKey(),
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    accountId: createAccountIdColumn(),
+    name: text({ enum: ['alarm', 'pairing'] }).notNull(),
+    /** JSON text, encrypted for a pairing because it has a player token. */
+    payload: text().notNull(),
+    raidId: uuid().references(() => raids.id, { onDelete: 'set null' }),
+    /** The recipient of a squad alarm, who loses it on leaving the squad. */
+    memberId: uuid().references(() => squadMembers.id, { onDelete: 'cascade' }),
+    createdAt: epochTime().notNull().default(NOW),
+    acknowledgedAt: epochTime(),
+  },
+  (table) => [
+    index('events_account_index').on(table.accountId),
+    index('events_pending_index')
+      .on(table.createdAt)
+      .where(sql`${table.acknowledgedAt} is null`),
+    index('events_raid_index')
+      .on(table.raidId)
+      .where(sql`${table.raidId} is not null`),
+    index('events_member_index')
+      .on(table.memberId)
+      .where(sql`${table.memberId} is not null`),
+  ],
+);
+
+/** Outbox of stored alarms that have not been offered to the squad yet. */
+export const pendingShares = pgTable('pending_shares', {
+  id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+  accountId: createAccountIdColumn(),
+  alarm: json().$type<AlarmPayload>().notNull(),
+});

@@ -1,0 +1,87 @@
+import {
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { epochTime, NOW } from '../columns';
+import { createAccountIdColumn } from './accounts';
+import type { AlarmContent } from '../../events/storedEvent';
+import type { RaidResponse } from '@breachbell/domain';
+
+export const squads = pgTable('squads', {
+  id: uuid().primaryKey(),
+  name: text().notNull(),
+  inviteCode: text().notNull().unique('squads_invite_code_unique'),
+  inviteCodeExpiresAt: epochTime().notNull(),
+});
+
+export const squadMembers = pgTable(
+  'squad_members',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    squadId: uuid()
+      .notNull()
+      .references(() => squads.id, { onDelete: 'cascade' }),
+    accountId: createAccountIdColumn().unique('squad_members_account_unique'),
+    displayName: text().notNull(),
+    joinedAt: epochTime().notNull().default(NOW),
+  },
+  (table) => [index('squad_members_squad_index').on(table.squadId)],
+);
+
+export const raids = pgTable(
+  'raids',
+  {
+    id: uuid().primaryKey(),
+    squadId: uuid()
+      .notNull()
+      .references(() => squads.id, { onDelete: 'cascade' }),
+    gameServerKey: text().notNull(),
+    startedAt: epochTime().notNull(),
+    lastAlarmAt: epochTime().notNull(),
+    /** The alarm that a resend repeats. */
+    lastAlarm: json().$type<AlarmContent>().notNull(),
+    lastResendAt: epochTime(),
+  },
+  (table) => [index('raids_squad_index').on(table.squadId, table.lastAlarmAt)],
+);
+
+/** The alarms that were shared, kept to recognise their copies. */
+export const raidAlarms = pgTable(
+  'raid_alarms',
+  {
+    raidId: uuid()
+      .notNull()
+      .references(() => raids.id, { onDelete: 'cascade' }),
+    id: uuid().notNull(),
+    deduplicationKey: text().notNull(),
+    occurredAt: epochTime().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.raidId, table.id] }),
+    index('raid_alarms_time_index').on(table.raidId, table.occurredAt),
+  ],
+);
+
+export const raidMembers = pgTable(
+  'raid_members',
+  {
+    raidId: uuid()
+      .notNull()
+      .references(() => raids.id, { onDelete: 'cascade' }),
+    memberId: uuid()
+      .notNull()
+      .references(() => squadMembers.id, { onDelete: 'cascade' }),
+    /** When the member's phone first uploaded an alarm or a response. */
+    reportedAt: epochTime().notNull().default(NOW),
+    response: text().$type<RaidResponse>(),
+    respondedAt: epochTime(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.raidId, table.memberId] }),
+    index('raid_members_member_index').on(table.memberId),
+  ],
+);

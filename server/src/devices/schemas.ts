@@ -1,0 +1,36 @@
+import {
+  deviceTypeSchema,
+  entityIdSchema,
+  MAX_ALARM_TITLE_LENGTH,
+} from '@breachbell/companion';
+import { alertPrioritySchema, deviceNameSchema } from '@breachbell/domain';
+import { z } from 'zod';
+import { createGameTextSchema, idSchema, timeSchema } from '../schemas';
+
+export const deviceParamsSchema = z.object({
+  serverId: idSchema,
+  entityId: entityIdSchema,
+});
+
+export const deviceInputSchema = z
+  .object({
+    type: deviceTypeSchema,
+    name: deviceNameSchema,
+    alarmTitle: createGameTextSchema(MAX_ALARM_TITLE_LENGTH).nullable(),
+    muted: z.boolean(),
+    mutedUntil: timeSchema.nullable(),
+    alertPriority: alertPrioritySchema,
+    pairedAt: timeSchema,
+    lastValue: z
+      .boolean()
+      .nullable()
+      .describe('Ignored for a known device on a backend-held connection'),
+  })
+  .meta({ id: 'DeviceInput' });
+
+export const deviceSchema = z
+  .object({ entityId: entityIdSchema, ...deviceInputSchema.shape })
+  .meta({ id: 'Device' });
+
+export type DeviceInput = z.infer<typeof deviceInputSchema>;
+export type Device = z.infer<typeof deviceSchema>;

@@ -1,0 +1,53 @@
+import { createRoute } from '@hono/zod-openapi';
+import { z } from 'zod';
+import {
+  describeEmptyResponse,
+  describeJsonBody,
+  describeJsonResponse,
+} from '../http/openapi';
+import { idSchema } from '../schemas';
+import { memberInputSchema, squadInputSchema, squadSchema } from './schemas';
+
+export const getSquad = createRoute({
+  operationId: 'getSquad',
+  method: 'get',
+  path: '/squad',
+  responses: describeJsonResponse(
+    // `nullable()` on a component generates a client type that omits null.
+    z.object({ squad: z.union([squadSchema, z.null()]) }),
+    "The account's squad",
+  ),
+});
+
+export const createSquad = createRoute({
+  operationId: 'createSquad',
+  method: 'post',
+  path: '/squad',
+  request: { body: describeJsonBody(squadInputSchema) },
+  responses: describeJsonResponse(squadSchema, 'The new squad'),
+});
+
+export const joinSquad = createRoute({
+  operationId: 'joinSquad',
+  method: 'post',
+  path: '/squad/members',
+  request: { body: describeJsonBody(memberInputSchema) },
+  responses: describeJsonResponse(squadSchema, 'The joined squad'),
+});
+
+export const replaceInviteCode = createRoute({
+  operationId: 'replaceInviteCode',
+  method: 'post',
+  path: '/squad/invite-code',
+  responses: describeJsonResponse(squadSchema, 'The squad with a new code'),
+});
+
+export const removeMember = createRoute({
+  operationId: 'removeMember',
+  method: 'delete',
+  path: '/squad/members/{memberId}',
+  description:
+    "The caller's own ID leaves the squad. Removing another member replaces the invite code.",
+  request: { params: z.object({ memberId: idSchema }) },
+  responses: describeEmptyResponse("The member is not in the caller's squad"),
+});
