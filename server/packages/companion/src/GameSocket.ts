@@ -14,4 +14,5 @@ export interface GameSocketHandlers {
   onClose(handshakeStatus: number | null): void;
 }
 
+/** As with a WebSocket, `onOpen` must not be called before this returns. */
 export type GameSocketFactory = (handlers: GameSocketHandlers) => GameSocket;

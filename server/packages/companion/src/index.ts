@@ -11,3 +11,8 @@ export * from './parseNotification';
 export * from './Scheduler';
 export * from './text';
 export * from './timerScheduler';
+export * from './GameRequestError';
+export * from './session/GameSession';
+export * from './TokenBucket';
+export type { GameSessionEvents, LiveAlarm } from './session/SessionEmitter';
+export type { PairedDevice } from './session/TrackedDevice';

@@ -61,9 +61,16 @@ const identitySchema = z.object({
     .trim()
     .toLowerCase()
     .pipe(gameServerSchema.shape.gameServerId.unwrap())
+    .nullable()
     .catch(null),
-  ip: scalarSchema.pipe(gameServerSchema.shape.ip.unwrap()).catch(null),
-  port: integerSchema.pipe(gameServerSchema.shape.port.unwrap()).catch(null),
+  ip: scalarSchema
+    .pipe(gameServerSchema.shape.ip.unwrap())
+    .nullable()
+    .catch(null),
+  port: integerSchema
+    .pipe(gameServerSchema.shape.port.unwrap())
+    .nullable()
+    .catch(null),
 });
 
 const credentialsSchema = z.object({
