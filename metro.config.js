@@ -1,11 +1,14 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    // The shared packages must resolve their dependencies from the app's
+    // node_modules. Otherwise the bundle contains zod twice.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      /[\\/]server[\\/](packages[\\/][^\\/]+[\\/])?node_modules[\\/]/,
+    ],
+  },
+});

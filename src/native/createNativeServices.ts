@@ -1,0 +1,68 @@
+import { timerScheduler } from '@breachbell/companion';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { getAlertPlatform } from './alertPlatform';
+import { createAndroidAlarmPlayer } from './androidAlarmPlayer';
+import { createAndroidBackgroundService } from './androidBackgroundService';
+import { createAndroidNotifier } from './androidNotifier';
+import { createAndroidScheduler } from './androidScheduler';
+import { appLifecycle } from './appLifecycle';
+import { createCameraPermission } from './cameraPermission';
+import { createCompanionSocket } from './companionSocket';
+import { imageCache } from './imageCache';
+import { createIosAlarmPlayer } from './iosAlarmPlayer';
+import { createIosNotifier } from './iosNotifier';
+import { LoginView } from './LoginView';
+import { createNetworkMonitor } from './networkMonitor';
+import { secureStorage } from './secureStorage';
+import { systemFeatures } from './systemFeatures';
+import { AndroidTimePicker, IosTimePicker } from './TimePicker';
+import { torch } from './torch';
+import type { AppConfig, AppServices } from '../services/platform/AppServices';
+
+function createAndroidServices() {
+  const platform = getAlertPlatform();
+  const scheduler = createAndroidScheduler(platform);
+  const notifier = createAndroidNotifier(platform);
+  return {
+    scheduler,
+    notifier,
+    alarmPlayer: createAndroidAlarmPlayer(
+      platform,
+      scheduler,
+      notifier.stopLoopingSounds,
+    ),
+    backgroundService: createAndroidBackgroundService(platform),
+    TimePicker: AndroidTimePicker,
+  };
+}
+
+function createIosServices() {
+  return {
+    scheduler: timerScheduler,
+    notifier: createIosNotifier(),
+    alarmPlayer: createIosAlarmPlayer(timerScheduler),
+    backgroundService: null,
+    TimePicker: IosTimePicker,
+  };
+}
+
+export function createNativeServices(config: AppConfig): AppServices {
+  return {
+    ...(Platform.OS === 'android'
+      ? createAndroidServices()
+      : createIosServices()),
+    config,
+    keyValueStorage: createAsyncStorage('breachbell'),
+    secureStorage,
+    imageCache,
+    torch,
+    cameraPermission: createCameraPermission(),
+    networkMonitor: createNetworkMonitor(),
+    appLifecycle,
+    system: systemFeatures,
+    createCompanionSocket,
+    additionalPushChannels: [],
+    LoginView,
+  };
+}

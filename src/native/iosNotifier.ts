@@ -1,0 +1,57 @@
+import notifee from 'react-native-notify-kit';
+import { createNotifier } from './notifier';
+import type { Notifier } from '../services/platform/Notifier';
+import type { AppNotification, NotificationStyle } from '../types/notification';
+import type {
+  IOSNotificationCategory,
+  NotificationIOS,
+} from 'react-native-notify-kit';
+
+function getSoundOptions(style: NotificationStyle): NotificationIOS {
+  if (style.type === 'standard') {
+    return style.sound ? { sound: 'default' } : {};
+  }
+  if (style.soundId === null) {
+    return {};
+  }
+  // The alarm player sounds in the foreground. This sound covers the seconds
+  // between leaving the foreground and suspension.
+  return {
+    sound: `${style.soundId}.wav`,
+    foregroundPresentationOptions: { sound: false },
+  };
+}
+
+export function createIosNotifier(): Notifier {
+  const categoriesById = new Map<string, IOSNotificationCategory>();
+
+  // A notification without actions needs a category too, to report dismissal.
+  async function registerCategory({
+    actions = [],
+  }: AppNotification): Promise<string> {
+    const categoryId = `actions:${actions.map(({ id }) => id).join(',')}`;
+    categoriesById.set(categoryId, {
+      id: categoryId,
+      actions: actions.map(({ id, label }) => ({ id, title: label })),
+    });
+    // The call replaces all of the app's categories.
+    await notifee.setNotificationCategories([...categoriesById.values()]);
+    return categoryId;
+  }
+
+  return createNotifier(async (notification) => {
+    const { id, title, subtitle, body, style, target } = notification;
+    return {
+      id,
+      title,
+      subtitle,
+      body,
+      data: target,
+      ios: {
+        categoryId: await registerCategory(notification),
+        threadId: target.type === 'raid' ? target.raidId : target.type,
+        ...getSoundOptions(style),
+      },
+    };
+  });
+}
