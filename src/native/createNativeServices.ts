@@ -1,6 +1,7 @@
 import { timerScheduler } from '@breachbell/companion';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { runDetached } from '../utils/logError';
 import { getAlertPlatform } from './alertPlatform';
 import { createAndroidAlarmPlayer } from './androidAlarmPlayer';
 import { createAndroidBackgroundService } from './androidBackgroundService';
@@ -27,10 +28,8 @@ function createAndroidServices() {
   return {
     scheduler,
     notifier,
-    alarmPlayer: createAndroidAlarmPlayer(
-      platform,
-      scheduler,
-      notifier.stopLoopingSounds,
+    alarmPlayer: createAndroidAlarmPlayer(platform, scheduler, () =>
+      runDetached('stopLoopingSounds', notifier.stopLoopingSounds()),
     ),
     backgroundService: createAndroidBackgroundService(platform),
     TimePicker: AndroidTimePicker,

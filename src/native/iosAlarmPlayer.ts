@@ -1,5 +1,6 @@
 import { Vibration } from 'react-native';
 import Sound from 'react-native-sound';
+import { logError } from '../utils/logError';
 import type { AlarmPlayer } from '../services/platform/alerting';
 import type { SoundId } from '../types/sound';
 import type { CancelTimer, Scheduler } from '@breachbell/companion';
@@ -14,7 +15,11 @@ export function createIosAlarmPlayer(scheduler: Scheduler): AlarmPlayer {
   let cancelVibrationTimer: CancelTimer | null = null;
 
   function loopSound(soundId: SoundId): void {
-    const sound = new Sound(`${soundId}.wav`, Sound.MAIN_BUNDLE, () => {
+    const sound = new Sound(`${soundId}.wav`, Sound.MAIN_BUNDLE, (error) => {
+      if (error) {
+        logError(`Loading sound ${soundId}`, error.message);
+        return;
+      }
       if (activeSound !== sound) {
         sound.release();
         return;

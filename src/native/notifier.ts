@@ -8,6 +8,7 @@ import {
   notificationActionIdSchema,
   notificationTargetSchema,
 } from '../types/notification';
+import { runDetached } from '../utils/logError';
 import type {
   NotificationPermission,
   Notifier,
@@ -101,7 +102,9 @@ export function createNotifier(
       // The library queues the press that launched the app and emits it to
       // these listeners. `getInitialNotification` would deliver it again.
       notifee.onBackgroundEvent(handleEvent);
-      notifee.onForegroundEvent(handleEvent);
+      notifee.onForegroundEvent((event) =>
+        runDetached('Handling a notification event', handleEvent(event)),
+      );
     },
   };
 }

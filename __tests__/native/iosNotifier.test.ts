@@ -1,0 +1,72 @@
+import { Linking } from 'react-native';
+import { createIosNotifier } from '../../src/native/iosNotifier';
+import {
+  buildNotification,
+  displayedById,
+  notifeeModule,
+} from './support/notifications';
+
+const actions = [{ id: 'silence', label: 'Silence' }];
+
+async function displayNotification(overrides, notifier = createIosNotifier()) {
+  await notifier.displayNotification(buildNotification(overrides));
+  return displayedById.get('event-1');
+}
+
+function findCategory(categoryId) {
+  const [categories] = notifeeModule.setNotificationCategories.mock.lastCall;
+  return categories.find(({ id }) => id === categoryId);
+}
+
+it('passes the texts and the target unchanged', async () => {
+  expect(
+    await displayNotification({ title: 'A <3 B', subtitle: 'EU Main' }),
+  ).toMatchObject({
+    title: 'A <3 B',
+    subtitle: 'EU Main',
+    body: 'Your base is under attack',
+    data: { type: 'raid', raidId: 'raid-1' },
+  });
+});
+
+it('groups notifications by raid', async () => {
+  expect((await displayNotification()).ios.threadId).toBe('raid-1');
+});
+
+it('registers actions that do not open the app', async () => {
+  const { ios } = await displayNotification({ actions });
+
+  expect(findCategory(ios.categoryId).actions).toMatchObject([
+    { id: 'silence', title: 'Silence', foreground: false },
+  ]);
+});
+
+it('keeps the category of an earlier notification', async () => {
+  const notifier = createIosNotifier();
+  const { ios } = await displayNotification({ actions }, notifier);
+
+  await displayNotification({ id: 'event-2' }, notifier);
+
+  expect(findCategory(ios.categoryId)).toBeDefined();
+});
+
+it('plays the alarm sound only outside the foreground', async () => {
+  expect((await displayNotification()).ios).toMatchObject({
+    sound: 'air_raid.wav',
+    foregroundPresentationOptions: { sound: false, banner: true },
+  });
+});
+
+it.each([
+  [{ type: 'alarm', soundId: null }, undefined],
+  [{ type: 'standard', sound: false, vibration: true }, undefined],
+  [{ type: 'standard', sound: true, vibration: true }, 'default'],
+])('gives the style %j the sound %s', async (style, expected) => {
+  expect((await displayNotification({ style })).ios.sound).toBe(expected);
+});
+
+it("opens the app's page in Settings", async () => {
+  await createIosNotifier().openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
