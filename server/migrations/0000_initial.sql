@@ -46,7 +46,8 @@ CREATE TABLE "connections" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"account_id" uuid NOT NULL,
 	"server_id" uuid NOT NULL,
-	"destination" text NOT NULL,
+	"ip" text NOT NULL,
+	"port" integer NOT NULL,
 	"platform_id" text NOT NULL,
 	"encrypted_player_token" text NOT NULL,
 	"is_requested" boolean NOT NULL,
@@ -177,7 +178,7 @@ CREATE INDEX "events_account_index" ON "events" USING btree ("account_id");--> s
 CREATE INDEX "events_pending_index" ON "events" USING btree ("created_at") WHERE "events"."acknowledged_at" is null;--> statement-breakpoint
 CREATE INDEX "events_raid_index" ON "events" USING btree ("raid_id") WHERE "events"."raid_id" is not null;--> statement-breakpoint
 CREATE INDEX "events_member_index" ON "events" USING btree ("member_id") WHERE "events"."member_id" is not null;--> statement-breakpoint
-CREATE INDEX "connections_destination_index" ON "connections" USING btree ("destination");--> statement-breakpoint
+CREATE INDEX "connections_destination_index" ON "connections" USING btree ("ip","port");--> statement-breakpoint
 CREATE INDEX "connections_unowned_index" ON "connections" USING btree ("id") WHERE "connections"."lease_id" is null;--> statement-breakpoint
 CREATE INDEX "markers_server_index" ON "markers" USING btree ("account_id","server_id");--> statement-breakpoint
 CREATE INDEX "raid_alarms_time_index" ON "raid_alarms" USING btree ("raid_id","occurred_at");--> statement-breakpoint

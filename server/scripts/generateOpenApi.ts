@@ -1,35 +1,13 @@
 import { writeFileSync } from 'node:fs';
-import { OpenAPIHono } from '@hono/zod-openapi';
-import * as accounts from '../src/accounts/routes';
-import * as connections from '../src/connections/routes';
-import * as devices from '../src/devices/routes';
-import * as health from '../src/health/routes';
-import * as markers from '../src/markers/routes';
-import * as push from '../src/push/routes';
-import * as raids from '../src/raids/routes';
+import { createApp } from '../src/app';
 import {
   acknowledgementSchema,
   clientEventsSchema,
   serverEventsSchema,
 } from '../src/realtime/schemas';
-import * as servers from '../src/servers/routes';
-import * as squads from '../src/squads/routes';
 
-const api = new OpenAPIHono();
-const registry = api.openAPIRegistry;
-for (const route of Object.values({
-  ...health,
-  ...accounts,
-  ...servers,
-  ...connections,
-  ...devices,
-  ...push,
-  ...markers,
-  ...squads,
-  ...raids,
-})) {
-  registry.registerPath(route);
-}
+const app = createApp();
+const registry = app.openAPIRegistry;
 registry.registerComponent('securitySchemes', 'sessionToken', {
   type: 'http',
   scheme: 'bearer',
@@ -38,7 +16,7 @@ registry.register('ClientEvents', clientEventsSchema);
 registry.register('ServerEvents', serverEventsSchema);
 registry.register('Acknowledgement', acknowledgementSchema);
 
-const document = api.getOpenAPI31Document({
+const document = app.getOpenAPI31Document({
   openapi: '3.1.0',
   info: {
     title: 'Breachbell backend',

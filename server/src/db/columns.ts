@@ -1,4 +1,3 @@
-import { sql, type SQL } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
 /** A `timestamptz` column that is read and written as epoch milliseconds. */
@@ -9,10 +8,3 @@ export const epochTime = customType<{ data: number; driverData: string }>({
 });
 
 export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
-
-export const NOW = sql`now()`;
-
-/** Returns a time relative to the database's clock, which all processes share. */
-export function getDatabaseTime(offsetMs: number): SQL {
-  return sql`now() + ${offsetMs} * interval '1 millisecond'`;
-}

@@ -34,3 +34,6 @@ export const deviceSchema = z
 
 export type DeviceInput = z.infer<typeof deviceInputSchema>;
 export type Device = z.infer<typeof deviceSchema>;
+export type DeviceKey = z.infer<typeof deviceParamsSchema> & {
+  accountId: string;
+};

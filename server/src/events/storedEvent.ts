@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { AlarmPayload, PairingPayload } from './schemas';
+import type { Cipher } from '../utils/Cipher';
 
 /** The part of an alarm that is the same for every recipient. */
 export type AlarmContent = Pick<
   AlarmPayload,
   'kind' | 'gameServer' | 'entityId' | 'title' | 'message' | 'occurredAt'
 >;
+
+export interface EventKey {
+  accountId: string;
+  eventId: string;
+}
 
 export interface AlarmEvent {
   accountId: string;
@@ -21,6 +27,13 @@ interface PairingEvent {
 
 /** An event that is sent again until the phone acknowledges it. */
 export type StoredEvent = AlarmEvent | PairingEvent;
+
+export interface EventRow {
+  id: string;
+  accountId: string;
+  name: StoredEvent['name'];
+  payload: string;
+}
 
 export function createAlarmEvent(
   accountId: string,
@@ -40,4 +53,27 @@ export function createAlarmEvent(
       origin,
     },
   };
+}
+
+/** A pairing is encrypted, because it contains a player token. */
+export function serializeEvent(
+  { accountId, name, payload }: StoredEvent,
+  cipher: Cipher,
+): EventRow {
+  const json = JSON.stringify(payload);
+  return {
+    id: payload.eventId,
+    accountId,
+    name,
+    payload: name === 'pairing' ? cipher.encryptText(json) : json,
+  };
+}
+
+/** Returns null for a pairing that was encrypted with another key. */
+export function deserializeEvent(
+  { accountId, name, payload }: EventRow,
+  cipher: Cipher,
+): StoredEvent | null {
+  const json = name === 'pairing' ? cipher.decryptText(payload) : payload;
+  return json === null ? null : { accountId, name, payload: JSON.parse(json) };
 }

@@ -41,7 +41,7 @@ export const sendPush = createRoute({
   description: 'The alert link.',
   security: [],
   request: {
-    params: z.object({ routeToken: z.string() }),
+    params: z.object({ routeToken: z.string().trim() }),
     body: {
       required: true,
       content: {

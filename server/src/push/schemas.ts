@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 // Home automation templates render a numeric value as a JSON number.
-const textSchema = z.union([z.string(), z.number()], 'must be text');
+const textSchema = z
+  .union([z.string(), z.number()], 'must be text')
+  .transform(String);
 
 export const pushMessageSchema = z
   .object({

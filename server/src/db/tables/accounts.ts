@@ -1,5 +1,6 @@
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { epochTime, NOW } from '../columns';
+import { epochTime } from '../columns';
+import { NOW } from '../expressions';
 
 export const accounts = pgTable('accounts', {
   id: uuid().primaryKey(),

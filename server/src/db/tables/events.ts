@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { bigint, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { epochTime, NOW } from '../columns';
+import { epochTime } from '../columns';
+import { NOW } from '../expressions';
 import { createAccountIdColumn } from './accounts';
 import { raids, squadMembers } from './squads';
 import type { AlarmPayload } from '../../events/schemas';
@@ -12,7 +13,7 @@ export const events = pgTable(
     sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     accountId: createAccountIdColumn(),
     name: text({ enum: ['alarm', 'pairing'] }).notNull(),
-    /** JSON text, encrypted for a pairing because it has a player token. */
+    /** Written by `serializeEvent`, and emptied on acknowledgement. */
     payload: text().notNull(),
     raidId: uuid().references(() => raids.id, { onDelete: 'set null' }),
     /** The recipient of a squad alarm, who loses it on leaving the squad. */

@@ -14,7 +14,8 @@ import {
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import { epochTime, NOW } from '../columns';
+import { epochTime } from '../columns';
+import { NOW } from '../expressions';
 import { createAccountIdColumn } from './accounts';
 import type { ConnectionStatus, DeviceType } from '@breachbell/companion';
 import type { AlertPriority } from '@breachbell/domain';
@@ -115,8 +116,9 @@ export const connections = pgTable(
     /** New credentials get a new ID, which restarts the connection. */
     id: uuid().primaryKey().defaultRandom(),
     ...serverKeyColumns,
-    /** The only host and port to which this player token is sent. */
-    destination: text().notNull(),
+    /** A copy, so that the player token is never sent to another address. */
+    ip: text().notNull(),
+    port: integer().notNull(),
     platformId: text().notNull(),
     encryptedPlayerToken: text().notNull(),
     /** False between the upload of credentials and `server:connect`. */
@@ -132,7 +134,7 @@ export const connections = pgTable(
   (table) => [
     unique('connections_server_unique').on(table.accountId, table.serverId),
     createServerForeignKey('connections_server_fk', table),
-    index('connections_destination_index').on(table.destination),
+    index('connections_destination_index').on(table.ip, table.port),
     index('connections_unowned_index')
       .on(table.id)
       .where(sql`${table.leaseId} is null`),

@@ -6,7 +6,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { epochTime, NOW } from '../columns';
+import { epochTime } from '../columns';
+import { NOW } from '../expressions';
 import { createAccountIdColumn } from './accounts';
 import type { AlarmContent } from '../../events/storedEvent';
 import type { RaidResponse } from '@breachbell/domain';

@@ -1,0 +1,52 @@
+import { except } from 'hono/combine';
+import { accountsRouter } from './accounts/handlers';
+import { connectionsRouter } from './connections/handlers';
+import { devicesRouter } from './devices/handlers';
+import { ApiError } from './errors';
+import { healthRouter } from './health/handlers';
+import { handleError } from './http/errorHandler';
+import {
+  limitAddressRate,
+  limitBodySize,
+  logRequest,
+  requireSession,
+} from './http/middleware';
+import { createRouter } from './http/router';
+import { markersRouter } from './markers/handlers';
+import { pushRouter } from './push/handlers';
+import { raidsRouter } from './raids/handlers';
+import { serversRouter } from './servers/handlers';
+import { squadsRouter } from './squads/handlers';
+import type { MiddlewareHandler } from 'hono';
+
+const PUBLIC_PATHS = ['/health', '/auth/session', '/push/*'];
+
+export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
+  const app = createRouter();
+  app.use(
+    ...extraMiddleware,
+    logRequest,
+    limitAddressRate,
+    limitBodySize,
+    except(PUBLIC_PATHS, requireSession),
+  );
+
+  app.route('/', healthRouter);
+  app.route('/', accountsRouter);
+  app.route('/', serversRouter);
+  app.route('/', connectionsRouter);
+  app.route('/', devicesRouter);
+  app.route('/', pushRouter);
+  app.route('/', markersRouter);
+  app.route('/', squadsRouter);
+  app.route('/', raidsRouter);
+
+  app.onError(handleError);
+  app.notFound((c) =>
+    handleError(
+      new ApiError('notFound', 'No route has this method and path'),
+      c,
+    ),
+  );
+  return app;
+}

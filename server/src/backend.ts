@@ -1,0 +1,93 @@
+import { createServer } from 'node:http';
+import { timerScheduler, type Scheduler } from '@breachbell/companion';
+import { getRequestListener } from '@hono/node-server';
+import { createApp } from './app';
+import {
+  createDatabase,
+  createPool,
+  throwDatabaseUrlError,
+} from './db/database';
+import { createRateLimiters } from './limits/rateLimiters';
+import { registerSocketHandlers } from './realtime/handlers';
+import { createSocketServer } from './realtime/socketServer';
+import { createServices } from './services';
+import { startTasks } from './tasks';
+import { Cipher } from './utils/Cipher';
+import { listenOnPort } from './utils/listenOnPort';
+import type { Config } from './config';
+import type { AddressPolicy } from './connections/addressPolicy';
+import type { MiddlewareHandler } from 'hono';
+import type { Logger } from 'pino';
+
+const POOL_SIZE = 10;
+// Longer than the 60 s for which reverse proxies reuse an idle connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
+
+interface BackendOptions {
+  config: Config;
+  logger: Logger;
+  isAddressAllowed: AddressPolicy;
+  /** Runs before the backend's own middleware. */
+  middleware?: MiddlewareHandler[];
+  /** The clock and timers of the game sessions. */
+  scheduler?: Scheduler;
+}
+
+interface Backend {
+  port: number;
+  stop(): Promise<void>;
+}
+
+export async function startBackend({
+  config,
+  logger,
+  isAddressAllowed,
+  middleware,
+  scheduler = timerScheduler,
+}: BackendOptions): Promise<Backend> {
+  const db = createDatabase(createPool(config.DATABASE_URL, POOL_SIZE, logger));
+  const { io, closeSocketServer } = createSocketServer(config, logger);
+  const services = createServices({
+    config,
+    logger,
+    db,
+    io,
+    cipher: new Cipher(config.TOKEN_ENCRYPTION_KEY),
+    rateLimiters: createRateLimiters(db, config),
+    isAddressAllowed,
+    scheduler,
+  });
+  registerSocketHandlers(services);
+  await services.connectionManager.renewLease().catch(throwDatabaseUrlError);
+
+  const app = createApp(middleware);
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    getRequestListener((request, bindings) =>
+      app.fetch(request, { ...bindings, services }),
+    ),
+  );
+  io.attach(httpServer);
+  const port = await listenOnPort(httpServer, config.HOST, config.PORT);
+  const stopTasks = startTasks(services);
+  logger.info({ host: config.HOST, port }, 'Listening');
+
+  async function stop(): Promise<void> {
+    await stopTasks();
+    await services.connectionManager.releaseConnections();
+    // Closing Socket.IO closes the HTTP server, which waits for its connections.
+    const timer = setInterval(
+      () => httpServer.closeIdleConnections(),
+      IDLE_CONNECTION_CHECK_INTERVAL_MS,
+    );
+    await closeSocketServer();
+    clearInterval(timer);
+    await services.eventWriter.close();
+    await services.shareWorker.waitUntilIdle();
+    await services.eventDelivery.flushAcknowledgements();
+    await db.$client.end();
+  }
+
+  return { port, stop };
+}

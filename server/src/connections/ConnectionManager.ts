@@ -1,0 +1,203 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '../errors';
+import { selectPhone } from '../realtime/phones';
+import { requireServer } from '../servers/queries';
+import { BatchQueue } from '../utils/BatchQueue';
+import { requireDestination } from './addressPolicy';
+import { HeldConnection, type ConnectionServices } from './HeldConnection';
+import * as leaseQueries from './leaseQueries';
+import { incrementVersion } from './queries';
+import type { ConnectionIndex } from './ConnectionIndex';
+import type { ConnectionSettings, StatusChange } from './leaseQueries';
+import type { WatchRegistry } from './WatchRegistry';
+import type { EventWriter } from '../events/EventWriter';
+import type { ServerKey } from '../servers/schemas';
+import type { CoreServices } from '../services';
+
+// Several processes share a takeover when each claims a part at a time.
+const CLAIM_BATCH_SIZE = 250;
+const ALL_ACCOUNTS = '*';
+
+/**
+ * Keeps this process's game connections equal to the `connections` rows that
+ * its lease owns. Messages between processes only make that happen sooner.
+ */
+export class ConnectionManager {
+  private readonly leaseId = randomUUID();
+  private readonly services: ConnectionServices;
+  private readonly reconcileQueue: BatchQueue<string>;
+  private renewalFailedAt = -Infinity;
+  private isStopped = false;
+
+  constructor(
+    coreServices: CoreServices,
+    eventWriter: EventWriter,
+    private readonly heldConnections: ConnectionIndex,
+    private readonly watches: WatchRegistry,
+  ) {
+    const { db, io, logger } = coreServices;
+    const statusQueue = new BatchQueue<StatusChange>(
+      'statuses',
+      logger,
+      (changes) => leaseQueries.saveStatuses(db, this.leaseId, changes),
+    );
+    this.services = { ...coreServices, eventWriter, statusQueue };
+    this.reconcileQueue = new BatchQueue('connections', logger, (accountIds) =>
+      accountIds.includes(ALL_ACCOUNTS)
+        ? this.claimAndReconcile()
+        : this.reconcileAccounts(accountIds),
+    );
+    io.on('connectionsChanged', (accountId) =>
+      this.reconcileQueue.addItem(accountId),
+    );
+    io.on('connectionRequested', (key) => this.startRequestedConnection(key));
+    io.on('leaseReleased', () => this.reconcileAll());
+  }
+
+  async renewLease(): Promise<void> {
+    const { config, db } = this.services;
+    try {
+      await leaseQueries.renewLease(db, this.leaseId, config.LEASE_DURATION_MS);
+    } catch (error) {
+      this.renewalFailedAt = performance.now();
+      throw error;
+    }
+  }
+
+  reconcileAll(): Promise<void> {
+    return this.reconcileQueue.addItem(ALL_ACCOUNTS);
+  }
+
+  /** Makes every process read the account's `connections` rows again. */
+  announceChange(accountId: string): void {
+    this.services.io.serverSideEmit('connectionsChanged', accountId);
+    void this.reconcileQueue.addItem(accountId);
+  }
+
+  announceDisconnection({ accountId, serverId }: ServerKey): void {
+    this.announceChange(accountId);
+    selectPhone(this.services.io, accountId).emit('state', {
+      serverId,
+      status: { state: 'disconnected' },
+    });
+  }
+
+  /** Makes the connection's owner read the server and its devices again. */
+  async reloadSettings(key: ServerKey): Promise<void> {
+    if (await incrementVersion(this.services.db, key)) {
+      this.announceChange(key.accountId);
+    }
+  }
+
+  /** A connection without an owner starts here, next to the phone's socket. */
+  async requestConnection(key: ServerKey): Promise<void> {
+    const { db, io, isAddressAllowed } = this.services;
+    requireDestination(await requireServer(db, key), isAddressAllowed);
+    if (!(await leaseQueries.markRequested(db, key, this.leaseId))) {
+      throw new ApiError(
+        'credentialsMissing',
+        `Server ${key.serverId} has no credentials`,
+      );
+    }
+    io.serverSideEmit('connectionRequested', key);
+    void this.startRequestedConnection(key);
+  }
+
+  /** Stops all connections, stores what they reported, and hands them over. */
+  async releaseConnections(): Promise<void> {
+    const { db, io, eventWriter, statusQueue } = this.services;
+    this.isStopped = true;
+    await this.reconcileQueue.waitUntilEmpty();
+    for (const connection of this.heldConnections.listAll()) {
+      this.heldConnections.stopConnection(connection);
+    }
+    await eventWriter.flushWrites();
+    await statusQueue.waitUntilEmpty();
+    await leaseQueries.deleteLease(db, this.leaseId);
+    io.serverSideEmit('leaseReleased');
+  }
+
+  private async startRequestedConnection(key: ServerKey): Promise<void> {
+    await this.reconcileQueue.addItem(key.accountId);
+    const connection = this.heldConnections.findByServer(key);
+    connection?.session.start();
+    connection?.forwarder.sendSnapshot();
+  }
+
+  private async claimAndReconcile(): Promise<void> {
+    const { config, db } = this.services;
+    // A database outage expires every lease; running processes need time to renew.
+    if (performance.now() - this.renewalFailedAt > config.LEASE_DURATION_MS) {
+      await leaseQueries.deleteExpiredLeases(db, this.leaseId);
+    }
+    await this.reconcileAccounts(null);
+    while (!this.isStopped) {
+      const accountIds = await leaseQueries.claimConnections(
+        db,
+        this.leaseId,
+        CLAIM_BATCH_SIZE,
+      );
+      if (accountIds.length === 0) {
+        return;
+      }
+      await this.reconcileAccounts(accountIds);
+    }
+  }
+
+  /** `accountIds` null selects every account. */
+  private async reconcileAccounts(accountIds: string[] | null): Promise<void> {
+    if (this.isStopped) {
+      return;
+    }
+    const { heldConnections } = this;
+    const { db } = this.services;
+    const ownedRows = await leaseQueries.listOwnedVersions(
+      db,
+      this.leaseId,
+      accountIds,
+    );
+    const ownedIds = new Set(ownedRows.map(({ id }) => id));
+    const connections =
+      accountIds?.flatMap((accountId) =>
+        heldConnections.listByAccount(accountId),
+      ) ?? heldConnections.listAll();
+    connections
+      .filter(({ row }) => !ownedIds.has(row.id))
+      .forEach((connection) => heldConnections.stopConnection(connection));
+
+    const changedIds = ownedRows
+      .filter(
+        ({ id, version }) =>
+          heldConnections.findById(id)?.row.version !== version,
+      )
+      .map(({ id }) => id);
+    for (const settings of await leaseQueries.loadSettings(db, changedIds)) {
+      this.applySettings(settings);
+    }
+  }
+
+  private applySettings(settings: ConnectionSettings): void {
+    const { cipher, logger } = this.services;
+    const { id, encryptedPlayerToken } = settings.connection;
+    const runningConnection = this.heldConnections.findById(id);
+    if (runningConnection) {
+      runningConnection.applySettings(settings);
+      return;
+    }
+    const playerToken = cipher.decryptText(encryptedPlayerToken);
+    if (playerToken === null) {
+      logger.error(
+        { connectionId: id },
+        'TOKEN_ENCRYPTION_KEY does not decrypt the player token',
+      );
+      return;
+    }
+    const connection = new HeldConnection(
+      this.services,
+      settings,
+      Number(playerToken),
+    );
+    connection.setTopics(this.watches.listTopics(connection.row));
+    this.heldConnections.addConnection(connection);
+  }
+}

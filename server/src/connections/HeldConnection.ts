@@ -1,0 +1,125 @@
+import {
+  GameSession,
+  TokenBucket,
+  type ConnectionStatus,
+  type DeviceState,
+  type LiveAlarm,
+  type PollingTopic,
+} from '@breachbell/companion';
+import { createAlarmEvent } from '../events/storedEvent';
+import { requireDestination } from './addressPolicy';
+import { openGameSocket } from './gameSocket';
+import { StateForwarder } from './StateForwarder';
+import type {
+  ConnectionRow,
+  ConnectionSettings,
+  StatusChange,
+} from './leaseQueries';
+import type { EventWriter } from '../events/EventWriter';
+import type { CoreServices } from '../services';
+import type { BatchQueue } from '../utils/BatchQueue';
+
+// Per device, so that an oscillating circuit cannot suppress another alarm.
+const ALARM_RATE_LIMIT = { capacity: 100, refillPerSecond: 1 };
+
+export interface ConnectionServices extends CoreServices {
+  eventWriter: EventWriter;
+  statusQueue: BatchQueue<StatusChange>;
+}
+
+/** A game connection that this process owns. */
+export class HeldConnection {
+  readonly session: GameSession;
+  readonly forwarder: StateForwarder;
+  private readonly alarmBuckets = new Map<string, TokenBucket>();
+
+  constructor(
+    private readonly services: ConnectionServices,
+    private settings: ConnectionSettings,
+    playerToken: number,
+  ) {
+    const { io, logger, scheduler, isAddressAllowed } = services;
+    this.session = new GameSession({
+      route: 'direct',
+      scheduler,
+      platformId: this.row.platformId,
+      playerToken,
+      createSocket: (handlers) =>
+        openGameSocket(
+          requireDestination(this.row, isAddressAllowed),
+          handlers,
+          logger,
+        ),
+    });
+    this.session
+      .on('alarm', (alarm) => this.storeAlarm(alarm))
+      .on('device', (state) => this.storeValue(state))
+      .on('state', (status) => this.storeStatus(status))
+      .on('listenerError', (error) =>
+        logger.error({ error }, 'Session listener failed'),
+      );
+    this.forwarder = new StateForwarder(io, this.row, this.session);
+    this.session.setDevices(settings.devices);
+    // A rejected token is tried again only after `server:connect`.
+    if (this.row.status.state !== 'rejected') {
+      this.session.start();
+    }
+  }
+
+  get row(): ConnectionRow {
+    return this.settings.connection;
+  }
+
+  applySettings(settings: ConnectionSettings): void {
+    this.settings = settings;
+    this.session.setDevices(settings.devices);
+    this.forwarder.retainDevices(settings.devices);
+  }
+
+  setTopics(topics: PollingTopic[]): void {
+    this.forwarder.setTopics(topics);
+    this.session.setPollingTopics(topics);
+  }
+
+  private isWithinRateLimit(entityId: string): boolean {
+    const bucket =
+      this.alarmBuckets.get(entityId) ??
+      new TokenBucket(ALARM_RATE_LIMIT, this.services.scheduler);
+    this.alarmBuckets.set(entityId, bucket);
+    return bucket.tryConsume(1);
+  }
+
+  private storeAlarm({ entityId, occurredAt }: LiveAlarm): void {
+    if (!this.isWithinRateLimit(entityId)) {
+      return;
+    }
+    const { gameServer, devices } = this.settings;
+    const device = devices.find((candidate) => candidate.entityId === entityId);
+    void this.services.eventWriter.writeEvent(
+      createAlarmEvent(this.row.accountId, 'connection', {
+        kind: 'live',
+        gameServer,
+        entityId,
+        title: device?.name ?? '',
+        message: '',
+        occurredAt,
+      }),
+    );
+  }
+
+  private storeValue({ entityId, value }: DeviceState): void {
+    if (value !== null) {
+      const { accountId, serverId } = this.row;
+      this.services.eventWriter.writeValue({
+        accountId,
+        serverId,
+        entityId,
+        value,
+      });
+    }
+  }
+
+  private storeStatus(status: ConnectionStatus): void {
+    void this.services.statusQueue.addItem({ id: this.row.id, status });
+  }
+}

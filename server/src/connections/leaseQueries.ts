@@ -1,0 +1,178 @@
+import { and, eq, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
+import { getDatabaseTime, isAnyOf, NOW } from '../db/expressions';
+import { connections, devices, leases, servers } from '../db/schema';
+import {
+  CONNECTION_JOIN_CONDITION,
+  getGameServer,
+  matchServerKey,
+} from '../servers/queries';
+import type { Queryable } from '../db/database';
+import type { ServerKey } from '../servers/schemas';
+import type {
+  ConnectionStatus,
+  GameServer,
+  PairedDevice,
+} from '@breachbell/companion';
+
+export type ConnectionRow = typeof connections.$inferSelect;
+
+/** What an owner reloads when a connection's version changes. */
+export interface ConnectionSettings {
+  connection: ConnectionRow;
+  gameServer: GameServer;
+  devices: (PairedDevice & { name: string })[];
+}
+
+export interface StatusChange {
+  id: string;
+  status: ConnectionStatus;
+}
+
+const IS_REJECTED = sql`${connections.status} ->> 'state' = 'rejected'`;
+const CONNECTING_STATUS = sql`'{"state":"connecting"}'::jsonb`;
+
+export async function renewLease(
+  db: Queryable,
+  leaseId: string,
+  durationMs: number,
+): Promise<void> {
+  const expiresAt = getDatabaseTime(durationMs);
+  await db
+    .insert(leases)
+    .values({ id: leaseId, expiresAt })
+    .onConflictDoUpdate({ target: leases.id, set: { expiresAt } });
+}
+
+export async function deleteLease(
+  db: Queryable,
+  leaseId: string,
+): Promise<void> {
+  await db.delete(leases).where(eq(leases.id, leaseId));
+}
+
+export async function deleteExpiredLeases(
+  db: Queryable,
+  ownLeaseId: string,
+): Promise<void> {
+  await db
+    .delete(leases)
+    .where(and(lt(leases.expiresAt, NOW), ne(leases.id, ownLeaseId)));
+}
+
+/** Evaluates to null if another process has deleted the lease as expired. */
+function selectLeaseId(leaseId: string) {
+  return sql`(select id from ${leases} where id = ${leaseId})`;
+}
+
+/** Claims the connection unless it has an owner. Returns false without a row. */
+export async function markRequested(
+  db: Queryable,
+  key: ServerKey,
+  leaseId: string,
+): Promise<boolean> {
+  const rows = await db
+    .update(connections)
+    .set({
+      isRequested: true,
+      leaseId: sql`coalesce(${connections.leaseId}, ${selectLeaseId(leaseId)})`,
+      status: sql`case when ${IS_REJECTED} then ${CONNECTING_STATUS} else ${connections.status} end`,
+    })
+    .where(matchServerKey(connections, key))
+    .returning({ id: connections.id });
+  return rows.length > 0;
+}
+
+/** Claims requested connections without an owner, and returns their accounts. */
+export async function claimConnections(
+  db: Queryable,
+  leaseId: string,
+  maxCount: number,
+): Promise<string[]> {
+  const unowned = db.$with('unowned').as(
+    db
+      .select({ id: connections.id })
+      .from(connections)
+      .where(
+        and(isNull(connections.leaseId), eq(connections.isRequested, true)),
+      )
+      .limit(maxCount)
+      .for('update', { skipLocked: true }),
+  );
+  const rows = await db
+    .with(unowned)
+    .update(connections)
+    .set({
+      leaseId,
+      status: sql`case when ${IS_REJECTED} then ${connections.status} else ${CONNECTING_STATUS} end`,
+    })
+    .where(inArray(connections.id, db.select().from(unowned)))
+    .returning({ accountId: connections.accountId });
+  return rows.map(({ accountId }) => accountId);
+}
+
+/** `accountIds` null selects every account. */
+export function listOwnedVersions(
+  db: Queryable,
+  leaseId: string,
+  accountIds: string[] | null,
+) {
+  return db
+    .select({ id: connections.id, version: connections.version })
+    .from(connections)
+    .where(
+      and(
+        eq(connections.leaseId, leaseId),
+        accountIds ? isAnyOf(connections.accountId, accountIds) : undefined,
+      ),
+    );
+}
+
+export async function loadSettings(
+  db: Queryable,
+  connectionIds: string[],
+): Promise<ConnectionSettings[]> {
+  if (connectionIds.length === 0) {
+    return [];
+  }
+  const rows = await db
+    .select({ connection: connections, server: servers })
+    .from(connections)
+    .innerJoin(servers, CONNECTION_JOIN_CONDITION)
+    .where(isAnyOf(connections.id, connectionIds));
+  const deviceRows = await db
+    .select({
+      connectionId: connections.id,
+      entityId: devices.entityId,
+      type: devices.type,
+      name: devices.name,
+      pairedAt: devices.pairedAt,
+      lastValue: devices.lastValue,
+    })
+    .from(connections)
+    .innerJoin(devices, matchServerKey(devices, connections))
+    .where(isAnyOf(connections.id, connectionIds));
+
+  const settingsById = new Map<string, ConnectionSettings>();
+  for (const { connection, server } of rows) {
+    const gameServer = getGameServer(server);
+    settingsById.set(connection.id, { connection, gameServer, devices: [] });
+  }
+  for (const { connectionId, ...device } of deviceRows) {
+    settingsById.get(connectionId)?.devices.push(device);
+  }
+  return [...settingsById.values()];
+}
+
+export async function saveStatuses(
+  db: Queryable,
+  leaseId: string,
+  changes: StatusChange[],
+): Promise<void> {
+  const latestChanges = new Map(changes.map((change) => [change.id, change]));
+  await db.execute(sql`
+    update connections set status = change.status
+    from json_to_recordset(${JSON.stringify([...latestChanges.values()])})
+      as change(id uuid, status jsonb)
+    where connections.id = change.id and connections.lease_id = ${leaseId}
+  `);
+}

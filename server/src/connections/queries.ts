@@ -1,0 +1,92 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { runAccountTransaction } from '../accounts/queries';
+import { connections } from '../db/schema';
+import { ApiError } from '../errors';
+import { matchServerKey, requireServer } from '../servers/queries';
+import { requireDestination, type Destination } from './addressPolicy';
+import type { Credentials } from './schemas';
+import type { Queryable } from '../db/database';
+import type { ServerKey } from '../servers/schemas';
+import type { CoreServices } from '../services';
+
+// A game server accepts 500 companion connections by default.
+const MAX_CONNECTIONS_PER_DESTINATION = 500;
+
+export async function findConnection(db: Queryable, key: ServerKey) {
+  const [connection] = await db
+    .select()
+    .from(connections)
+    .where(matchServerKey(connections, key));
+  return connection;
+}
+
+export async function deleteConnection(
+  db: Queryable,
+  key: ServerKey,
+): Promise<void> {
+  await db.delete(connections).where(matchServerKey(connections, key));
+}
+
+/** Returns false if the server has no connection. */
+export async function incrementVersion(
+  db: Queryable,
+  key: ServerKey,
+): Promise<boolean> {
+  const rows = await db
+    .update(connections)
+    .set({ version: sql`${connections.version} + 1` })
+    .where(matchServerKey(connections, key))
+    .returning({ id: connections.id });
+  return rows.length > 0;
+}
+
+async function assertDestinationLimit(
+  transaction: Queryable,
+  { ip, port }: Destination,
+): Promise<void> {
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtext(${ip}), ${port})`,
+  );
+  const connectionCount = await transaction.$count(
+    connections,
+    and(eq(connections.ip, ip), eq(connections.port, port)),
+  );
+  if (connectionCount >= MAX_CONNECTIONS_PER_DESTINATION) {
+    throw new ApiError(
+      'limitExceeded',
+      `The limit is ${MAX_CONNECTIONS_PER_DESTINATION} connections per game server`,
+    );
+  }
+}
+
+export function saveCredentials(
+  { db, cipher, isAddressAllowed }: CoreServices,
+  key: ServerKey,
+  { platformId, playerToken }: Credentials,
+): Promise<void> {
+  return runAccountTransaction(db, key.accountId, async (transaction) => {
+    const server = await requireServer(transaction, key);
+    const destination = requireDestination(server, isAddressAllowed);
+    const previous = await findConnection(transaction, key);
+    if (
+      previous?.platformId === platformId &&
+      cipher.decryptText(previous.encryptedPlayerToken) === String(playerToken)
+    ) {
+      return;
+    }
+    // The deleted row reflects a `server:connect` since the query above.
+    const [deleted] = await transaction
+      .delete(connections)
+      .where(matchServerKey(connections, key))
+      .returning();
+    await assertDestinationLimit(transaction, destination);
+    await transaction.insert(connections).values({
+      ...key,
+      ...destination,
+      platformId,
+      encryptedPlayerToken: cipher.encryptText(String(playerToken)),
+      isRequested: deleted?.isRequested ?? false,
+      leaseId: deleted?.leaseId,
+    });
+  });
+}

@@ -1,0 +1,113 @@
+import { listRaidMembers } from '../raids/queries';
+import { hasLocalSocket, isPhoneLocal } from '../realtime/phones';
+import { notifyMembers } from '../squads/notices';
+import { BatchQueue } from '../utils/BatchQueue';
+import {
+  acknowledgeEvents,
+  listPendingByAccount,
+  listPendingByAge,
+  listPendingById,
+} from './queries';
+import {
+  deserializeEvent,
+  type EventKey,
+  type EventRow,
+  type StoredEvent,
+} from './storedEvent';
+import type { CoreServices } from '../services';
+
+// A phone's CPU can suspend before the app handles the first copy.
+const RECENT_EVENT_MIN_AGE_MS = 1_000;
+const RECENT_EVENT_MAX_AGE_MS = 11_000;
+
+/** Emits stored events until their phone acknowledges them. */
+export class EventDelivery {
+  private readonly acknowledgementQueue: BatchQueue<EventKey>;
+
+  constructor(private readonly services: CoreServices) {
+    const { io, logger } = services;
+    this.acknowledgementQueue = new BatchQueue(
+      'acknowledgements',
+      logger,
+      (keys) => this.saveAcknowledgements(keys),
+    );
+    io.on('eventsStored', (keys) =>
+      this.sendAnnouncedEvents(keys).catch((error) =>
+        logger.error({ error }, 'Loading announced events failed'),
+      ),
+    );
+  }
+
+  /** Sends events that this process has just stored. */
+  sendNewEvents(events: StoredEvent[]): void {
+    const { io } = this.services;
+    events.forEach((event) => this.emitLocally(event));
+    // Other processes get only IDs, so no player token passes through NOTIFY.
+    const remoteKeys = events
+      .filter(({ accountId }) => !isPhoneLocal(io, accountId))
+      .map(({ accountId, payload }) => ({
+        accountId,
+        eventId: payload.eventId,
+      }));
+    if (remoteKeys.length > 0) {
+      io.serverSideEmit('eventsStored', remoteKeys);
+    }
+  }
+
+  emitLocally({ accountId, name, payload }: StoredEvent): void {
+    const phone = this.services.io.local.to(accountId);
+    if (name === 'alarm') {
+      phone.emit('alarm', payload);
+    } else {
+      phone.emit('pairing', payload);
+    }
+  }
+
+  async sendPendingEvents(accountIds: string[]): Promise<void> {
+    this.emitRows(await listPendingByAccount(this.services.db, accountIds));
+  }
+
+  async resendRecentEvents(): Promise<void> {
+    this.emitRows(
+      await listPendingByAge(
+        this.services.db,
+        RECENT_EVENT_MIN_AGE_MS,
+        RECENT_EVENT_MAX_AGE_MS,
+      ),
+    );
+  }
+
+  acknowledgeEvent(key: EventKey): void {
+    void this.acknowledgementQueue.addItem(key);
+  }
+
+  flushAcknowledgements(): Promise<void> {
+    return this.acknowledgementQueue.waitUntilEmpty();
+  }
+
+  private async sendAnnouncedEvents(keys: EventKey[]): Promise<void> {
+    const { db, io } = this.services;
+    const eventIds = keys
+      .filter(({ accountId }) => hasLocalSocket(io, accountId))
+      .map(({ eventId }) => eventId);
+    if (eventIds.length > 0) {
+      this.emitRows(await listPendingById(db, eventIds));
+    }
+  }
+
+  private emitRows(rows: EventRow[]): void {
+    const { cipher, io } = this.services;
+    rows
+      .filter(({ accountId }) => hasLocalSocket(io, accountId))
+      .flatMap((row) => deserializeEvent(row, cipher) ?? [])
+      .forEach((event) => this.emitLocally(event));
+  }
+
+  private async saveAcknowledgements(keys: EventKey[]): Promise<void> {
+    const { db, io } = this.services;
+    const raidIds = await acknowledgeEvents(db, keys);
+    if (raidIds.length > 0) {
+      notifyMembers(io, await listRaidMembers(db, raidIds), 'raids');
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import type { EventRow } from './storedEvent';
+import type { DeviceKey } from '../devices/schemas';
+import type { Pool } from 'pg';
+
+export type DeviceValue = DeviceKey & { value: boolean };
+
+// One statement, so that a crash cannot separate an alarm from the device value
+// that caused it or from its outbox row. The join skips deleted accounts, and
+// `on conflict` makes a retry harmless after a lost commit response.
+const WRITE_BATCH_SQL = `
+  with inserted as (
+    insert into events (id, account_id, name, payload)
+    select event.id, event."accountId", event.name, event.payload
+    from rows from (
+      json_to_recordset($1) as (id uuid, "accountId" uuid, name text, payload text)
+    ) with ordinality as event
+    join accounts on accounts.id = event."accountId"
+    order by event.ordinality
+    on conflict (id) do nothing
+    returning account_id, name, payload
+  ), updated as (
+    update devices set last_value = change.value
+    from json_to_recordset($2)
+      as change("accountId" uuid, "serverId" uuid, "entityId" text, value boolean)
+    where (account_id, server_id, entity_id)
+        = (change."accountId", change."serverId", change."entityId")
+      and last_value is distinct from change.value
+  )
+  insert into pending_shares (account_id, alarm)
+  select account_id, payload::json
+  from inserted join squad_members using (account_id)
+  where name = 'alarm'`;
+
+/** Stores events and device values, and returns the number of new outbox rows. */
+export async function writeBatch(
+  pool: Pool,
+  eventRows: EventRow[],
+  deviceValues: DeviceValue[],
+): Promise<number> {
+  // Drizzle cannot prepare raw SQL, and this statement precedes every alarm.
+  const { rowCount } = await pool.query({
+    name: 'write_batch',
+    text: WRITE_BATCH_SQL,
+    values: [JSON.stringify(eventRows), JSON.stringify(deviceValues)],
+  });
+  return rowCount ?? 0;
+}

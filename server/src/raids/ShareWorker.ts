@@ -1,0 +1,101 @@
+import { findServerForAlarm } from '@breachbell/domain';
+import { eq } from 'drizzle-orm';
+import { runTransaction, type Queryable } from '../db/database';
+import { events, pendingShares } from '../db/schema';
+import { listServerRows } from '../servers/queries';
+import { BatchQueue } from '../utils/BatchQueue';
+import { shareAlarm } from './shareAlarm';
+import { publishRaidUpdate, type RaidUpdate } from './squadAlarms';
+import type { EventDelivery } from '../events/EventDelivery';
+import type { CoreServices } from '../services';
+
+// Fewer than the pool's connections, so that a burst does not block requests.
+const CONCURRENT_TRANSACTION_COUNT = 4;
+
+type PendingShare = typeof pendingShares.$inferSelect;
+
+async function takePendingShare(
+  transaction: Queryable,
+): Promise<PendingShare | undefined> {
+  const oldestId = transaction
+    .select({ id: pendingShares.id })
+    .from(pendingShares)
+    .orderBy(pendingShares.id)
+    .limit(1)
+    .for('update', { skipLocked: true });
+  const [share] = await transaction
+    .delete(pendingShares)
+    .where(eq(pendingShares.id, oldestId))
+    .returning();
+  return share;
+}
+
+async function shareStoredAlarm(
+  transaction: Queryable,
+  { accountId, alarm }: PendingShare,
+): Promise<RaidUpdate | null> {
+  const servers = await listServerRows(transaction, accountId);
+  const server = findServerForAlarm(servers, alarm.gameServer);
+  if (!server || alarm.isTest) {
+    return null;
+  }
+  const update = await shareAlarm(transaction, server, {
+    ...alarm,
+    id: alarm.eventId,
+  });
+  if (update) {
+    // The sender counts as delivered when this event is acknowledged.
+    await transaction
+      .update(events)
+      .set({ raidId: update.raidId })
+      .where(eq(events.id, alarm.eventId));
+  }
+  return update;
+}
+
+/** Offers the alarms in the `pending_shares` outbox to their squads. */
+export class ShareWorker {
+  private readonly runQueue: BatchQueue<void>;
+
+  constructor(
+    private readonly services: CoreServices,
+    private readonly eventDelivery: EventDelivery,
+  ) {
+    this.runQueue = new BatchQueue('shares', services.logger, () =>
+      this.shareAllAlarms(),
+    );
+  }
+
+  processOutbox(): Promise<void> {
+    return this.runQueue.addItem();
+  }
+
+  waitUntilIdle(): Promise<void> {
+    return this.runQueue.waitUntilEmpty();
+  }
+
+  private async shareAllAlarms(): Promise<void> {
+    const shareCount = await this.services.db.$count(pendingShares);
+    const length = Math.min(shareCount, CONCURRENT_TRANSACTION_COUNT);
+    await Promise.all(
+      Array.from({ length }, () => this.shareAlarmsInSequence()),
+    );
+  }
+
+  private async shareAlarmsInSequence(): Promise<void> {
+    const { db, io } = this.services;
+    while (true) {
+      const result = await runTransaction(db, async (transaction) => {
+        const share = await takePendingShare(transaction);
+        return share && { update: await shareStoredAlarm(transaction, share) };
+      });
+      if (!result) {
+        return;
+      }
+      publishRaidUpdate(
+        { io, eventDelivery: this.eventDelivery },
+        result.update,
+      );
+    }
+  }
+}

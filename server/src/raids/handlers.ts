@@ -1,0 +1,37 @@
+import { createRouter } from '../http/router';
+import { listRaids } from './queries';
+import { resendAlert, saveRaidResponse } from './responses';
+import * as routes from './routes';
+import { shareUploadedAlarm } from './shareAlarm';
+import { publishRaidUpdate } from './squadAlarms';
+
+export const raidsRouter = createRouter();
+
+raidsRouter.openapi(routes.uploadAlarm, async (c) => {
+  const { services } = c.env;
+  const alarm = c.req.valid('json');
+  const update = await shareUploadedAlarm(services.db, c.var.accountId, alarm);
+  publishRaidUpdate(services, update);
+  return c.body(null, 204);
+});
+
+raidsRouter.openapi(routes.listRaids, async (c) => {
+  const raids = await listRaids(c.env.services.db, c.var.accountId);
+  return c.json({ raids }, 200);
+});
+
+raidsRouter.openapi(routes.saveRaidResponse, async (c) => {
+  const { services } = c.env;
+  const response = c.req.valid('json');
+  const update = await saveRaidResponse(services.db, c.var.accountId, response);
+  publishRaidUpdate(services, update);
+  return c.body(null, 204);
+});
+
+raidsRouter.openapi(routes.resendAlert, async (c) => {
+  const { services } = c.env;
+  const { raidId } = c.req.valid('param');
+  const update = await resendAlert(services.db, c.var.accountId, raidId);
+  publishRaidUpdate(services, update);
+  return c.body(null, 204);
+});

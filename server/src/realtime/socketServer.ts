@@ -1,0 +1,43 @@
+import { Server } from 'socket.io';
+import { MAX_MESSAGE_BYTES } from '../limits/sizeLimits';
+import { isPhoneLocal, listLocalAccountIds } from './phones';
+import { createPostgresAdapter } from './postgresAdapter';
+import type { SocketServer } from './types';
+import type { Config } from '../config';
+import type { Logger } from 'pino';
+
+const AUTHENTICATION_TIMEOUT_MS = 15_000;
+
+export function createSocketServer(config: Config, logger: Logger) {
+  const { adapter, closePools } = createPostgresAdapter(
+    config.DATABASE_URL,
+    logger,
+    announceLocalPhones,
+  );
+  const io: SocketServer = new Server({
+    adapter,
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    connectTimeout: AUTHENTICATION_TIMEOUT_MS,
+    pingInterval: config.PING_INTERVAL_MS,
+    pingTimeout: config.PING_TIMEOUT_MS,
+  });
+
+  /** Makes the other processes send their current state to these phones. */
+  function announceLocalPhones(): void {
+    io.serverSideEmit(
+      'phonesConnected',
+      listLocalAccountIds(io).filter((accountId) =>
+        isPhoneLocal(io, accountId),
+      ),
+    );
+  }
+
+  async function closeSocketServer(): Promise<void> {
+    await io.close();
+    await closePools();
+  }
+
+  return { io, closeSocketServer };
+}

@@ -1,0 +1,60 @@
+import { ConnectionIndex } from './connections/ConnectionIndex';
+import { ConnectionManager } from './connections/ConnectionManager';
+import { GameRequestRouter } from './connections/GameRequestRouter';
+import { WatchRegistry } from './connections/WatchRegistry';
+import { EventDelivery } from './events/EventDelivery';
+import { EventWriter } from './events/EventWriter';
+import { ShareWorker } from './raids/ShareWorker';
+import type { Config } from './config';
+import type { AddressPolicy } from './connections/addressPolicy';
+import type { Database } from './db/database';
+import type { RateLimiters } from './limits/rateLimiters';
+import type { SocketServer } from './realtime/types';
+import type { Cipher } from './utils/Cipher';
+import type { Scheduler } from '@breachbell/companion';
+import type { Logger } from 'pino';
+
+export interface CoreServices {
+  config: Config;
+  logger: Logger;
+  db: Database;
+  io: SocketServer;
+  cipher: Cipher;
+  rateLimiters: RateLimiters;
+  isAddressAllowed: AddressPolicy;
+  scheduler: Scheduler;
+}
+
+/** What request and socket handlers work with. One set exists per process. */
+export interface Services extends CoreServices {
+  eventDelivery: EventDelivery;
+  shareWorker: ShareWorker;
+  eventWriter: EventWriter;
+  heldConnections: ConnectionIndex;
+  watches: WatchRegistry;
+  gameRequests: GameRequestRouter;
+  connectionManager: ConnectionManager;
+}
+
+export function createServices(core: CoreServices): Services {
+  const eventDelivery = new EventDelivery(core);
+  const shareWorker = new ShareWorker(core, eventDelivery);
+  const eventWriter = new EventWriter(core, eventDelivery, shareWorker);
+  const heldConnections = new ConnectionIndex();
+  const watches = new WatchRegistry(core, heldConnections);
+  return {
+    ...core,
+    eventDelivery,
+    shareWorker,
+    eventWriter,
+    heldConnections,
+    watches,
+    gameRequests: new GameRequestRouter(core, heldConnections),
+    connectionManager: new ConnectionManager(
+      core,
+      eventWriter,
+      heldConnections,
+      watches,
+    ),
+  };
+}

@@ -1,0 +1,63 @@
+import { ApiError } from '../errors';
+import { createRouter } from '../http/router';
+import { consumeRateLimit } from '../limits/rateLimiters';
+import { notifyMembers, notifySquad } from './notices';
+import {
+  createSquad,
+  findSquad,
+  joinSquad,
+  removeMember,
+  replaceInviteCode,
+} from './queries';
+import * as routes from './routes';
+import type { Squad } from './schemas';
+import type { Services } from '../services';
+
+/** Notifies the account's squad of a change, and returns its new state. */
+async function publishSquad(
+  services: Services,
+  accountId: string,
+): Promise<Squad> {
+  await notifySquad(services, accountId, 'members');
+  const squad = await findSquad(services.db, accountId);
+  if (!squad) {
+    throw new ApiError('notFound', 'The account was removed from the squad');
+  }
+  return squad;
+}
+
+export const squadsRouter = createRouter();
+
+squadsRouter.openapi(routes.getSquad, async (c) => {
+  const squad = await findSquad(c.env.services.db, c.var.accountId);
+  return c.json({ squad }, 200);
+});
+
+squadsRouter.openapi(routes.createSquad, async (c) => {
+  const { services } = c.env;
+  await createSquad(services.db, c.var.accountId, c.req.valid('json'));
+  return c.json(await publishSquad(services, c.var.accountId), 200);
+});
+
+squadsRouter.openapi(routes.joinSquad, async (c) => {
+  const { services } = c.env;
+  const { accountId, clientAddress } = c.var;
+  await consumeRateLimit(services.rateLimiters.accountJoins, accountId);
+  await consumeRateLimit(services.rateLimiters.addressJoins, clientAddress);
+  await joinSquad(services.db, accountId, c.req.valid('json'));
+  return c.json(await publishSquad(services, accountId), 200);
+});
+
+squadsRouter.openapi(routes.replaceInviteCode, async (c) => {
+  const { services } = c.env;
+  await replaceInviteCode(services.db, c.var.accountId);
+  return c.json(await publishSquad(services, c.var.accountId), 200);
+});
+
+squadsRouter.openapi(routes.removeMember, async (c) => {
+  const { db, io } = c.env.services;
+  const { memberId } = c.req.valid('param');
+  const members = await removeMember(db, c.var.accountId, memberId);
+  notifyMembers(io, members, 'members');
+  return c.body(null, 204);
+});
