@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const rejectionReasonSchema = z.enum([
+export const rejectionReasonSchema = z.enum([
   'playerTokenRefused',
   'companionTokenExpired',
   'sessionRefused',

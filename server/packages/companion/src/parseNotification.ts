@@ -35,7 +35,7 @@ export interface PushAlarm {
 export type ParsedNotification =
   { type: 'pairing'; pairing: Pairing } | { type: 'alarm'; alarm: PushAlarm };
 
-const DEFAULT_ALARM_TITLE = 'Alarm';
+export const DEFAULT_ALARM_TITLE = 'Alarm';
 
 const DEVICES_BY_ENTITY_TYPE = {
   1: { type: 'switch', name: 'Smart Switch' },

@@ -1,0 +1,146 @@
+import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SimulatedGameServer } from './game/SimulatedGameServer';
+import { LOOPBACK_ADDRESS } from './httpServer';
+import { TEST_PLAYERS, type ServerDefinition } from './sampleData';
+import { SampleDevice } from './SampleDevice';
+import { scheduleAction } from './scheduleAction';
+import type {
+  CompanionAccount,
+  Notification,
+} from './companion/CompanionAccount';
+import type { RequestLog } from './RequestLog';
+import type { GameServer } from '@breachbell/companion';
+
+// Constant, so that pairings stay valid after a simulator restart.
+const INITIAL_PLAYER_TOKEN = -1_234_567_890;
+// The game's total limit. Its limit of 5 per IP would count all of loopback.
+const MAX_CONNECTIONS = 500;
+
+/** A game server together with the notifications that it sends to players. */
+export class SampleServer {
+  readonly gameServer: SimulatedGameServer;
+  readonly devices: SampleDevice[];
+  readonly pairedAccounts = new Set<CompanionAccount>();
+  private port: number | null = null;
+  private cancelRestart = () => {};
+
+  constructor(
+    readonly definition: ServerDefinition,
+    requestLog: RequestLog,
+    alarmCooldownMs: number,
+  ) {
+    this.gameServer = new SimulatedGameServer({
+      world: definition.world,
+      limits: { maxConnectionsPerIp: MAX_CONNECTIONS },
+      onRequest: (request) =>
+        requestLog.recordRequest({ ...request, serverKey: definition.key }),
+    });
+    TEST_PLAYERS.forEach(({ steamId }, index) =>
+      this.playerTokens.set(steamId, INITIAL_PLAYER_TOKEN + index),
+    );
+    this.devices = definition.devices.map(
+      (device) => new SampleDevice(device, this, alarmCooldownMs),
+    );
+  }
+
+  get identity(): GameServer {
+    return {
+      gameServerId: this.definition.gameServerId,
+      ip: this.port === null ? null : LOOPBACK_ADDRESS,
+      port: this.port,
+      name: this.definition.world.name,
+    };
+  }
+
+  private get playerTokens(): Map<string, number> {
+    return this.gameServer.world.playerTokens;
+  }
+
+  async listen(): Promise<void> {
+    if (this.definition.hasAddress) {
+      this.port = await this.gameServer.listen();
+    }
+  }
+
+  pair(account: CompanionAccount): void {
+    this.sendPairing(account, {
+      title: this.identity.name,
+      message: 'Tap to pair with this server.',
+      data: { type: 'server' },
+    });
+  }
+
+  /** The next pairing carries the new token. */
+  replacePlayerToken({ player }: CompanionAccount): void {
+    this.playerTokens.set(player.steamId, randomInt(-(2 ** 31), 2 ** 31));
+    // An idle client would otherwise notice only at its next getInfo.
+    this.gameServer.terminateSockets();
+  }
+
+  setDirectRouteBlocked(isBlocked: boolean): void {
+    this.gameServer.isDirectRouteBlocked = isBlocked;
+    if (isBlocked) {
+      this.gameServer.terminateSockets('direct');
+    }
+  }
+
+  stop(): void {
+    this.cancelRestart();
+    this.gameServer.stop();
+  }
+
+  restart(downtimeMs: number): void {
+    this.stop();
+    this.cancelRestart = scheduleAction(downtimeMs, () =>
+      this.gameServer.start(),
+    );
+  }
+
+  async wipe(): Promise<void> {
+    this.stop();
+    this.devices.forEach((device) => device.destroy());
+    // `wipeTime` has a resolution of one second. The downtime separates it
+    // from the pairings before and after the wipe.
+    const wipeTime = Math.ceil((Date.now() + 1) / 1000) * 1000;
+    this.gameServer.world.wipeTime = wipeTime;
+    await sleep(wipeTime + 1000 - Date.now());
+    this.gameServer.start();
+  }
+
+  sendPairing(
+    account: CompanionAccount,
+    pairing: Omit<Notification, 'channel' | 'sentAt'>,
+  ): void {
+    const playerId = account.player.steamId;
+    const playerToken = String(this.playerTokens.get(playerId));
+    this.pairedAccounts.add(account);
+    this.sendNotification(account, {
+      ...pairing,
+      channel: 'pairing',
+      sentAt: Date.now(),
+      data: { ...pairing.data, playerId, playerToken },
+    });
+  }
+
+  sendNotification(
+    account: CompanionAccount,
+    notification: Notification,
+  ): void {
+    const { name, ip, port } = this.identity;
+    account.addNotification({
+      ...notification,
+      data: {
+        id: this.definition.gameServerId,
+        name,
+        desc: '',
+        img: '',
+        logo: '',
+        url: '',
+        ip: ip ?? '',
+        port: String(port ?? 0),
+        ...notification.data,
+      },
+    });
+  }
+}

@@ -1,0 +1,65 @@
+import { Hono } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import { z } from 'zod';
+import { triggerOptionsSchema, type SampleDevice } from '../SampleDevice';
+import {
+  createAction,
+  emptyBodySchema,
+  playerBodySchema,
+} from './createAction';
+import type { Simulation } from '../Simulation';
+import type { DeviceType } from '@breachbell/companion';
+
+const upkeepSchema = z.strictObject({ hours: z.number().min(0).max(1_000) });
+
+function assertDeviceType(
+  device: SampleDevice,
+  expectedType: DeviceType,
+): void {
+  const type = device.state?.type ?? 'a destroyed device';
+  if (type !== expectedType) {
+    throw new HTTPException(409, {
+      message: `device type must be ${expectedType}, received ${type}`,
+    });
+  }
+}
+
+export function createDeviceRoutes(simulation: Simulation) {
+  return new Hono()
+    .basePath('/:serverKey/devices/:deviceKey')
+    .post(
+      '/pair',
+      createAction(
+        playerBodySchema,
+        ({ steamId }, { serverKey, deviceKey }) => {
+          const account = simulation.registry.getAccount(steamId);
+          simulation.getDevice(serverKey, deviceKey).pair(account);
+        },
+      ),
+    )
+    .post(
+      '/trigger',
+      createAction(
+        triggerOptionsSchema,
+        (options, { serverKey, deviceKey }) => {
+          const device = simulation.getDevice(serverKey, deviceKey);
+          assertDeviceType(device, 'alarm');
+          device.trigger(options);
+        },
+      ),
+    )
+    .post(
+      '/upkeep',
+      createAction(upkeepSchema, ({ hours }, { serverKey, deviceKey }) => {
+        const device = simulation.getDevice(serverKey, deviceKey);
+        assertDeviceType(device, 'storage');
+        device.setUpkeep(hours);
+      }),
+    )
+    .post(
+      '/destroy',
+      createAction(emptyBodySchema, (_, { serverKey, deviceKey }) =>
+        simulation.getDevice(serverKey, deviceKey).destroy(),
+      ),
+    );
+}
