@@ -4,6 +4,7 @@ import { RequestLog } from './RequestLog';
 import { SERVER_DEFINITIONS } from './sampleData';
 import { SampleServer } from './SampleServer';
 import type { SampleDevice } from './SampleDevice';
+import type { TeammateRegistry } from './teammates/TeammateRegistry';
 
 function getByKey<Item extends { definition: { key: string } }>(
   items: Item[],
@@ -22,16 +23,19 @@ function getByKey<Item extends { definition: { key: string } }>(
 /** The simulator's whole state. */
 export class Simulation {
   readonly requestLog = new RequestLog();
-  registry = new AccountRegistry();
+  accountRegistry = new AccountRegistry();
   servers: SampleServer[] = [];
 
-  constructor(private readonly alarmCooldownMs: number) {}
+  constructor(
+    private readonly alarmCooldownMs: number,
+    readonly teammates: TeammateRegistry,
+  ) {}
 
   /** Replaces all state with the sample data. */
   async reset(): Promise<void> {
     await this.close();
     this.requestLog.clear();
-    this.registry = new AccountRegistry();
+    this.accountRegistry = new AccountRegistry();
     this.servers = SERVER_DEFINITIONS.map(
       (definition) =>
         new SampleServer(definition, this.requestLog, this.alarmCooldownMs),
@@ -40,6 +44,7 @@ export class Simulation {
   }
 
   async close(): Promise<void> {
+    await this.teammates.removeTeammates();
     await Promise.all(this.servers.map(({ gameServer }) => gameServer.close()));
   }
 

@@ -15,6 +15,7 @@ import {
 } from './httpServer';
 import { createPageRoutes } from './page/pageRoutes';
 import { Simulation } from './Simulation';
+import { TeammateRegistry } from './teammates/TeammateRegistry';
 import type { RateLimit } from '@breachbell/companion';
 
 const LOOPBACK_ORIGIN =
@@ -38,7 +39,10 @@ interface SimulatorOptions {
 }
 
 export async function startSimulator(options: SimulatorOptions = {}) {
-  const simulation = new Simulation(options.alarmCooldownMs ?? 0);
+  const simulation = new Simulation(
+    options.alarmCooldownMs ?? 0,
+    new TeammateRegistry(options.backendUrl),
+  );
   const app = new Hono()
     .use(
       cors({

@@ -12,7 +12,7 @@ type Handshake =
   | { status: 403 | 404 | 418 | 423 | 502; server?: SampleServer };
 
 export function evaluateHandshake(
-  { registry, servers }: Simulation,
+  { accountRegistry, servers }: Simulation,
   url: string,
   [protocol, encodedToken = '']: string[],
 ): Handshake {
@@ -24,7 +24,7 @@ export function evaluateHandshake(
     ({ definition }) => path === `/socket/${definition.gameServerId}`,
   );
   const token = Buffer.from(encodedToken, 'base64url').toString();
-  const authentication = registry.authenticateToken(
+  const authentication = accountRegistry.authenticateToken(
     protocol === AUTH_PROTOCOL ? token : '',
   );
   // The service checks the token before the server ID.

@@ -71,7 +71,7 @@ export function createLoginRoutes(simulation: Simulation) {
           renderFailurePage('Sign in from an app on a phone.'),
         );
       }
-      const token = simulation.registry.signIn(steamId);
+      const token = simulation.accountRegistry.signIn(steamId);
       const url = `${APP_URL}?${new URLSearchParams({ steamId, token })}`;
       return isFramed
         ? context.html(renderFramedRedirectPage(url))

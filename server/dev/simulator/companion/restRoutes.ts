@@ -27,7 +27,8 @@ export function createRestRoutes(
 
   async function authenticateRequest(request: HonoRequest) {
     const { AuthToken } = await parseBody(request, authenticationSchema);
-    const authentication = simulation.registry.authenticateToken(AuthToken);
+    const authentication =
+      simulation.accountRegistry.authenticateToken(AuthToken);
     if (authentication.status !== 200) {
       throw new HTTPException(authentication.status);
     }

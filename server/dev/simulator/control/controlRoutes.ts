@@ -10,6 +10,7 @@ import {
 import { createDeviceRoutes } from './deviceRoutes';
 import { createServerRoutes } from './serverRoutes';
 import { getState } from './state';
+import { createTeammateRoutes } from './teammateRoutes';
 import type { CompanionAccount } from '../companion/CompanionAccount';
 import type { Simulation } from '../Simulation';
 
@@ -23,7 +24,7 @@ export function createControlRoutes(simulation: Simulation) {
 
   function createAccountAction(action: (account: CompanionAccount) => void) {
     return createAction(playerBodySchema, ({ steamId }) =>
-      action(simulation.registry.getAccount(steamId)),
+      action(simulation.accountRegistry.getAccount(steamId)),
     );
   }
 
@@ -56,5 +57,6 @@ export function createControlRoutes(simulation: Simulation) {
       createAccountAction((account) => account.unlock()),
     )
     .route('/servers', createServerRoutes(simulation))
-    .route('/servers', createDeviceRoutes(simulation));
+    .route('/servers', createDeviceRoutes(simulation))
+    .route('/teammates', createTeammateRoutes(simulation));
 }

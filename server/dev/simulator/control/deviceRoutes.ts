@@ -32,7 +32,7 @@ export function createDeviceRoutes(simulation: Simulation) {
       createAction(
         playerBodySchema,
         ({ steamId }, { serverKey, deviceKey }) => {
-          const account = simulation.registry.getAccount(steamId);
+          const account = simulation.accountRegistry.getAccount(steamId);
           simulation.getDevice(serverKey, deviceKey).pair(account);
         },
       ),

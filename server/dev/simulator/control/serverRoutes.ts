@@ -40,19 +40,22 @@ export function createServerRoutes(simulation: Simulation) {
   }
 
   addAction('pair', playerBodySchema, (server, { steamId }) =>
-    server.pair(simulation.registry.getAccount(steamId)),
+    server.pair(simulation.accountRegistry.getAccount(steamId)),
   );
   addAction('refuse-token', playerBodySchema, (server, { steamId }) =>
-    server.replacePlayerToken(simulation.registry.getAccount(steamId)),
+    server.replacePlayerToken(simulation.accountRegistry.getAccount(steamId)),
   );
   addAction('plugin-alarm', pluginAlarmSchema, (server, body) =>
-    server.sendNotification(simulation.registry.getAccount(body.steamId), {
-      channel: 'alarm',
-      sentAt: Date.now() - body.ageMs,
-      title: body.title,
-      message: body.message,
-      data: {},
-    }),
+    server.sendNotification(
+      simulation.accountRegistry.getAccount(body.steamId),
+      {
+        channel: 'alarm',
+        sentAt: Date.now() - body.ageMs,
+        title: body.title,
+        message: body.message,
+        data: {},
+      },
+    ),
   );
   addAction('stop', emptyBodySchema, (server) => server.stop());
   addAction('start', emptyBodySchema, ({ gameServer }) => gameServer.start());

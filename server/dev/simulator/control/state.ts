@@ -2,6 +2,7 @@ import type { CompanionAccount } from '../companion/CompanionAccount';
 import type { SampleDevice } from '../SampleDevice';
 import type { SampleServer } from '../SampleServer';
 import type { Simulation } from '../Simulation';
+import type { SimulatedTeammate } from '../teammates/SimulatedTeammate';
 
 function getAccountState(account: CompanionAccount) {
   return {
@@ -50,16 +51,26 @@ function getServerState(server: SampleServer, account: CompanionAccount) {
   };
 }
 
+function getTeammateState(teammate: SimulatedTeammate) {
+  return {
+    name: teammate.name,
+    response: teammate.settings.response,
+    receivedAlarmCount: teammate.receivedEventIds.size,
+  };
+}
+
 /** `account` and each `isPaired` refer to the player who signed in last. */
-export function getState({ registry, servers }: Simulation) {
-  const account = registry.getAccount();
+export function getState({ accountRegistry, servers, teammates }: Simulation) {
+  const account = accountRegistry.getAccount();
   return {
     account: getAccountState(account),
-    accounts: registry.accounts.map(getAccountState),
+    accounts: accountRegistry.accounts.map(getAccountState),
     servers: servers.map((server) => getServerState(server, account)),
+    teammates: teammates.listTeammates().map(getTeammateState),
   };
 }
 
 export type SimulatorState = ReturnType<typeof getState>;
+export type TeammateState = ReturnType<typeof getTeammateState>;
 export type ServerState = ReturnType<typeof getServerState>;
 export type DeviceState = ReturnType<typeof getDeviceState>;

@@ -19,6 +19,7 @@ const TIME_SINCE_SPAWN_MS = 2 * 3_600_000;
 const TIME_SINCE_DEATH_MS = 3 * 60_000;
 const WOOD_STACK = { itemId: -151838493, quantity: 1000 };
 
+export const ISLAND_MAP_SIZE = island.mapSize;
 export const ISLAND_MAP = AppMap.create({
   ...island,
   jpgImage: readFileSync(new URL('../fixtures/island.jpg', import.meta.url)),
@@ -42,7 +43,7 @@ function getPosition({ x, y, orbitRadius }: Placement): Position {
 export function buildInfo({ settings, wipeTime }: GameWorld): AppInfo {
   return AppInfo.create({
     name: settings.name,
-    mapSize: island.mapSize,
+    mapSize: ISLAND_MAP_SIZE,
     wipeTime: getUnixSeconds(wipeTime),
     players: settings.playerCount,
     maxPlayers: settings.maxPlayerCount,

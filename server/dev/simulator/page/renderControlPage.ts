@@ -3,6 +3,7 @@ import { renderBadge, renderButton, renderCardHeader } from './components';
 import { renderDocument, type Html } from './renderDocument';
 import { renderFirstAlarmSteps } from './renderFirstAlarmSteps';
 import { renderServerCard } from './renderServerCard';
+import { renderTeammateCard } from './renderTeammateCard';
 import type { SimulatorState } from '../control/state';
 
 function renderAccountStatus(account: SimulatorState['account']): Html {
@@ -66,6 +67,7 @@ export function renderControlPage(
         ${[
           renderFirstAlarmSteps(state),
           ...state.servers.map(renderServerCard),
+          renderTeammateCard(state.teammates),
           renderAccountCard(state.account),
           renderRequestCard(requestCounts),
         ]}
