@@ -2,7 +2,7 @@ import { createServer } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
-import { cors } from 'hono/cors';
+import { allowBrowserPreview } from './allowBrowserPreview';
 import { attachCompanionSocket } from './companion/companionSocket';
 import { createLoginRoutes } from './companion/loginRoutes';
 import { createRestRoutes } from './companion/restRoutes';
@@ -17,9 +17,6 @@ import { createPageRoutes } from './page/pageRoutes';
 import { Simulation } from './Simulation';
 import { TeammateRegistry } from './teammates/TeammateRegistry';
 import type { RateLimit } from '@breachbell/companion';
-
-const LOOPBACK_ORIGIN =
-  /^http:\/\/(?:localhost|127\.0\.0\.1|\[::1\])(?::\d+)?$/;
 
 /** Lets development builds and tests read the history every second. */
 export const RELAXED_HISTORY_RATE_LIMIT: RateLimit = {
@@ -44,12 +41,7 @@ export async function startSimulator(options: SimulatorOptions = {}) {
     new TeammateRegistry(options.backendUrl),
   );
   const app = new Hono()
-    .use(
-      cors({
-        origin: (origin) => (LOOPBACK_ORIGIN.test(origin) ? origin : null),
-        exposeHeaders: ['Date', 'Retry-After'],
-      }),
-    )
+    .use(allowBrowserPreview)
     .use(bodyLimit({ maxSize: MAX_REQUEST_BYTES }))
     .route('/', createPageRoutes(simulation))
     .route('/', createLoginRoutes(simulation))

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { startPairedSession, waitFor } from './support';
+import { startPairedSession } from './support';
 
 describe.each([
   ['direct', 'ironwood', 'core-seismic', 'compound-lights'],
@@ -13,9 +13,9 @@ describe.each([
 
     await simulator.post(`${devicePath}/trigger`);
 
-    await waitFor(() =>
-      expect(latest.alarm?.entityId).toBe(latest.device.entityId),
-    );
+    await expect
+      .poll(() => latest.alarm?.entityId)
+      .toBe(latest.device.entityId);
   });
 
   it('turns a switch on', async () => {
@@ -35,7 +35,7 @@ describe.each([
     await simulator.post(`${serverPath}/refuse-token`);
     session.reconnect();
 
-    await waitFor(() => expect(latest.state.reason).toBe('playerTokenRefused'));
+    await expect.poll(() => latest.state.reason).toBe('playerTokenRefused');
   });
 
   it('cannot connect to a stopped server', async () => {
@@ -47,9 +47,7 @@ describe.each([
     await simulator.post(`${serverPath}/stop`);
     session.reconnect();
 
-    await waitFor(() =>
-      expect(latest.state.failedAttemptCount).toBeGreaterThan(0),
-    );
+    await expect.poll(() => latest.state.failedAttemptCount).toBeGreaterThan(0);
   });
 
   it('subscribes with one handshake and two requests', async () => {
@@ -85,11 +83,9 @@ describe('GameSession with the sample data', () => {
 
     session.setPollingTopics(['markers']);
 
-    await waitFor(() =>
-      expect(new Set(latest.markers?.map(({ kind }) => kind))).toEqual(
-        new Set(['player', 'vending', 'event']),
-      ),
-    );
+    await expect
+      .poll(() => new Set(latest.markers?.map(({ kind }) => kind)))
+      .toEqual(new Set(['player', 'vending', 'event']));
   });
 
   it('sees a tool cupboard start to decay', async () => {
@@ -100,24 +96,25 @@ describe('GameSession with the sample data', () => {
 
     await simulator.post(`${devicePath}/upkeep`, { hours: 0 });
 
-    await waitFor(() =>
-      expect(latest.device.storage).toMatchObject({
+    await expect
+      .poll(() => latest.device.storage)
+      .toMatchObject({
         usedSlotCount: 14,
         upkeepExpiresAt: null,
-      }),
-    );
+      });
   });
 
   it('sees a wipe that is later than the pairing', async () => {
-    const { simulator, latest, serverPath } = await startPairedSession(
+    const { simulator, session, latest, serverPath } = await startPairedSession(
       'ironwood',
       'core-seismic',
     );
     const pairedAt = Date.now();
 
     await simulator.post(`${serverPath}/wipe`);
+    session.reconnect();
 
-    await waitFor(() => expect(latest.info.wipeTime).toBeGreaterThan(pairedAt));
+    await expect.poll(() => latest.info.wipeTime).toBeGreaterThan(pairedAt);
   });
 
   it('raises an alarm that stays powered while a half-open socket is replaced', async () => {
@@ -128,7 +125,7 @@ describe('GameSession with the sample data', () => {
 
     session.reconnect();
 
-    await waitFor(() => expect(latest.alarm).toBeDefined());
+    await expect.poll(() => latest.alarm).toBeDefined();
   });
 
   it.each([
@@ -145,9 +142,9 @@ describe('GameSession with the sample data', () => {
       await simulator.post(`/control/account/${action}`);
       session.reconnect();
 
-      await waitFor(() =>
-        expect(latest.state).toEqual({ state: 'rejected', reason }),
-      );
+      await expect
+        .poll(() => latest.state)
+        .toEqual({ state: 'rejected', reason });
     },
   );
 });

@@ -3,7 +3,7 @@ import {
   parseNotification,
   timerScheduler,
 } from '@breachbell/companion';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import {
   RELAXED_HISTORY_RATE_LIMIT,
@@ -14,10 +14,6 @@ const RETURN_URL = '/app?returnUrl=rust-plus://rust-auth-session';
 const CHANNEL_IDS = { 1001: 'pairing', 1004: 'alarm' };
 
 export const STEAM_ID = '76561198000000042';
-
-export function waitFor(assertion) {
-  return vi.waitFor(assertion, { timeout: 15_000, interval: 20 });
-}
 
 export function getProtocols(token) {
   return ['rustplus.auth.v1', Buffer.from(token).toString('base64url')];
