@@ -47,7 +47,10 @@ export async function startBackend({
   scheduler = timerScheduler,
 }: BackendOptions): Promise<Backend> {
   const db = createDatabase(createPool(config.DATABASE_URL, POOL_SIZE, logger));
-  const { io, closeSocketServer } = createSocketServer(config, logger);
+  const { io, adapterReady, closeSocketServer } = createSocketServer(
+    config,
+    logger,
+  );
   const services = createServices({
     config,
     logger,
@@ -60,6 +63,7 @@ export async function startBackend({
   });
   registerSocketHandlers(services);
   await services.connectionManager.renewLease().catch(throwDatabaseUrlError);
+  await adapterReady;
 
   const app = createApp(middleware);
   const httpServer = createServer(

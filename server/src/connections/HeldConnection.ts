@@ -61,7 +61,9 @@ export class HeldConnection {
     this.forwarder = new StateForwarder(io, this.row, this.session);
     this.session.setDevices(settings.devices);
     // A rejected token is tried again only after `server:connect`.
-    if (this.row.status.state !== 'rejected') {
+    if (this.row.status.state === 'rejected') {
+      this.forwarder.sendSnapshot();
+    } else {
       this.session.start();
     }
   }

@@ -33,6 +33,10 @@ export function createPostgresAdapter(
     // The adapter abandons a disconnected listener, which would fill the pool.
     client.once('end', () => client.release(true));
   });
+  // The listener's first query is LISTEN.
+  const adapterReady = new Promise<void>((resolve) => {
+    listenerPool.on('acquire', (client) => client.once('drain', resolve));
+  });
   // The adapter listens through `connect` and publishes through `query`.
   const pool = Object.assign(listenerPool, {
     query: publisherPool.query.bind(publisherPool),
@@ -40,6 +44,7 @@ export function createPostgresAdapter(
 
   return {
     adapter: createAdapter(pool, { errorHandler: handleError }),
+    adapterReady,
     async closePools(): Promise<void> {
       // `end()` discards queued messages; this query completes after them.
       await publisherPool.query('select 1').catch(handleError);

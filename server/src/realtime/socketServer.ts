@@ -9,10 +9,13 @@ import type { Logger } from 'pino';
 const AUTHENTICATION_TIMEOUT_MS = 15_000;
 
 export function createSocketServer(config: Config, logger: Logger) {
-  const { adapter, closePools } = createPostgresAdapter(
+  const { adapter, adapterReady, closePools } = createPostgresAdapter(
     config.DATABASE_URL,
     logger,
-    announceLocalPhones,
+    () => {
+      announceLocalPhones();
+      io.serverSideEmit('adapterRecovered');
+    },
   );
   const io: SocketServer = new Server({
     adapter,
@@ -23,6 +26,8 @@ export function createSocketServer(config: Config, logger: Logger) {
     pingInterval: config.PING_INTERVAL_MS,
     pingTimeout: config.PING_TIMEOUT_MS,
   });
+
+  io.on('adapterRecovered', announceLocalPhones);
 
   /** Makes the other processes send their current state to these phones. */
   function announceLocalPhones(): void {
@@ -39,5 +44,5 @@ export function createSocketServer(config: Config, logger: Logger) {
     await closePools();
   }
 
-  return { io, closeSocketServer };
+  return { io, adapterReady, closeSocketServer };
 }

@@ -15,6 +15,7 @@ type ServerEvents = {
 /** Messages between processes. The adapter can lose or reorder any of them. */
 interface ClusterEvents {
   phonesConnected(accountIds: string[]): void;
+  adapterRecovered(): void;
   eventsStored(keys: EventKey[]): void;
   connectionsChanged(accountId: string): void;
   connectionRequested(key: ServerKey): void;

@@ -1,0 +1,161 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { listPendingEvents, setUpBackend } from '../support/backend';
+import { connectPhone } from '../support/phone';
+import {
+  buildPairingPush,
+  createClient,
+  createPlayer,
+  expectError,
+} from '../support/player';
+
+const FIELDS = {
+  title: 'Raid 🔥',
+  message: 'Gate destroyed',
+  serverName: 'EU Main',
+};
+
+const backend = setUpBackend();
+let player;
+let phone;
+
+beforeEach(async () => {
+  player = await createPlayer(backend);
+  phone = await connectPhone(backend, player);
+});
+
+function buildFormData(fields) {
+  const formData = new FormData();
+  Object.entries(fields).forEach(([name, value]) => formData.set(name, value));
+  return formData;
+}
+
+describe('POST /push/{routeToken}', () => {
+  it.each([
+    ['JSON', FIELDS],
+    ['URL-encoded', new URLSearchParams(FIELDS)],
+    ['multipart', buildFormData(FIELDS)],
+  ])('raises an alarm from a %s body', async (_format, body) => {
+    const response = await player.sendPush(body);
+
+    expect(response.status).toBe(202);
+    expect(await phone.waitForEvent('alarm')).toMatchObject({
+      origin: 'webhook',
+      kind: 'plugin',
+      title: 'Raid 🔥',
+      message: 'Gate destroyed',
+      gameServer: { gameServerId: null, name: 'EU Main' },
+      isTest: false,
+    });
+  });
+
+  it.each([
+    ['true', true],
+    ['false', false],
+  ])('reads isTest=%s from form data', async (isTest, expectedValue) => {
+    await player.sendPush(new URLSearchParams({ title: 'Test', isTest }));
+
+    expect((await phone.waitForEvent('alarm')).isTest).toBe(expectedValue);
+  });
+
+  it.each([
+    ['smartAlarm', { type: 'alarm', name: 'EU Main' }],
+    ['plugin', '{"name":"EU Main"}'],
+  ])("raises a %s alarm from the game's notification", async (kind, body) => {
+    await player.sendPush({
+      channelId: 'alarm',
+      message: 'gate destroyed at K7',
+      body,
+    });
+
+    expect(await phone.waitForEvent('alarm')).toMatchObject({
+      kind,
+      message: 'gate destroyed at K7',
+      gameServer: { name: 'EU Main' },
+    });
+  });
+
+  it('forwards a pairing without creating a server', async () => {
+    await player.sendPush(
+      buildPairingPush({
+        type: 'entity',
+        entityId: '5000000001',
+        entityType: '2',
+      }),
+    );
+
+    expect((await phone.waitForEvent('pairing')).pairing).toMatchObject({
+      platformId: '76561198000000123',
+      playerToken: -1234567890,
+      device: { entityId: '5000000001', type: 'alarm' },
+    });
+    expect(await player.sendRequest('GET', '/servers')).toEqual({
+      servers: [],
+    });
+  });
+
+  it('cleans and truncates a title instead of refusing the alarm', async () => {
+    await player.sendPush({ title: `\0\ud800"\\${'a'.repeat(500)}` });
+
+    expect((await phone.waitForEvent('alarm')).title).toBe(
+      `"\\${'a'.repeat(125)}…`,
+    );
+  });
+
+  it.each([
+    ['title', { message: 'Gate destroyed' }],
+    ['title', { title: ' ' }],
+    ['message', { title: 'Raid', message: ['Gate'] }],
+    ['isTest', { title: 'Raid', isTest: 'maybe' }],
+    ['channelId', { channelId: 'team', body: '{}' }],
+    ['body', { channelId: 'alarm' }],
+    ['body', buildPairingPush({ playerToken: undefined })],
+    ['body.playerId', { channelId: 'pairing', body: { playerId: 1 } }],
+  ])('names %s as the invalid field of %j', async (field, body) => {
+    expectError(await player.sendPush(body), 400, {
+      code: 'validationFailed',
+      field,
+    });
+  });
+
+  it('names the body when its JSON is malformed', async () => {
+    const response = await player.sendPush('{"title":', {
+      'Content-Type': 'application/json',
+    });
+
+    expectError(response, 400, { code: 'validationFailed', field: 'body' });
+  });
+
+  it('names an unsupported Content-Type', async () => {
+    expectError(await player.sendPush('Raid'), 415, {
+      code: 'unsupportedMediaType',
+      field: 'Content-Type',
+    });
+  });
+});
+
+describe('the push route', () => {
+  it('keeps its token when it is created again', async () => {
+    expect(await player.sendRequest('PUT', '/push-route')).toEqual({
+      routeToken: player.routeToken,
+    });
+  });
+
+  it('accepts only the new token after a replacement', async () => {
+    const route = await player.sendRequest('POST', '/push-route/token');
+
+    expectError(await player.sendPush(FIELDS), 404, { field: 'routeToken' });
+    expect((await createClient(backend, route).sendPush(FIELDS)).status).toBe(
+      202,
+    );
+  });
+
+  it('stops the alert link and drops pending events when it is deleted', async () => {
+    phone.socket.close();
+    await player.sendPush(FIELDS);
+
+    await player.sendRequest('DELETE', '/push-route');
+
+    expectError(await player.sendPush(FIELDS), 404, { field: 'routeToken' });
+    expect(await listPendingEvents(backend.database, player)).toEqual([]);
+  });
+});

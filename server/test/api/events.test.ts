@@ -1,0 +1,142 @@
+import { expect, it } from 'vitest';
+import { listPendingEvents, setUpBackend } from '../support/backend';
+import {
+  ALARM_ID,
+  createLivePlayer,
+  triggerAlarm,
+  waitForRequestCount,
+} from '../support/game';
+import { connectPhone } from '../support/phone';
+import { buildPairingPush, createPlayer, saveDevice } from '../support/player';
+
+const backend = setUpBackend();
+
+async function waitForPendingCount(player, expectedCount) {
+  await expect
+    .poll(() => listPendingEvents(backend.database, player))
+    .toHaveLength(expectedCount);
+}
+
+it('sends a live alarm with its device and game server', async () => {
+  const { game, server, phone } = await createLivePlayer(backend);
+
+  triggerAlarm(game);
+
+  const { gameServerId, ip, port, name } = server;
+  expect(await phone.waitForEvent('alarm')).toEqual({
+    eventId: expect.any(String),
+    origin: 'connection',
+    kind: 'live',
+    gameServer: { gameServerId, ip, port, name },
+    entityId: ALARM_ID,
+    title: 'Roof',
+    message: '',
+    occurredAt: expect.any(Number),
+    isTest: false,
+    raidId: null,
+    senderName: null,
+    isResend: false,
+  });
+});
+
+it("sends a muted device's alarm, which the phone needs for History", async () => {
+  const { game, player, server, phone } = await createLivePlayer(backend);
+  await saveDevice(player, server, { entityId: ALARM_ID, muted: true });
+  await waitForRequestCount(game, 'getEntityInfo', 2);
+
+  triggerAlarm(game);
+
+  expect(await phone.waitForEvent('alarm')).toMatchObject({
+    entityId: ALARM_ID,
+  });
+});
+
+it('delivers an alarm raised while the phone was offline on its next connection only', async () => {
+  const { game, player, phone } = await createLivePlayer(backend);
+  phone.socket.close();
+  triggerAlarm(game);
+  await waitForPendingCount(player, 1);
+
+  await (await connectPhone(backend, player)).waitForAlarms(1);
+  await waitForPendingCount(player, 0);
+  const laterPhone = await connectPhone(backend, player);
+  await player.sendPush({ title: 'Later' });
+
+  expect(await laterPhone.waitForAlarms(1)).toMatchObject([{ title: 'Later' }]);
+});
+
+it('replays pending events oldest first', async () => {
+  const player = await createPlayer(backend);
+  const titles = ['First', 'Second', 'Third'];
+  for (const title of titles) {
+    await player.sendPush({ title });
+  }
+
+  const alarms = await (await connectPhone(backend, player)).waitForAlarms(3);
+
+  expect(alarms.map(({ title }) => title)).toEqual(titles);
+});
+
+it('replays a pairing with its player token', async () => {
+  const player = await createPlayer(backend);
+  await player.sendPush(buildPairingPush());
+
+  const phone = await connectPhone(backend, player);
+
+  expect((await phone.waitForEvent('pairing')).pairing.playerToken).toBe(
+    -1234567890,
+  );
+});
+
+it('resends an unacknowledged event with the same ID', async () => {
+  const player = await createPlayer(backend);
+  const phone = await connectPhone(backend, player, {
+    shouldAcknowledge: false,
+  });
+
+  await player.sendPush({ title: 'Raid' });
+
+  await expect.poll(() => phone.received.alarm.length).toBeGreaterThan(1);
+  expect(phone.listAlarms()).toHaveLength(1);
+});
+
+it("ignores an acknowledgement of another account's event", async () => {
+  const [player, otherPlayer] = [
+    await createPlayer(backend),
+    await createPlayer(backend),
+  ];
+  await player.sendPush({ title: 'Raid' });
+  const [event] = await listPendingEvents(backend.database, player);
+  const otherPhone = await connectPhone(backend, otherPlayer);
+
+  await otherPhone.emitEvent('event:ack', { eventId: event.id });
+  // Acknowledgements are stored in order, so this one follows the one above.
+  await otherPlayer.sendPush({ title: 'Later' });
+  await waitForPendingCount(otherPlayer, 0);
+
+  expect(await listPendingEvents(backend.database, player)).toEqual([event]);
+});
+
+it('raises an alarm that was triggered while the game connection was down', async () => {
+  const { game, phone } = await createLivePlayer(backend);
+
+  game.terminateSockets();
+  game.world.devices.get(ALARM_ID).value = true;
+
+  expect(await phone.waitForEvent('alarm')).toMatchObject({
+    entityId: ALARM_ID,
+  });
+});
+
+it('limits the alarms of an oscillating device without suppressing another device', async () => {
+  const { game, player, server, phone } = await createLivePlayer(backend);
+  game.world.addDevice({ entityId: '43', type: 'alarm' });
+  await saveDevice(player, server, { entityId: '43' });
+  await waitForRequestCount(game, 'getEntityInfo', 2);
+
+  Array.from({ length: 1_000 }, () => triggerAlarm(game));
+  game.updateDevice('43', { value: true });
+
+  await expect.poll(() => phone.listAlarms().at(-1)?.entityId).toBe('43');
+  expect(phone.listAlarms().length).toBeLessThan(200);
+});

@@ -1,0 +1,119 @@
+import { expect, it } from 'vitest';
+import { createTestDatabase, startBackendProcess } from '../support/backend';
+import {
+  ALARM_ID,
+  createLivePlayer,
+  CREDENTIALS,
+  triggerAlarm,
+  waitForRequestCount,
+  waitForSocketCount,
+  waitForStoredValue,
+} from '../support/game';
+import { connectPhone } from '../support/phone';
+import { createClient } from '../support/player';
+
+const SHORT_LEASE = { LEASE_DURATION_MS: '2000' };
+// Neither expiry nor a periodic check happens within a test's timeout.
+const LONG_LEASE = { LEASE_DURATION_MS: '300000' };
+
+async function startOwner(environment) {
+  const database = await createTestDatabase();
+  const owner = await startBackendProcess(database, environment);
+  return { database, owner, ...(await createLivePlayer(owner)) };
+}
+
+it('hands a connection over on a graceful stop, without waiting for the lease', async () => {
+  const { database, owner, game, player } = await startOwner(LONG_LEASE);
+  const phone = await connectPhone(
+    await startBackendProcess(database, LONG_LEASE),
+    player,
+  );
+
+  const exitCode = await owner.stop('SIGTERM');
+  await waitForRequestCount(game, 'getEntityInfo', 2);
+  triggerAlarm(game);
+
+  expect(exitCode).toBe(0);
+  expect(await phone.waitForEvent('alarm')).toMatchObject({
+    entityId: ALARM_ID,
+  });
+});
+
+it('takes over after a crash and raises the alarm that was triggered meanwhile', async () => {
+  const { database, owner, game, player } = await startOwner(SHORT_LEASE);
+  const phone = await connectPhone(
+    await startBackendProcess(database, SHORT_LEASE),
+    player,
+  );
+
+  await owner.stop('SIGKILL');
+  game.updateDevice(ALARM_ID, { value: true });
+
+  expect(await phone.waitForEvent('alarm')).toMatchObject({
+    entityId: ALARM_ID,
+  });
+});
+
+it('does not repeat an alarm that is still on after a restart', async () => {
+  const { database, owner, game, player } = await startOwner();
+  game.updateDevice(ALARM_ID, { value: true });
+  await waitForStoredValue(player, true);
+
+  await owner.stop('SIGTERM');
+  const successor = await startBackendProcess(database);
+  await waitForRequestCount(game, 'getEntityInfo', 2);
+  game.updateDevice(ALARM_ID, { value: false });
+  await waitForStoredValue(createClient(successor, player), false);
+
+  expect(await database.query('select id from events')).toHaveLength(1);
+});
+
+it('does not retry a rejected player token after a restart', async () => {
+  const { database, owner, game, player, server, phone } = await startOwner();
+  await player.sendRequest('PUT', `/servers/${server.id}/credentials`, {
+    ...CREDENTIALS,
+    playerToken: 1,
+  });
+  await phone.waitForState('rejected');
+  game.requestCounts.clear();
+
+  await owner.stop('SIGTERM');
+  const laterPhone = await connectPhone(
+    await startBackendProcess(database),
+    player,
+  );
+
+  await laterPhone.waitForState('rejected');
+  expect(game.requestCounts.has('handshake')).toBe(false);
+});
+
+it('closes its connection when it resumes after losing its lease', async () => {
+  const { database, owner, game } = await startOwner(SHORT_LEASE);
+  await startBackendProcess(database, SHORT_LEASE);
+  process.kill(owner.pid, 'SIGSTOP');
+  await waitForRequestCount(game, 'getEntityInfo', 2);
+
+  process.kill(owner.pid, 'SIGCONT');
+
+  await waitForSocketCount(game, 1);
+  await expect
+    .poll(() => database.query('select id from leases'))
+    .toHaveLength(2);
+});
+
+it('reconnects after the encryption key changes, once credentials are sent again', async () => {
+  const { database, owner, game, player, server } = await startOwner();
+  await owner.stop('SIGTERM');
+  const successor = await startBackendProcess(database, {
+    ...SHORT_LEASE,
+    TOKEN_ENCRYPTION_KEY: 'ab'.repeat(32),
+  });
+
+  await createClient(successor, player).sendRequest(
+    'PUT',
+    `/servers/${server.id}/credentials`,
+    CREDENTIALS,
+  );
+
+  await expect.poll(() => game.requestCounts.get('getEntityInfo')).toBe(2);
+});

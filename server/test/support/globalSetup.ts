@@ -1,0 +1,1 @@
+export { bundleBackend as setup } from '../../dev/backendProcess';
