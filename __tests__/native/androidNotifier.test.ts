@@ -219,6 +219,12 @@ describe('on Android 17', () => {
     });
   });
 
+  it('stops the loop of a notification that is still being displayed', async () => {
+    await Promise.all([displayNotification(), notifier.stopLoopingSounds()]);
+
+    expect(displayedById.get('event-1').android.loopSound).toBe(false);
+  });
+
   it('does not restore a notification that the player dismissed', async () => {
     await displayNotification();
     displayedById.clear();

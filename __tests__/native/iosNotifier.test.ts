@@ -70,3 +70,21 @@ it("opens the app's page in Settings", async () => {
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
+
+it('cancels a notification that is still being displayed', async () => {
+  const notifier = createIosNotifier();
+
+  await Promise.all([
+    displayNotification({}, notifier),
+    notifier.cancelNotifications(['event-1']),
+  ]);
+
+  expect(displayedById.size).toBe(0);
+});
+
+it('displays a notification after the previous one failed', async () => {
+  const notifier = createIosNotifier();
+  await expect(displayNotification({ id: '' }, notifier)).rejects.toThrow();
+
+  expect(await displayNotification({}, notifier)).toBeDefined();
+});

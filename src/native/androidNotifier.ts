@@ -2,6 +2,7 @@ import notifee from 'react-native-notify-kit';
 import { getLoopingSoundId, isRaidChannelBlocked } from './androidChannels';
 import { prepareAndroidNotification } from './androidNotification';
 import { createNotifier } from './notifier';
+import { createTaskQueue, serializeNotifier } from './serializeNotifier';
 import type { AlertPlatform } from './alertPlatform';
 import type { Notifier } from '../services/platform/Notifier';
 import type { AppNotification } from '../types/notification';
@@ -56,7 +57,19 @@ export function createAndroidNotifier(
     );
   }
 
-  return {
+  async function stopLoopingSounds(): Promise<void> {
+    // Android rate-limits updates, so start with the newest: it is audible.
+    const notifications = [...loopingNotificationsById.values()].reverse();
+    loopingNotificationsById.clear();
+    const displayed = await notifee.getDisplayedNotifications();
+    for (const notification of notifications) {
+      if (displayed.some(({ id }) => id === notification.id)) {
+        await displaySilently(notification, { groupSummary: false });
+      }
+    }
+  }
+
+  const androidNotifier: Notifier = {
     ...notifier,
     async getPermission() {
       const permission = await notifier.getPermission();
@@ -97,16 +110,11 @@ export function createAndroidNotifier(
         await removeEmptyGroups([]);
       });
     },
-    async stopLoopingSounds() {
-      const loopingIds = [...loopingNotificationsById.keys()];
-      const displayed = await notifee.getDisplayedNotifications();
-      for (const id of loopingIds) {
-        const notification = loopingNotificationsById.get(id);
-        loopingNotificationsById.delete(id);
-        if (notification && displayed.some((entry) => entry.id === id)) {
-          await displaySilently(notification, { groupSummary: false });
-        }
-      }
-    },
+  };
+
+  const enqueueTask = createTaskQueue();
+  return {
+    ...serializeNotifier(androidNotifier, enqueueTask),
+    stopLoopingSounds: () => enqueueTask(stopLoopingSounds),
   };
 }

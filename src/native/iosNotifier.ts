@@ -1,5 +1,6 @@
 import notifee from 'react-native-notify-kit';
 import { createNotifier } from './notifier';
+import { serializeNotifier } from './serializeNotifier';
 import type { Notifier } from '../services/platform/Notifier';
 import type { AppNotification, NotificationStyle } from '../types/notification';
 import type {
@@ -39,7 +40,7 @@ export function createIosNotifier(): Notifier {
     return categoryId;
   }
 
-  return createNotifier(async (notification) => {
+  const notifier = createNotifier(async (notification) => {
     const { id, title, subtitle, body, style, target } = notification;
     return {
       id,
@@ -54,4 +55,5 @@ export function createIosNotifier(): Notifier {
       },
     };
   });
+  return serializeNotifier(notifier);
 }
