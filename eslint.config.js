@@ -68,7 +68,21 @@ module.exports = [
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // Allows `const Name = observer(function Name() {})`.
+      '@typescript-eslint/no-shadow': [
+        'error',
+        { ignoreOnInitialization: true },
+      ],
+    },
+  },
+  {
+    // Playwright requires a destructuring pattern as a fixture's first parameter.
+    files: ['e2e/**'],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
   },
   restrictImports(['server/src/**', 'server/packages/*/src/**']),
   restrictImports(['App.tsx', 'src/**'], NATIVE_IMPORTS),

@@ -6,7 +6,7 @@ import type { SoundId } from './sound';
 export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('raid'), raidId: z.string() }),
   z.object({ type: z.literal('server'), serverId: z.string() }),
-  z.object({ type: z.enum(['servers', 'history', 'account', 'testAlert']) }),
+  z.object({ type: z.enum(['servers', 'account', 'testAlert']) }),
 ]);
 
 export const notificationActionIdSchema = z.enum([

@@ -1,0 +1,29 @@
+import { deviceStateSchema, deviceTypeSchema } from '@breachbell/companion';
+import { alertPrioritySchema } from '@breachbell/domain';
+import { z } from 'zod';
+
+/** The fields that the backend also stores. */
+export const deviceInputSchema = z.object({
+  type: deviceTypeSchema,
+  name: z.string(),
+  /** The title set in the game, which only the alarm's push copy carries. */
+  alarmTitle: z.string().nullable(),
+  alertPriority: alertPrioritySchema,
+  muted: z.boolean(),
+  mutedUntil: z.number().nullable(),
+  pairedAt: z.number(),
+  lastValue: z.boolean().nullable(),
+});
+
+export const deviceSchema = deviceInputSchema.extend({
+  id: z.string(),
+  serverId: z.string(),
+  entityId: z.string(),
+  /** `null` until the game server has answered for this device. */
+  availability: deviceStateSchema.shape.availability.nullable(),
+  storage: deviceStateSchema.shape.storage,
+  isLowUpkeepReported: z.boolean(),
+  lastAlarmAt: z.number().nullable(),
+});
+
+export type Device = z.infer<typeof deviceSchema>;
