@@ -1,0 +1,160 @@
+import { SECOND_MS } from '../../utils/durations';
+import { HttpClient } from '../http/HttpClient';
+import type { ApiSchemas, ResponseBody } from './apiTypes';
+import type { AppServices } from '../platform/AppServices';
+import type { RemoteClock } from '../time/RemoteClock';
+
+/** The response contains the map image, which can be several megabytes. */
+const MAP_TIMEOUT_MS = 45 * SECOND_MS;
+
+type Services = Pick<AppServices, 'config' | 'scheduler'>;
+
+export function createSession({
+  config,
+  scheduler,
+}: Services): Promise<ResponseBody<'createSession'>> {
+  return new HttpClient(config.backendUrl, scheduler).sendRequest({
+    method: 'POST',
+    url: '/auth/session',
+  });
+}
+
+export function getPushPath(routeToken: string): string {
+  return `/push/${routeToken}`;
+}
+
+/** The backend's REST routes, for one account. */
+export class BackendApi {
+  readonly clock: RemoteClock;
+  private readonly http: HttpClient;
+
+  constructor({ config, scheduler }: Services, sessionToken: string) {
+    this.http = new HttpClient(config.backendUrl, scheduler, {
+      Authorization: `Bearer ${sessionToken}`,
+    });
+    this.clock = this.http.clock;
+  }
+
+  deleteAccount(): Promise<void> {
+    return this.sendRequest('DELETE', '/account');
+  }
+
+  listServers(): Promise<ResponseBody<'listServers'>> {
+    return this.sendRequest('GET', '/servers');
+  }
+
+  saveServer(serverId: string, server: ApiSchemas['ServerInput']) {
+    return this.sendRequest('PUT', `/servers/${serverId}`, server);
+  }
+
+  deleteServer(serverId: string) {
+    return this.sendRequest('DELETE', `/servers/${serverId}`);
+  }
+
+  saveCredentials(serverId: string, body: ApiSchemas['CredentialsInput']) {
+    return this.sendRequest('PUT', `/servers/${serverId}/credentials`, body);
+  }
+
+  getMap(serverId: string): Promise<ResponseBody<'getMap'>> {
+    return this.http.sendRequest({
+      method: 'GET',
+      url: `/servers/${serverId}/map`,
+      timeout: MAP_TIMEOUT_MS,
+    });
+  }
+
+  saveDevice(
+    serverId: string,
+    entityId: string,
+    device: ApiSchemas['DeviceInput'],
+  ) {
+    const path = `/servers/${serverId}/devices/${entityId}`;
+    return this.sendRequest('PUT', path, device);
+  }
+
+  deleteDevice(serverId: string, entityId: string) {
+    const path = `/servers/${serverId}/devices/${entityId}`;
+    return this.sendRequest('DELETE', path);
+  }
+
+  setSwitchValue(serverId: string, entityId: string, value: boolean) {
+    const path = `/servers/${serverId}/devices/${entityId}/value`;
+    return this.sendRequest('PUT', path, { value });
+  }
+
+  createPushRoute(): Promise<ResponseBody<'createPushRoute'>> {
+    return this.sendRequest('PUT', '/push-route');
+  }
+
+  replaceRouteToken(): Promise<ResponseBody<'replaceRouteToken'>> {
+    return this.sendRequest('POST', '/push-route/token');
+  }
+
+  deletePushRoute() {
+    return this.sendRequest('DELETE', '/push-route');
+  }
+
+  sendPush(routeToken: string, message: ApiSchemas['PushMessage']) {
+    return this.sendRequest('POST', getPushPath(routeToken), message);
+  }
+
+  saveMarker(marker: ApiSchemas['MarkerInput']) {
+    return this.sendRequest('POST', '/markers', marker);
+  }
+
+  deleteMarker(markerId: string) {
+    return this.sendRequest('DELETE', `/markers/${markerId}`);
+  }
+
+  uploadAlarm(alarm: ApiSchemas['AlarmInput']) {
+    return this.sendRequest('POST', '/alarms', alarm);
+  }
+
+  getSquad(): Promise<ResponseBody<'getSquad'>> {
+    return this.sendRequest('GET', '/squad');
+  }
+
+  createSquad(
+    squad: ApiSchemas['SquadInput'],
+  ): Promise<ResponseBody<'createSquad'>> {
+    return this.sendRequest('POST', '/squad', squad);
+  }
+
+  joinSquad(
+    member: ApiSchemas['MemberInput'],
+  ): Promise<ResponseBody<'joinSquad'>> {
+    return this.sendRequest('POST', '/squad/members', member);
+  }
+
+  removeMember(memberId: string) {
+    return this.sendRequest('DELETE', `/squad/members/${memberId}`);
+  }
+
+  replaceInviteCode(): Promise<ResponseBody<'replaceInviteCode'>> {
+    return this.sendRequest('POST', '/squad/invite-code');
+  }
+
+  listSquadMarkers(): Promise<ResponseBody<'listSquadMarkers'>> {
+    return this.sendRequest('GET', '/squad/markers');
+  }
+
+  listRaids(): Promise<ResponseBody<'listRaids'>> {
+    return this.sendRequest('GET', '/squad/raids');
+  }
+
+  saveRaidResponse(response: ApiSchemas['RaidResponseInput']) {
+    return this.sendRequest('POST', '/squad/responses', response);
+  }
+
+  resendAlert(raidId: string) {
+    return this.sendRequest('POST', `/squad/raids/${raidId}/resend`);
+  }
+
+  private sendRequest<Body = void>(
+    method: 'GET' | 'POST' | 'PUT' | 'DELETE',
+    url: string,
+    data?: object,
+  ): Promise<Body> {
+    return this.http.sendRequest({ method, url, data });
+  }
+}

@@ -1,0 +1,135 @@
+import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
+import { action, makeObservable, observableRef } from 'mobx';
+import { io } from 'socket.io-client';
+import { SECOND_MS } from '../../utils/durations';
+import { REQUEST_TIMEOUT_MS } from '../http/HttpClient';
+import { Timer } from '../time/Timer';
+import { BackendError } from './BackendError';
+import type { ClientEvents, ServerEvents } from './apiTypes';
+import type { AppServices } from '../platform/AppServices';
+import type { Socket } from 'socket.io-client';
+
+/** The backend's ping interval of 45 s plus its ping timeout of 20 s. */
+const HEARTBEAT_TIMEOUT_MS = 65 * SECOND_MS;
+
+export type BackendStatus =
+  'connecting' | 'connected' | 'unreachable' | 'refused';
+
+/**
+ * Keeps a Socket.IO connection open. Socket.IO's own reconnection and timeouts
+ * use JavaScript timers, which stop in the Android background.
+ */
+export class BackendSocket {
+  status: BackendStatus = 'connecting';
+  failedAttemptCount = 0;
+  readonly socket: Socket<ServerEvents, ClientEvents>;
+  /** Runs the connect timeout, the heartbeat timeout or the backoff. */
+  private readonly timer;
+
+  constructor(
+    private readonly services: Pick<AppServices, 'config' | 'scheduler'>,
+    sessionToken: string,
+  ) {
+    makeObservable<this, 'setStatus'>(this, {
+      status: observableRef,
+      failedAttemptCount: observableRef,
+      setStatus: action,
+    });
+    this.timer = new Timer(services.scheduler);
+    this.socket = io(services.config.backendUrl, {
+      auth: { token: sessionToken },
+      transports: ['websocket'],
+      autoConnect: false,
+      reconnection: false,
+      forceNew: true,
+    });
+    this.socket.on('connect', () => {
+      this.expectHeartbeat();
+      this.setStatus('connected', 0);
+    });
+    this.socket.on('connect_error', (error) => this.handleConnectError(error));
+    this.socket.on('disconnect', (reason) => {
+      if (reason !== 'io client disconnect') {
+        this.scheduleRetry();
+      }
+    });
+    this.socket.io.on('ping', () => this.expectHeartbeat());
+  }
+
+  /** Opens a new connection at once, replacing the current one. */
+  connect(): void {
+    if (this.status === 'refused') {
+      return;
+    }
+    this.closeSocket();
+    if (this.failedAttemptCount === 0) {
+      this.setStatus('connecting', 0);
+    }
+    this.timer.start(REQUEST_TIMEOUT_MS, () => this.scheduleRetry());
+    this.socket.connect();
+  }
+
+  disconnect(): void {
+    this.closeSocket();
+    if (this.status !== 'refused') {
+      this.setStatus('unreachable', 0);
+    }
+  }
+
+  /** Stops all attempts, because the backend does not accept the session. */
+  markRefused(): void {
+    this.closeSocket();
+    this.setStatus('refused', 0);
+  }
+
+  /** Rejects with `BackendError` unless the backend confirms the event. */
+  sendCommand(
+    eventName: 'server:connect' | 'server:disconnect',
+    serverId: string,
+  ): Promise<void> {
+    return new Promise((resolve, reject) => {
+      // Socket.IO would buffer the event and send it after a newer command.
+      if (!this.socket.connected) {
+        throw new BackendError('unreachable');
+      }
+      const cancelTimeout = this.services.scheduler.scheduleTimer(
+        REQUEST_TIMEOUT_MS,
+        () => reject(new BackendError('unreachable')),
+      );
+      this.socket.emit(eventName, { serverId }, ({ error }) => {
+        cancelTimeout();
+        return error ? reject(new BackendError(error.code)) : resolve();
+      });
+    });
+  }
+
+  private handleConnectError(error: Error & { data?: { code?: string } }) {
+    if (error.data?.code === 'unauthorized') {
+      this.markRefused();
+    } else {
+      this.scheduleRetry();
+    }
+  }
+
+  private expectHeartbeat(): void {
+    this.timer.start(HEARTBEAT_TIMEOUT_MS, () => this.connect());
+  }
+
+  private scheduleRetry(): void {
+    this.closeSocket();
+    const failedAttemptCount = this.failedAttemptCount + 1;
+    const delayMs = getBackoffDelay(BACKOFF_DELAYS_MS, failedAttemptCount);
+    this.timer.start(delayMs, () => this.connect());
+    this.setStatus('unreachable', failedAttemptCount);
+  }
+
+  private closeSocket(): void {
+    this.timer.cancel();
+    this.socket.disconnect();
+  }
+
+  private setStatus(status: BackendStatus, failedAttemptCount: number): void {
+    this.status = status;
+    this.failedAttemptCount = failedAttemptCount;
+  }
+}

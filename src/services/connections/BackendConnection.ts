@@ -1,0 +1,163 @@
+import { reaction } from 'mobx';
+import { MAX_ADDRESS_ATTEMPTS } from './connectionRoute';
+import type { LiveConnection, LiveConnectionListener } from './LiveConnection';
+import type { Device } from '../../types/device';
+import type { Server } from '../../types/server';
+import type { ServerPayloads } from '../api/apiTypes';
+import type { BackendApi } from '../api/BackendApi';
+import type { BackendSocket } from '../api/BackendSocket';
+import type { SyncOperation } from '../sync/syncOperations';
+import type { SyncQueue } from '../sync/SyncQueue';
+import type { GameMap, PollingTopic } from '@breachbell/companion';
+
+type ServerEvent = {
+  [Name in keyof ServerPayloads]: [name: Name, payload: ServerPayloads[Name]];
+}[keyof ServerPayloads];
+
+interface Dependencies {
+  api: BackendApi;
+  backend: BackendSocket;
+  syncQueue: SyncQueue;
+}
+
+/** Mirrors a `GameSession` that the backend runs. */
+export class BackendConnection implements LiveConnection {
+  private devices: readonly Device[] = [];
+  private topics: PollingTopic[] = [];
+  private disposeReaction: (() => void) | null = null;
+
+  constructor(
+    private readonly server: Server,
+    private readonly listener: LiveConnectionListener,
+    private readonly dependencies: Dependencies,
+  ) {}
+
+  start(): void {
+    const { backend, syncQueue } = this.dependencies;
+    backend.socket.onAny(this.handleEvent);
+    syncQueue.on('refused', this.handleRefusal);
+    this.uploadAlarmValues();
+    this.requestConnection();
+    this.disposeReaction = reaction(
+      () => [backend.status, backend.failedAttemptCount],
+      () => this.handleBackendStatus(),
+      { fireImmediately: true },
+    );
+  }
+
+  close(): void {
+    const { backend, syncQueue } = this.dependencies;
+    backend.socket.offAny(this.handleEvent);
+    syncQueue.off('refused', this.handleRefusal);
+    this.disposeReaction?.();
+  }
+
+  disconnect(): void {
+    this.close();
+    this.dependencies.syncQueue.enqueue({
+      type: 'disconnectServer',
+      serverId: this.server.id,
+    });
+  }
+
+  setDevices(devices: readonly Device[]): void {
+    this.devices = devices;
+  }
+
+  setPollingTopics(topics: PollingTopic[]): void {
+    if (topics.join() !== this.topics.join()) {
+      this.topics = topics;
+      this.sendTopics();
+    }
+  }
+
+  getMap(): Promise<GameMap> {
+    return this.dependencies.api.getMap(this.server.id);
+  }
+
+  setSwitchValue(entityId: string, value: boolean): Promise<void> {
+    const { api } = this.dependencies;
+    return api.setSwitchValue(this.server.id, entityId, value);
+  }
+
+  // The phone may have held this connection last, and then its values are the
+  // ones from which the backend must detect the next rising edge.
+  private uploadAlarmValues(): void {
+    for (const device of this.devices.filter(({ type }) => type === 'alarm')) {
+      const { serverId, entityId } = device;
+      this.dependencies.syncQueue.enqueue({
+        type: 'saveDevice',
+        serverId,
+        entityId,
+        device,
+      });
+    }
+  }
+
+  private requestConnection(): void {
+    const { id, platformId, playerToken } = this.server;
+    this.dependencies.syncQueue.enqueue({
+      type: 'connectServer',
+      serverId: id,
+      credentials: { platformId, playerToken },
+    });
+  }
+
+  private sendTopics(): void {
+    const { socket } = this.dependencies.backend;
+    if (socket.connected) {
+      const { server, topics } = this;
+      socket.emit('server:watch', { serverId: server.id, topics });
+    }
+  }
+
+  private handleBackendStatus(): void {
+    const { status, failedAttemptCount } = this.dependencies.backend;
+    if (status === 'connected') {
+      this.requestConnection();
+      this.sendTopics();
+    } else if (status === 'connecting') {
+      this.listener.onStatus({ state: 'connecting' });
+    } else if (status === 'unreachable') {
+      const reason = 'backendUnreachable';
+      this.listener.onStatus({ state: 'offline', reason, failedAttemptCount });
+    }
+  }
+
+  private readonly handleRefusal = ({ type, serverId }: SyncOperation) => {
+    if (type === 'connectServer' && serverId === this.server.id) {
+      this.listener.onStatus({
+        state: 'offline',
+        reason: 'gameServerUnreachable',
+        failedAttemptCount: MAX_ADDRESS_ATTEMPTS,
+      });
+    }
+  };
+
+  private readonly handleEvent = (...[name, payload]: ServerEvent) => {
+    const { listener, server } = this;
+    if (name === 'alarm' || name === 'pairing' || name === 'squad') {
+      return;
+    }
+    if (payload.serverId !== server.id) {
+      return;
+    }
+    switch (name) {
+      case 'state':
+        // `disconnected` describes a connection that this one replaces.
+        return listener.onStatus(
+          payload.status.state === 'disconnected'
+            ? { state: 'connecting' }
+            : payload.status,
+        );
+      case 'info':
+        return listener.onInfo(payload.info);
+      case 'team':
+        return listener.onTeam(payload.team);
+      case 'markers':
+        return listener.onMarkers(payload.markers);
+      case 'device':
+        return listener.onDevice(payload.device);
+    }
+  };
+}

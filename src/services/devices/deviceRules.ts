@@ -1,0 +1,30 @@
+import { HOUR_MS } from '../../utils/durations';
+import type { Device } from '../../types/device';
+
+export const LOW_UPKEEP_MS = 6 * HOUR_MS;
+
+/** Returns when upkeep becomes low, or `null` if `device` reports no upkeep. */
+export function getLowUpkeepTime({ storage }: Device): number | null {
+  if (!storage?.isToolCupboard) {
+    return null;
+  }
+  // A cupboard without an expiry is already decaying.
+  return (storage.upkeepExpiresAt ?? 0) - LOW_UPKEEP_MS;
+}
+
+export function isDeviceUnavailable({ availability }: Device): boolean {
+  return availability === 'missing' || availability === 'refused';
+}
+
+/** Numbers the game's generic name if `otherDevices` already use it. */
+export function getUniqueDeviceName(
+  baseName: string,
+  otherDevices: readonly Device[],
+): string {
+  const usedNames = new Set(otherDevices.map(({ name }) => name));
+  let name = baseName;
+  for (let number = 2; usedNames.has(name); number += 1) {
+    name = `${baseName} ${number}`;
+  }
+  return name;
+}

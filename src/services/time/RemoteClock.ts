@@ -1,0 +1,36 @@
+import { SECOND_MS } from '../../utils/durations';
+import type { Scheduler } from '@breachbell/companion';
+
+// The header has a resolution of one second, and servers cache it for another.
+const DATE_HEADER_TOLERANCE_MS = 2 * SECOND_MS;
+
+/** Converts between the phone's clock and that of one HTTP service. */
+export class RemoteClock {
+  private offsetMs = 0;
+
+  constructor(private readonly scheduler: Scheduler) {}
+
+  /** `requestedAt` is the phone's time at the start of the request. */
+  updateOffset(dateHeader: string, requestedAt: number): void {
+    const remoteTime = Date.parse(dateHeader);
+    const receivedAt = this.scheduler.getTime();
+    if (Number.isNaN(remoteTime)) {
+      return;
+    }
+    // The response was created between the two times, so a slow one is no
+    // evidence of an offset.
+    const isSynchronized =
+      remoteTime >= requestedAt - DATE_HEADER_TOLERANCE_MS &&
+      remoteTime <= receivedAt;
+    this.offsetMs = isSynchronized ? 0 : remoteTime - requestedAt;
+  }
+
+  /** Clamps the result to the present. */
+  convertToLocalTime(remoteTime: number): number {
+    return Math.min(remoteTime - this.offsetMs, this.scheduler.getTime());
+  }
+
+  convertToRemoteTime(localTime: number): number {
+    return localTime + this.offsetMs;
+  }
+}
