@@ -1,0 +1,223 @@
+import {
+  findCandidateDevices,
+  getAlarmPriority,
+  isStaleAlarm,
+} from '@breachbell/domain';
+import { action, makeObservable } from 'mobx';
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+import {
+  alarmLogEntrySchema,
+  findConcurrentEntries,
+  findOtherCopy,
+  inferAlarmTitle,
+  isDuplicateAlarm,
+  MAX_ALARM_LOG_ENTRIES,
+} from '../services/alerts/alarmLog';
+import { createAlarmEvent } from '../services/alerts/createAlarmEvent';
+import { getOnlyItem } from '../utils/collections';
+import { SECOND_MS } from '../utils/durations';
+import type { DeviceStore } from './DeviceStore';
+import type { HistoryStore } from './HistoryStore';
+import type { RaidAlerter } from './RaidAlerter';
+import type { RaidStore } from './RaidStore';
+import type { ServerStore } from './ServerStore';
+import type { SquadStore } from './SquadStore';
+import type { AlarmLogEntry, ReceivedAlarm } from '../services/alerts/alarmLog';
+import type { AppServices } from '../services/platform/AppServices';
+import type { RecordStorage } from '../services/storage/RecordStorage';
+import type { SyncQueue } from '../services/sync/SyncQueue';
+import type { AlarmEvent } from '../types/alarmEvent';
+import type { Device } from '../types/device';
+import type { Alarm } from '../types/messages';
+import type { KnownServer } from '../types/server';
+
+/** Covers the notification, the write and the acknowledgement. */
+const WAKE_LOCK_TIMEOUT_MS = 15 * SECOND_MS;
+const PRIORITY_RANKS = { muted: 0, normal: 1, high: 2 };
+
+interface ResolvedAlarm extends Alarm, ReceivedAlarm {
+  server: KnownServer;
+  serverAlarmDevices: Device[];
+  /** The event that it becomes, unless it is a duplicate or merges. */
+  event: AlarmEvent;
+}
+
+interface Dependencies {
+  services: AppServices;
+  storage: RecordStorage;
+  syncQueue: SyncQueue;
+  servers: ServerStore;
+  devices: DeviceStore;
+  history: HistoryStore;
+  raids: RaidStore;
+  squad: SquadStore;
+  raidAlerter: RaidAlerter;
+}
+
+/** Turns the copies of one alarm, from any sources, into one event and alert. */
+export class AlarmProcessor {
+  /** Separate from History, so that a deleted event cannot alert again. */
+  private readonly log;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.log = dependencies.storage.openRecord(
+      'alarmLog',
+      z.array(alarmLogEntrySchema),
+      [],
+    );
+    makeObservable(this, { processAlarm: action, processResend: action });
+  }
+
+  processAlarm(message: Alarm, { isBacklog = false } = {}): void {
+    const alarm = this.resolveAlarm(message, isBacklog);
+    const log = this.log.value;
+    const concurrentEntries = findConcurrentEntries(alarm, log);
+    if (isDuplicateAlarm(alarm, concurrentEntries)) {
+      return;
+    }
+    const otherCopy = findOtherCopy(
+      alarm,
+      concurrentEntries,
+      log,
+      alarm.serverAlarmDevices,
+    );
+    if (otherCopy) {
+      this.mergeIntoEvent(alarm, otherCopy);
+    } else {
+      this.addEvent(alarm);
+    }
+    this.appendToLog(alarm, otherCopy?.eventId ?? alarm.event.id);
+    this.learnAlarmTitle(alarm, concurrentEntries, otherCopy !== undefined);
+    this.recordAlarmTime(alarm);
+  }
+
+  processResend(message: Alarm): void {
+    const { raids, raidAlerter } = this.dependencies;
+    const { server, event, priority } = this.resolveAlarm(message, false);
+    const raid = raids.findRaidAt(server.id, event.occurredAt);
+    if (raid && priority !== 'muted') {
+      raidAlerter.alertForResend({ event, server, raid, priority });
+    }
+  }
+
+  private resolveAlarm(alarm: Alarm, isBacklog: boolean): ResolvedAlarm {
+    const { services, servers, devices } = this.dependencies;
+    services.backgroundService?.acquireWakeLock(WAKE_LOCK_TIMEOUT_MS);
+    const currentTime = services.scheduler.getTime();
+    const server = servers.resolveAlarmServer(alarm.gameServer);
+    const serverAlarmDevices = devices.getActiveAlarms(server.id);
+    // A teammate's push may come from a device that this player never paired,
+    // so like a plugin alarm it has only the candidates that match its title.
+    const isSquadPush = alarm.origin === 'squad' && alarm.kind !== 'live';
+    const candidates = findCandidateDevices(
+      isSquadPush ? { ...alarm, kind: 'plugin' } : alarm,
+      serverAlarmDevices,
+    );
+    const device = getOnlyItem(candidates);
+    const event = createAlarmEvent(alarm, server.id, device, currentTime);
+    return {
+      ...alarm,
+      serverId: server.id,
+      server,
+      serverAlarmDevices,
+      event: { ...event, read: isBacklog },
+      priority:
+        server.alarmsEnabled && !isBacklog
+          ? getAlarmPriority(candidates, alarm.occurredAt)
+          : 'muted',
+    };
+  }
+
+  private addEvent(alarm: ResolvedAlarm): void {
+    const raidId = this.raiseAlarm(alarm, alarm.event);
+    this.dependencies.history.addEvent({ ...alarm.event, raidId });
+  }
+
+  private mergeIntoEvent(alarm: ResolvedAlarm, otherCopy: AlarmLogEntry): void {
+    const { history, raids } = this.dependencies;
+    const { serverId, event } = alarm;
+    const { eventId } = otherCopy;
+    const changes =
+      alarm.kind === 'live'
+        ? { deviceId: event.deviceId, deviceName: event.deviceName }
+        : { title: event.title, message: event.message };
+    history.updateEvent(serverId, eventId, changes);
+    raids.updateLastAlarm(eventId, changes);
+
+    // The push came first and was attributed to a quieter device.
+    const isEscalation =
+      alarm.kind === 'live' &&
+      PRIORITY_RANKS[alarm.priority] > PRIORITY_RANKS[otherCopy.priority];
+    if (isEscalation) {
+      const raidId = this.raiseAlarm(alarm, { ...event, id: eventId });
+      history.updateEvent(serverId, eventId, { raidId, read: false });
+    }
+  }
+
+  /** Alerts, extends the raid and informs the squad. Returns the raid's ID. */
+  private raiseAlarm(alarm: ResolvedAlarm, event: AlarmEvent): string | null {
+    const { raids, raidAlerter } = this.dependencies;
+    const { server, priority } = alarm;
+    if (priority === 'muted') {
+      return null;
+    }
+    const raid = raids.getRaidWithAlarm(event);
+    raidAlerter.alertForAlarm({ event, server, raid, priority });
+    raids.saveRaid(raid);
+    this.uploadAlarm(alarm);
+    return raid.id;
+  }
+
+  /** The backend decides whether to share it, and has seen its own alarms. */
+  private uploadAlarm(alarm: ResolvedAlarm): void {
+    const { servers, squad, syncQueue } = this.dependencies;
+    const { origin, serverId, event } = alarm;
+    if (
+      (origin === 'companionSocket' || origin === 'companionHistory') &&
+      squad.squad &&
+      servers.findServer(serverId) &&
+      !isStaleAlarm(event.occurredAt, event.receivedAt)
+    ) {
+      syncQueue.enqueue({
+        type: 'uploadAlarm',
+        serverId,
+        alarm: { ...alarm, id: createUuid() },
+      });
+    }
+  }
+
+  private appendToLog(alarm: ReceivedAlarm, eventId: string): void {
+    const entry = alarmLogEntrySchema.parse({ ...alarm, eventId });
+    this.log.update((log) => [...log, entry].slice(-MAX_ALARM_LOG_ENTRIES));
+  }
+
+  // Without a merge, the title is already that of another device. A device
+  // that has no title takes it too, because several alarms can share one.
+  private learnAlarmTitle(
+    alarm: ResolvedAlarm,
+    concurrentEntries: readonly AlarmLogEntry[],
+    isMerged: boolean,
+  ): void {
+    const { devices } = this.dependencies;
+    const match = inferAlarmTitle([...concurrentEntries, alarm]);
+    const device =
+      match && devices.findActiveDevice(alarm.serverId, match.entityId);
+    if (
+      device &&
+      device.alarmTitle !== match.alarmTitle &&
+      (isMerged || device.alarmTitle === null)
+    ) {
+      devices.saveDevice(device.id, { alarmTitle: match.alarmTitle });
+    }
+  }
+
+  private recordAlarmTime({ server, event, occurredAt }: ResolvedAlarm): void {
+    const { servers, devices } = this.dependencies;
+    servers.recordAlarmTime(server, occurredAt);
+    const device = devices.findDevice(event.deviceId);
+    if (device && occurredAt > (device.lastAlarmAt ?? 0)) {
+      devices.updateDevice(device.id, { lastAlarmAt: occurredAt });
+    }
+  }
+}

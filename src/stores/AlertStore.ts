@@ -1,0 +1,183 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import { decideAlert } from '../services/alerts/decideAlert';
+import { FlashingLight } from '../services/alerts/FlashingLight';
+import { Timer } from '../services/time/Timer';
+import { MINUTE_MS, SECOND_MS } from '../utils/durations';
+import { runDetached } from '../utils/logError';
+import type { AlertSettingsStore } from './AlertSettingsStore';
+import type { PhoneStore } from './PhoneStore';
+import type {
+  AlertConditions,
+  AlertEffects,
+} from '../services/alerts/decideAlert';
+import type { AppServices } from '../services/platform/AppServices';
+import type { AppNotification } from '../types/notification';
+import type { SoundId } from '../types/sound';
+
+const MAX_PLAYBACK_DURATION_MS = 5 * MINUTE_MS;
+const PREVIEW_DURATION_MS = 4 * SECOND_MS;
+/** Android discards an app's new notifications beyond as few as 24. */
+const MAX_DISPLAYED_NOTIFICATIONS = 16;
+const TEST_NOTIFICATION_ID = 'test-alert';
+
+export type AlertContent = Omit<AppNotification, 'style'>;
+
+interface Dependencies {
+  services: AppServices;
+  phone: PhoneStore;
+  alertSettings: AlertSettingsStore;
+}
+
+/** Produces the notification, sound, vibration and light of every alert. */
+export class AlertStore {
+  /** The alert whose sound or vibration is looping. */
+  playingAlert: AlertContent | null = null;
+  /** The effects of a test alert that the player has not closed yet. */
+  testAlert: (AlertEffects & { title: string }) | null = null;
+  readonly flashingLight;
+  private displayedAlerts: AlertContent[] = [];
+  private readonly playbackTimer;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const { services, alertSettings } = dependencies;
+    this.flashingLight = new FlashingLight(services, () =>
+      alertSettings.handleCameraDenial(),
+    );
+    this.playbackTimer = new Timer(services.scheduler);
+    makeAutoObservable<this, 'displayedAlerts'>(this, {
+      playingAlert: observableRef,
+      displayedAlerts: false,
+    });
+  }
+
+  /** Returns the effects that were applied, or `null` for no notification. */
+  showAlert(
+    content: AlertContent,
+    conditions: AlertConditions,
+  ): AlertEffects | null {
+    const { services, alertSettings } = this.dependencies;
+    const { settings } = alertSettings;
+    const currentTime = services.scheduler.getTime();
+    const effects = decideAlert(conditions, settings, currentTime);
+    if (!effects) {
+      return null;
+    }
+    const { isLooping, sound, vibration } = effects;
+    const soundId = sound ? settings.soundId : null;
+    this.displayNotification({
+      ...content,
+      style: isLooping
+        ? { type: 'alarm', soundId }
+        : { type: 'standard', sound, vibration },
+    });
+    if (isLooping && this.canPlayerStopPlayback) {
+      this.startPlayback(content, soundId, effects);
+    }
+    return effects;
+  }
+
+  showTestAlert(title: string, body: string): void {
+    const effects = this.showAlert(
+      {
+        id: TEST_NOTIFICATION_ID,
+        title,
+        body,
+        timestamp: this.dependencies.services.scheduler.getTime(),
+        target: { type: 'testAlert' },
+        actions: [{ id: 'silence', label: 'Stop' }],
+      },
+      { eventType: 'raid', priority: 'high', alarmsEnabled: true },
+    );
+    this.testAlert = effects && { ...effects, title };
+  }
+
+  closeTestAlert(): void {
+    this.testAlert = null;
+    this.cancelNotifications([TEST_NOTIFICATION_ID]);
+    if (this.playingAlert?.id === TEST_NOTIFICATION_ID) {
+      this.stopPlayback();
+    }
+  }
+
+  stopPlayback(): void {
+    this.playingAlert = null;
+    this.playbackTimer.cancel();
+    this.flashingLight.stop();
+    this.dependencies.services.alarmPlayer.stopAlarm();
+  }
+
+  startSoundPreview(soundId: SoundId): void {
+    if (!this.playingAlert) {
+      this.dependencies.services.alarmPlayer.startAlarm({
+        soundId,
+        vibration: false,
+        maxDurationMs: PREVIEW_DURATION_MS,
+      });
+    }
+  }
+
+  stopSoundPreview(): void {
+    if (!this.playingAlert) {
+      this.dependencies.services.alarmPlayer.stopAlarm();
+    }
+  }
+
+  cancelRaidNotifications(raidId: string): void {
+    this.cancelNotifications(
+      this.displayedAlerts
+        .filter(
+          ({ target }) => target.type === 'raid' && target.raidId === raidId,
+        )
+        .map(({ id }) => id),
+    );
+  }
+
+  cancelNotifications(notificationIds: string[]): void {
+    this.displayedAlerts = this.displayedAlerts.filter(
+      ({ id }) => !notificationIds.includes(id),
+    );
+    runDetached(
+      'cancelNotifications',
+      this.dependencies.services.notifier.cancelNotifications(notificationIds),
+    );
+  }
+
+  /** In the background, only the notification has a control that stops it. */
+  private get canPlayerStopPlayback(): boolean {
+    const { phone } = this.dependencies;
+    return phone.isForeground || phone.notificationPermission !== 'denied';
+  }
+
+  private displayNotification(notification: AppNotification): void {
+    runDetached(
+      'displayNotification',
+      this.dependencies.services.notifier.displayNotification(notification),
+    );
+    this.displayedAlerts = [
+      ...this.displayedAlerts.filter(({ id }) => id !== notification.id),
+      notification,
+    ];
+    const excessAlerts = this.displayedAlerts.slice(
+      0,
+      -MAX_DISPLAYED_NOTIFICATIONS,
+    );
+    if (excessAlerts.length > 0) {
+      this.cancelNotifications(excessAlerts.map(({ id }) => id));
+    }
+  }
+
+  private startPlayback(
+    content: AlertContent,
+    soundId: SoundId | null,
+    { vibration, flashLight }: AlertEffects,
+  ): void {
+    const maxDurationMs = MAX_PLAYBACK_DURATION_MS;
+    const { alarmPlayer } = this.dependencies.services;
+    alarmPlayer.startAlarm({ soundId, vibration, maxDurationMs });
+    this.playingAlert = content;
+    this.playbackTimer.start(maxDurationMs, () => this.stopPlayback());
+    if (flashLight) {
+      runDetached('flashingLight.start', this.flashingLight.start());
+    }
+  }
+}

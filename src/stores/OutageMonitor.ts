@@ -1,0 +1,133 @@
+import { compareStructural, reaction } from 'mobx';
+import { z } from 'zod';
+import { MINUTE_MS } from '../utils/durations';
+import { formatDuration } from '../utils/formatTime';
+import type { AlertStore } from './AlertStore';
+import type { ConnectionStore } from './ConnectionStore';
+import type { EventReporter } from './EventReporter';
+import type { HistoryStore } from './HistoryStore';
+import type { ServerStore } from './ServerStore';
+import type { RecordStorage } from '../services/storage/RecordStorage';
+import type { CancelTimer, Scheduler } from '@breachbell/companion';
+
+const MIN_OUTAGE_DURATION_MS = 2 * MINUTE_MS;
+
+const OUTAGE_MESSAGES = {
+  noNetwork: 'This phone has no internet connection',
+  backendUnreachable: "Breachbell's service isn't answering",
+  gameServerUnreachable: "The game server isn't answering",
+};
+
+const reportedOutageSchema = z.object({
+  serverId: z.string(),
+  eventId: z.string(),
+  startedAt: z.number(),
+});
+
+type ReportedOutage = z.infer<typeof reportedOutageSchema>;
+
+interface Dependencies {
+  storage: RecordStorage;
+  scheduler: Scheduler;
+  servers: ServerStore;
+  connections: ConnectionStore;
+  history: HistoryStore;
+  alerts: AlertStore;
+  eventReporter: EventReporter;
+}
+
+/** Reports a long outage once, and adds its duration when it ends. */
+export class OutageMonitor {
+  private readonly reportedOutages;
+  private readonly pendingReports = new Map<string, CancelTimer>();
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.reportedOutages = dependencies.storage.openRecord(
+      'reportedOutages',
+      z.array(reportedOutageSchema),
+      [],
+    );
+  }
+
+  /** Returns the function that stops the monitor. */
+  start(): () => void {
+    const disposeReaction = reaction(
+      () => this.getRetryingServerIds(),
+      (serverIds) => this.updateOutages(serverIds),
+      { equals: compareStructural, fireImmediately: true },
+    );
+    return () => {
+      disposeReaction();
+      this.pendingReports.forEach((cancelTimer) => cancelTimer());
+    };
+  }
+
+  // `connecting` counts, because a change of route does not end an outage.
+  private getRetryingServerIds(): string[] {
+    const { servers, connections } = this.dependencies;
+    return servers.pairedServers
+      .filter((server) =>
+        ['offline', 'connecting'].includes(connections.getStatus(server).state),
+      )
+      .map(({ id }) => id);
+  }
+
+  private updateOutages(serverIds: string[]): void {
+    for (const [serverId, cancelTimer] of this.pendingReports) {
+      if (!serverIds.includes(serverId)) {
+        cancelTimer();
+        this.pendingReports.delete(serverId);
+      }
+    }
+    this.reportedOutages.value
+      .filter(({ serverId }) => !serverIds.includes(serverId))
+      .forEach((outage) => this.endOutage(outage));
+    serverIds.forEach((serverId) => this.scheduleReport(serverId));
+  }
+
+  private scheduleReport(serverId: string): void {
+    const { scheduler } = this.dependencies;
+    const isKnown =
+      this.pendingReports.has(serverId) ||
+      this.reportedOutages.value.some((item) => item.serverId === serverId);
+    if (!isKnown) {
+      const startedAt = scheduler.getTime();
+      const cancelTimer = scheduler.scheduleTimer(MIN_OUTAGE_DURATION_MS, () =>
+        this.reportOutage(serverId, startedAt),
+      );
+      this.pendingReports.set(serverId, cancelTimer);
+    }
+  }
+
+  private reportOutage(serverId: string, startedAt: number): void {
+    const { servers, connections, eventReporter } = this.dependencies;
+    const server = servers.findServer(serverId);
+    const status = server && connections.getStatus(server);
+    const reason =
+      status?.state === 'offline' ? status.reason : 'gameServerUnreachable';
+    const eventId = eventReporter.reportEvent({
+      type: 'connection',
+      serverId,
+      title: 'Server went offline',
+      message: OUTAGE_MESSAGES[reason],
+    });
+    this.reportedOutages.update((outages) => [
+      ...outages,
+      { serverId, eventId, startedAt },
+    ]);
+  }
+
+  private endOutage(outage: ReportedOutage): void {
+    const { scheduler, connections, history, alerts } = this.dependencies;
+    const { serverId, eventId, startedAt } = outage;
+    this.reportedOutages.update((outages) =>
+      outages.filter((other) => other !== outage),
+    );
+    alerts.cancelNotifications([eventId]);
+    if (connections.liveServers.some(({ id }) => id === serverId)) {
+      const duration = formatDuration(scheduler.getTime() - startedAt);
+      const message = `Back after ${duration}`;
+      history.updateEvent(serverId, eventId, { message });
+    }
+  }
+}

@@ -1,0 +1,248 @@
+import {
+  getGameServerKey,
+  MAX_DEVICES_PER_ACCOUNT,
+  MAX_SERVERS_PER_ACCOUNT,
+} from '@breachbell/domain';
+import { makeAutoObservable } from 'mobx';
+import { z } from 'zod';
+import { pairingRequestSchema } from '../types/messages';
+import { isBeforeWipe } from '../utils/isBeforeWipe';
+import type { AlertStore } from './AlertStore';
+import type { DeviceStore } from './DeviceStore';
+import type { EventReporter } from './EventReporter';
+import type { PhoneStore } from './PhoneStore';
+import type { ServerStore } from './ServerStore';
+import type { RecordStorage } from '../services/storage/RecordStorage';
+import type { PairingRequest } from '../types/messages';
+import type { GameServer, Scheduler } from '@breachbell/companion';
+
+const MAX_PENDING_REQUESTS = 200;
+const MAX_DISMISSALS = 1_000;
+const NOTIFICATION_ID = 'pairing-request';
+
+const PAIRED_DEVICE_DESCRIPTIONS = {
+  alarm: { title: 'Alarm paired', message: 'Ready to alert you' },
+  switch: { title: 'Switch paired', message: 'Ready to use' },
+  storage: { title: 'Storage monitor paired', message: 'Ready to use' },
+};
+
+/** A decline or removal. An `entityId` of `null` covers the whole server. */
+const dismissalSchema = z.object({
+  gameServerKey: z.string().nullable(),
+  entityId: z.string().nullable(),
+  dismissedAt: z.number(),
+});
+
+interface Dependencies {
+  storage: RecordStorage;
+  scheduler: Scheduler;
+  phone: PhoneStore;
+  servers: ServerStore;
+  devices: DeviceStore;
+  alerts: AlertStore;
+  eventReporter: EventReporter;
+}
+
+export function getRequestKey({ gameServer, device }: PairingRequest): string {
+  return `${getGameServerKey(gameServer)}/${device?.entityId ?? 'server'}`;
+}
+
+/** The queue of pairing requests that wait for Accept or Decline. */
+export class PairingStore {
+  /** The player closed the sheet without deciding. A new request resets it. */
+  isPostponed = false;
+  private readonly requests;
+  private readonly dismissals;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const { storage } = dependencies;
+    this.requests = storage.openRecord(
+      'pairingRequests',
+      z.array(pairingRequestSchema),
+      [],
+    );
+    this.dismissals = storage.openRecord(
+      'pairingDismissals',
+      z.array(dismissalSchema),
+      [],
+    );
+    makeAutoObservable(this);
+  }
+
+  /** Servers precede devices. */
+  get pendingRequests(): PairingRequest[] {
+    const requests = this.requests.value.filter(
+      (request) => !this.isObsolete(request),
+    );
+    return [
+      ...requests.filter(({ device }) => device === null),
+      ...requests.filter(({ device }) => device !== null),
+    ];
+  }
+
+  setPostponed(isPostponed: boolean): void {
+    this.isPostponed = isPostponed;
+  }
+
+  processRequest(request: PairingRequest, { isBacklog = false } = {}): void {
+    const { servers } = this.dependencies;
+    // Anybody who has the alert link can send a request through it.
+    const isTrusted = request.origin !== 'webhook';
+    if (isTrusted && servers.findPairedServer(request.gameServer)) {
+      servers.applyPairing(request);
+      if (!request.device || this.findPairedDevice(request)) {
+        this.renewDevice(request);
+        return;
+      }
+    }
+    if (!this.isObsolete(request)) {
+      this.addRequest(request);
+      if (!isBacklog) {
+        this.notifyOfRequest(request);
+      }
+    }
+  }
+
+  /** Returns why `request` cannot be accepted, in the player's words. */
+  getLimitMessage(request: PairingRequest): string | null {
+    const { servers, devices } = this.dependencies;
+    if (servers.isFull && !servers.findPairedServer(request.gameServer)) {
+      return `You can pair up to ${MAX_SERVERS_PER_ACCOUNT} servers. Remove one first.`;
+    }
+    if (devices.isFull && request.device && !this.findPairedDevice(request)) {
+      return `You can pair up to ${MAX_DEVICES_PER_ACCOUNT} devices. Remove one first.`;
+    }
+    return null;
+  }
+
+  /** `isShared` applies only to a server that is not paired yet. */
+  acceptRequest(request: PairingRequest, { isShared = false } = {}): void {
+    const { servers, devices, eventReporter } = this.dependencies;
+    const isNewServer = !servers.findPairedServer(request.gameServer);
+    const serverId = servers.applyPairing(request).id;
+    this.removeRequest(request);
+    if (isNewServer) {
+      servers.saveServer(serverId, { isShared });
+      this.applyNewerTokens(serverId);
+      eventReporter.recordEvent({
+        type: 'pairing',
+        serverId,
+        title: 'Server paired',
+        message: 'Its map, team and devices are ready',
+      });
+    }
+    if (request.device && !this.findPairedDevice(request)) {
+      const { pairedAt } = request;
+      const device = devices.addDevice({
+        ...request.device,
+        serverId,
+        pairedAt,
+      });
+      eventReporter.recordEvent({
+        ...PAIRED_DEVICE_DESCRIPTIONS[device.type],
+        type: 'pairing',
+        serverId,
+        device,
+      });
+    }
+    this.renewDevice(request);
+  }
+
+  declineRequest(request: PairingRequest): void {
+    const { servers } = this.dependencies;
+    const { gameServer, device } = request;
+    this.removeRequest(request);
+    if (device) {
+      this.dismissPairings(gameServer, device.entityId);
+    } else if (!servers.findPairedServer(gameServer)) {
+      this.dismissPairings(gameServer, null);
+      servers.declineServer(gameServer);
+    }
+  }
+
+  /** Stops the pairings made until now from being offered again. */
+  dismissPairings(gameServer: GameServer, entityId: string | null): void {
+    const dismissal = {
+      gameServerKey: getGameServerKey(gameServer),
+      entityId,
+      dismissedAt: this.dependencies.scheduler.getTime(),
+    };
+    this.dismissals.update((dismissals) =>
+      [...dismissals, dismissal].slice(-MAX_DISMISSALS),
+    );
+  }
+
+  private isObsolete(request: PairingRequest): boolean {
+    const { gameServer, device, pairedAt, occurredAt } = request;
+    const server = this.dependencies.servers.findPairedServer(gameServer);
+    const isDismissed = this.dismissals.value.some(
+      ({ gameServerKey, entityId, dismissedAt }) =>
+        occurredAt <= dismissedAt &&
+        gameServerKey === getGameServerKey(gameServer) &&
+        (entityId === null || entityId === device?.entityId),
+    );
+    return isDismissed || (device !== null && isBeforeWipe(pairedAt, server));
+  }
+
+  private findPairedDevice({ gameServer, device }: PairingRequest) {
+    const { servers, devices } = this.dependencies;
+    const server = servers.findPairedServer(gameServer);
+    return (
+      server && device && devices.findActiveDevice(server.id, device.entityId)
+    );
+  }
+
+  /** A newer `pairedAt` makes the connection subscribe to the device again. */
+  private renewDevice(request: PairingRequest): void {
+    const device = this.findPairedDevice(request);
+    const { pairedAt } = request;
+    if (device && pairedAt > device.pairedAt) {
+      this.dependencies.devices.saveDevice(device.id, { pairedAt });
+    }
+  }
+
+  // Each pairing, also of a device, can invalidate the previous player token.
+  private applyNewerTokens(serverId: string): void {
+    const { servers } = this.dependencies;
+    for (const request of this.requests.value) {
+      if (
+        request.origin !== 'webhook' &&
+        servers.findPairedServer(request.gameServer)?.id === serverId
+      ) {
+        servers.applyPairing(request);
+      }
+    }
+  }
+
+  private addRequest(request: PairingRequest): void {
+    const key = getRequestKey(request);
+    const otherRequests = this.pendingRequests.filter(
+      (other) => getRequestKey(other) !== key,
+    );
+    this.requests.set([...otherRequests, request].slice(-MAX_PENDING_REQUESTS));
+    this.isPostponed = false;
+  }
+
+  private removeRequest(request: PairingRequest): void {
+    this.requests.update((requests) =>
+      requests.filter((other) => other !== request),
+    );
+    this.dependencies.alerts.cancelNotifications([NOTIFICATION_ID]);
+  }
+
+  private notifyOfRequest({ gameServer, device, occurredAt }: PairingRequest) {
+    const { phone, alerts } = this.dependencies;
+    if (!phone.isForeground) {
+      alerts.showAlert(
+        {
+          id: NOTIFICATION_ID,
+          title: 'Pairing request',
+          body: `Open Breachbell to pair ${device?.name ?? gameServer.name}.`,
+          timestamp: occurredAt,
+          target: { type: 'servers' },
+        },
+        { eventType: 'pairing', priority: 'normal', alarmsEnabled: true },
+      );
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import type { AccountStores } from './AccountStores';
+import type { GameDataListener } from '../services/connections/LiveConnection';
+
+/** Routes one server's live data to the stores. */
+export function createGameDataListener(
+  stores: AccountStores,
+  serverId: string,
+): GameDataListener {
+  return {
+    onInfo: (info) => {
+      const server = stores.servers.findServer(serverId);
+      if (server) {
+        stores.serverInfo.applyInfo(server, info);
+      }
+    },
+    onTeam: (team) => stores.teams.applyTeam(serverId, team),
+    onMarkers: (markers) => stores.maps.setGameMarkers(serverId, markers),
+    onDevice: (state) => stores.deviceMonitor.applyState(serverId, state),
+    onAlarm: ({ entityId, occurredAt }) => {
+      const server = stores.servers.findServer(serverId);
+      const device = stores.devices.findActiveDevice(serverId, entityId);
+      if (server && device) {
+        stores.alarmProcessor.processAlarm({
+          origin: 'companionSocket',
+          kind: 'live',
+          gameServer: server,
+          entityId,
+          title: device.name,
+          message: '',
+          occurredAt,
+          senderName: null,
+        });
+      }
+    },
+  };
+}

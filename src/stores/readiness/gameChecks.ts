@@ -1,0 +1,188 @@
+import { isDeviceMuted } from '@breachbell/domain';
+import {
+  PROBLEM_DESCRIPTIONS,
+  STATE_LABELS,
+} from '../../services/connections/describeStatus';
+import { isDeviceUnavailable } from '../../services/devices/deviceRules';
+import { DAY_MS } from '../../utils/durations';
+import { capitalizeText, formatCount, joinParts } from '../../utils/formatText';
+import { formatDayAndTime, formatDuration } from '../../utils/formatTime';
+import type { ReadinessCheck, ReadinessFix } from './ReadinessCheck';
+import type { CompanionRefusal } from '../../services/companion/CompanionAccess';
+import type { Server } from '../../types/server';
+import type { Clock } from '../../utils/formatTime';
+import type { AccountStores } from '../AccountStores';
+
+const REFUSAL_FIXES: Record<CompanionRefusal, ReadinessFix> = {
+  companionTokenExpired: { type: 'openSignIn', label: 'Sign in again' },
+  companionRefused: { type: 'retryRefusedRequests', label: 'Try again' },
+  accountLocked: { type: 'openSquad', label: 'Get alerts from your squad' },
+};
+
+function checkSignIn(
+  { companion }: AccountStores,
+  { currentTime }: Clock,
+): ReadinessCheck[] {
+  if (companion.token === null) {
+    return [];
+  }
+  const refusal = companion.getSignInProblem(currentTime);
+  if (refusal) {
+    const { title, message } = PROBLEM_DESCRIPTIONS[refusal];
+    const fix = REFUSAL_FIXES[refusal];
+    return [{ status: 'failed', title, detail: message, fix }];
+  }
+  const remainingMs = (companion.expiresAt ?? Infinity) - currentTime;
+  if (remainingMs < DAY_MS) {
+    return [
+      {
+        status: 'warning',
+        title: 'Sign-in expires soon',
+        detail: `Your game sign-in expires in ${formatDuration(remainingMs)}.`,
+        fix: { type: 'openSignIn', label: 'Renew it' },
+      },
+    ];
+  }
+  const detail = companion.describeSignIn(currentTime);
+  return [{ status: 'passed', title: 'Signed in', detail }];
+}
+
+function checkConnection(
+  stores: AccountStores,
+  server: Server,
+): ReadinessCheck {
+  const { state } = stores.connections.getStatus(server);
+  const title = server.name;
+  if (state === 'live') {
+    return { status: 'passed', title, detail: STATE_LABELS.live };
+  }
+  if (state === 'connecting') {
+    return { status: 'pending', title, detail: `Connecting to ${title}.` };
+  }
+  return {
+    status: 'failed',
+    title,
+    detail:
+      state === 'rejected'
+        ? `The connection to ${title} was rejected.`
+        : `${title} is ${state}.`,
+    fix: { type: 'openServer', serverId: server.id, label: 'Open the server' },
+  };
+}
+
+function checkAlarms(
+  { devices }: AccountStores,
+  { id, name }: Server,
+  { currentTime }: Clock,
+): ReadinessCheck {
+  const alarms = devices.getActiveAlarms(id);
+  const effectiveAlarms = alarms.filter(
+    (alarm) =>
+      alarm.alertPriority === 'high' &&
+      !isDeviceMuted(alarm, currentTime) &&
+      !isDeviceUnavailable(alarm),
+  );
+  const fix = { type: 'openDevices', serverId: id } as const;
+  if (alarms.length === 0) {
+    return {
+      status: 'failed',
+      title: 'No alarm paired this wipe',
+      detail: `No alarm is paired on ${name}.`,
+      fix: { ...fix, label: 'Pair an alarm' },
+    };
+  }
+  if (effectiveAlarms.length === 0) {
+    return {
+      status: 'failed',
+      title: 'No alarm wakes you',
+      detail: `Every alarm on ${name} is muted, missing or only notifies you.`,
+      fix: { ...fix, label: 'Check your alarms' },
+    };
+  }
+  const title = `${formatCount(alarms.length, 'alarm')} paired this wipe`;
+  if (effectiveAlarms.every(({ availability }) => availability === null)) {
+    const detail = `Waiting for the alarms on ${name} to answer.`;
+    return { status: 'pending', title, detail };
+  }
+  const silentCount = alarms.length - effectiveAlarms.length;
+  const detail = joinParts(
+    name,
+    silentCount > 0 && `${silentCount} won't wake you`,
+  );
+  return { status: 'passed', title, detail };
+}
+
+/** Applies when no paired server has its alarms on. */
+function checkOtherSources(stores: AccountStores): ReadinessCheck {
+  const { servers, companion } = stores;
+  const { squad } = stores.squad;
+  if (servers.pairedServers.length > 0) {
+    return {
+      status: 'failed',
+      title: 'Alarms are off',
+      detail: 'Alarms are off on all your servers.',
+      fix: { type: 'openServers', label: 'Open Servers' },
+    };
+  }
+  if (squad && squad.members.length > 1) {
+    return {
+      status: 'passed',
+      title: `In ${squad.name}`,
+      detail: 'The raids that your squad shares reach you',
+    };
+  }
+  if (servers.unpairedServers.some(({ alarmsEnabled }) => alarmsEnabled)) {
+    return {
+      status: 'passed',
+      title: 'Alarms without pairing',
+      detail: 'Your alert link can reach you',
+    };
+  }
+  const title = 'Nothing sends you alarms';
+  return companion.token === null
+    ? {
+        status: 'failed',
+        title,
+        detail: 'Join a squad or set up your alert link to get alarms.',
+        fix: { type: 'openSquad', label: 'Open Squad' },
+      }
+    : {
+        status: 'failed',
+        title,
+        detail: 'No server is paired yet.',
+        fix: { type: 'openServers', label: 'Pair a server' },
+      };
+}
+
+function checkLastAlarm(stores: AccountStores, clock: Clock): ReadinessCheck {
+  const { lastAlarmAt } = stores.servers;
+  if (lastAlarmAt === null) {
+    return {
+      status: 'untested',
+      title: 'No real alarm yet',
+      detail: 'Trip an alarm once to prove that it reaches this phone.',
+      fix: { type: 'openAlarmTest', label: 'Test it in the game' },
+    };
+  }
+  return {
+    status: 'passed',
+    title: 'Real alarm received',
+    detail: capitalizeText(formatDayAndTime(lastAlarmAt, clock)),
+    fix: { type: 'openAlarmTest', label: 'Test again' },
+  };
+}
+
+export function getGameChecks(
+  stores: AccountStores,
+  clock: Clock,
+): ReadinessCheck[] {
+  const serverChecks = stores.servers.monitoredServers.flatMap((server) => [
+    checkConnection(stores, server),
+    checkAlarms(stores, server, clock),
+  ]);
+  return [
+    ...checkSignIn(stores, clock),
+    ...(serverChecks.length > 0 ? serverChecks : [checkOtherSources(stores)]),
+    checkLastAlarm(stores, clock),
+  ];
+}

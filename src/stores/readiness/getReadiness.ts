@@ -1,0 +1,50 @@
+import { getGameChecks } from './gameChecks';
+import { getPhoneChecks } from './phoneChecks';
+import { CHECK_STATUSES } from './ReadinessCheck';
+import type { CheckStatus, ReadinessCheck } from './ReadinessCheck';
+import type { Clock } from '../../utils/formatTime';
+import type { AccountStores } from '../AccountStores';
+
+export const VERDICTS: Record<CheckStatus, string> = {
+  failed: 'You might miss a raid',
+  warning: 'You might miss a raid',
+  pending: 'Checking…',
+  untested: 'Set up, not tested yet',
+  foregroundOnly: 'Ready while the app is open',
+  passed: 'Ready to wake you',
+};
+
+export interface Readiness {
+  /** The status of the worst check. */
+  readinessStatus: CheckStatus;
+  /** `undefined` if every check passed. */
+  worstCheck: ReadinessCheck | undefined;
+  problemCount: number;
+  phoneChecks: ReadinessCheck[];
+  gameChecks: ReadinessCheck[];
+}
+
+function sortWorstFirst(checks: ReadinessCheck[]): ReadinessCheck[] {
+  return checks.sort(
+    (first, second) =>
+      CHECK_STATUSES.indexOf(first.status) -
+      CHECK_STATUSES.indexOf(second.status),
+  );
+}
+
+export function getReadiness(stores: AccountStores, clock: Clock): Readiness {
+  const phoneChecks = sortWorstFirst(getPhoneChecks(stores, clock));
+  const gameChecks = sortWorstFirst(getGameChecks(stores, clock));
+  const checks = sortWorstFirst([...phoneChecks, ...gameChecks]);
+  const worstCheck = checks.find(({ status }) => status !== 'passed');
+  const problems = checks.filter(
+    ({ status }) => status === 'failed' || status === 'warning',
+  );
+  return {
+    readinessStatus: worstCheck?.status ?? 'passed',
+    worstCheck,
+    problemCount: problems.length,
+    phoneChecks,
+    gameChecks,
+  };
+}

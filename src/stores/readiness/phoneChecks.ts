@@ -1,0 +1,193 @@
+import { formatMinuteOfDay } from '../../utils/formatTime';
+import type { ReadinessCheck } from './ReadinessCheck';
+import type { Clock } from '../../utils/formatTime';
+import type { AccountStores } from '../AccountStores';
+
+const MIN_ALARM_VOLUME = 0.25;
+
+function checkNotifications({ phone }: AccountStores): ReadinessCheck {
+  if (phone.notificationPermission === null) {
+    return {
+      status: 'pending',
+      title: 'Notifications',
+      detail: 'Checking the notification permission.',
+    };
+  }
+  if (phone.areNotificationsOff) {
+    return {
+      status: 'failed',
+      title: 'Notifications are off',
+      detail:
+        phone.notificationPermission === 'channelBlocked'
+          ? "Raid notifications are blocked in your phone's settings."
+          : "Breachbell isn't allowed to show notifications.",
+      fix: { type: 'enableNotifications', label: 'Allow notifications' },
+    };
+  }
+  return {
+    status: 'passed',
+    title: 'Notifications allowed',
+    detail: 'Raid alerts can show',
+  };
+}
+
+function checkSound({ phone, alertSettings }: AccountStores): ReadinessCheck {
+  const { alarmVolume, backgroundDiagnostics, canAlertInBackground } = phone;
+  if (!alertSettings.settings.sound) {
+    return {
+      status: 'failed',
+      title: 'Sound is off',
+      detail: 'Sound is off in Alerts, so a raid stays silent.',
+      fix: { type: 'enableSound', label: 'Turn sound on' },
+    };
+  }
+  if (backgroundDiagnostics?.areAlarmsSuppressed) {
+    return {
+      status: 'failed',
+      title: 'Alarms are silenced',
+      detail: 'Do Not Disturb is set to silence alarms.',
+      fix: { type: 'openSoundSettings', label: 'Open sound settings' },
+    };
+  }
+  if (alarmVolume === null) {
+    return {
+      status: 'pending',
+      title: 'Alarm volume',
+      detail: "Breachbell hasn't been able to read the volume yet.",
+    };
+  }
+  const title = `Alarm volume is ${Math.round(alarmVolume * 100)}%`;
+  if (alarmVolume >= MIN_ALARM_VOLUME) {
+    return { status: 'passed', title, detail: 'Rings even on silent' };
+  }
+  return {
+    status: alarmVolume === 0 ? 'failed' : 'warning',
+    title,
+    detail: 'The volume is too low to wake you. Turn it up.',
+    fix: canAlertInBackground
+      ? { type: 'openSoundSettings', label: 'Open sound settings' }
+      : undefined,
+  };
+}
+
+function checkQuietHours(
+  { alertSettings: { settings } }: AccountStores,
+  clock: Clock,
+): ReadinessCheck[] {
+  if (!settings.quietHoursEnabled) {
+    return [];
+  }
+  const title = 'Quiet hours are on';
+  if (settings.raidsOverrideQuietHours) {
+    return [{ status: 'passed', title, detail: 'Raids ring anyway' }];
+  }
+  const start = formatMinuteOfDay(settings.quietStart, clock);
+  const end = formatMinuteOfDay(settings.quietEnd, clock);
+  return [
+    {
+      status: 'warning',
+      title,
+      detail: `Raids make no sound from ${start} to ${end}.`,
+      fix: { type: 'overrideQuietHours', label: 'Let raids ring anyway' },
+    },
+  ];
+}
+
+function checkBackground({ phone }: AccountStores): ReadinessCheck {
+  const diagnostics = phone.backgroundDiagnostics;
+  if (!phone.canAlertInBackground) {
+    return {
+      status: 'foregroundOnly',
+      title: 'Breachbell must stay open',
+      detail: 'An iPhone only rings while Breachbell is on screen.',
+      fix: { type: 'openKeepAwake', label: 'Start Bedside mode' },
+    };
+  }
+  if (!diagnostics) {
+    return {
+      status: 'pending',
+      title: 'Background activity',
+      detail: 'Checking the battery settings.',
+    };
+  }
+  if (diagnostics.isBackgroundRestricted) {
+    return {
+      status: 'failed',
+      title: 'Battery use is restricted',
+      detail: 'Your phone stops Breachbell when you leave the app.',
+      fix: { type: 'openAppSettings', label: 'Set battery to Unrestricted' },
+    };
+  }
+  if (diagnostics.isBatteryOptimized) {
+    return {
+      status: 'warning',
+      title: 'Battery saving is on',
+      detail:
+        'Battery saving can pause Breachbell while your phone is idle overnight.',
+      fix: {
+        type: 'requestBatteryExemption',
+        label: 'Let it run in the background',
+      },
+    };
+  }
+  if (!diagnostics.isServiceRunning) {
+    return {
+      status: 'failed',
+      title: 'Not running in the background',
+      detail: "Your phone stopped Breachbell's background connection.",
+      fix: { type: 'startService', label: 'Start it again' },
+    };
+  }
+  return {
+    status: 'passed',
+    title: 'Runs in the background',
+    detail: 'Also while your phone is idle',
+  };
+}
+
+function checkBackend({ backend, phone }: AccountStores): ReadinessCheck {
+  const title = 'Not connected to Breachbell';
+  switch (backend.status) {
+    case 'connected':
+      return {
+        status: 'passed',
+        title: 'Connected to Breachbell',
+        detail: 'Alarms arrive at once',
+      };
+    case 'connecting':
+      return {
+        status: 'pending',
+        title: 'Connecting to Breachbell',
+        detail: "Connecting to Breachbell's service.",
+      };
+    case 'refused':
+      return {
+        status: 'failed',
+        title,
+        detail: "Breachbell's service no longer knows this phone.",
+        fix: { type: 'openSignIn', label: 'Sign in again' },
+      };
+    case 'unreachable':
+      return {
+        status: 'failed',
+        title,
+        detail: phone.hasNetwork
+          ? "Breachbell's service isn't answering."
+          : 'This phone has no internet connection.',
+        fix: { type: 'reconnectBackend', label: 'Try again' },
+      };
+  }
+}
+
+export function getPhoneChecks(
+  stores: AccountStores,
+  clock: Clock,
+): ReadinessCheck[] {
+  return [
+    checkNotifications(stores),
+    checkSound(stores),
+    ...checkQuietHours(stores, clock),
+    checkBackground(stores),
+    checkBackend(stores),
+  ];
+}

@@ -1,0 +1,46 @@
+import { when } from 'mobx';
+import { AppStore } from './AppStore';
+import type { AccountStores } from './AccountStores';
+import type { UiStore } from './UiStore';
+import type { AppServices } from '../services/platform/AppServices';
+import type { NotificationInteraction } from '../types/notification';
+
+function handleInteraction(
+  { action, target }: NotificationInteraction,
+  { alerts, raids }: AccountStores,
+  ui: UiStore,
+): void {
+  if (action === 'press') {
+    ui.setNavigationTarget(target);
+  }
+  if (target.type === 'testAlert') {
+    alerts.closeTestAlert();
+  }
+  if (target.type !== 'raid') {
+    return;
+  }
+  if (action === 'press' || action === 'dismiss') {
+    raids.stopAlert(target.raidId);
+  } else if (action === 'silence') {
+    raids.silenceRaid(target.raidId);
+  } else {
+    raids.answerRaid(target.raidId, action);
+  }
+}
+
+/**
+ * Call it at module scope: Android starts the process without an activity, and
+ * so without rendering anything.
+ */
+export function startApp(services: AppServices): AppStore {
+  const app = new AppStore(services);
+  services.notifier.onInteraction(async (interaction) => {
+    await when(() => app.loadStatus === 'loaded');
+    if (app.account) {
+      handleInteraction(interaction, app.account, app.ui);
+      await app.account.storage.flush();
+    }
+  });
+  void app.load();
+  return app;
+}
