@@ -1,0 +1,87 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useAppStore } from '../hooks/useStores';
+import { useTheme } from '../hooks/useTheme';
+import { RADIUS, SPACING } from '../theme';
+import type { ReactNode } from 'react';
+import type { ActionSheetRef } from 'react-native-actions-sheet';
+
+interface SheetProps {
+  /** The sheet is open while it has children. */
+  children: ReactNode;
+  /** Called on a swipe down, a backdrop press and Android's back button. */
+  onClose: () => void;
+}
+
+/** A controlled wrapper around the imperative `ActionSheet`. */
+export function ModalSheet({ children, onClose }: SheetProps) {
+  const { colors } = useTheme();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const isOpen = Boolean(children);
+  // The last children stay mounted during the closing animation.
+  const [mountedChildren, setMountedChildren] = useState(children);
+  // Reruns the effect if the sheet was reopened during that animation.
+  const [closeCount, setCloseCount] = useState(0);
+  if (isOpen && children !== mountedChildren) {
+    setMountedChildren(children);
+  }
+
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current?.show();
+    } else if (sheetRef.current?.isOpen()) {
+      sheetRef.current.hide();
+    }
+  }, [isOpen, closeCount]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      disableElevation
+      defaultOverlayOpacity={0.55}
+      containerStyle={[styles.sheet, { backgroundColor: colors.surface }]}
+      indicatorStyle={[styles.indicator, { backgroundColor: colors.border }]}
+      backdropProps={{ role: 'button', 'aria-label': 'Close sheet' }}
+      onRequestClose={() => {
+        onClose();
+        return false;
+      }}
+      onClose={() => setCloseCount((count) => count + 1)}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {mountedChildren}
+      </ScrollView>
+    </ActionSheet>
+  );
+}
+
+/**
+ * A sheet that belongs to a screen. It hides while another screen is in front,
+ * so that it cannot cover the Raid screen.
+ */
+export function BottomSheet({ children, onClose }: SheetProps) {
+  const { ui } = useAppStore();
+  const isOpen = useIsFocused() && Boolean(children);
+  useEffect(() => (isOpen ? ui.registerOpenSheet() : undefined), [isOpen, ui]);
+  return <ModalSheet onClose={onClose}>{isOpen && children}</ModalSheet>;
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  indicator: { width: 40, height: 4, marginTop: SPACING.sm },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg + SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.lg,
+  },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { SIZE } from '../theme';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+import type { ColorName } from '../theme';
+
+interface TextButtonProps {
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  color = 'accentText',
+}: TextButtonProps) {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.button}>
+      <Typography variant="bodyStrong" color={color}>
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZE.touchTarget,
+    minWidth: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './layout';
+export * from './themes';
+export * from './tones';
+export * from './typography';

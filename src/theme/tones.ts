@@ -1,0 +1,13 @@
+import type { ColorName } from './colors';
+
+export type Tone = 'neutral' | 'success' | 'warning' | 'danger';
+
+export const TONE_COLORS: Record<
+  Tone,
+  { foreground: ColorName; background: ColorName }
+> = {
+  neutral: { foreground: 'textSecondary', background: 'surfaceRaised' },
+  success: { foreground: 'success', background: 'successSurface' },
+  warning: { foreground: 'warning', background: 'warningSurface' },
+  danger: { foreground: 'danger', background: 'dangerSurface' },
+};
