@@ -1,0 +1,66 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+import { AccountStoresContext, useAppStore } from '../hooks/useStores';
+import { useTheme } from '../hooks/useTheme';
+import { TestAlertBanner } from '../screens/Alerts/components/TestAlertBanner';
+import { PairingSheet } from '../screens/Pairing/PairingSheet';
+import { ScreenFlash } from '../screens/Raid/components/ScreenFlash';
+import { createNavigationTheme } from './navigationTheme';
+import { openTarget } from './openTarget';
+import { StackNavigator } from './StackNavigator';
+import type { StackParamList } from './routes';
+import type { AccountStores } from '../stores/AccountStores';
+
+const UNINTERRUPTIBLE_ROUTES = ['Raid', 'KeepAwake', 'SignIn'];
+
+interface NavigationRootProps {
+  account: AccountStores | null;
+}
+
+export const NavigationRoot = observer(function NavigationRoot({
+  account,
+}: NavigationRootProps) {
+  const { ui } = useAppStore();
+  const navigation = useNavigationContainerRef<StackParamList>();
+  const [routeName, setRouteName] = useState<string>();
+  const updateRouteName = () =>
+    setRouteName(navigation.getCurrentRoute()?.name);
+  const isReady = routeName !== undefined;
+  const { navigationTarget } = ui;
+
+  useEffect(() => {
+    if (isReady && account && navigationTarget) {
+      openTarget(navigation, navigationTarget);
+      ui.setNavigationTarget(null);
+    }
+  }, [isReady, account, navigationTarget, navigation, ui]);
+
+  const canShowSheet =
+    isReady &&
+    !UNINTERRUPTIBLE_ROUTES.includes(routeName) &&
+    ui.openSheetCount === 0;
+
+  return (
+    <AccountStoresContext value={account}>
+      <NavigationContainer
+        ref={navigation}
+        theme={createNavigationTheme(useTheme())}
+        onReady={updateRouteName}
+        onStateChange={updateRouteName}
+      >
+        <StackNavigator isSignedIn={account !== null} />
+        {account && (
+          <>
+            <PairingSheet isAllowed={canShowSheet} />
+            <TestAlertBanner />
+            <ScreenFlash />
+          </>
+        )}
+      </NavigationContainer>
+    </AccountStoresContext>
+  );
+});

@@ -1,0 +1,73 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AlarmTestScreen } from '../screens/AlarmTest/AlarmTestScreen';
+import { DeviceScreen } from '../screens/Device/DeviceScreen';
+import { DevicesScreen } from '../screens/Devices/DevicesScreen';
+import { HistoryScreen } from '../screens/History/HistoryScreen';
+import { KeepAwakeScreen } from '../screens/KeepAwake/KeepAwakeScreen';
+import { MapScreen } from '../screens/Map/MapScreen';
+import { RaidScreen } from '../screens/Raid/RaidScreen';
+import { RaidTimelineScreen } from '../screens/RaidTimeline/RaidTimelineScreen';
+import { ReadinessScreen } from '../screens/Readiness/ReadinessScreen';
+import { ServerScreen } from '../screens/Server/ServerScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { SquadScreen } from '../screens/Squad/SquadScreen';
+import { SquadFormScreen } from '../screens/SquadForm/SquadFormScreen';
+import { StoredDataScreen } from '../screens/StoredData/StoredDataScreen';
+import { TeamScreen } from '../screens/Team/TeamScreen';
+import { WebhookScreen } from '../screens/Webhook/WebhookScreen';
+import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
+import { TabNavigator } from './TabNavigator';
+import { withServer } from './withServer';
+import type { StackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const ServerRoute = withServer(ServerScreen);
+const ServerHistoryRoute = withServer(HistoryScreen);
+const MapRoute = withServer(MapScreen);
+const TeamRoute = withServer(TeamScreen);
+const DevicesRoute = withServer(DevicesScreen);
+const DeviceRoute = withServer(DeviceScreen);
+
+export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isSignedIn ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Server" component={ServerRoute} />
+          <Stack.Screen name="ServerHistory" component={ServerHistoryRoute} />
+          <Stack.Screen
+            name="Map"
+            component={MapRoute}
+            // The back swipe would compete with panning.
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="Team" component={TeamRoute} />
+          <Stack.Screen name="Devices" component={DevicesRoute} />
+          <Stack.Screen name="Device" component={DeviceRoute} />
+          <Stack.Screen
+            name="Raid"
+            component={RaidScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
+          <Stack.Screen name="RaidTimeline" component={RaidTimelineScreen} />
+          <Stack.Screen name="Readiness" component={ReadinessScreen} />
+          <Stack.Screen name="AlarmTest" component={AlarmTestScreen} />
+          <Stack.Screen
+            name="KeepAwake"
+            component={KeepAwakeScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
+          <Stack.Screen name="Webhook" component={WebhookScreen} />
+          <Stack.Screen name="Squad" component={SquadScreen} />
+          <Stack.Screen name="SquadForm" component={SquadFormScreen} />
+          <Stack.Screen name="StoredData" component={StoredDataScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,21 @@
+import type { StackParamList } from './routes';
+import type { NotificationTarget } from '../types/notification';
+import type { NavigationContainerRef } from '@react-navigation/native';
+
+export function openTarget(
+  navigation: NavigationContainerRef<StackParamList>,
+  target: NotificationTarget,
+): void {
+  switch (target.type) {
+    case 'raid':
+      return navigation.navigate('Raid', { raidId: target.raidId });
+    case 'server':
+      return navigation.navigate('Server', { serverId: target.serverId });
+    case 'servers':
+      return navigation.navigate('Tabs', { screen: 'Servers' }, { pop: true });
+    case 'testAlert':
+      return navigation.navigate('Tabs', { screen: 'Alerts' }, { pop: true });
+    case 'account':
+      return navigation.navigate('Tabs', { screen: 'Account' }, { pop: true });
+  }
+}

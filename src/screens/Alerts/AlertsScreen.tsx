@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { Badge } from '../../components/Badge';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { TabHeader } from '../../components/Header';
+import { IconTile } from '../../components/IconTile';
+import { LinkRow } from '../../components/ListRow';
+import { ScrollScreen } from '../../components/Screen';
+import { useReadiness } from '../../hooks/useReadiness';
+import { useStores } from '../../hooks/useStores';
+import { EffectSettings } from './components/EffectSettings';
+import { QuietHoursSettings } from './components/QuietHoursSettings';
+
+export const AlertsScreen = observer(function AlertsScreen() {
+  const { alerts, phone } = useStores();
+  const navigation = useNavigation();
+  const { problemCount } = useReadiness();
+  return (
+    <ScrollScreen header={<TabHeader title="Alerts" />}>
+      {!phone.canAlertInBackground && (
+        <Banner
+          tone="warning"
+          icon="phone-portrait-outline"
+          title="Keep Breachbell open"
+          message="An iPhone only rings while this app is on screen. Overnight, use Bedside mode on a charger."
+        />
+      )}
+      <EffectSettings />
+      <QuietHoursSettings />
+      <ListCard>
+        <LinkRow
+          leading={<IconTile icon="shield-checkmark-outline" />}
+          title="Readiness check"
+          trailing={
+            problemCount > 0 && (
+              <Badge label={`${problemCount} to fix`} tone="warning" />
+            )
+          }
+          onPress={() => navigation.navigate('Readiness')}
+        />
+        <LinkRow
+          leading={<IconTile icon="bed-outline" />}
+          title="Bedside mode"
+          subtitle="A dim clock that stays on all night"
+          onPress={() => navigation.navigate('KeepAwake')}
+        />
+        <LinkRow
+          leading={<IconTile icon="link-outline" />}
+          title="Alert link"
+          subtitle="Let other tools ring this phone"
+          onPress={() => navigation.navigate('Webhook')}
+        />
+      </ListCard>
+      <Button
+        label="Test alert"
+        icon="play-outline"
+        onPress={() =>
+          alerts.showTestAlert('Test alert', 'This is how a raid wakes you.')
+        }
+      />
+    </ScrollScreen>
+  );
+});

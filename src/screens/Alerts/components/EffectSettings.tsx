@@ -1,0 +1,87 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { ListCard } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { LinkRow } from '../../../components/ListRow';
+import { ToggleRow } from '../../../components/Toggle';
+import { Touchable } from '../../../components/Touchable';
+import { Typography } from '../../../components/Typography';
+import { useStores } from '../../../hooks/useStores';
+import { useTheme } from '../../../hooks/useTheme';
+import { SIZE, SPACING } from '../../../theme';
+import { SOUND_DESCRIPTIONS, SoundPicker } from './SoundPicker';
+
+export const EffectSettings = observer(function EffectSettings() {
+  const { alertSettings, services } = useStores();
+  const { settings } = alertSettings;
+  const { colors } = useTheme();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <ListCard>
+        <ToggleRow
+          leading={<IconTile icon="volume-high-outline" />}
+          title="Sound"
+          value={settings.sound}
+          onValueChange={(sound) => alertSettings.updateSettings({ sound })}
+        />
+        <LinkRow
+          leading={<IconTile icon="musical-notes-outline" />}
+          title="Alarm sound"
+          trailing={
+            <Typography color="textSecondary">
+              {SOUND_DESCRIPTIONS[settings.soundId].title}
+            </Typography>
+          }
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <ToggleRow
+          leading={<IconTile icon="phone-portrait-outline" />}
+          title="Vibration"
+          value={settings.vibration}
+          onValueChange={(vibration) =>
+            alertSettings.updateSettings({ vibration })
+          }
+        />
+        <ToggleRow
+          leading={<IconTile icon="flashlight-outline" />}
+          title="Flashing light"
+          value={settings.flashLight}
+          onValueChange={(value) => alertSettings.setFlashLight(value)}
+        />
+        {alertSettings.wasCameraDenied && (
+          <Touchable
+            onPress={() => services.system.openAppSettings()}
+            style={[styles.note, { backgroundColor: colors.warningSurface }]}
+          >
+            <Typography variant="caption" color="warning" aria-live="polite">
+              The light needs camera permission, so it was turned off.{' '}
+              <Typography
+                variant="captionStrong"
+                color="warning"
+                style={styles.link}
+              >
+                Open settings
+              </Typography>
+            </Typography>
+          </Touchable>
+        )}
+      </ListCard>
+      <BottomSheet onClose={() => setIsPickerOpen(false)}>
+        {isPickerOpen && <SoundPicker onClose={() => setIsPickerOpen(false)} />}
+      </BottomSheet>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  note: {
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  link: { textDecorationLine: 'underline' },
+});

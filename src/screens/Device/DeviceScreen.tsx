@@ -1,0 +1,86 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { BottomSheet } from '../../components/BottomSheet';
+import { ListCard } from '../../components/Card';
+import { Confirmation } from '../../components/Confirmation';
+import { StackHeader } from '../../components/Header';
+import { IconTile } from '../../components/IconTile';
+import { ActionRow, LinkRow } from '../../components/ListRow';
+import { ScrollScreen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useClock } from '../../hooks/useClock';
+import { useStores } from '../../hooks/useStores';
+import { removeDevice } from '../../stores/serverActions';
+import { isBeforeWipe } from '../../utils/isBeforeWipe';
+import { describeDevice } from '../Devices/describeDevice';
+import { MuteSection } from './components/MuteSection';
+import { PrioritySection } from './components/PrioritySection';
+import { RenameForm } from './components/RenameForm';
+import type { ScreenProps } from '../../navigation/routes';
+import type { ServerProps } from '../../navigation/withServer';
+
+export const DeviceScreen = observer(function DeviceScreen({
+  server,
+}: ServerProps) {
+  const stores = useStores();
+  const navigation = useNavigation();
+  const clock = useClock();
+  const { deviceId } = useRoute<ScreenProps<'Device'>['route']>().params;
+  const [openSheet, setOpenSheet] = useState<'rename' | 'remove' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const device = stores.devices.findDevice(deviceId);
+  if (!device) {
+    return null;
+  }
+  const isWiped = isBeforeWipe(device.pairedAt, server);
+  const state = isWiped ? 'From the last wipe' : describeDevice(device, clock);
+
+  return (
+    <ScrollScreen header={<StackHeader title={device.name} subtitle={state} />}>
+      {!isWiped && device.type === 'alarm' && (
+        <PrioritySection device={device} />
+      )}
+      {!isWiped && <MuteSection device={device} />}
+      <Section title="Device">
+        <ListCard>
+          {!isWiped && (
+            <LinkRow
+              leading={<IconTile icon="pencil-outline" />}
+              title="Rename"
+              onPress={() => setOpenSheet('rename')}
+            />
+          )}
+          <ActionRow
+            leading={<IconTile icon="trash-outline" tone="danger" />}
+            title="Remove device"
+            titleColor="danger"
+            onPress={() => setOpenSheet('remove')}
+          />
+        </ListCard>
+      </Section>
+      <BottomSheet onClose={closeSheet}>
+        {openSheet === 'rename' ? (
+          <RenameForm device={device} onClose={closeSheet} />
+        ) : (
+          openSheet === 'remove' && (
+            <Confirmation
+              title={`Remove ${device.name}?`}
+              message={
+                device.type === 'alarm' && !isWiped
+                  ? 'While it stays wired in the game, the game can still send its alarms, up to 2 minutes late. To silence it, mute it instead.'
+                  : 'You can pair it again in the game.'
+              }
+              confirmLabel="Remove"
+              onCancel={closeSheet}
+              onConfirm={() => {
+                navigation.goBack();
+                removeDevice(stores, server, device);
+              }}
+            />
+          )
+        )}
+      </BottomSheet>
+    </ScrollScreen>
+  );
+});

@@ -1,0 +1,45 @@
+import { ListCard } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { RadioRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { useStores } from '../../../hooks/useStores';
+import type { Device } from '../../../types/device';
+
+const PRIORITY_OPTIONS = [
+  {
+    alertPriority: 'high',
+    icon: 'alarm-outline',
+    title: 'Wakes me',
+    subtitle: 'Rings until you answer, even on silent',
+  },
+  {
+    alertPriority: 'normal',
+    icon: 'chatbox-outline',
+    title: 'Notifies me',
+    subtitle: 'One ordinary notification',
+  },
+] as const;
+
+export function PrioritySection({ device }: { device: Device }) {
+  const { devices } = useStores();
+  return (
+    <Section title="When it trips">
+      <ListCard>
+        {PRIORITY_OPTIONS.map(({ alertPriority, icon, ...labels }) => {
+          const isSelected = alertPriority === device.alertPriority;
+          return (
+            <RadioRow
+              key={alertPriority}
+              {...labels}
+              leading={
+                <IconTile icon={icon} tone={isSelected ? 'brand' : 'neutral'} />
+              }
+              isSelected={isSelected}
+              onPress={() => devices.saveDevice(device.id, { alertPriority })}
+            />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}

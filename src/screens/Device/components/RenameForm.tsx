@@ -1,0 +1,48 @@
+import { deviceNameSchema, MAX_DEVICE_NAME_LENGTH } from '@breachbell/domain';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { TextField } from '../../../components/TextField';
+import { Typography } from '../../../components/Typography';
+import { useStores } from '../../../hooks/useStores';
+import { getFieldError } from '../../../utils/formatText';
+import type { Device } from '../../../types/device';
+
+interface RenameFormProps {
+  device: Device;
+  onClose: () => void;
+}
+
+export function RenameForm({ device, onClose }: RenameFormProps) {
+  const { devices } = useStores();
+  const [name, setName] = useState(device.name);
+  const errorMessage = getFieldError(deviceNameSchema, name, 'name');
+
+  function saveName(): void {
+    if (errorMessage === null) {
+      devices.saveDevice(device.id, { name: deviceNameSchema.parse(name) });
+      onClose();
+    }
+  }
+
+  return (
+    <>
+      <Typography role="heading" variant="heading">
+        Rename device
+      </Typography>
+      <TextField
+        label="Name"
+        value={name}
+        maxCharacterCount={MAX_DEVICE_NAME_LENGTH}
+        errorMessage={errorMessage}
+        selectTextOnFocus
+        onChangeText={setName}
+        onSubmitEditing={saveName}
+      />
+      <ButtonRow>
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
+        <Button label="Save" onPress={saveName} />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { ActionRow } from '../../../components/ListRow';
+import { Toggle } from '../../../components/Toggle';
+import { useStores } from '../../../hooks/useStores';
+import { isDeviceUnavailable } from '../../../services/devices/deviceRules';
+import { SPACING } from '../../../theme';
+import { DeviceLinkRow, useDeviceRow } from './DeviceLinkRow';
+import type { DeviceRowProps } from './DeviceLinkRow';
+
+export const SwitchRow = observer(function SwitchRow({
+  device,
+  isLive,
+}: DeviceRowProps) {
+  const { switches } = useStores();
+  const isOn = switches.getValue(device);
+  const isPending = switches.isPending(device);
+  const icon = isOn ? 'flash-outline' : 'flash-off-outline';
+  const row = useDeviceRow(device, isLive && isOn, icon);
+  if (isDeviceUnavailable(device)) {
+    return <DeviceLinkRow device={device} isHighlighted={false} />;
+  }
+  return (
+    <View style={styles.row}>
+      <View style={styles.details}>
+        <ActionRow
+          {...row}
+          subtitle={isPending ? 'Switching…' : row.subtitle}
+        />
+      </View>
+      <Toggle
+        label={device.name}
+        value={isOn}
+        isBusy={isPending}
+        disabled={!isLive}
+        onValueChange={(value) => switches.setValue(device, value)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
+  details: { flex: 1 },
+});

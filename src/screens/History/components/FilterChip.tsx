@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { Typography } from '../../../components/Typography';
+import { useTheme } from '../../../hooks/useTheme';
+import { RADIUS, SIZE, SPACING } from '../../../theme';
+
+interface FilterChipProps {
+  label: string;
+  isSelected: boolean;
+  opensMenu?: boolean;
+  onPress: () => void;
+}
+
+export function FilterChip({
+  label,
+  isSelected,
+  opensMenu = false,
+  onPress,
+}: FilterChipProps) {
+  const { colors } = useTheme();
+  const foreground = isSelected ? 'background' : 'textPrimary';
+  const chipColors = {
+    backgroundColor: isSelected ? colors.textPrimary : colors.surface,
+    borderColor: isSelected ? colors.textPrimary : colors.border,
+  };
+  return (
+    <Touchable
+      role={opensMenu ? 'button' : 'radio'}
+      aria-checked={opensMenu ? undefined : isSelected}
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.chip, chipColors]}>
+        <Typography
+          variant="captionStrong"
+          color={foreground}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Typography>
+        {opensMenu && <Icon name="chevron-down" size={14} color={foreground} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.full,
+  },
+  label: { maxWidth: 160 },
+});

@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import { observer } from 'mobx-react-lite';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScrollContent } from '../../../components/Screen';
+import { SectionTitle } from '../../../components/Section';
+import { SkeletonList } from '../../../components/Skeleton';
+import { useClock } from '../../../hooks/useClock';
+import { useStores } from '../../../hooks/useStores';
+import { SPACING } from '../../../theme';
+import { formatDay } from '../../../utils/formatTime';
+import { buildHistoryRows } from '../buildHistoryRows';
+import { DeletableEventRow } from './DeletableEventRow';
+import { RaidHeaderRow } from './RaidHeaderRow';
+import type { HistoryFilter } from '../../../stores/HistoryStore';
+import type { HistoryRow } from '../buildHistoryRows';
+
+function DayTitle({ dayStart }: { dayStart: number }) {
+  return <SectionTitle title={formatDay(dayStart, useClock())} />;
+}
+
+function renderRow({ item: row }: { item: HistoryRow }) {
+  switch (row.type) {
+    case 'day':
+      return <DayTitle dayStart={row.dayStart} />;
+    case 'raid':
+      return <RaidHeaderRow raid={row.raid} />;
+    case 'event':
+      return (
+        <DeletableEventRow
+          event={row.event}
+          isCardStart={row.isCardStart}
+          isCardEnd={row.isCardEnd}
+        />
+      );
+  }
+}
+
+export const HistoryList = observer(function HistoryList(
+  filter: HistoryFilter,
+) {
+  const { history, raids } = useStores();
+  const insets = useSafeAreaInsets();
+  if (!history.isLoaded) {
+    return (
+      <ScrollContent>
+        <SkeletonList rowCount={4} />
+      </ScrollContent>
+    );
+  }
+  const rows = buildHistoryRows(history.getEvents(filter), raids.allRaids);
+  if (rows.length === 0) {
+    const isFiltered = history.hasEvents(null);
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon={isFiltered ? 'funnel-outline' : 'moon-outline'}
+          title={isFiltered ? 'Nothing matches.' : 'All quiet.'}
+          message={
+            isFiltered
+              ? 'Choose another server or kind of event.'
+              : 'Raids, device warnings and outages will show up here.'
+          }
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderRow}
+      // A new event is inserted at the top, and must not stay out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.lg,
+        paddingBottom: insets.bottom,
+      }}
+    />
+  );
+});

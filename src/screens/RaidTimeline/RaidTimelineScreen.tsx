@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { StackHeader } from '../../components/Header';
+import { ScrollScreen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { StatisticsRow } from '../../components/StatisticsRow';
+import { useClock } from '../../hooks/useClock';
+import { useStores } from '../../hooks/useStores';
+import { isRaidActive } from '../../services/alerts/raidRules';
+import {
+  formatDay,
+  formatDuration,
+  formatTimeOfDay,
+} from '../../utils/formatTime';
+import { SquadResponses } from '../Raid/components/SquadResponses';
+import { FalseAlarmBanner } from './components/FalseAlarmBanner';
+import { TimelineEntries } from './components/TimelineEntries';
+import type { ScreenProps } from '../../navigation/routes';
+
+export const RaidTimeline = observer(function RaidTimeline({
+  raidId,
+}: {
+  raidId: string;
+}) {
+  const { raids, servers } = useStores();
+  const navigation = useNavigation();
+  const clock = useClock();
+  const raid = raids.findRaid(raidId);
+  if (!raid) {
+    return (
+      <ScrollScreen header={<StackHeader title="Raid" />}>
+        <EmptyState
+          icon="time-outline"
+          title="This raid is no longer saved."
+          message="Its alarms may still be in History."
+        />
+      </ScrollScreen>
+    );
+  }
+  const { startedAt, lastAlarmAt, alarmCount } = raid;
+  const serverName = servers.findKnownServer(raid.serverId)?.name;
+  return (
+    <ScrollScreen header={<StackHeader title="Raid" subtitle={serverName} />}>
+      {isRaidActive(raid, clock.currentTime) && (
+        <Banner
+          tone="danger"
+          icon="flame-outline"
+          title="Raid in progress"
+          inlineAction={{
+            label: 'Answer',
+            onPress: () =>
+              navigation.navigate('Raid', { raidId }, { pop: true }),
+          }}
+        />
+      )}
+      {raid.answer?.response === 'falseAlarm' && (
+        <FalseAlarmBanner raid={raid} />
+      )}
+      <Card>
+        <StatisticsRow
+          statistics={[
+            {
+              value: formatTimeOfDay(startedAt, clock),
+              label: `Started ${formatDay(startedAt, clock)}`,
+            },
+            { value: formatDuration(lastAlarmAt - startedAt), label: 'Lasted' },
+            {
+              value: String(alarmCount),
+              label: alarmCount === 1 ? 'Alarm' : 'Alarms',
+            },
+          ]}
+        />
+      </Card>
+      <SquadResponses raid={raid} />
+      <Section title="Timeline">
+        <TimelineEntries raid={raid} />
+      </Section>
+    </ScrollScreen>
+  );
+});
+
+export function RaidTimelineScreen({ route }: ScreenProps<'RaidTimeline'>) {
+  return <RaidTimeline raidId={route.params.raidId} />;
+}

@@ -1,0 +1,39 @@
+import type { IconName } from '../../components/Icon';
+import type { CheckStatus } from '../../stores/readiness/ReadinessCheck';
+import type { Tone } from '../../theme';
+
+export const STATUS_APPEARANCES: Record<
+  CheckStatus,
+  { tone: Tone; checkIcon: IconName; verdictIcon: IconName }
+> = {
+  failed: {
+    tone: 'danger',
+    checkIcon: 'close-outline',
+    verdictIcon: 'warning-outline',
+  },
+  warning: {
+    tone: 'warning',
+    checkIcon: 'alert-outline',
+    verdictIcon: 'warning-outline',
+  },
+  pending: {
+    tone: 'neutral',
+    checkIcon: 'ellipsis-horizontal-outline',
+    verdictIcon: 'shield-outline',
+  },
+  untested: {
+    tone: 'warning',
+    checkIcon: 'help-outline',
+    verdictIcon: 'shield-half-outline',
+  },
+  foregroundOnly: {
+    tone: 'warning',
+    checkIcon: 'phone-portrait-outline',
+    verdictIcon: 'shield-half-outline',
+  },
+  passed: {
+    tone: 'success',
+    checkIcon: 'checkmark-outline',
+    verdictIcon: 'shield-checkmark-outline',
+  },
+};

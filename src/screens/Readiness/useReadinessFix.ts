@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStores } from '../../hooks/useStores';
+import type { ReadinessFix } from '../../stores/readiness/ReadinessCheck';
+
+/** Returns the function that performs a check's fix. */
+export function useReadinessFix(): (fix: ReadinessFix) => void {
+  const stores = useStores();
+  const { phone, alertSettings, backend } = stores;
+  const { system, backgroundService } = stores.services;
+  const navigation = useNavigation();
+  return (fix) => {
+    switch (fix.type) {
+      case 'enableNotifications':
+        return phone.enableNotifications();
+      case 'enableSound':
+        return alertSettings.updateSettings({ sound: true });
+      case 'overrideQuietHours':
+        return alertSettings.updateSettings({ raidsOverrideQuietHours: true });
+      case 'openAppSettings':
+        return system.openAppSettings();
+      case 'openSoundSettings':
+        return backgroundService?.openSoundSettings();
+      case 'requestBatteryExemption':
+        return backgroundService?.requestBatteryExemption();
+      case 'startService':
+        return backgroundService?.startService();
+      case 'reconnectBackend':
+        return backend.connect();
+      case 'retryRefusedRequests':
+        return stores.retryRefusedRequests();
+      case 'openAlarmTest':
+        return navigation.navigate('AlarmTest');
+      case 'openKeepAwake':
+        return navigation.navigate('KeepAwake');
+      case 'openSignIn':
+        return navigation.navigate('SignIn');
+      case 'openSquad':
+        return navigation.navigate('Squad');
+      case 'openServers':
+        return navigation.navigate(
+          'Tabs',
+          { screen: 'Servers' },
+          { pop: true },
+        );
+      case 'openServer':
+        return navigation.navigate('Server', { serverId: fix.serverId });
+      case 'openDevices':
+        return navigation.navigate('Devices', { serverId: fix.serverId });
+    }
+  };
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { BottomSheet } from '../../components/BottomSheet';
+import { ListCard } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ScrollScreen } from '../../components/Screen';
+import { ToggleRow } from '../../components/Toggle';
+import { useCachedServerData, usePolling } from '../../hooks/useServerData';
+import { useStores } from '../../hooks/useStores';
+import { removeServer } from '../../stores/serverActions';
+import { ConnectionBanner } from './components/ConnectionBanner';
+import { ServerHeader } from './components/ServerHeader';
+import { ServerLinks } from './components/ServerLinks';
+import { ServerMenu } from './components/ServerMenu';
+import { ServerStatistics } from './components/ServerStatistics';
+import { WipeBanner } from './components/WipeBanner';
+import type { ServerProps } from '../../navigation/withServer';
+
+const POLLING_TOPICS = ['info', 'team'] as const;
+
+export const ServerScreen = observer(function ServerScreen({
+  server,
+}: ServerProps) {
+  const stores = useStores();
+  const { servers } = stores;
+  const { squad } = stores.squad;
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  useCachedServerData(server.id);
+  usePolling(server.id, POLLING_TOPICS);
+
+  return (
+    <ScrollScreen
+      header={
+        <ServerHeader server={server} onOpenMenu={() => setIsMenuOpen(true)} />
+      }
+    >
+      <ConnectionBanner server={server} />
+      {server.hasWipeNotice && <WipeBanner server={server} />}
+      <ServerStatistics server={server} />
+      <ListCard>
+        <ToggleRow
+          leading={<IconTile icon="notifications-outline" />}
+          title="Alarms"
+          subtitle="Alert me for this server"
+          value={server.alarmsEnabled}
+          onValueChange={(value) => servers.setAlarmsEnabled(server.id, value)}
+        />
+        {squad && (
+          <ToggleRow
+            leading={<IconTile icon="megaphone-outline" />}
+            title="Share with squad"
+            subtitle={`Raids here also wake ${squad.name}`}
+            value={server.isShared}
+            onValueChange={(isShared) =>
+              servers.saveServer(server.id, { isShared })
+            }
+          />
+        )}
+      </ListCard>
+      <ServerLinks server={server} />
+      <BottomSheet onClose={() => setIsMenuOpen(false)}>
+        {isMenuOpen && (
+          <ServerMenu
+            server={server}
+            onClose={() => setIsMenuOpen(false)}
+            onRemove={() => {
+              navigation.goBack();
+              removeServer(stores, server);
+            }}
+          />
+        )}
+      </BottomSheet>
+    </ScrollScreen>
+  );
+});

@@ -1,0 +1,42 @@
+import { observer } from 'mobx-react-lite';
+import { TabHeader } from '../../components/Header';
+import { PairingCheckButton } from '../../components/PairingCheckButton';
+import { ScrollScreen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useStores } from '../../hooks/useStores';
+import { AlarmSources } from './components/AlarmSources';
+import { PairingGuide } from './components/PairingGuide';
+import { ReadinessCard } from './components/ReadinessCard';
+import { ServerCard } from './components/ServerCard';
+import { StatusBanners } from './components/StatusBanners';
+import { UnpairedServers } from './components/UnpairedServers';
+
+export const ServersScreen = observer(function ServersScreen() {
+  const { servers, companion, squad, backend } = useStores();
+  const hasServers = servers.pairedServers.length > 0;
+  const hasGameSignIn = companion.token !== null;
+  // A new player's only next step is to pair, which the guide already says.
+  const isAwaitingFirstPairing =
+    hasGameSignIn &&
+    !hasServers &&
+    !squad.squad &&
+    !companion.refusal &&
+    backend.status !== 'refused';
+  return (
+    <ScrollScreen header={<TabHeader title="Servers" />}>
+      <StatusBanners />
+      {!isAwaitingFirstPairing && <ReadinessCard />}
+      {hasServers && (
+        <Section title="Paired servers">
+          {servers.pairedServers.map((server) => (
+            <ServerCard key={server.id} server={server} />
+          ))}
+        </Section>
+      )}
+      {!hasServers && hasGameSignIn && <PairingGuide />}
+      <PairingCheckButton />
+      <UnpairedServers />
+      {!hasGameSignIn && <AlarmSources />}
+    </ScrollScreen>
+  );
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { Banner } from '../../../components/Banner';
+import { useClock } from '../../../hooks/useClock';
+import { useStores } from '../../../hooks/useStores';
+import { formatCount } from '../../../utils/formatText';
+
+export const StatusBanners = observer(function StatusBanners() {
+  const { phone, raids, pairings, storage } = useStores();
+  const navigation = useNavigation();
+  const [activeRaid] = raids.getActiveRaids(useClock().currentTime);
+  const requestCount = pairings.pendingRequests.length;
+  const canAsk = phone.notificationPermission === 'undetermined';
+  return (
+    <>
+      {activeRaid && (
+        <Banner
+          tone="danger"
+          icon="flame-outline"
+          title="Raid in progress"
+          inlineAction={{
+            label: 'Open',
+            onPress: () =>
+              navigation.navigate('Raid', { raidId: activeRaid.id }),
+          }}
+        />
+      )}
+      {phone.areNotificationsOff && (
+        <Banner
+          tone="warning"
+          icon="notifications-off-outline"
+          title="Alerts are off"
+          inlineAction={{
+            label: canAsk ? 'Turn on' : 'Open settings',
+            onPress: () => phone.enableNotifications(),
+          }}
+        />
+      )}
+      {pairings.isPostponed && requestCount > 0 && (
+        <Banner
+          tone="neutral"
+          icon="link-outline"
+          title={formatCount(requestCount, 'pairing request')}
+          inlineAction={{
+            label: 'Review',
+            onPress: () => pairings.setPostponed(false),
+          }}
+        />
+      )}
+      {storage.hasWriteFailure && (
+        <Banner
+          tone="warning"
+          icon="save-outline"
+          title="Can't save on this phone"
+          message="Alerts still ring, but History and your changes aren't being saved. Free up some storage."
+        />
+      )}
+      {storage.unreadableRecordNames.value.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="document-outline"
+          title="Some saved data was damaged"
+          message="Breachbell kept a copy and carried on without it. Alerts still work. Check your servers, devices and History."
+          inlineAction={{
+            label: 'OK',
+            onPress: () => storage.unreadableRecordNames.set([]),
+          }}
+        />
+      )}
+    </>
+  );
+});

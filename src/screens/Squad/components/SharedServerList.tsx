@@ -1,0 +1,35 @@
+import { observer } from 'mobx-react-lite';
+import { ListCard } from '../../../components/Card';
+import { Section } from '../../../components/Section';
+import { ToggleRow } from '../../../components/Toggle';
+import { useStores } from '../../../hooks/useStores';
+import type { Server } from '../../../types/server';
+
+interface SharedServerListProps {
+  isServerShared: (server: Server) => boolean;
+  onChange: (server: Server, isShared: boolean) => void;
+}
+
+export const SharedServerList = observer(function SharedServerList({
+  isServerShared,
+  onChange,
+}: SharedServerListProps) {
+  const { pairedServers } = useStores().servers;
+  return (
+    pairedServers.length > 0 && (
+      <Section title="Share raids from">
+        <ListCard>
+          {pairedServers.map((server) => (
+            <ToggleRow
+              key={server.id}
+              title={server.name}
+              isTitleTruncated
+              value={isServerShared(server)}
+              onValueChange={(isShared) => onChange(server, isShared)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    )
+  );
+});

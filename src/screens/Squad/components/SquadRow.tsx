@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { IconTile } from '../../../components/IconTile';
+import { LinkRow } from '../../../components/ListRow';
+import { useStores } from '../../../hooks/useStores';
+import { formatCount, joinParts } from '../../../utils/formatText';
+import type { TileTone } from '../../../components/IconTile';
+
+export const SquadRow = observer(function SquadRow({
+  tone,
+}: {
+  tone?: TileTone;
+}) {
+  const { squad } = useStores().squad;
+  const navigation = useNavigation();
+  return (
+    <LinkRow
+      leading={<IconTile icon="megaphone-outline" tone={tone} />}
+      title="Squad"
+      subtitle={
+        squad
+          ? joinParts(squad.name, formatCount(squad.members.length, 'player'))
+          : 'Let one alarm wake the whole team'
+      }
+      onPress={() => navigation.navigate('Squad')}
+    />
+  );
+});

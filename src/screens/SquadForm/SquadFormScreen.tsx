@@ -1,0 +1,113 @@
+import {
+  displayNameSchema,
+  inviteCodeSchema,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_SQUAD_NAME_LENGTH,
+  squadNameSchema,
+} from '@breachbell/domain';
+import { useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { StackHeader } from '../../components/Header';
+import { ScrollScreen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { useRequest } from '../../hooks/useRequest';
+import { useStores } from '../../hooks/useStores';
+import { getFieldError } from '../../utils/formatText';
+import { SharedServerList } from '../Squad/components/SharedServerList';
+import { extractInviteCode } from '../Squad/inviteText';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function SquadFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'SquadForm'>) {
+  const { squad } = useStores();
+  const isJoining = route.params.mode === 'join';
+  const [name, setName] = useState('');
+  const [inviteCode, setInviteCode] = useState('');
+  const [displayName, setDisplayName] = useState('');
+  const [privateServerIds, setPrivateServerIds] = useState<string[]>([]);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { runRequest, isPending, errorMessage } = useRequest();
+  const squadError = isJoining
+    ? getFieldError(inviteCodeSchema, inviteCode, 'code')
+    : getFieldError(squadNameSchema, name, 'squad name');
+  const displayNameError = getFieldError(
+    displayNameSchema,
+    displayName,
+    'name',
+  );
+
+  async function submitForm(): Promise<void> {
+    setIsSubmitted(true);
+    if (squadError || displayNameError) {
+      return;
+    }
+    squad.shareServersExcept(privateServerIds);
+    await (isJoining
+      ? squad.joinSquad({ inviteCode, displayName })
+      : squad.createSquad({ name, displayName }));
+    navigation.goBack();
+  }
+
+  return (
+    <ScrollScreen
+      header={
+        <StackHeader title={isJoining ? 'Join a squad' : 'Create a squad'} />
+      }
+    >
+      {isJoining ? (
+        <TextField
+          label="Invite code"
+          placeholder="XXXX-XXXX-XXXX"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          value={inviteCode}
+          errorMessage={isSubmitted ? squadError : null}
+          onChangeText={(text) => setInviteCode(extractInviteCode(text))}
+        />
+      ) : (
+        <TextField
+          label="Squad name"
+          maxCharacterCount={MAX_SQUAD_NAME_LENGTH}
+          value={name}
+          errorMessage={isSubmitted ? squadError : null}
+          onChangeText={setName}
+        />
+      )}
+      <TextField
+        label="Your name"
+        placeholder="What your squad calls you"
+        autoCorrect={false}
+        maxCharacterCount={MAX_DISPLAY_NAME_LENGTH}
+        value={displayName}
+        errorMessage={isSubmitted ? displayNameError : null}
+        onChangeText={setDisplayName}
+      />
+      <SharedServerList
+        isServerShared={({ id }) => !privateServerIds.includes(id)}
+        onChange={({ id }, isShared) =>
+          setPrivateServerIds((serverIds) =>
+            isShared
+              ? serverIds.filter((serverId) => serverId !== id)
+              : [...serverIds, id],
+          )
+        }
+      />
+      <Banner
+        tone="neutral"
+        icon="eye-outline"
+        title="What the squad sees"
+        message="Your name, “Wakes me” alarms on the servers you share, your answers, and markers you choose to share. Never your Steam ID, other servers or History."
+      />
+      <ErrorBanner message={errorMessage} />
+      <Button
+        label={isJoining ? 'Join squad' : 'Create squad'}
+        isBusy={isPending}
+        onPress={() => runRequest(submitForm)}
+      />
+    </ScrollScreen>
+  );
+}
