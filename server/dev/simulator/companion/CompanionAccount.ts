@@ -4,6 +4,9 @@ import type { TestPlayer } from '../sampleData';
 import type { WebSocket } from 'ws';
 
 const TOKEN_LIFETIME_SECONDS = 14 * 24 * 3_600;
+// A client reads the refusal of a token under 30 minutes old as a restriction,
+// so tokens are backdated for "expire token" to appear as an expiry.
+const INITIAL_TOKEN_AGE_SECONDS = 3_600;
 const MAX_HISTORY_LENGTH = 200;
 const CHANNEL_NUMBERS = { pairing: 1001, alarm: 1004 };
 
@@ -42,7 +45,7 @@ export class CompanionAccount {
   constructor(readonly player: TestPlayer) {}
 
   issueToken(): string {
-    const issuedAt = getUnixSeconds(Date.now());
+    const issuedAt = getUnixSeconds(Date.now()) - INITIAL_TOKEN_AGE_SECONDS;
     return encodeAuthToken({
       steamId: this.player.steamId,
       version: this.tokenVersion,

@@ -1,0 +1,93 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+import { joinParts } from '../../src/utils/formatText';
+import type { AppNotification } from '../../src/types/notification';
+import type { FakePhone } from '../standIns/FakePhone';
+
+const HEADS_UP_DURATION_MS = 6_000;
+
+interface NotificationProps {
+  phone: FakePhone;
+  notification: AppNotification;
+}
+
+function NotificationCard({
+  phone: { notifier },
+  notification,
+}: NotificationProps) {
+  const { title, body, subtitle, actions = [] } = notification;
+  return (
+    <section className="notification" aria-label="Notification">
+      <button onClick={() => notifier.sendInteraction(notification, 'press')}>
+        <small>{joinParts('Breachbell', subtitle)}</small>
+        <strong>{title}</strong>
+        {body}
+      </button>
+      <button
+        className="dismiss"
+        aria-label="Dismiss notification"
+        onClick={() => notifier.sendInteraction(notification, 'dismiss')}
+      >
+        ×
+      </button>
+      {actions.map(({ id, label }) => (
+        <button
+          key={id}
+          className="action"
+          onClick={() => notifier.sendInteraction(notification, id)}
+        >
+          {label}
+        </button>
+      ))}
+    </section>
+  );
+}
+
+function HeadsUpNotification(props: NotificationProps) {
+  const [isVisible, setIsVisible] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(false), HEADS_UP_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    isVisible && (
+      <div className="heads-up">
+        <NotificationCard {...props} />
+      </div>
+    )
+  );
+}
+
+/** Draws what a phone draws over the app: notifications and the lock screen. */
+export const SystemOverlay = observer(function SystemOverlay({
+  phone,
+}: {
+  phone: FakePhone;
+}) {
+  const { visibleNotifications, displayedNotifications } = phone.notifier;
+  const latestNotification = displayedNotifications.at(-1);
+  if (phone.settings.isForeground) {
+    return (
+      latestNotification &&
+      visibleNotifications.includes(latestNotification) && (
+        <HeadsUpNotification
+          key={displayedNotifications.length}
+          phone={phone}
+          notification={latestNotification}
+        />
+      )
+    );
+  }
+  return (
+    <div className="lock-screen">
+      <p>Breachbell is in the background</p>
+      {[...visibleNotifications].reverse().map((notification) => (
+        <NotificationCard
+          key={notification.id}
+          phone={phone}
+          notification={notification}
+        />
+      ))}
+    </div>
+  );
+});

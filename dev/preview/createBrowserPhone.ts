@@ -1,0 +1,57 @@
+import { reaction } from 'mobx';
+import { FakePhone } from '../standIns/FakePhone';
+import { readPhoneSettings, SETTINGS_KEY } from './storedSettings';
+
+// Browsers refuse sound and clipboard access without a recent user gesture.
+function ignoreRefusal(): void {}
+
+function connectAudio(phone: FakePhone): void {
+  const audio = new Audio();
+  let stopTimer = 0;
+  audio.loop = true;
+  reaction(
+    () => phone.output.playback,
+    (playback) => {
+      window.clearTimeout(stopTimer);
+      audio.pause();
+      if (playback?.soundId) {
+        const { soundId, maxDurationMs } = playback;
+        audio.src = new URL(
+          `../../assets/sounds/${soundId}.wav`,
+          import.meta.url,
+        ).href;
+        audio.volume = phone.settings.alarmVolume / 4;
+        audio.play().catch(ignoreRefusal);
+        stopTimer = window.setTimeout(() => audio.pause(), maxDurationMs);
+      }
+    },
+  );
+}
+
+/** Creates a `FakePhone` that uses the browser's network, audio and clipboard. */
+export function createBrowserPhone(): FakePhone {
+  const getSettings = () => {
+    const settings = readPhoneSettings();
+    return { ...settings, hasNetwork: settings.hasNetwork && navigator.onLine };
+  };
+  const phone = new FakePhone(getSettings());
+  const updateNetwork = () =>
+    phone.updateSettings({ hasNetwork: getSettings().hasNetwork });
+  window.addEventListener('online', updateNetwork);
+  window.addEventListener('offline', updateNetwork);
+  window.addEventListener('storage', ({ key }) => {
+    if (key === SETTINGS_KEY) {
+      phone.updateSettings(getSettings());
+    }
+  });
+  reaction(
+    () => phone.settings.isIphone,
+    () => window.location.reload(),
+  );
+  reaction(
+    () => phone.output.clipboardText,
+    (text) => navigator.clipboard.writeText(text).catch(ignoreRefusal),
+  );
+  connectAudio(phone);
+  return phone;
+}

@@ -1,0 +1,45 @@
+import { timerScheduler } from '@breachbell/companion';
+import App from '../../App';
+import { startApp } from '../../src/stores/startApp';
+import {
+  browserImageCache,
+  browserKeyValueStorage,
+  browserSecureStorage,
+} from './browserStorage';
+import { createBrowserPhone } from './createBrowserPhone';
+import { createBrowserSocket } from './createBrowserSocket';
+import { LoginFrame } from './LoginFrame';
+import { PREVIEW_CONFIG } from './previewConfig';
+import { SystemOverlay } from './SystemOverlay';
+import { TimeInput } from './TimeInput';
+import type { AppStore } from '../../src/stores/AppStore';
+import type { FakePhone } from '../standIns/FakePhone';
+
+declare global {
+  interface Window {
+    /** For the browser console and for end-to-end tests. */
+    preview: { phone: FakePhone; app: AppStore };
+  }
+}
+
+export function startPreviewApp() {
+  const phone = createBrowserPhone();
+  const app = startApp({
+    ...phone.createServices(),
+    config: PREVIEW_CONFIG,
+    scheduler: timerScheduler,
+    keyValueStorage: browserKeyValueStorage,
+    secureStorage: browserSecureStorage,
+    imageCache: browserImageCache,
+    createCompanionSocket: createBrowserSocket,
+    LoginView: LoginFrame,
+    TimePicker: TimeInput,
+  });
+  window.preview = { phone, app };
+  return (
+    <>
+      <App app={app} />
+      <SystemOverlay phone={phone} />
+    </>
+  );
+}
