@@ -68,14 +68,12 @@ module.exports = [
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: {
-      '@typescript-eslint/no-explicit-any': 'error',
-      // Allows `const Name = observer(function Name() {})`.
-      '@typescript-eslint/no-shadow': [
-        'error',
-        { ignoreOnInitialization: true },
-      ],
-    },
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    // MobX's `const Name = observer(function Name() {})` counts as shadowing.
+    files: ['src/**/*.tsx'],
+    rules: { '@typescript-eslint/no-shadow': 'off' },
   },
   {
     // Playwright requires a destructuring pattern as a fixture's first parameter.
