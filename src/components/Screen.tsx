@@ -6,14 +6,18 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { useTheme } from '../hooks/useTheme';
 import { SPACING } from '../theme';
 import { GradientFill } from './GradientFill';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+interface ScreenProps extends PropsWithChildren {
+  hasGradient?: boolean;
+}
+
 /** The background and status bar of a screen. Content runs edge to edge. */
-export function Screen({ children }: PropsWithChildren) {
+export function Screen({ hasGradient = true, children }: ScreenProps) {
   const { colors, colorScheme } = useTheme();
   const isFocused = useIsFocused();
   return (
@@ -23,12 +27,14 @@ export function Screen({ children }: PropsWithChildren) {
           barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
         />
       )}
-      <GradientFill
-        stops={[
-          { offset: 0, color: colors.backgroundTop },
-          { offset: 0.6, color: colors.background },
-        ]}
-      />
+      {hasGradient && (
+        <GradientFill
+          stops={[
+            { offset: 0, color: colors.backgroundTop },
+            { offset: 0.6, color: colors.background },
+          ]}
+        />
+      )}
       {children}
     </View>
   );
@@ -45,14 +51,14 @@ export function KeyboardInset({ children }: PropsWithChildren) {
 
 /** Scrolls content clear of the home indicator and the keyboard. */
 export function ScrollContent({ children }: PropsWithChildren) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
     <KeyboardInset>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: insets.bottom + SPACING.lg },
+          { paddingBottom: bottomInset + SPACING.lg },
         ]}
       >
         {children}
@@ -61,19 +67,24 @@ export function ScrollContent({ children }: PropsWithChildren) {
   );
 }
 
-export function ScrollScreen({
-  header,
-  children,
-}: PropsWithChildren<{ header: ReactNode }>) {
+interface ScrollScreenProps extends PropsWithChildren {
+  header: ReactNode;
+  /** Stays visible above the tab bar. */
+  footer?: ReactNode;
+}
+
+export function ScrollScreen({ header, footer, children }: ScrollScreenProps) {
   return (
     <Screen>
       {header}
       <ScrollContent>{children}</ScrollContent>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

@@ -51,7 +51,7 @@ export const TabNavigator = observer(function TabNavigator() {
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: SIZE.tabBar + insets.bottom },
         tabBarBadgeStyle: [
-          styles.label,
+          styles.badge,
           { backgroundColor: colors.accent, color: colors.onAccent },
         ],
       }}
@@ -87,5 +87,6 @@ export const TabNavigator = observer(function TabNavigator() {
 });
 
 const styles = StyleSheet.create({
+  badge: { top: -2, end: -12, fontFamily: FONTS.strong, fontSize: 11 },
   label: { fontFamily: FONTS.strong, fontSize: 11 },
 });

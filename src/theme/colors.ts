@@ -52,7 +52,6 @@ export const RAID_COLORS: Palette = {
   ...DARK_COLORS,
   accent: '#FFFFFF',
   accentText: '#FFFFFF',
-  backgroundTop: '#A31D14',
   background: '#200A08',
   surface: '#00000033',
   surfaceRaised: '#FFFFFF21',
@@ -65,7 +64,6 @@ export const RAID_GRADIENT = ['#A31D14', '#4A0F0B', '#200A08'] as const;
 
 export const KEEP_AWAKE_COLORS: Palette = {
   ...DARK_COLORS,
-  backgroundTop: '#000000',
   background: '#000000',
   surfaceRaised: '#0D0B0A',
   textPrimary: '#9A7B5C',

@@ -17,8 +17,19 @@ export const AlertsScreen = observer(function AlertsScreen() {
   const { alerts, phone } = useStores();
   const navigation = useNavigation();
   const { problemCount } = useReadiness();
+  const showTestAlert = () =>
+    alerts.showTestAlert('Test alert', 'This is how a raid wakes you.');
   return (
-    <ScrollScreen header={<TabHeader title="Alerts" />}>
+    <ScrollScreen
+      header={<TabHeader title="Alerts" />}
+      footer={
+        <Button
+          label="Test alert"
+          icon="play-outline"
+          onPress={showTestAlert}
+        />
+      }
+    >
       {!phone.canAlertInBackground && (
         <Banner
           tone="warning"
@@ -53,13 +64,6 @@ export const AlertsScreen = observer(function AlertsScreen() {
           onPress={() => navigation.navigate('Webhook')}
         />
       </ListCard>
-      <Button
-        label="Test alert"
-        icon="play-outline"
-        onPress={() =>
-          alerts.showTestAlert('Test alert', 'This is how a raid wakes you.')
-        }
-      />
     </ScrollScreen>
   );
 });

@@ -33,7 +33,7 @@ export const KeepAwakeScreen = observer(function KeepAwakeScreen({
 
   return (
     <ThemeContext value={THEMES.keepAwake}>
-      <Screen>
+      <Screen hasGradient={false}>
         <ScrollContent>
           <View style={styles.status}>
             <Typography

@@ -41,7 +41,7 @@ export const RaidScreen = observer(function RaidScreen({
   }
   return (
     <ThemeContext value={THEMES.raid}>
-      <Screen>
+      <Screen hasGradient={false}>
         <GradientFill stops={GRADIENT_STOPS} />
         <View style={[styles.content, { marginTop: insets.top }]}>
           <ScrollContent>

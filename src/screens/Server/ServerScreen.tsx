@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
-import { ScrollScreen } from '../../components/Screen';
+import { Screen, ScrollContent } from '../../components/Screen';
 import { ToggleRow } from '../../components/Toggle';
 import { useCachedServerData, usePolling } from '../../hooks/useServerData';
 import { useStores } from '../../hooks/useStores';
@@ -31,35 +31,36 @@ export const ServerScreen = observer(function ServerScreen({
   usePolling(server.id, POLLING_TOPICS);
 
   return (
-    <ScrollScreen
-      header={
-        <ServerHeader server={server} onOpenMenu={() => setIsMenuOpen(true)} />
-      }
-    >
-      <ConnectionBanner server={server} />
-      {server.hasWipeNotice && <WipeBanner server={server} />}
-      <ServerStatistics server={server} />
-      <ListCard>
-        <ToggleRow
-          leading={<IconTile icon="notifications-outline" />}
-          title="Alarms"
-          subtitle="Alert me for this server"
-          value={server.alarmsEnabled}
-          onValueChange={(value) => servers.setAlarmsEnabled(server.id, value)}
-        />
-        {squad && (
+    <Screen hasGradient={false}>
+      <ServerHeader server={server} onOpenMenu={() => setIsMenuOpen(true)} />
+      <ScrollContent>
+        <ConnectionBanner server={server} />
+        {server.hasWipeNotice && <WipeBanner server={server} />}
+        <ServerStatistics server={server} />
+        <ListCard>
           <ToggleRow
-            leading={<IconTile icon="megaphone-outline" />}
-            title="Share with squad"
-            subtitle={`Raids here also wake ${squad.name}`}
-            value={server.isShared}
-            onValueChange={(isShared) =>
-              servers.saveServer(server.id, { isShared })
+            leading={<IconTile icon="notifications-outline" />}
+            title="Alarms"
+            subtitle="Alert me for this server"
+            value={server.alarmsEnabled}
+            onValueChange={(value) =>
+              servers.setAlarmsEnabled(server.id, value)
             }
           />
-        )}
-      </ListCard>
-      <ServerLinks server={server} />
+          {squad && (
+            <ToggleRow
+              leading={<IconTile icon="megaphone-outline" />}
+              title="Share with squad"
+              subtitle={`Raids here also wake ${squad.name}`}
+              value={server.isShared}
+              onValueChange={(isShared) =>
+                servers.saveServer(server.id, { isShared })
+              }
+            />
+          )}
+        </ListCard>
+        <ServerLinks server={server} />
+      </ScrollContent>
       <BottomSheet onClose={() => setIsMenuOpen(false)}>
         {isMenuOpen && (
           <ServerMenu
@@ -72,6 +73,6 @@ export const ServerScreen = observer(function ServerScreen({
           />
         )}
       </BottomSheet>
-    </ScrollScreen>
+    </Screen>
   );
 });

@@ -24,7 +24,7 @@ export const WelcomeScreen = observer(function WelcomeScreen({
   const insets = useSafeAreaInsets();
   return (
     <ThemeContext value={THEMES.dark}>
-      <Screen>
+      <Screen hasGradient={false}>
         <ScrollView bounces={false} contentContainerStyle={styles.page}>
           <WelcomeArtwork />
           <View style={[styles.content, { marginBottom: insets.bottom }]}>

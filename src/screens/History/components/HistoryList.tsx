@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/Section';
 import { SkeletonList } from '../../../components/Skeleton';
+import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
@@ -40,7 +40,7 @@ export const HistoryList = observer(function HistoryList(
   filter: HistoryFilter,
 ) {
   const { history, raids } = useStores();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   if (!history.isLoaded) {
     return (
       <ScrollContent>
@@ -75,7 +75,7 @@ export const HistoryList = observer(function HistoryList(
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,
-        paddingBottom: insets.bottom,
+        paddingBottom: bottomInset,
       }}
     />
   );

@@ -1,4 +1,9 @@
-import { getAddress } from '@breachbell/domain';
+import {
+  deviceNameSchema,
+  getAddress,
+  MAX_DEVICE_NAME_LENGTH,
+  normalizeText,
+} from '@breachbell/domain';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +14,12 @@ import { ListCard } from '../../../components/Card';
 import { DEVICE_ICONS } from '../../../components/deviceIcons';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { IconTile } from '../../../components/IconTile';
+import { TextField } from '../../../components/TextField';
 import { ToggleRow } from '../../../components/Toggle';
 import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
-import { joinParts } from '../../../utils/formatText';
+import { getFieldError, joinParts } from '../../../utils/formatText';
 import { formatAge } from '../../../utils/formatTime';
 import type { PairingRequest } from '../../../types/messages';
 
@@ -36,6 +42,11 @@ export const PairingPrompt = observer(function PairingPrompt({
   const { pairings, servers, squad, scheduler } = useStores();
   const { gameServer, device } = request;
   const [isShared, setIsShared] = useState(true);
+  const [nameInput, setNameInput] = useState('');
+  const deviceName = normalizeText(nameInput);
+  const nameError = deviceName
+    ? getFieldError(deviceNameSchema, deviceName, 'name')
+    : null;
   // The prompt stays mounted while the sheet closes.
   const [isDecided, setIsDecided] = useState(false);
   const serverName = gameServer.name || 'Unnamed server';
@@ -48,8 +59,10 @@ export const PairingPrompt = observer(function PairingPrompt({
   function decideRequest(isAccepted: boolean): void {
     setIsDecided(true);
     if (isAccepted) {
-      const options = { isShared: squad.squad !== null && isShared };
-      pairings.acceptRequest(request, options);
+      pairings.acceptRequest(request, {
+        isShared: squad.squad !== null && isShared,
+        deviceName,
+      });
     } else {
       pairings.declineRequest(request);
     }
@@ -82,6 +95,16 @@ export const PairingPrompt = observer(function PairingPrompt({
           : 'The game asked to pair this server.'}{' '}
         Accept to {ACCEPT_EFFECTS[device?.type ?? 'server']}.
       </Typography>
+      {device && (
+        <TextField
+          label="Name (optional)"
+          placeholder={device.name}
+          maxCharacterCount={MAX_DEVICE_NAME_LENGTH}
+          value={nameInput}
+          errorMessage={nameError}
+          onChangeText={setNameInput}
+        />
+      )}
       {request.origin === 'webhook' && (
         <Banner
           tone="warning"
@@ -110,7 +133,7 @@ export const PairingPrompt = observer(function PairingPrompt({
         />
         <Button
           label="Accept"
-          disabled={isDecided || limitMessage !== null}
+          disabled={isDecided || limitMessage !== null || nameError !== null}
           onPress={() => decideRequest(true)}
         />
       </ButtonRow>

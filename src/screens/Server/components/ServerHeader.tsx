@@ -43,9 +43,9 @@ export const ServerHeader = observer(function ServerHeader({
           </View>
           <GradientFill
             stops={[
-              { offset: 0, color: colors.backgroundTop, opacity: 0.35 },
-              { offset: 0.55, color: colors.backgroundTop, opacity: 0.55 },
-              { offset: 1, color: colors.backgroundTop },
+              { offset: 0, color: colors.background, opacity: 0.35 },
+              { offset: 0.55, color: colors.background, opacity: 0.55 },
+              { offset: 1, color: colors.background },
             ]}
           />
         </View>

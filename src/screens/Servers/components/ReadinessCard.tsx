@@ -12,7 +12,7 @@ import { useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { VERDICTS } from '../../../stores/readiness/getReadiness';
 import { RADIUS, SPACING } from '../../../theme';
-import { formatCount } from '../../../utils/formatText';
+import { capitalizeText, formatCount } from '../../../utils/formatText';
 import { formatAge, formatDuration } from '../../../utils/formatTime';
 import { STATUS_APPEARANCES } from '../../Readiness/statusAppearances';
 import type { Statistic } from '../../../components/StatisticsRow';
@@ -37,7 +37,10 @@ function getStatistics(stores: AccountStores, clock: Clock): Statistic[] {
     expiresAt !== null && !stores.companion.getSignInProblem(clock.currentTime);
   return [
     {
-      value: lastAlarmAt === null ? 'Never' : formatAge(lastAlarmAt, clock),
+      value:
+        lastAlarmAt === null
+          ? 'Never'
+          : capitalizeText(formatAge(lastAlarmAt, clock)),
       label: 'Last real test',
     },
     isSignedIn
