@@ -149,7 +149,7 @@ describe('groups', () => {
   });
 
   it('adds no summary for another target', async () => {
-    await displayNotification({ target: { type: 'history' } });
+    await displayNotification({ target: { type: 'account' } });
 
     expect([...displayedById.keys()]).toEqual(['event-1']);
   });

@@ -1,6 +1,7 @@
 import './support/mockNativeLibraries';
 import { timerScheduler } from '@breachbell/companion';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import { createNativeServices } from '../../src/native/createNativeServices';
@@ -37,10 +38,12 @@ it("selects the platform's time picker", () => {
   expect(createServices('ios').TimePicker).toBe(IosTimePicker);
 });
 
-it('looks for looping notifications when the Android alarm stops', () => {
+it('looks for looping notifications when the Android alarm stops', async () => {
   createServices('android').alarmPlayer.stopAlarm();
 
-  expect(notifee.getDisplayedNotifications).toHaveBeenCalled();
+  await waitFor(() =>
+    expect(notifee.getDisplayedNotifications).toHaveBeenCalled(),
+  );
 });
 
 it('stores records in the database named breachbell', async () => {
