@@ -9,6 +9,9 @@ const ES_MODULE_PACKAGES = [
   'uuid',
 ];
 
+// It equals UTC in January, and has daylight saving changes to test.
+process.env.TZ = 'Europe/London';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { buildSquad } from './factories';
+
+/** The REST routes of `ScriptedBackend`. An empty handler only records. */
+export function createBackendRoutes(backend) {
+  function setSquad(squad) {
+    backend.squad = squad;
+    return squad;
+  }
+
+  function setRouteToken(account, routeToken) {
+    account.routeToken = routeToken;
+    return { routeToken };
+  }
+
+  return {
+    'GET /health': () => ({ status: 'ok' }),
+    'POST /auth/session': () => {
+      const { appAccountId, sessionToken } = backend.createAccount();
+      return { appAccountId, sessionToken };
+    },
+    'DELETE /account': ({ account }) => backend.deleteAccount(account),
+    'GET /servers': ({ account }) => ({
+      servers: [...account.servers].map(([id, { input }]) => ({
+        id,
+        ...input,
+      })),
+    }),
+    'PUT /servers/:serverId': ({ account, serverId, body }) =>
+      account.saveServer(serverId, body),
+    'DELETE /servers/:serverId': ({ account, serverId }) => {
+      account.stopConnection(serverId);
+      account.servers.delete(serverId);
+    },
+    'PUT /servers/:serverId/credentials': ({ account, serverId, body }) =>
+      account.saveCredentials(serverId, body),
+    'GET /servers/:serverId/map': ({ account, serverId }) =>
+      account.servers.get(serverId).session.getMap(),
+    'PUT /servers/:serverId/devices/:entityId': (request) => {
+      const { account, serverId, entityId, body } = request;
+      account.saveDevice(serverId, entityId, body);
+    },
+    'DELETE /servers/:serverId/devices/:entityId': (request) => {
+      const { account, serverId, entityId } = request;
+      account.saveDevice(serverId, entityId, null);
+    },
+    'PUT /servers/:serverId/devices/:entityId/value': (request) => {
+      const { account, serverId, entityId, body } = request;
+      const { session } = account.servers.get(serverId);
+      return session.setSwitchValue(entityId, body.value);
+    },
+    'PUT /push-route': ({ account }) =>
+      setRouteToken(account, account.routeToken ?? randomUUID()),
+    'POST /push-route/token': ({ account }) =>
+      setRouteToken(account, randomUUID()),
+    'DELETE /push-route': ({ account }) => account.deletePushRoute(),
+    'POST /push/:routeToken': ({ body }) => {
+      backend.emitAlarm(body);
+    },
+    'POST /markers': () => {},
+    'DELETE /markers/:markerId': () => {},
+    'POST /alarms': () => {},
+    'GET /squad': () => ({ squad: backend.squad }),
+    'POST /squad': ({ body: { name, displayName } }) =>
+      setSquad(buildSquad({ name, memberNames: [displayName] })),
+    'POST /squad/members': ({ body: { displayName } }) =>
+      setSquad(buildSquad({ memberNames: [displayName, 'Moss'] })),
+    'DELETE /squad/members/:memberId': ({ memberId }) => {
+      const members = backend.squad.members.filter(
+        (member) => member.memberId !== memberId,
+      );
+      const isMember = members.some(({ isSelf }) => isSelf);
+      setSquad(isMember ? { ...backend.squad, members } : null);
+    },
+    'POST /squad/invite-code': () =>
+      setSquad({ ...backend.squad, inviteCode: 'ZYXW9876TSRQ' }),
+    'GET /squad/markers': () => ({ markers: backend.squadMarkers }),
+    'GET /squad/raids': () => ({ raids: backend.squadRaids }),
+    'POST /squad/responses': () => {},
+    'POST /squad/raids/:raidId/resend': () => {},
+  };
+}
