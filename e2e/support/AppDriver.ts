@@ -22,53 +22,94 @@ export class AppDriver {
   /** Starts the app, or restarts it with its stored data. */
   async launch() {
     await this.page.goto(this.url);
+    // A wide window loads the same URL again, in the phone's frame.
+    this.frame = this.page
+      .frames()
+      .findLast((frame) => frame.url() === this.url);
     // Tests read notifications from the fake phone, and this one covers buttons.
     await this.page.addStyleTag({ content: '.heads-up { display: none }' });
   }
 
   getText(text, options) {
-    return this.page.getByText(text, options).filter({ visible: true });
+    return this.frame.getByText(text, options).filter({ visible: true });
   }
 
   getButton(name) {
-    return this.page.getByRole('button', { name, exact: true });
+    return this.frame.getByRole('button', { name, exact: true });
+  }
+
+  getHeading(name) {
+    return this.frame.getByRole('heading', { name, exact: true });
+  }
+
+  /** Returns the row or card that has `title` among its texts. */
+  getRow(title) {
+    const has = this.frame.getByText(title, { exact: true });
+    return this.frame.getByRole('button').filter({ has });
+  }
+
+  getField(name) {
+    return this.frame.getByRole('textbox', { name, exact: true });
   }
 
   getSwitch(name) {
-    return this.page.getByRole('switch', { name, exact: true });
+    return this.frame.getByRole('switch', { name, exact: true });
   }
 
   async pressButton(name) {
     await this.getButton(name).click();
   }
 
-  /** Presses the row or card that has `title` among its texts. */
   async pressRow(title) {
-    const has = this.page.getByText(title, { exact: true });
-    await this.page.getByRole('button').filter({ has }).click();
+    await this.getRow(title).click();
+  }
+
+  async chooseOption(name) {
+    await this.frame.getByRole('radio', { name }).click();
+  }
+
+  /** Presses a button of the open sheet, and waits until the sheet closes. */
+  async confirmSheet(name) {
+    const sheet = this.frame.getByRole('dialog');
+    await sheet.getByRole('button', { name, exact: true }).click();
+    await expect(sheet).toBeHidden();
+  }
+
+  async goBack(screenCount = 1) {
+    for (let index = 0; index < screenCount; index += 1) {
+      await this.pressButton('Back');
+    }
   }
 
   async openTab(name) {
-    await this.page.getByRole('tab', { name }).click();
+    await this.frame.getByRole('tab', { name }).click();
+  }
+
+  async submitLoginPage(buttonName) {
+    const loginPage = this.frame.frameLocator('[title="Login page"]');
+    await loginPage.getByRole('button', { name: 'Continue' }).click();
+    await loginPage.getByRole('button', { name: buttonName }).click();
   }
 
   async completeSteamLogin(playerName) {
     await this.pressButton('Continue to Steam');
-    const loginPage = this.page.frameLocator('[title="Login page"]');
-    await loginPage.getByText('Continue', { exact: true }).click();
-    await loginPage.getByText(`Sign in as ${playerName}`).click();
+    await this.submitLoginPage(`Sign in as ${playerName}`);
   }
 
   async signIn(playerName = 'Rook') {
     await this.pressButton('Sign in');
     await this.completeSteamLogin(playerName);
-    await expect(this.page.getByRole('tab', { name: 'Servers' })).toBeVisible();
+    await expect(
+      this.frame.getByRole('tab', { name: 'Servers' }),
+    ).toBeVisible();
   }
 
   async continueWithoutSteam() {
     await this.pressButton('Sign in');
     await this.pressButton('Continue without Steam');
-    await expect(this.page.getByRole('tab', { name: 'Servers' })).toBeVisible();
+    await expect(
+      this.frame.getByRole('tab', { name: 'Servers' }),
+    ).toBeVisible();
   }
 
   async acceptPairing() {
@@ -91,27 +132,98 @@ export class AppDriver {
     await expect.poll(getCount).toBeGreaterThan(previousCount);
   }
 
+  /** Pairing the alarm pairs its server too. */
   async setUpAlarm(server, playerName) {
     await this.signIn(playerName);
-    await this.pairServer(server);
     await this.pairDevice(server, server.alarmKey);
   }
 
+  async signOut() {
+    await this.openTab('Account');
+    await this.pressRow('Sign out');
+    await this.confirmSheet('Sign out');
+    await expect(this.getButton('Sign in')).toBeVisible();
+  }
+
+  async openDevices(server) {
+    await this.pressRow(server.name);
+    await this.pressRow('Devices');
+  }
+
+  /** Returns the entries that History lists under the filter `typeLabel`. */
+  async openHistory(typeLabel) {
+    await this.openTab('History');
+    await this.chooseOption(typeLabel);
+    return this.frame.getByRole('listitem');
+  }
+
+  /** Leaves the app on the Alerts tab. */
+  async copyWebhookUrl() {
+    await this.openTab('Alerts');
+    await this.pressRow('Alert link');
+    await this.pressButton('Copy link');
+    await this.pressButton('Back');
+    return (await this.getPhoneOutput()).clipboardText;
+  }
+
+  setOffline(isOffline) {
+    return this.page.context().setOffline(isOffline);
+  }
+
+  /** Returns the signed-in user's IDs and tokens. */
+  getUser() {
+    return this.frame.evaluate(() => window.preview.app.session.user);
+  }
+
+  /** Returns the records, the keychain and the names of the image caches. */
+  readStorage() {
+    return this.frame.evaluate(async () => ({
+      items: { ...localStorage },
+      cacheNames: await caches.keys(),
+    }));
+  }
+
   updatePhone(settings) {
-    return this.page.evaluate(
+    return this.frame.evaluate(
       (changes) => window.preview.phone.updateSettings(changes),
       settings,
     );
   }
 
   getPhoneOutput() {
-    return this.page.evaluate(() => window.preview.phone.output);
+    return this.frame.evaluate(() => window.preview.phone.output);
   }
 
   /** Returns every notification since the app was launched. */
   getNotifications() {
-    return this.page.evaluate(
+    return this.frame.evaluate(
       () => window.preview.phone.notifier.displayedNotifications,
     );
+  }
+
+  async getNotificationTitles() {
+    return (await this.getNotifications()).map(({ title }) => title);
+  }
+
+  async expectNotifications(expectedTitles, options) {
+    await expect
+      .poll(() => this.getNotificationTitles(), options)
+      .toEqual(expectedTitles);
+  }
+
+  async expectRinging(isExpected) {
+    await expect
+      .poll(async () => (await this.getPhoneOutput()).playback !== null)
+      .toBe(isExpected);
+  }
+
+  async expectState(stateLabel) {
+    await expect(this.getText(stateLabel, { exact: true })).toBeVisible();
+  }
+
+  async expectLiveAlarmToRing(server) {
+    await this.simulator.expectAlarmSubscribers(server, 1);
+    await this.simulator.triggerLiveAlarm(server);
+    await this.expectRinging(true);
   }
 }

@@ -1,11 +1,14 @@
 import { expect } from '@playwright/test';
-import { ServerProcess } from './ServerProcess';
 
 export const BACKEND_HELD_SERVER = {
   holder: 'backend',
   key: 'ironwood',
   name: 'Ironwood EU Main',
   alarmKey: 'core-seismic',
+  alarmTitle: 'Core seismic',
+  secondAlarmKey: 'gate-sensor',
+  switchKey: 'compound-lights',
+  socketCounts: { directSocketCount: 1, companionSocketCount: 0 },
 };
 
 export const PHONE_HELD_SERVER = {
@@ -13,11 +16,20 @@ export const PHONE_HELD_SERVER = {
   key: 'saltflats',
   name: 'Saltflats 2x Duo',
   alarmKey: 'front-door',
+  alarmTitle: 'Front door',
+  secondAlarmKey: 'loot-room',
+  switchKey: 'furnaces',
+  socketCounts: { directSocketCount: 0, companionSocketCount: 1 },
 };
 
 export const GAME_SERVERS = [BACKEND_HELD_SERVER, PHONE_HELD_SERVER];
 
-export class Simulator extends ServerProcess {
+/** A client of the simulator's control API. */
+export class Simulator {
+  constructor(url) {
+    this.url = url;
+  }
+
   async sendControl(path, body = {}) {
     const response = await fetch(`${this.url}/control/${path}`, {
       method: 'POST',
@@ -43,13 +55,40 @@ export class Simulator extends ServerProcess {
     return this.controlDevice(server, server.alarmKey, 'trigger', options);
   }
 
-  async getDevice(server, deviceKey) {
+  /** The alarm reaches only live connections, and has its device's name. */
+  triggerLiveAlarm(server, deviceKey = server.alarmKey) {
+    return this.controlDevice(server, deviceKey, 'trigger', {
+      omitHistory: true,
+    });
+  }
+
+  /** The alarm reaches only the notification history. */
+  sendPluginAlarm(server, title, options) {
+    return this.controlServer(server, 'plugin-alarm', { title, ...options });
+  }
+
+  async getAccount(playerName) {
+    const { accounts } = await this.readControl('state');
+    return accounts.find(({ name }) => name === playerName);
+  }
+
+  async getServer(server) {
     const { servers } = await this.readControl('state');
-    const { devices } = servers.find(({ key }) => key === server.key);
+    return servers.find(({ key }) => key === server.key);
+  }
+
+  async getDevice(server, deviceKey) {
+    const { devices } = await this.getServer(server);
     return devices.find(({ key }) => key === deviceKey);
   }
 
   async getSubscriberCount(server, deviceKey) {
     return (await this.getDevice(server, deviceKey)).subscriberCount;
+  }
+
+  async expectAlarmSubscribers(server, expectedCount) {
+    await expect
+      .poll(() => this.getSubscriberCount(server, server.alarmKey))
+      .toBe(expectedCount);
   }
 }

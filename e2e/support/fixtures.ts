@@ -1,8 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 import getPort from 'get-port';
 import { createTemporaryDatabase } from '../../server/dev/databases';
+import {
+  RELAXED_HISTORY_RATE_LIMIT,
+  startSimulator,
+} from '../../server/dev/simulator';
 import { AppDriver } from './AppDriver';
-import { ServerProcess } from './ServerProcess';
+import { Backend } from './Backend';
+import { Database } from './Database';
 import { Simulator } from './Simulator';
 
 /** react-native-web logs these for properties that libraries pass to it. */
@@ -10,38 +15,33 @@ const LIBRARY_WARNINGS = /props\.pointerEvents is deprecated|"shadow\*" style/;
 
 export { expect };
 
-/** Gives each test its own database, backend and simulator. */
+/**
+ * Gives each test its own database, backend and simulator. The last two run in
+ * the worker's process, so that their modules are loaded only once.
+ */
 export const test = base.extend({
   database: async ({}, provide) => {
-    const database = await createTemporaryDatabase();
+    const { url, drop } = await createTemporaryDatabase();
+    const database = new Database(url);
     await provide(database);
-    await database.drop();
+    await database.close();
+    await drop();
   },
 
   backend: async ({ database }, provide) => {
-    const port = await getPort();
-    const backend = new ServerProcess({
-      entryPoint: 'dev/main.ts',
-      port,
-      healthPath: '/health',
-      environment: { DATABASE_URL: database.url, PORT: port },
-    });
+    const backend = new Backend(database.url, await getPort());
     await backend.start();
     await provide(backend);
-    await backend.stop('SIGKILL');
+    await backend.stop();
   },
 
   simulator: async ({ backend }, provide) => {
-    const port = await getPort();
-    const simulator = new Simulator({
-      entryPoint: 'dev/simulator/main.ts',
-      port,
-      healthPath: '/control/state',
-      environment: { SIMULATOR_PORT: port, BACKEND_URL: backend.url },
+    const { url, stop } = await startSimulator({
+      backendUrl: backend.url,
+      historyRateLimit: RELAXED_HISTORY_RATE_LIMIT,
     });
-    await simulator.start();
-    await provide(simulator);
-    await simulator.stop('SIGKILL');
+    await provide(new Simulator(url));
+    await stop();
   },
 
   /** Installs and starts the app on another phone. */
