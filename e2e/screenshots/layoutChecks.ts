@@ -1,0 +1,31 @@
+// These functions run in the page.
+
+/** Approximates the phone's text size setting, which a browser does not have. */
+export function setTextScale(scale) {
+  for (const element of document.querySelectorAll('[dir=auto], input')) {
+    element.style.zoom = '';
+    const { fontFamily, fontSize } = getComputedStyle(element);
+    const isFixedSize =
+      fontFamily === 'Ionicons' ||
+      element.closest('[aria-hidden=true], [role=tablist]');
+    const maxScale = parseFloat(fontSize) >= 26 ? 1.3 : scale;
+    if (!isFixedSize && scale !== 1) {
+      element.style.zoom = Math.min(scale, maxScale);
+    }
+  }
+}
+
+/** Lists the controls that have no accessible name or are under 44 pt. */
+export function findInaccessibleControls() {
+  const controls = document.querySelectorAll(
+    '[role=button], [role=switch], [role=radio], [role=tab], input, textarea',
+  );
+  return [...controls].flatMap((control) => {
+    const name = control.ariaLabel || control.textContent.trim();
+    const { offsetWidth, offsetHeight } = control;
+    const isAccessible = name && Math.min(offsetWidth, offsetHeight) >= 44;
+    return isAccessible || !control.checkVisibility()
+      ? []
+      : [`"${name}" is ${offsetWidth} x ${offsetHeight}`];
+  });
+}

@@ -1,0 +1,85 @@
+import { expect, test } from '../support/fixtures';
+import { BACKEND_HELD_SERVER, PHONE_HELD_SERVER } from '../support/Simulator';
+import { captureScreen } from './captureScreen';
+import { pairNamedDevices } from './sampleSetup';
+
+const server = BACKEND_HELD_SERVER;
+
+test('empty states', async ({ app, simulator }) => {
+  await app.updatePhone({ allowsNotifications: false });
+  await app.signIn();
+  await captureScreen(app, 'servers-empty');
+  await app.openTab('History');
+  await captureScreen(app, 'history-empty');
+  await app.openTab('Servers');
+  await simulator.controlServer(server, 'pair');
+  await expect(app.getButton('Accept')).toBeVisible();
+  await captureScreen(app, 'pairing-server');
+  await app.acceptPairing();
+  await app.pressRow(server.name);
+  await app.pressRow('Devices');
+  await captureScreen(app, 'devices-empty');
+  await simulator.controlDevice(server, server.alarmKey, 'pair');
+  await expect(app.getButton('Accept')).toBeVisible();
+  await captureScreen(app, 'pairing-device');
+});
+
+test('servers, devices and History', async ({ app, simulator }) => {
+  await app.signIn();
+  await app.pairServer(server);
+  await pairNamedDevices(app);
+  await app.pairDevice(PHONE_HELD_SERVER, PHONE_HELD_SERVER.alarmKey);
+  await simulator.controlServer(server, 'plugin-alarm', { ageMs: 240_000 });
+  await simulator.triggerAlarm(server);
+  await expect(app.getText('2 alarms')).toBeVisible();
+  await app.pressButton('False alarm');
+  await captureScreen(app, 'raid-false-alarm');
+  await app.pressButton('Back');
+  await captureScreen(app, 'servers');
+  await app.pressRow(server.name);
+  await captureScreen(app, 'server');
+  await app.pressRow('Devices');
+  await app.pressRow('Gate sensor');
+  await captureScreen(app, 'device');
+  await app.pressRow('Mute for 1 hour');
+  await app.pressRow('Rename');
+  await app.page.getByRole('textbox').clear();
+  await captureScreen(app, 'device-rename-error');
+  await app.pressButton('Cancel');
+  await app.pressButton('Back');
+  await captureScreen(app, 'devices');
+  await app.updatePhone({ hasNetwork: false });
+  await captureScreen(app, 'devices-offline');
+  await app.pressButton('Back');
+  await captureScreen(app, 'server-offline');
+  await app.pressButton('Back');
+  await captureScreen(app, 'servers-offline');
+  await app.openTab('History');
+  await captureScreen(app, 'history');
+  await app.pressRow('All servers');
+  await captureScreen(app, 'history-server-filter');
+});
+
+test('server problems', async ({ app, simulator }) => {
+  await app.setUpAlarm(server);
+  await app.pressRow(server.name);
+  await simulator.controlServer(server, 'wipe');
+  await expect(app.getText('This server wiped')).toBeVisible();
+  await captureScreen(app, 'server-wiped');
+  await app.pressRow('Devices');
+  await captureScreen(app, 'devices-wiped');
+  await app.pressButton('Back');
+  await app.pressButton('Dismiss');
+  await app.pressButton('Disconnect');
+  await captureScreen(app, 'server-disconnected');
+  await app.page.route('**/credentials', () => {}, { times: 1 });
+  await app.pressButton('Connect');
+  await captureScreen(app, 'server-connecting');
+  await simulator.controlServer(server, 'refuse-token');
+  await expect(app.getText('Token rejected')).toBeVisible();
+  await captureScreen(app, 'server-rejected');
+  await app.pressButton('Show me how to re-pair');
+  await captureScreen(app, 'server-rejected-guide');
+  await app.pressButton('Server options');
+  await captureScreen(app, 'server-options');
+});
