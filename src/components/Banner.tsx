@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { RADIUS, SIZE, SPACING, TONE_COLORS } from '../theme';
+import { RADIUS, SIZE, SPACING, STRONG_TONE_COLORS } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
@@ -35,7 +35,7 @@ export function Banner({
   primaryAction,
 }: BannerProps) {
   const { colors } = useTheme();
-  const { foreground, background } = TONE_COLORS[tone];
+  const { foreground, background } = STRONG_TONE_COLORS[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={[styles.header, isTitleLarge && styles.largeHeader]}>

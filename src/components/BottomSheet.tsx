@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useAppStore } from '../hooks/useStores';
 import { useTheme } from '../hooks/useTheme';
@@ -18,6 +18,8 @@ interface SheetProps {
 /** A controlled wrapper around the imperative `ActionSheet`. */
 export function ModalSheet({ children, onClose }: SheetProps) {
   const { colors } = useTheme();
+  // `ActionSheet` keeps its position when a foldable's window is resized.
+  const { width: windowWidth } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
   const isOpen = Boolean(children);
   // The last children stay mounted during the closing animation.
@@ -34,10 +36,11 @@ export function ModalSheet({ children, onClose }: SheetProps) {
     } else if (sheetRef.current?.isOpen()) {
       sheetRef.current.hide();
     }
-  }, [isOpen, closeCount]);
+  }, [isOpen, closeCount, windowWidth]);
 
   return (
     <ActionSheet
+      key={windowWidth}
       ref={sheetRef}
       gestureEnabled
       disableElevation

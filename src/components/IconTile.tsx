@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { RADIUS, SIZE, TONE_COLORS } from '../theme';
+import { RADIUS, SIZE, STRONG_TONE_COLORS } from '../theme';
 import { CardGradientFill } from './GradientFill';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 
 const TILE_COLORS = {
-  ...TONE_COLORS,
-  neutral: { foreground: 'textPrimary', background: 'surfaceRaised' },
+  ...STRONG_TONE_COLORS,
   brand: { foreground: 'onAccent', background: 'cardGradientEnd' },
 } as const;
 

@@ -21,6 +21,15 @@ export function Skeleton({ width, height }: SkeletonProps) {
   );
 }
 
+function SkeletonLines() {
+  return (
+    <View style={styles.lines}>
+      <Skeleton width="45%" height={14} />
+      <Skeleton width="70%" height={10} />
+    </View>
+  );
+}
+
 export function SkeletonList({ rowCount }: { rowCount: number }) {
   return (
     <View accessible role="progressbar" aria-label="Loading">
@@ -28,13 +37,20 @@ export function SkeletonList({ rowCount }: { rowCount: number }) {
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
             <Skeleton width={SIZE.iconTile} height={SIZE.iconTile} />
-            <View style={styles.lines}>
-              <Skeleton width="45%" height={14} />
-              <Skeleton width="70%" height={10} />
-            </View>
+            <SkeletonLines />
           </View>
         ))}
       </ListCard>
+    </View>
+  );
+}
+
+export function SkeletonStatistics({ columnCount }: { columnCount: number }) {
+  return (
+    <View style={styles.columns}>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <SkeletonLines key={index} />
+      ))}
     </View>
   );
 }
@@ -48,5 +64,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
+  columns: { flexDirection: 'row', paddingVertical: SPACING.xs },
   lines: { flex: 1, gap: SPACING.sm },
 });

@@ -96,9 +96,9 @@ const TEAMMATE_COLORS = MARKER_COLORS.slice(1, 7);
 
 /** Returns a colour that is the same for one `name` on every screen. */
 export function getPlayerColor(name: string, isSelf: boolean): string {
-  const codeUnitSum = name
+  const hash = name
     .split('')
-    .reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const color = TEAMMATE_COLORS[codeUnitSum % TEAMMATE_COLORS.length];
+    .reduce((sum, character) => sum + character.charCodeAt(0), name.length);
+  const color = TEAMMATE_COLORS[hash % TEAMMATE_COLORS.length];
   return isSelf || !color ? OWN_PLAYER_COLOR : color.value;
 }

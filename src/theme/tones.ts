@@ -11,3 +11,9 @@ export const TONE_COLORS: Record<
   warning: { foreground: 'warning', background: 'warningSurface' },
   danger: { foreground: 'danger', background: 'dangerSurface' },
 };
+
+/** For titles and icons, which need the primary text colour when neutral. */
+export const STRONG_TONE_COLORS: typeof TONE_COLORS = {
+  ...TONE_COLORS,
+  neutral: { ...TONE_COLORS.neutral, foreground: 'textPrimary' },
+};

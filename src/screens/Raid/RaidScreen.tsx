@@ -43,23 +43,22 @@ export const RaidScreen = observer(function RaidScreen({
     <ThemeContext value={THEMES.raid}>
       <Screen hasGradient={false}>
         <GradientFill stops={GRADIENT_STOPS} />
-        <View style={[styles.content, { marginTop: insets.top }]}>
-          <ScrollContent>
-            <RaidSummary raid={raid} />
-            <SquadResponses raid={raid} />
-          </ScrollContent>
-          <View style={styles.toolbar}>
-            <IconButton
-              icon="close-outline"
-              label="Close"
-              onPress={navigation.goBack}
-            />
-            <IconButton
-              icon="list-outline"
-              label="Timeline"
-              onPress={() => navigation.navigate('RaidTimeline', { raidId })}
-            />
-          </View>
+
+        <ScrollContent>
+          <RaidSummary raid={raid} />
+          <SquadResponses raid={raid} />
+        </ScrollContent>
+        <View style={[styles.toolbar, { marginTop: insets.top }]}>
+          <IconButton
+            icon="close-outline"
+            label="Close"
+            onPress={navigation.goBack}
+          />
+          <IconButton
+            icon="list-outline"
+            label="Timeline"
+            onPress={() => navigation.navigate('RaidTimeline', { raidId })}
+          />
         </View>
         <RaidActions raid={raid} />
       </Screen>
@@ -68,7 +67,6 @@ export const RaidScreen = observer(function RaidScreen({
 });
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
   toolbar: {
     position: 'absolute',
     left: SPACING.sm,

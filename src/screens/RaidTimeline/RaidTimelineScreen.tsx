@@ -10,11 +10,7 @@ import { StatisticsRow } from '../../components/StatisticsRow';
 import { useClock } from '../../hooks/useClock';
 import { useStores } from '../../hooks/useStores';
 import { isRaidActive } from '../../services/alerts/raidRules';
-import {
-  formatDay,
-  formatDuration,
-  formatTimeOfDay,
-} from '../../utils/formatTime';
+import { formatDay, formatTimeOfDay } from '../../utils/formatTime';
 import { SquadResponses } from '../Raid/components/SquadResponses';
 import { FalseAlarmBanner } from './components/FalseAlarmBanner';
 import { TimelineEntries } from './components/TimelineEntries';
@@ -66,7 +62,7 @@ export const RaidTimeline = observer(function RaidTimeline({
               value: formatTimeOfDay(startedAt, clock),
               label: `Started ${formatDay(startedAt, clock)}`,
             },
-            { value: formatDuration(lastAlarmAt - startedAt), label: 'Lasted' },
+            { value: formatTimeOfDay(lastAlarmAt, clock), label: 'Last alarm' },
             {
               value: String(alarmCount),
               label: alarmCount === 1 ? 'Alarm' : 'Alarms',

@@ -51,7 +51,7 @@ export const ServerScreen = observer(function ServerScreen({
             <ToggleRow
               leading={<IconTile icon="megaphone-outline" />}
               title="Share with squad"
-              subtitle={`Raids here also wake ${squad.name}`}
+              subtitle="Raids here wake them too"
               value={server.isShared}
               onValueChange={(isShared) =>
                 servers.saveServer(server.id, { isShared })

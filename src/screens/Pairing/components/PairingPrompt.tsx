@@ -117,7 +117,7 @@ export const PairingPrompt = observer(function PairingPrompt({
         <ListCard>
           <ToggleRow
             title="Share with squad"
-            subtitle={`Raids on this server also wake ${squad.squad.name}`}
+            subtitle="Raids here wake them too"
             value={isShared}
             onValueChange={setIsShared}
           />

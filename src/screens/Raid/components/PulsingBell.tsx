@@ -10,13 +10,13 @@ import Svg, { Circle } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
 import { useTheme } from '../../../hooks/useTheme';
 
-const HEIGHT_FRACTION = 0.24;
+const HEIGHT_FRACTION = 0.3;
 const PULSE_DURATION_MS = 700;
 const MIN_SCALE = 0.88;
 const CIRCLES = [
   { radius: '50%', opacity: 0.04 },
-  { radius: '38%', opacity: 0.07 },
-  { radius: '26%', opacity: 0.12 },
+  { radius: '36%', opacity: 0.07 },
+  { radius: '23%', opacity: 0.12 },
 ];
 
 export function PulsingBell({ isAnimated }: { isAnimated: boolean }) {
@@ -37,7 +37,11 @@ export function PulsingBell({ isAnimated }: { isAnimated: boolean }) {
   }, [isAnimated, scale]);
 
   return (
-    <View aria-hidden style={[styles.container, { height: size }]}>
+    // It takes the space that is left, and its outer circles may overflow.
+    <View
+      aria-hidden
+      style={[styles.container, { minHeight: size * 0.56, maxHeight: size }]}
+    >
       <Animated.View style={[styles.circles, scaleStyle]}>
         <Svg width={size} height={size}>
           {CIRCLES.map(({ radius, opacity }) => (
@@ -52,12 +56,12 @@ export function PulsingBell({ isAnimated }: { isAnimated: boolean }) {
           ))}
         </Svg>
       </Animated.View>
-      <Icon name="notifications-outline" size={Math.round(size * 0.28)} />
+      <Icon name="notifications-outline" size={Math.round(size * 0.24)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center' },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   circles: { position: 'absolute' },
 });

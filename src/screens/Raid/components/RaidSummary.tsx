@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Typography } from '../../../components/Typography';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
@@ -10,6 +11,9 @@ import { formatAge } from '../../../utils/formatTime';
 import { PulsingBell } from './PulsingBell';
 import type { Raid } from '../../../types/raid';
 
+/** The longest title that fits on one line in the largest text style. */
+const MAX_DISPLAY_TITLE_LENGTH = 16;
+
 export const RaidSummary = observer(function RaidSummary({
   raid,
 }: {
@@ -17,15 +21,20 @@ export const RaidSummary = observer(function RaidSummary({
 }) {
   const { servers, alerts } = useStores();
   const clock = useClock(SECOND_MS);
+  const insets = useSafeAreaInsets();
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, { paddingTop: insets.top }]}>
       <PulsingBell isAnimated={alerts.playingAlert !== null} />
       <Typography variant="overline" color="textSecondary" align="center">
         Raid · started {formatAge(raid.startedAt, clock)}
       </Typography>
       <Typography
         role="heading"
-        variant="display"
+        variant={
+          raid.lastAlarm.title.length > MAX_DISPLAY_TITLE_LENGTH
+            ? 'title'
+            : 'display'
+        }
         align="center"
         numberOfLines={2}
       >

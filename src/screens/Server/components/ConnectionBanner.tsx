@@ -68,14 +68,23 @@ export const ConnectionBanner = observer(function ConnectionBanner({
   server,
 }: ServerProps) {
   const { connections, servers } = useStores();
-  const { id, isConnectionEnabled } = server;
   const status = connections.getStatus(server);
   if (status.state === 'rejected') {
     return <RejectionBanner key={status.reason} reason={status.reason} />;
   }
-  const disconnectedMessage = isConnectionEnabled
-    ? undefined
-    : 'Alarms can arrive up to 2 minutes late.';
+  if (status.state === 'disconnected') {
+    return (
+      <Banner
+        {...STATE_APPEARANCES.disconnected}
+        title={STATE_LABELS.disconnected}
+        message="Alarms can arrive up to 2 minutes late."
+        primaryAction={{
+          label: 'Connect',
+          onPress: () => servers.setConnectionEnabled(server.id, true),
+        }}
+      />
+    );
+  }
   return (
     <Banner
       {...STATE_APPEARANCES[status.state]}
@@ -83,11 +92,11 @@ export const ConnectionBanner = observer(function ConnectionBanner({
       message={
         status.state === 'offline'
           ? PROBLEM_DESCRIPTIONS[status.reason].message
-          : disconnectedMessage
+          : undefined
       }
       inlineAction={{
-        label: isConnectionEnabled ? 'Disconnect' : 'Connect',
-        onPress: () => servers.setConnectionEnabled(id, !isConnectionEnabled),
+        label: 'Disconnect',
+        onPress: () => servers.setConnectionEnabled(server.id, false),
       }}
     />
   );

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonStatistics } from '../../../components/Skeleton';
 import { StatisticsRow } from '../../../components/StatisticsRow';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
@@ -48,7 +48,7 @@ export const ServerStatistics = observer(function ServerStatistics({
           ]}
         />
       ) : (
-        <Skeleton width="100%" height={40} />
+        <SkeletonStatistics columnCount={3} />
       )}
     </Card>
   );

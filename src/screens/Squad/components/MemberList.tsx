@@ -35,7 +35,7 @@ export function MemberList({ squad }: { squad: Squad }) {
                 <Badge label="You" tone="neutral" />
               ) : (
                 <IconButton
-                  icon="person-remove-outline"
+                  icon="remove-circle-outline"
                   label={`Remove ${member.displayName}`}
                   onPress={() => setSelectedMember(member)}
                 />
