@@ -1,7 +1,11 @@
 import { gameMapSchema, gameMarkerSchema } from '@breachbell/companion';
 import { makeAutoObservable, reaction } from 'mobx';
 import { z } from 'zod';
+import { layerVisibilitySchema } from './map/mapLayers';
 import type { ConnectionStore } from './ConnectionStore';
+import type { MapLayer } from './map/mapLayers';
+import type { ServerStore } from './ServerStore';
+import type { TeamStore } from './TeamStore';
 import type { AppServices } from '../services/platform/AppServices';
 import type { RecordStorage } from '../services/storage/RecordStorage';
 import type { Server } from '../types/server';
@@ -18,21 +22,23 @@ const cachedMapSchema = gameMapSchema
 
 export type CachedMap = z.infer<typeof cachedMapSchema>;
 
+type FetchStatus = 'fetching' | 'failed' | 'completed';
+
 interface Dependencies {
   services: Pick<AppServices, 'imageCache'>;
   storage: RecordStorage;
+  servers: ServerStore;
   connections: ConnectionStore;
+  teams: TeamStore;
 }
 
 /** Each server's map, fetched once per wipe, and its last game markers. */
 export class MapStore {
   private readonly getMapRecord;
   private readonly getMarkerRecord;
+  private readonly layerRecord;
   private readonly imageUris = new Map<string, string | null>();
-  private readonly fetchStatuses = new Map<
-    string,
-    'fetching' | 'failed' | null
-  >();
+  private readonly fetchStatuses = new Map<string, FetchStatus>();
   private isStopped = false;
 
   constructor(private readonly dependencies: Dependencies) {
@@ -46,6 +52,11 @@ export class MapStore {
       'gameMarkers',
       z.array(gameMarkerSchema),
       [],
+    );
+    this.layerRecord = storage.openRecord(
+      'mapLayers',
+      layerVisibilitySchema,
+      {},
     );
     makeAutoObservable(this);
   }
@@ -77,12 +88,21 @@ export class MapStore {
     return this.fetchStatuses.get(serverId) === 'failed';
   }
 
+  isLayerVisible(layer: MapLayer): boolean {
+    return this.layerRecord.value[layer] ?? true;
+  }
+
+  setLayerVisible(layer: MapLayer, isVisible: boolean): void {
+    this.layerRecord.update((layers) => ({ ...layers, [layer]: isVisible }));
+  }
+
   getGameMarkers(serverId: string): readonly GameMarker[] {
     return this.getMarkerRecord(serverId).value;
   }
 
   setGameMarkers(serverId: string, markers: GameMarker[]): void {
     this.getMarkerRecord(serverId).set(markers);
+    this.dependencies.teams.applyPositions(serverId, markers);
   }
 
   loadGameMarkers(serverId: string): Promise<void> {
@@ -99,6 +119,7 @@ export class MapStore {
 
   /** Fetches the map unless the cache has a complete one of this wipe. */
   async refreshMap({ id, wipeTime }: Server): Promise<void> {
+    const { connections, servers } = this.dependencies;
     if (wipeTime === null || this.fetchStatuses.get(id) === 'fetching') {
       return;
     }
@@ -108,54 +129,59 @@ export class MapStore {
       const map = this.getMap(id);
       const isImageLost = map?.imageFileName && !this.getImageUri(id);
       if (map?.wipeTime !== wipeTime || isImageLost) {
-        const connection = this.dependencies.connections.getConnection(id);
-        await this.saveMap(id, await connection.getMap());
+        await this.saveMap(id, await connections.getConnection(id).getMap());
       }
-      this.setFetchStatus(id, null);
+      this.setFetchStatus(id, 'completed');
     } catch {
       this.setFetchStatus(id, 'failed');
     }
+    // The call for a wipe that was reported during the fetch returned early.
+    const currentServer = servers.findServer(id);
+    if (currentServer && currentServer.wipeTime !== wipeTime) {
+      await this.refreshMap(currentServer);
+    }
   }
 
-  async removeMap(serverId: string): Promise<void> {
-    const record = this.getMapRecord(serverId);
-    await record.load();
-    const fileName = record.value?.imageFileName;
-    record.set(null);
-    this.setGameMarkers(serverId, []);
-    this.setImageUri(serverId, null);
-    if (fileName) {
-      await this.dependencies.services.imageCache.deleteImage(fileName);
-    }
+  removeMap(serverId: string): Promise<void> {
+    this.getMarkerRecord(serverId).set([]);
+    return this.replaceMap(serverId, null);
   }
 
   private async saveMap(serverId: string, gameMap: GameMap): Promise<void> {
-    const { imageCache } = this.dependencies.services;
+    const { servers, services } = this.dependencies;
+    const { imageCache } = services;
     const { imageBase64, imageUrl, ...map } = gameMap;
     const fileName = `${serverId}-${map.wipeTime}.jpg`;
-    await this.removeMap(serverId);
-    // A late response must not leave a file behind after "Delete my data".
-    if (this.isStopped) {
-      return;
-    }
     if (imageBase64) {
       await imageCache.writeImage(fileName, imageBase64);
     } else if (imageUrl) {
       await imageCache.downloadImage(fileName, imageUrl, MAX_IMAGE_BYTES);
     }
+    // The server or all data may have been deleted since the request was sent.
+    if (this.isStopped || !servers.findServer(serverId)) {
+      await imageCache.deleteImage(fileName);
+      return;
+    }
     const imageFileName = imageBase64 || imageUrl ? fileName : null;
-    this.getMapRecord(serverId).set({ ...map, imageFileName });
+    await this.replaceMap(serverId, { ...map, imageFileName });
+  }
+
+  private async replaceMap(serverId: string, map: CachedMap | null) {
+    const record = this.getMapRecord(serverId);
+    await record.load();
+    const previousFileName = record.value?.imageFileName;
+    record.set(map);
     await this.loadCachedMap(serverId);
+    if (previousFileName && previousFileName !== map?.imageFileName) {
+      await this.dependencies.services.imageCache.deleteImage(previousFileName);
+    }
   }
 
   private setImageUri(serverId: string, imageUri: string | null): void {
     this.imageUris.set(serverId, imageUri);
   }
 
-  private setFetchStatus(
-    serverId: string,
-    status: 'fetching' | 'failed' | null,
-  ) {
+  private setFetchStatus(serverId: string, status: FetchStatus): void {
     this.fetchStatuses.set(serverId, status);
   }
 }

@@ -64,6 +64,12 @@ export class MarkerStore {
     return this.getRecord(serverId).value;
   }
 
+  getQueuedCount(serverId: string): number {
+    const { queuedMarkerIds } = this;
+    return this.getMarkers(serverId).filter(({ id }) => queuedMarkerIds.has(id))
+      .length;
+  }
+
   getWipedMarkers(server: Server): UserMarker[] {
     return this.getMarkers(server.id).filter(({ createdAt }) =>
       isBeforeWipe(createdAt, server),

@@ -1,0 +1,76 @@
+import { observer } from 'mobx-react-lite';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Confirmation } from '../../../components/Confirmation';
+import { useStores } from '../../../hooks/useStores';
+import { formatCount } from '../../../utils/formatText';
+import { ItemChooser } from './ItemChooser';
+import { ItemDetails } from './ItemDetails';
+import { LayerList } from './LayerList';
+import { MarkerEditor } from './MarkerEditor';
+import type { MapScreenStore } from '../../../stores/map/MapScreenStore';
+
+interface MapSheetProps {
+  store: MapScreenStore;
+  onEditorHeightChange: (sheetHeight: number) => void;
+}
+
+/** The Map's only sheet, because iOS presents one modal at a time. */
+export const MapSheet = observer(function MapSheet({
+  store,
+  onEditorHeightChange,
+}: MapSheetProps) {
+  const { markers } = useStores();
+  const { sheet, server, selectedItems } = store;
+
+  function renderSelection() {
+    const [firstItem] = selectedItems;
+    return selectedItems.length > 1 ? (
+      <ItemChooser store={store} items={selectedItems} />
+    ) : (
+      firstItem && <ItemDetails store={store} item={firstItem} />
+    );
+  }
+
+  function renderWipeConfirmation() {
+    const markerIds = markers.getWipedMarkers(server).map(({ id }) => id);
+    return (
+      <Confirmation
+        title="Clear the last wipe's markers?"
+        message={`This removes ${formatCount(markerIds.length, 'marker')}. Newer ones stay.`}
+        confirmLabel="Clear markers"
+        onConfirm={() => {
+          store.requestSheetClose();
+          markers.deleteMarkers(server.id, markerIds);
+        }}
+        onCancel={() => store.requestSheetClose()}
+      />
+    );
+  }
+
+  function renderContent() {
+    switch (sheet?.type) {
+      case 'layers':
+        return <LayerList onClose={() => store.requestSheetClose()} />;
+      case 'selection':
+        return renderSelection();
+      case 'clearWipe':
+        return renderWipeConfirmation();
+      case 'editor':
+        return (
+          <MarkerEditor
+            editor={sheet.editor}
+            server={server}
+            onHeightChange={onEditorHeightChange}
+          />
+        );
+      case undefined:
+        return null;
+    }
+  }
+
+  return (
+    <BottomSheet onClose={() => store.requestSheetClose()}>
+      {renderContent()}
+    </BottomSheet>
+  );
+});

@@ -1,0 +1,107 @@
+import {
+  MAX_MARKER_LABEL_LENGTH,
+  MAX_MARKER_NOTE_LENGTH,
+} from '@breachbell/domain';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-actions-sheet';
+import { TextField } from '../../../components/TextField';
+import { Toggle } from '../../../components/Toggle';
+import { Typography } from '../../../components/Typography';
+import { useStores } from '../../../hooks/useStores';
+import { SPACING } from '../../../theme';
+import { ColorPicker, IconPicker } from './MarkerPickers';
+import type {
+  MarkerEditorStore,
+  TextFieldName,
+} from '../../../stores/map/MarkerEditorStore';
+import type { ComponentRef } from 'react';
+
+type ScrollViewRef = ComponentRef<typeof ScrollView>;
+
+/** The label is the first field, and the note is the last. */
+function scrollToField(scrollView: ScrollViewRef | null, name: TextFieldName) {
+  if (name === 'label') {
+    scrollView?.scrollTo({ y: 0, animated: false });
+  } else {
+    scrollView?.scrollToEnd({ animated: false });
+  }
+}
+
+export const MarkerFields = observer(function MarkerFields({
+  editor,
+}: {
+  editor: MarkerEditorStore;
+}) {
+  const { squad } = useStores().squad;
+  const scrollRef = useRef<ScrollViewRef>(null);
+  const { draft, activeField } = editor;
+  useEffect(
+    () => scrollToField(scrollRef.current, activeField.name),
+    [activeField],
+  );
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      nestedScrollEnabled
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.fields}
+      // The keyboard shrinks this view after the field has received the focus.
+      onLayout={() => scrollToField(scrollRef.current, activeField.name)}
+    >
+      <View onFocus={() => editor.setActiveField('label')}>
+        <TextField
+          label="Label"
+          placeholder="Main base"
+          value={draft.label}
+          maxCharacterCount={MAX_MARKER_LABEL_LENGTH}
+          errorMessage={editor.labelError}
+          onChangeText={(label) => editor.updateDraft({ label })}
+        />
+      </View>
+      <ColorPicker
+        selectedIndex={draft.colour}
+        onSelect={(colour) => editor.updateDraft({ colour })}
+      />
+      <IconPicker
+        selectedIndex={draft.icon}
+        colorIndex={draft.colour}
+        onSelect={(icon) => editor.updateDraft({ icon })}
+      />
+      <View onFocus={() => editor.setActiveField('note')}>
+        <TextField
+          label="Note"
+          placeholder="Optional"
+          value={draft.note}
+          maxCharacterCount={MAX_MARKER_NOTE_LENGTH}
+          errorMessage={editor.noteError}
+          onChangeText={(note) => editor.updateDraft({ note })}
+        />
+      </View>
+      {squad && (
+        <View style={styles.sharing}>
+          <Typography
+            aria-hidden
+            variant="bodyStrong"
+            style={styles.sharingText}
+          >
+            Share with squad
+          </Typography>
+          <Toggle
+            label="Share with squad"
+            value={draft.isShared}
+            onValueChange={(isShared) => editor.updateDraft({ isShared })}
+          />
+        </View>
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.sm },
+  sharing: { flexDirection: 'row', alignItems: 'center' },
+  sharingText: { flex: 1 },
+});

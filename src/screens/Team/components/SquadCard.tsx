@@ -1,0 +1,30 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { useStores } from '../../../hooks/useStores';
+import { SPACING } from '../../../theme';
+import { InviteButton } from '../../Squad/components/InviteButton';
+import { SquadRow } from '../../Squad/components/SquadRow';
+
+export const SquadCard = observer(function SquadCard() {
+  const { squad } = useStores().squad;
+  return (
+    <Card style={styles.card}>
+      <SquadRow tone="brand" />
+      {squad && (
+        <View style={styles.invitation}>
+          <InviteButton squad={squad} variant="secondary" />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  invitation: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+});

@@ -1,0 +1,141 @@
+import { joinParts } from '../../utils/formatText';
+import { ZOOM_STEP_FACTOR } from './camera';
+import { estimateTextWidth, truncateToWidth } from './labelText';
+import { getQualifiers } from './mapItems';
+import type { Size } from './camera';
+import type { Cluster } from './ClusterIndex';
+import type { MapItem } from './mapItems';
+import type { Position } from '@breachbell/companion';
+
+export const LABEL_PADDING = 6;
+const LABEL_HEIGHT = 17;
+const LABEL_GAP = 2;
+const MAX_TITLE_WIDTH = 170;
+const MAX_QUALIFIER_WIDTH = 110;
+/** Zoomed out further, a monument is drawn only if its name fits. */
+const MAX_UNLABELED_MONUMENT_UNITS_PER_POINT = 2;
+
+export type MapEntry = MapItem | Cluster;
+
+/** A rectangle on the screen whose centre is `offsetY` below a position. */
+export interface Box extends Size {
+  offsetY: number;
+}
+
+export interface Label extends Box {
+  text: string;
+}
+
+export interface PlacedMarker {
+  entry: MapEntry;
+  label: Label | null;
+}
+
+/** A pin's tip is at its position. */
+export const PIN_BOX = { width: 32, height: 40, offsetY: -20 };
+export const ROUND_BOX = { width: 28, height: 28, offsetY: 0 };
+
+/** In descending priority, for both labels and the stacking order. */
+export const SYMBOL_BOXES: Record<MapEntry['kind'], Box> = {
+  player: ROUND_BOX,
+  ownMarker: PIN_BOX,
+  squadMarker: PIN_BOX,
+  cluster: { width: 42, height: 42, offsetY: 0 },
+  note: PIN_BOX,
+  event: ROUND_BOX,
+  vending: ROUND_BOX,
+  monument: { width: 10, height: 10, offsetY: 0 },
+};
+
+const KINDS_BY_PRIORITY = Object.keys(SYMBOL_BOXES);
+
+/** Whether `offset + distance * zoom` is within `radius` at any served zoom. */
+function isWithinRadius(distance: number, offset: number, radius: number) {
+  const start = offset + distance;
+  const end = offset + distance * ZOOM_STEP_FACTOR;
+  return Math.min(start, end) < radius && Math.max(start, end) > -radius;
+}
+
+function canOverlap(
+  first: Box & Position,
+  second: Box & Position,
+  unitsPerPoint: number,
+): boolean {
+  return (
+    isWithinRadius(
+      (first.y - second.y) / unitsPerPoint,
+      second.offsetY - first.offsetY,
+      (first.height + second.height) / 2,
+    ) &&
+    isWithinRadius(
+      (second.x - first.x) / unitsPerPoint,
+      0,
+      (first.width + second.width) / 2,
+    )
+  );
+}
+
+function getSymbolBox({ kind, x, y }: MapEntry): Box & Position {
+  return { ...SYMBOL_BOXES[kind], x, y };
+}
+
+/** Returns the label of `item` below its symbol, and then above it. */
+function getLabelCandidates(item: MapItem): (Label & Position)[] {
+  const { x, y } = item;
+  const symbol = SYMBOL_BOXES[item.kind];
+  const text = joinParts(
+    truncateToWidth(item.title, MAX_TITLE_WIDTH),
+    ...getQualifiers(item).map((qualifier) =>
+      truncateToWidth(qualifier, MAX_QUALIFIER_WIDTH),
+    ),
+  );
+  const width = Math.ceil(estimateTextWidth(text)) + 2 * LABEL_PADDING;
+  const distance = (symbol.height + LABEL_HEIGHT) / 2 + LABEL_GAP;
+  return [symbol.offsetY + distance, symbol.offsetY - distance].map(
+    (offsetY) => ({ x, y, text, width, height: LABEL_HEIGHT, offsetY }),
+  );
+}
+
+/**
+ * Labels `entries` where the label covers no symbol and no other label, at any
+ * zoom of the step that starts at `unitsPerPoint`. Returns them in drawing order.
+ */
+export function layOutMarkers(
+  entries: readonly MapEntry[],
+  unitsPerPoint: number,
+): PlacedMarker[] {
+  const occupiedBoxes = entries
+    .filter(({ kind }) => kind !== 'monument')
+    .map(getSymbolBox);
+  const isFree = (box: Box & Position) =>
+    !occupiedBoxes.some((other) => canOverlap(box, other, unitsPerPoint));
+  const sortedEntries = KINDS_BY_PRIORITY.flatMap((kind) =>
+    entries.filter((entry) => entry.kind === kind),
+  );
+
+  const markers: PlacedMarker[] = [];
+  for (const entry of sortedEntries) {
+    const candidates =
+      entry.kind === 'cluster' ? [] : getLabelCandidates(entry);
+    const label = candidates.find(isFree) ?? null;
+    const needsLabel =
+      entry.kind === 'monument' &&
+      unitsPerPoint > MAX_UNLABELED_MONUMENT_UNITS_PER_POINT;
+    if (label) {
+      occupiedBoxes.push(label);
+    }
+    if (label || !needsLabel) {
+      markers.push({ entry, label });
+    }
+  }
+  return markers.reverse();
+}
+
+/** Whether the symbols of two entries can cover each other at this zoom step. */
+export function canSymbolsOverlap(
+  first: MapEntry,
+  second: MapEntry,
+  unitsPerPoint: number,
+): boolean {
+  return canOverlap(getSymbolBox(first), getSymbolBox(second), unitsPerPoint);
+}
