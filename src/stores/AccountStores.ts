@@ -45,6 +45,7 @@ export function getUserNamespace({ id }: User): string {
  */
 export class AccountStores {
   readonly userId: string;
+  readonly userCreatedAt: number;
   readonly platformId: string | null;
   readonly services: AppStore['services'];
   readonly scheduler: AppStore['services']['scheduler'];
@@ -87,6 +88,7 @@ export class AccountStores {
     const { sessionToken } = user;
     const storage = new RecordStorage(keyValueStorage, getUserNamespace(user));
     this.userId = user.id;
+    this.userCreatedAt = user.createdAt;
     this.platformId = user.platformId;
     this.services = services;
     this.scheduler = scheduler;
@@ -125,9 +127,7 @@ export class AccountStores {
     this.outageMonitor = new OutageMonitor(this);
     this.rejectionMonitor = new RejectionMonitor(this);
     this.pushReceiver = new PushReceiver(this);
-    this.backendChannel = new BackendPushChannel(this, () =>
-      session.queueCleanup({ operation: 'deletePushRoute', sessionToken }),
-    );
+    this.backendChannel = new BackendPushChannel(this);
     this.companionChannel = user.companionToken
       ? new CompanionPushChannel({
           api: new CompanionApi(config.companionUrl, scheduler, user.id),
@@ -172,11 +172,15 @@ export class AccountStores {
 
   /** Retries what Facepunch refused. Only the player may cause this call. */
   retryRefusedRequests(): void {
+    const wasRefused = this.companion.refusal !== null;
     this.companion.clearRefusal();
     for (const { id, rejectionReason } of this.servers.pairedServers) {
       if (rejectionReason !== null) {
         this.servers.setRejection(id, null);
       }
+    }
+    if (wasRefused || this.companionChannel?.isHistoryReadable === false) {
+      void this.companionChannel?.requestRead();
     }
   }
 

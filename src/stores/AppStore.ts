@@ -1,9 +1,9 @@
+import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { z } from 'zod';
 import { mergeNamespaces } from '../services/storage/mergeNamespaces';
 import { RecordStorage } from '../services/storage/RecordStorage';
 import { Timer } from '../services/time/Timer';
-import { SECOND_MS } from '../utils/durations';
 import { logError, runDetached } from '../utils/logError';
 import { AccountStores, getUserNamespace } from './AccountStores';
 import { CompanionLockStore } from './CompanionLockStore';
@@ -12,8 +12,6 @@ import { SessionStore } from './SessionStore';
 import { UiStore } from './UiStore';
 import type { AppServices } from '../services/platform/AppServices';
 import type { GameLogin, User } from '../types/user';
-
-const KEYCHAIN_RETRY_DELAY_MS = 5 * SECOND_MS;
 
 const themePreferenceSchema = z.enum(['system', 'light', 'dark']);
 
@@ -52,7 +50,7 @@ export class AppStore {
     return !this.account || this.account.backend.status === 'refused';
   }
 
-  async load(): Promise<void> {
+  async load(attemptNumber = 1): Promise<void> {
     this.phone.refreshStatus();
     try {
       await Promise.all([
@@ -62,7 +60,13 @@ export class AppStore {
     } catch (error) {
       // A locked keychain is temporary, and must not sign the user out.
       logError('loadUsers', error);
-      this.retryTimer.start(KEYCHAIN_RETRY_DELAY_MS, () => this.load());
+      this.retryTimer.start(
+        getBackoffDelay(BACKOFF_DELAYS_MS, attemptNumber),
+        () => runDetached('load', this.load(attemptNumber + 1)),
+      );
+      this.services.backgroundService?.setStatusText(
+        "Alerts are paused: can't read your sign-in",
+      );
       this.setLoadStatus('keychainUnavailable');
       return;
     }
@@ -81,16 +85,14 @@ export class AppStore {
   /** `login` is `null` for "Continue without Steam". */
   async completeSignIn(login: GameLogin | null): Promise<void> {
     const user = await this.resolveUser(login);
-    if (this.session.user && this.session.user.id !== user.id) {
-      await this.signOut();
-    }
-    await this.account?.close();
-    try {
+    await this.replaceAccount(async () => {
+      if (this.session.user?.id !== user.id) {
+        await this.deactivateUser();
+      }
+      await this.account?.close();
       await this.mergeSignedOutUser(user, login);
       await this.session.activateUser(user, login);
-    } finally {
-      await this.openAccount();
-    }
+    });
     this.account?.retryRefusedRequests();
     runDetached(
       'requestNotificationPermission',
@@ -98,23 +100,39 @@ export class AppStore {
     );
   }
 
-  async signOut(): Promise<void> {
-    await this.endAlerts();
-    await this.session.deactivateUser();
-    this.setAccount(null);
+  signOut(): Promise<void> {
+    return this.replaceAccount(() => this.deactivateUser());
   }
 
-  async deleteAllData(): Promise<void> {
+  deleteAllData(): Promise<void> {
     const { keyValueStorage, imageCache } = this.services;
-    await this.endAlerts();
-    await this.session.deleteAllUsers();
-    this.themePreference.set('system');
-    this.companionLock.clearLock();
-    await this.storage.flush();
-    await keyValueStorage.removeMany(await keyValueStorage.getAllKeys());
-    await imageCache.deleteAllImages();
-    await this.session.sendCleanupRequests();
-    this.setAccount(null);
+    return this.replaceAccount(async () => {
+      await this.endAlerts();
+      await imageCache.deleteAllImages();
+      this.themePreference.set('system');
+      this.companionLock.clearLock();
+      await this.storage.flush();
+      // After this step, a restart looks like a reinstall and does the rest.
+      await keyValueStorage.removeMany(await keyValueStorage.getAllKeys());
+      await this.session.deleteAllUsers();
+    });
+  }
+
+  /** If `changeUser` fails and the user stays active, alerts resume. */
+  private async replaceAccount(changeUser: () => Promise<void>): Promise<void> {
+    try {
+      await changeUser();
+    } finally {
+      await this.openAccount();
+    }
+  }
+
+  private async deactivateUser(): Promise<void> {
+    const { user } = this.session;
+    if (user) {
+      await this.endAlerts();
+      await this.session.deactivateUser(user);
+    }
   }
 
   private async resolveUser(login: GameLogin | null): Promise<User> {
@@ -126,7 +144,7 @@ export class AppStore {
         user.platformId === login.platformId);
     if (isSamePlayer) {
       return this.needsAppAccount
-        ? { ...user, ...(await this.session.prepareAccount()) }
+        ? { ...user, ...(await this.session.takeAccount()) }
         : user;
     }
     const knownUser = login && this.session.findUser(login.platformId);
@@ -150,7 +168,12 @@ export class AppStore {
   private async openAccount(): Promise<void> {
     const { user } = this.session;
     const account = user && new AccountStores(this, user);
-    await account?.start();
+    if (account) {
+      await account.start();
+    } else {
+      // The service survives the loss of the keychain item.
+      this.services.backgroundService?.stopService();
+    }
     this.setAccount(account);
   }
 

@@ -8,6 +8,7 @@ import {
   removeAllUsers,
 } from '../services/storage/KeychainRecord';
 import { Timer } from '../services/time/Timer';
+import { coalesceCalls } from '../utils/coalesceCalls';
 import { removeById, updateById } from '../utils/collections';
 import { SECOND_MS } from '../utils/durations';
 import { runDetached } from '../utils/logError';
@@ -27,6 +28,7 @@ export class SessionStore {
   private pendingAccount: AppAccount | null = null;
   private readonly keychain;
   private readonly cleanupTimer;
+  private readonly runCleanup = coalesceCalls(() => this.sendCleanupRequests());
 
   constructor(private readonly services: AppServices) {
     this.keychain = new KeychainRecord(services);
@@ -57,10 +59,17 @@ export class SessionStore {
     this.startCleanup();
   }
 
-  /** Creates the app account for the next `activateUser`, once. */
+  /** Creates the app account for the next `takeAccount`, once. */
   async prepareAccount(): Promise<AppAccount> {
     const account = this.pendingAccount ?? (await createSession(this.services));
     this.setPendingAccount(account);
+    return account;
+  }
+
+  /** Returns a new app account, which leaving Sign-in no longer discards. */
+  async takeAccount(): Promise<AppAccount> {
+    const account = await this.prepareAccount();
+    this.setPendingAccount(null);
     return account;
   }
 
@@ -78,7 +87,7 @@ export class SessionStore {
 
   async createUser(): Promise<User> {
     return {
-      ...(await this.prepareAccount()),
+      ...(await this.takeAccount()),
       id: createUuid(),
       platformId: null,
       companionToken: null,
@@ -87,17 +96,20 @@ export class SessionStore {
   }
 
   async activateUser(user: User, login: GameLogin | null): Promise<void> {
-    if (this.pendingAccount?.appAccountId === user.appAccountId) {
-      this.pendingAccount = null;
-    }
+    const { users, cleanupRequests } = this.data;
+    const otherRequests = cleanupRequests.filter(
+      ({ sessionToken }) => sessionToken !== user.sessionToken,
+    );
     this.discardPendingAccount();
-    await this.saveData({
-      users: [...removeById(this.data.users, user.id), { ...user, ...login }],
+    await this.saveDataOrRevert({
+      users: [...removeById(users, user.id), { ...user, ...login }],
       activeUserId: user.id,
-      cleanupRequests: this.data.cleanupRequests.filter(
-        ({ sessionToken }) => sessionToken !== user.sessionToken,
-      ),
+      cleanupRequests: otherRequests,
     });
+    // A route deletion in flight would stop the connections that start next.
+    if (otherRequests.length < cleanupRequests.length) {
+      await this.runCleanup();
+    }
   }
 
   setCompanionToken(userId: string, companionToken: string): Promise<void> {
@@ -105,35 +117,46 @@ export class SessionStore {
     return this.saveData({ users });
   }
 
-  deactivateUser(): Promise<void> {
-    return this.saveData({
-      users: this.data.users.map((user) => ({ ...user, companionToken: null })),
+  // One write, so that a crash cannot leave an active user without a route.
+  async deactivateUser({ id, sessionToken }: User): Promise<void> {
+    const { users, cleanupRequests } = this.data;
+    await this.saveDataOrRevert({
+      users: updateById(users, id, { companionToken: null }),
       activeUserId: null,
-    });
-  }
-
-  async deleteUser({ id, sessionToken }: User): Promise<void> {
-    await this.saveData({ users: removeById(this.data.users, id) });
-    await this.queueCleanup({ operation: 'deleteAccount', sessionToken });
-  }
-
-  deleteAllUsers(): Promise<void> {
-    return this.saveData(removeAllUsers(this.data));
-  }
-
-  async queueCleanup(request: CleanupRequest): Promise<void> {
-    await this.saveData({
-      cleanupRequests: [...this.data.cleanupRequests, request],
+      cleanupRequests: [
+        ...cleanupRequests,
+        { operation: 'deletePushRoute', sessionToken },
+      ],
     });
     this.startCleanup();
   }
 
+  async deleteUser({ id, sessionToken }: User): Promise<void> {
+    const { users, cleanupRequests } = this.data;
+    await this.saveData({
+      users: removeById(users, id),
+      cleanupRequests: [
+        ...cleanupRequests,
+        { operation: 'deleteAccount', sessionToken },
+      ],
+    });
+    this.startCleanup();
+  }
+
+  async deleteAllUsers(): Promise<void> {
+    try {
+      await this.saveData(removeAllUsers(this.data));
+    } finally {
+      await this.runCleanup();
+    }
+  }
+
   startCleanup(): void {
-    runDetached('sendCleanupRequests', this.sendCleanupRequests());
+    runDetached('runCleanup', this.runCleanup());
   }
 
   /** Attempts each request, and schedules a retry of those that fail. */
-  async sendCleanupRequests(): Promise<void> {
+  private async sendCleanupRequests(): Promise<void> {
     this.cleanupTimer.cancel();
     await Promise.all(
       this.data.cleanupRequests.map((request) => this.sendCleanup(request)),
@@ -165,11 +188,21 @@ export class SessionStore {
     return this.keychain.writeData(this.data);
   }
 
+  private async saveDataOrRevert(changes: Partial<KeychainData>) {
+    const previousData = this.data;
+    try {
+      await this.saveData(changes);
+    } catch (error) {
+      this.setData(previousData);
+      throw error;
+    }
+  }
+
   private setData(data: KeychainData): void {
     this.data = data;
   }
 
-  private setPendingAccount(account: AppAccount): void {
+  private setPendingAccount(account: AppAccount | null): void {
     this.pendingAccount = account;
   }
 }

@@ -1,4 +1,5 @@
 import { when } from 'mobx';
+import { runDetached } from '../utils/logError';
 import { AppStore } from './AppStore';
 import type { AccountStores } from './AccountStores';
 import type { UiStore } from './UiStore';
@@ -41,6 +42,6 @@ export function startApp(services: AppServices): AppStore {
       await app.account.storage.flush();
     }
   });
-  void app.load();
+  runDetached('load', app.load());
   return app;
 }

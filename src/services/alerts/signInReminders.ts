@@ -13,10 +13,11 @@ export async function scheduleSignInReminders(
   expiresAt: number,
   currentTime: number,
 ): Promise<void> {
-  await notifier.cancelNotifications(REMINDERS.map(({ id }) => id));
   for (const { id, leadTimeMs } of REMINDERS) {
     const timestamp = expiresAt - leadTimeMs;
+    // A reminder whose time has passed is displayed, and still applies.
     if (timestamp > currentTime) {
+      await notifier.cancelNotifications([id]);
       await notifier.scheduleNotification({
         id,
         timestamp,

@@ -35,6 +35,10 @@ export class BackendApi {
     this.clock = this.http.clock;
   }
 
+  getHealth(): Promise<ResponseBody<'getHealth'>> {
+    return this.sendRequest('GET', '/health');
+  }
+
   deleteAccount(): Promise<void> {
     return this.sendRequest('DELETE', '/account');
   }

@@ -6,6 +6,7 @@ import { REQUEST_TIMEOUT_MS } from '../http/HttpClient';
 import { Timer } from '../time/Timer';
 import { BackendError } from './BackendError';
 import type { ClientEvents, ServerEvents } from './apiTypes';
+import type { BackendErrorCode } from './BackendError';
 import type { AppServices } from '../platform/AppServices';
 import type { Socket } from 'socket.io-client';
 
@@ -92,14 +93,20 @@ export class BackendSocket {
       if (!this.socket.connected) {
         throw new BackendError('unreachable');
       }
+      const finishCommand = (code: BackendErrorCode | undefined) => {
+        cancelTimeout();
+        this.socket.off('disconnect', failCommand);
+        return code ? reject(new BackendError(code)) : resolve();
+      };
+      const failCommand = () => finishCommand('unreachable');
       const cancelTimeout = this.services.scheduler.scheduleTimer(
         REQUEST_TIMEOUT_MS,
-        () => reject(new BackendError('unreachable')),
+        failCommand,
       );
-      this.socket.emit(eventName, { serverId }, ({ error }) => {
-        cancelTimeout();
-        return error ? reject(new BackendError(error.code)) : resolve();
-      });
+      this.socket.on('disconnect', failCommand);
+      this.socket.emit(eventName, { serverId }, ({ error }) =>
+        finishCommand(error?.code),
+      );
     });
   }
 

@@ -1,6 +1,9 @@
 import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
 import { z } from 'zod';
+import { SECOND_MS } from '../../utils/durations';
+import { runDetached } from '../../utils/logError';
 import { getPushPath } from '../api/BackendApi';
+import { REQUEST_TIMEOUT_MS } from '../http/HttpClient';
 import { Timer } from '../time/Timer';
 import type { PushChannel, PushMessageHandler } from './PushChannel';
 import type { PushMessage } from '../../types/messages';
@@ -9,6 +12,9 @@ import type { BackendApi } from '../api/BackendApi';
 import type { BackendSocket } from '../api/BackendSocket';
 import type { AppServices } from '../platform/AppServices';
 import type { RecordStorage } from '../storage/RecordStorage';
+
+/** Covers a direct delivery and the error of the clock offset. */
+const EXPECTED_EVENT_AGE_MS = 5 * SECOND_MS;
 
 interface Dependencies {
   api: BackendApi;
@@ -27,18 +33,19 @@ function getAlarmMessageType({ isTest, isResend }: ServerPayloads['alarm']) {
 /** Receives the events that the backend stores until they are acknowledged. */
 export class BackendPushChannel implements PushChannel {
   private readonly routeToken;
+  /** The token through which the last real alarm arrived. */
+  private readonly usedRouteToken;
   private readonly retryTimer;
+  private offsetMeasurement: Promise<unknown> | null = null;
   private handler: PushMessageHandler | null = null;
 
-  constructor(
-    private readonly dependencies: Dependencies,
-    /** Outlasts this channel, so that a sign-out while offline takes effect. */
-    private readonly queueRouteDeletion: () => Promise<void>,
-  ) {
+  constructor(private readonly dependencies: Dependencies) {
     const { storage, services } = dependencies;
-    this.routeToken = storage.openRecord(
-      'routeToken',
-      z.string().nullable(),
+    const tokenSchema = z.string().nullable();
+    this.routeToken = storage.openRecord('routeToken', tokenSchema, null);
+    this.usedRouteToken = storage.openRecord(
+      'usedRouteToken',
+      tokenSchema,
       null,
     );
     this.retryTimer = new Timer(services.scheduler);
@@ -51,12 +58,21 @@ export class BackendPushChannel implements PushChannel {
     return routeToken && backendUrl + getPushPath(routeToken);
   }
 
+  get hasWebhookDelivered(): boolean {
+    const routeToken = this.routeToken.value;
+    return routeToken !== null && routeToken === this.usedRouteToken.value;
+  }
+
   register(): void {
     const { backend, services } = this.dependencies;
     services.backgroundService?.startService();
     backend.socket.on('connect', () => this.createRoute(1));
-    backend.socket.on('alarm', (payload) => this.handleAlarm(payload));
-    backend.socket.on('pairing', (payload) => this.handlePairing(payload));
+    backend.socket.on('alarm', (payload) =>
+      runDetached('handleAlarm', this.handleAlarm(payload)),
+    );
+    backend.socket.on('pairing', (payload) =>
+      runDetached('handlePairing', this.handlePairing(payload)),
+    );
   }
 
   onMessage(handler: PushMessageHandler): void {
@@ -68,11 +84,11 @@ export class BackendPushChannel implements PushChannel {
     this.retryTimer.cancel();
   }
 
+  /** `SessionStore` deletes the route, as that request can outlast a channel. */
   async unregister(): Promise<void> {
     this.close();
     this.routeToken.set(null);
     this.dependencies.services.backgroundService?.stopService();
-    await this.queueRouteDeletion();
   }
 
   async replaceWebhookUrl(): Promise<void> {
@@ -102,9 +118,26 @@ export class BackendPushChannel implements PushChannel {
     }
   }
 
-  private handleAlarm(alarm: ServerPayloads['alarm']): Promise<void> {
-    const { clock } = this.dependencies.api;
-    const occurredAt = clock.convertToLocalTime(alarm.occurredAt);
+  // A wrong offset would make a current alarm a silent "Missed raid". It is
+  // unknown before the first response, and outdated after a clock change.
+  private async convertEventTime(remoteTime: number): Promise<number> {
+    const { api, services } = this.dependencies;
+    const currentTime = services.scheduler.getTime();
+    const ageMs = api.clock.convertToRemoteTime(currentTime) - remoteTime;
+    if (Math.abs(ageMs) > EXPECTED_EVENT_AGE_MS) {
+      services.backgroundService?.acquireWakeLock(REQUEST_TIMEOUT_MS);
+      this.offsetMeasurement ??= Promise.allSettled([api.getHealth()]);
+      await this.offsetMeasurement;
+      this.offsetMeasurement = null;
+    }
+    return api.clock.convertToLocalTime(remoteTime);
+  }
+
+  private async handleAlarm(alarm: ServerPayloads['alarm']): Promise<void> {
+    const occurredAt = await this.convertEventTime(alarm.occurredAt);
+    if (alarm.origin === 'webhook' && !alarm.isTest) {
+      this.usedRouteToken.set(this.routeToken.value);
+    }
     return this.deliverMessage({
       type: getAlarmMessageType(alarm),
       upstreamId: alarm.eventId,
@@ -113,8 +146,8 @@ export class BackendPushChannel implements PushChannel {
     });
   }
 
-  private handlePairing(event: ServerPayloads['pairing']): Promise<void> {
-    const { clock } = this.dependencies.api;
+  private async handlePairing(event: ServerPayloads['pairing']): Promise<void> {
+    const occurredAt = await this.convertEventTime(event.occurredAt);
     return this.deliverMessage({
       type: 'pairing',
       upstreamId: event.eventId,
@@ -122,7 +155,7 @@ export class BackendPushChannel implements PushChannel {
       payload: {
         ...event.pairing,
         origin: 'webhook',
-        occurredAt: clock.convertToLocalTime(event.occurredAt),
+        occurredAt,
         pairedAt: event.occurredAt,
       },
     });

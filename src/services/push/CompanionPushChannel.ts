@@ -1,3 +1,4 @@
+import { action, makeObservable, observableRef } from 'mobx';
 import { z } from 'zod';
 import { DAY_MS } from '../../utils/durations';
 import { logError } from '../../utils/logError';
@@ -15,10 +16,10 @@ import type { RecordStorage } from '../storage/RecordStorage';
 import type { Scheduler } from '@breachbell/companion';
 
 const channelStateSchema = z.object({
-  /** `null` if the current token is not registered. */
+  /** `null` if this phone is not registered. */
   registeredAt: z.number().nullable(),
   /** Stored, so that restarts cannot exceed the history's rate limit. */
-  earliestReadAt: z.number(),
+  readDelay: z.object({ startedAt: z.number(), durationMs: z.number() }),
   /** Entries before this time are backlog. It is 0 after the first read. */
   backlogEndTime: z.number(),
 });
@@ -37,6 +38,8 @@ interface Dependencies {
 
 /** Polls the companion service's notification history. */
 export class CompanionPushChannel implements PushChannel {
+  /** `null` until the first read of this process ends. */
+  isHistoryReadable: boolean | null = null;
   private readonly state;
   private readonly timer;
   private readonly limiter;
@@ -47,11 +50,15 @@ export class CompanionPushChannel implements PushChannel {
     const { storage, scheduler, config } = dependencies;
     this.state = storage.openRecord('companionChannel', channelStateSchema, {
       registeredAt: null,
-      earliestReadAt: 0,
+      readDelay: { startedAt: 0, durationMs: 0 },
       backlogEndTime: scheduler.getTime(),
     });
     this.timer = new Timer(scheduler);
     this.limiter = new HistoryReadLimiter(config);
+    makeObservable<this, 'setHistoryReadable'>(this, {
+      isHistoryReadable: observableRef,
+      setHistoryReadable: action,
+    });
   }
 
   register(): void {
@@ -75,16 +82,19 @@ export class CompanionPushChannel implements PushChannel {
       // It cannot be retried, because the token is about to be erased.
       await api
         .unregisterDevice(access.token)
-        .catch((error: unknown) => logError('unregisterDevice', error));
+        .catch((error: unknown) => this.handleRequestError(error));
     }
   }
 
   /** Reads the history now, or as soon as the rate limits allow. */
   async requestRead(): Promise<HistoryReadResult> {
+    if (this.usableToken === null) {
+      return this.skipRead();
+    }
     const currentTime = this.dependencies.scheduler.getTime();
     const delayMs = this.limiter.getRemainingDelay(
       currentTime,
-      this.state.value.earliestReadAt,
+      this.state.value.readDelay,
     );
     if (delayMs === 0) {
       this.limiter.recordOnDemandRead(currentTime);
@@ -97,6 +107,12 @@ export class CompanionPushChannel implements PushChannel {
     return { type: 'deferred', delayMs: this.nextReadAt - currentTime };
   }
 
+  /** `null` while no request may be sent. */
+  private get usableToken(): string | null {
+    const { token, refusal } = this.dependencies.access;
+    return this.handler && refusal === null ? token : null;
+  }
+
   private scheduleRead(delayMs: number): void {
     if (this.handler) {
       this.nextReadAt = this.dependencies.scheduler.getTime() + delayMs;
@@ -106,48 +122,65 @@ export class CompanionPushChannel implements PushChannel {
 
   private deferReads(minDelayMs: number): void {
     const { scheduler, config } = this.dependencies;
-    const earliestReadAt = scheduler.getTime() + minDelayMs;
-    this.state.update((state) => ({ ...state, earliestReadAt }));
+    const readDelay = {
+      startedAt: scheduler.getTime(),
+      durationMs: minDelayMs,
+    };
+    this.state.update((state) => ({ ...state, readDelay }));
     this.scheduleRead(Math.max(minDelayMs, config.intervalMs));
   }
 
-  private async readHistory(): Promise<HistoryReadResult> {
-    const { api, access, config } = this.dependencies;
-    this.deferReads(config.minIntervalMs);
-    try {
-      await this.renewRegistration();
-      if (!this.handler || access.token === null || access.refusal !== null) {
-        return { type: 'refused' };
-      }
-      const entries = await api.readHistory(access.token);
-      const { backlogEndTime } = this.state.value;
-      const messages = parseHistory(entries, api.clock, backlogEndTime);
-      this.state.update((state) => ({ ...state, backlogEndTime: 0 }));
-      // The IDs of older messages are forgotten, so they would count as new.
-      await Promise.all(
-        messages
-          .slice(-MAX_PROCESSED_MESSAGE_IDS)
-          .map((message) => this.handler?.(message)),
-      );
-      return { type: 'completed' };
-    } catch (error) {
-      this.handleRequestError(error);
-      return { type: access.refusal === null ? 'failed' : 'refused' };
-    }
+  /** The timer continues, because a lock ends by itself. */
+  private skipRead(): HistoryReadResult {
+    this.scheduleRead(this.dependencies.config.intervalMs);
+    return { type: 'refused' };
   }
 
-  private async renewRegistration(): Promise<void> {
+  private async readHistory(): Promise<HistoryReadResult> {
+    const { api, config } = this.dependencies;
+    if (this.usableToken === null) {
+      return this.skipRead();
+    }
+    this.deferReads(config.minIntervalMs);
+    try {
+      await this.renewRegistration(this.usableToken);
+      if (this.usableToken !== null) {
+        await this.deliverEntries(await api.readHistory(this.usableToken));
+        this.setHistoryReadable(true);
+        return { type: 'completed' };
+      }
+    } catch (error) {
+      this.handleRequestError(error);
+      this.setHistoryReadable(false);
+    }
+    return { type: this.usableToken === null ? 'refused' : 'failed' };
+  }
+
+  private async deliverEntries(entries: unknown[]): Promise<void> {
+    const { handler } = this;
+    if (!handler) {
+      return;
+    }
+    const { clock } = this.dependencies.api;
+    const { backlogEndTime } = this.state.value;
+    const messages = parseHistory(entries, clock, backlogEndTime);
+    this.state.update((state) => ({ ...state, backlogEndTime: 0 }));
+    // The IDs of older messages are forgotten, so they would count as new.
+    await Promise.all(messages.slice(-MAX_PROCESSED_MESSAGE_IDS).map(handler));
+  }
+
+  private async renewRegistration(token: string): Promise<void> {
     const { api, access, scheduler } = this.dependencies;
     const { registeredAt } = this.state.value;
     const currentTime = scheduler.getTime();
-    const isDue = registeredAt === null || currentTime - registeredAt >= DAY_MS;
-    if (!isDue || access.token === null || access.refusal !== null) {
+    // The difference is negative after the phone's clock was set back.
+    if (Math.abs(currentTime - (registeredAt ?? 0)) < DAY_MS) {
       return;
     }
     // An attempt counts whatever its result, unless the service was not reached.
     this.state.update((state) => ({ ...state, registeredAt: currentTime }));
     try {
-      const renewedToken = await api.registerDevice(access.token);
+      const renewedToken = await api.registerDevice(token);
       if (this.handler) {
         await access.adoptToken(renewedToken);
       }
@@ -155,8 +188,15 @@ export class CompanionPushChannel implements PushChannel {
       if (error instanceof HttpError && error.status === null) {
         this.state.update((state) => ({ ...state, registeredAt }));
       }
-      throw error;
+      // Only a refusal may cancel the read, which can contain an alarm.
+      if (error instanceof HttpError && error.isClientError) {
+        throw error;
+      }
     }
+  }
+
+  private setHistoryReadable(isHistoryReadable: boolean): void {
+    this.isHistoryReadable = isHistoryReadable;
   }
 
   private handleRequestError(error: unknown): void {

@@ -8,8 +8,14 @@ export class HistoryReadLimiter {
 
   constructor(private readonly config: HistoryPollingConfig) {}
 
-  /** `earliestReadAt` is the limit that follows from the previous read. */
-  getRemainingDelay(currentTime: number, earliestReadAt: number): number {
+  /** `readDelay` is the limit that follows from the previous read. */
+  getRemainingDelay(
+    currentTime: number,
+    readDelay: { startedAt: number; durationMs: number },
+  ): number {
+    // A start in the future means that the phone's clock was set back.
+    const earliestReadAt =
+      Math.min(readDelay.startedAt, currentTime) + readDelay.durationMs;
     const oldestReadAt = this.onDemandReadTimes.at(-MAX_ON_DEMAND_READS);
     const windowEnd =
       oldestReadAt === undefined

@@ -28,6 +28,16 @@ export const EMPTY_KEYCHAIN_DATA: KeychainData = {
   cleanupRequests: [],
 };
 
+function parseSecret(secret: string): KeychainData {
+  try {
+    return parseRecord(secret, keychainDataSchema);
+  } catch {
+    // The message of a JSON syntax error can quote a token.
+    logError('parseSecret', 'The keychain item is not a valid record');
+    return EMPTY_KEYCHAIN_DATA;
+  }
+}
+
 /** The app's one keychain item. */
 export class KeychainRecord {
   private lastWrite: Promise<unknown> = Promise.resolve();
@@ -49,13 +59,13 @@ export class KeychainRecord {
     if (secret === null) {
       return EMPTY_KEYCHAIN_DATA;
     }
-    try {
-      const data = parseRecord(secret, keychainDataSchema);
-      return installation === null ? removeAllUsers(data) : data;
-    } catch (error) {
-      logError('parseRecord', error);
-      return EMPTY_KEYCHAIN_DATA;
+    const data = parseSecret(secret);
+    if (installation !== null) {
+      return data;
     }
+    const remainingData = removeAllUsers(data);
+    await this.writeData(remainingData);
+    return remainingData;
   }
 
   /** Writes in call order. */
@@ -70,7 +80,11 @@ export class KeychainRecord {
     if (data.users.length === 0 && data.cleanupRequests.length === 0) {
       return secureStorage.deleteSecret();
     }
-    if (data.users.length > 0) {
+    // Writing the key only once lets a sign-out succeed on a full disk.
+    if (
+      data.users.length > 0 &&
+      (await keyValueStorage.getItem(INSTALLATION_KEY)) === null
+    ) {
       await keyValueStorage.setMany({
         [INSTALLATION_KEY]: serializeRecord(true),
       });

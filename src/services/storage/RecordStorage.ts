@@ -80,6 +80,8 @@ export class RecordStorage {
     await this.waitForReads();
     this.isClosed = true;
     await this.flush();
+    // A later retry of a failed write could undo "Delete my data".
+    this.pendingWrites.clear();
   }
 
   /** Creates a record that is loaded on demand. */

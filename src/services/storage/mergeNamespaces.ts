@@ -8,8 +8,8 @@ const listSchema = z.array(z.unknown());
 function mergeRecords(sourceText: string, targetText: string): string {
   try {
     return serializeRecord([
-      ...parseRecord(sourceText, listSchema),
       ...parseRecord(targetText, listSchema),
+      ...parseRecord(sourceText, listSchema),
     ]);
   } catch {
     return targetText;
@@ -18,7 +18,8 @@ function mergeRecords(sourceText: string, targetText: string): string {
 
 /**
  * Moves every record of `sourceNamespace` to `targetNamespace`. Where both have
- * a record, lists are concatenated and any other target value is kept.
+ * a record, the target takes precedence: a list is extended at its end, and
+ * any other value is kept.
  */
 export async function mergeNamespaces(
   storage: KeyValueStorage,

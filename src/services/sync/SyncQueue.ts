@@ -122,14 +122,17 @@ export class SyncQueue extends EventEmitter<{
   }
 
   private handleInterruption({ code, retryAfterMs }: BackendError): void {
+    const { backend } = this.dependencies;
     if (code === 'unauthorized') {
-      this.dependencies.backend.markRefused();
-      return;
+      backend.markRefused();
     }
-    this.failureCount += 1;
-    this.retryTimer.start(
-      retryAfterMs ?? getBackoffDelay(BACKOFF_DELAYS_MS, this.failureCount),
-      () => this.sendOperations(),
-    );
+    // Otherwise the next `connect` event resumes the queue.
+    if (backend.status === 'connected') {
+      this.failureCount += 1;
+      this.retryTimer.start(
+        retryAfterMs ?? getBackoffDelay(BACKOFF_DELAYS_MS, this.failureCount),
+        () => this.sendOperations(),
+      );
+    }
   }
 }

@@ -17,12 +17,11 @@ export class RemoteClock {
     if (Number.isNaN(remoteTime)) {
       return;
     }
-    // The response was created between the two times, so a slow one is no
-    // evidence of an offset.
-    const isSynchronized =
-      remoteTime >= requestedAt - DATE_HEADER_TOLERANCE_MS &&
-      remoteTime <= receivedAt;
-    this.offsetMs = isSynchronized ? 0 : remoteTime - requestedAt;
+    // The response was created between the two times, which bounds the offset.
+    // A slow response has wide bounds, and leaves a better estimate unchanged.
+    const minOffsetMs = remoteTime - receivedAt;
+    const maxOffsetMs = remoteTime + DATE_HEADER_TOLERANCE_MS - requestedAt;
+    this.offsetMs = Math.min(Math.max(this.offsetMs, minOffsetMs), maxOffsetMs);
   }
 
   /** Clamps the result to the present. */

@@ -47,6 +47,35 @@ function checkSignIn(
   return [{ status: 'passed', title: 'Signed in', detail }];
 }
 
+/** Plugin alarms and alarms during an outage arrive only through the history. */
+function checkHistory({
+  companion,
+  companionChannel,
+}: AccountStores): ReadinessCheck[] {
+  if (
+    !companionChannel ||
+    companionChannel.isHistoryReadable ||
+    companion.refusal
+  ) {
+    return [];
+  }
+  return [
+    companionChannel.isHistoryReadable === null
+      ? {
+          status: 'pending',
+          title: 'Rust+ notifications',
+          detail: 'Checking your Rust+ notifications.',
+        }
+      : {
+          status: 'warning',
+          title: "Can't read Rust+ notifications",
+          detail:
+            "Facepunch isn't answering, so pairings and some alarms may arrive late.",
+          fix: REFUSAL_FIXES.companionRefused,
+        },
+  ];
+}
+
 function checkConnection(
   stores: AccountStores,
   server: Server,
@@ -100,7 +129,7 @@ function checkAlarms(
     };
   }
   const title = `${formatCount(alarms.length, 'alarm')} paired this wipe`;
-  if (effectiveAlarms.every(({ availability }) => availability === null)) {
+  if (effectiveAlarms.some(({ availability }) => availability === null)) {
     const detail = `Waiting for the alarms on ${name} to answer.`;
     return { status: 'pending', title, detail };
   }
@@ -114,7 +143,7 @@ function checkAlarms(
 
 /** Applies when no paired server has its alarms on. */
 function checkOtherSources(stores: AccountStores): ReadinessCheck {
-  const { servers, companion } = stores;
+  const { servers, companion, backendChannel } = stores;
   const { squad } = stores.squad;
   if (servers.pairedServers.length > 0) {
     return {
@@ -131,7 +160,10 @@ function checkOtherSources(stores: AccountStores): ReadinessCheck {
       detail: 'The raids that your squad shares reach you',
     };
   }
-  if (servers.unpairedServers.some(({ alarmsEnabled }) => alarmsEnabled)) {
+  if (
+    backendChannel.hasWebhookDelivered &&
+    servers.unpairedServers.some(({ alarmsEnabled }) => alarmsEnabled)
+  ) {
     return {
       status: 'passed',
       title: 'Alarms without pairing',
@@ -156,7 +188,8 @@ function checkOtherSources(stores: AccountStores): ReadinessCheck {
 
 function checkLastAlarm(stores: AccountStores, clock: Clock): ReadinessCheck {
   const { lastAlarmAt } = stores.servers;
-  if (lastAlarmAt === null) {
+  // An older alarm is from the backlog, which never alerted.
+  if (lastAlarmAt === null || lastAlarmAt < stores.userCreatedAt) {
     return {
       status: 'untested',
       title: 'No real alarm yet',
@@ -182,6 +215,7 @@ export function getGameChecks(
   ]);
   return [
     ...checkSignIn(stores, clock),
+    ...checkHistory(stores),
     ...(serverChecks.length > 0 ? serverChecks : [checkOtherSources(stores)]),
     checkLastAlarm(stores, clock),
   ];

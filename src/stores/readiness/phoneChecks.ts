@@ -145,9 +145,13 @@ function checkBackground({ phone }: AccountStores): ReadinessCheck {
   };
 }
 
-function checkBackend({ backend, phone }: AccountStores): ReadinessCheck {
+function checkBackend(stores: AccountStores): ReadinessCheck {
+  const { backend, backendChannel, phone } = stores;
   const title = 'Not connected to Breachbell';
-  switch (backend.status) {
+  // Without a push route, the account receives no squad alarms.
+  const isRegistering =
+    backend.status === 'connected' && backendChannel.webhookUrl === null;
+  switch (isRegistering ? 'connecting' : backend.status) {
     case 'connected':
       return {
         status: 'passed',
