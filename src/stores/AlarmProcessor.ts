@@ -1,8 +1,4 @@
-import {
-  findCandidateDevices,
-  getAlarmPriority,
-  isStaleAlarm,
-} from '@breachbell/domain';
+import { isStaleAlarm } from '@breachbell/domain';
 import { action, makeObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
@@ -14,13 +10,13 @@ import {
   isDuplicateAlarm,
   MAX_ALARM_LOG_ENTRIES,
 } from '../services/alerts/alarmLog';
-import { createAlarmEvent } from '../services/alerts/createAlarmEvent';
-import { getOnlyItem } from '../utils/collections';
 import { SECOND_MS } from '../utils/durations';
+import { resolveAlarm } from './resolveAlarm';
 import type { DeviceStore } from './DeviceStore';
 import type { HistoryStore } from './HistoryStore';
 import type { RaidAlerter } from './RaidAlerter';
 import type { RaidStore } from './RaidStore';
+import type { ResolvedAlarm } from './resolveAlarm';
 import type { ServerStore } from './ServerStore';
 import type { SquadStore } from './SquadStore';
 import type { AlarmLogEntry, ReceivedAlarm } from '../services/alerts/alarmLog';
@@ -28,23 +24,16 @@ import type { AppServices } from '../services/platform/AppServices';
 import type { RecordStorage } from '../services/storage/RecordStorage';
 import type { SyncQueue } from '../services/sync/SyncQueue';
 import type { AlarmEvent } from '../types/alarmEvent';
-import type { Device } from '../types/device';
 import type { Alarm } from '../types/messages';
-import type { KnownServer } from '../types/server';
+import type { Scheduler } from '@breachbell/companion';
 
 /** Covers the notification, the write and the acknowledgement. */
 const WAKE_LOCK_TIMEOUT_MS = 15 * SECOND_MS;
 const PRIORITY_RANKS = { muted: 0, normal: 1, high: 2 };
 
-interface ResolvedAlarm extends Alarm, ReceivedAlarm {
-  server: KnownServer;
-  serverAlarmDevices: Device[];
-  /** The event that it becomes, unless it is a duplicate or merges. */
-  event: AlarmEvent;
-}
-
 interface Dependencies {
-  services: AppServices;
+  services: Pick<AppServices, 'backgroundService'>;
+  scheduler: Scheduler;
   storage: RecordStorage;
   syncQueue: SyncQueue;
   servers: ServerStore;
@@ -70,7 +59,8 @@ export class AlarmProcessor {
   }
 
   processAlarm(message: Alarm, { isBacklog = false } = {}): void {
-    const alarm = this.resolveAlarm(message, isBacklog);
+    this.acquireWakeLock();
+    const alarm = resolveAlarm(this.dependencies, message, { isBacklog });
     const log = this.log.value;
     const concurrentEntries = findConcurrentEntries(alarm, log);
     if (isDuplicateAlarm(alarm, concurrentEntries)) {
@@ -94,39 +84,29 @@ export class AlarmProcessor {
 
   processResend(message: Alarm): void {
     const { raids, raidAlerter } = this.dependencies;
-    const { server, event, priority } = this.resolveAlarm(message, false);
-    const raid = raids.findRaidAt(server.id, event.occurredAt);
-    if (raid && priority !== 'muted') {
+    this.acquireWakeLock();
+    const { server, event, priority } = resolveAlarm(
+      this.dependencies,
+      message,
+    );
+    if (
+      priority === 'muted' ||
+      isStaleAlarm(event.occurredAt, event.receivedAt)
+    ) {
+      return;
+    }
+    const raid = raids.findRecentRaid(server.id, event.occurredAt);
+    if (raid) {
       raidAlerter.alertForResend({ event, server, raid, priority });
+    } else {
+      // The player joined the squad after the alarm, or the raid has ended.
+      this.processAlarm(message);
     }
   }
 
-  private resolveAlarm(alarm: Alarm, isBacklog: boolean): ResolvedAlarm {
-    const { services, servers, devices } = this.dependencies;
-    services.backgroundService?.acquireWakeLock(WAKE_LOCK_TIMEOUT_MS);
-    const currentTime = services.scheduler.getTime();
-    const server = servers.resolveAlarmServer(alarm.gameServer);
-    const serverAlarmDevices = devices.getActiveAlarms(server.id);
-    // A teammate's push may come from a device that this player never paired,
-    // so like a plugin alarm it has only the candidates that match its title.
-    const isSquadPush = alarm.origin === 'squad' && alarm.kind !== 'live';
-    const candidates = findCandidateDevices(
-      isSquadPush ? { ...alarm, kind: 'plugin' } : alarm,
-      serverAlarmDevices,
-    );
-    const device = getOnlyItem(candidates);
-    const event = createAlarmEvent(alarm, server.id, device, currentTime);
-    return {
-      ...alarm,
-      serverId: server.id,
-      server,
-      serverAlarmDevices,
-      event: { ...event, read: isBacklog },
-      priority:
-        server.alarmsEnabled && !isBacklog
-          ? getAlarmPriority(candidates, alarm.occurredAt)
-          : 'muted',
-    };
+  private acquireWakeLock(): void {
+    const { backgroundService } = this.dependencies.services;
+    backgroundService?.acquireWakeLock(WAKE_LOCK_TIMEOUT_MS);
   }
 
   private addEvent(alarm: ResolvedAlarm): void {
@@ -150,19 +130,27 @@ export class AlarmProcessor {
       alarm.kind === 'live' &&
       PRIORITY_RANKS[alarm.priority] > PRIORITY_RANKS[otherCopy.priority];
     if (isEscalation) {
-      const raidId = this.raiseAlarm(alarm, { ...event, id: eventId });
+      const raidId = this.raiseAlarm(
+        alarm,
+        { ...event, id: eventId, title: otherCopy.title },
+        { isCounted: otherCopy.priority !== 'muted' },
+      );
       history.updateEvent(serverId, eventId, { raidId, read: false });
     }
   }
 
   /** Alerts, extends the raid and informs the squad. Returns the raid's ID. */
-  private raiseAlarm(alarm: ResolvedAlarm, event: AlarmEvent): string | null {
+  private raiseAlarm(
+    alarm: ResolvedAlarm,
+    event: AlarmEvent,
+    { isCounted = false } = {},
+  ): string | null {
     const { raids, raidAlerter } = this.dependencies;
     const { server, priority } = alarm;
     if (priority === 'muted') {
       return null;
     }
-    const raid = raids.getRaidWithAlarm(event);
+    const raid = raids.getRaidWithAlarm(event, isCounted);
     raidAlerter.alertForAlarm({ event, server, raid, priority });
     raids.saveRaid(raid);
     this.uploadAlarm(alarm);

@@ -2,8 +2,9 @@ import { makeAutoObservable, observableRef } from 'mobx';
 import { decideAlert } from '../services/alerts/decideAlert';
 import { FlashingLight } from '../services/alerts/FlashingLight';
 import { Timer } from '../services/time/Timer';
+import { removeById } from '../utils/collections';
 import { MINUTE_MS, SECOND_MS } from '../utils/durations';
-import { runDetached } from '../utils/logError';
+import { logError, runDetached } from '../utils/logError';
 import type { AlertSettingsStore } from './AlertSettingsStore';
 import type { PhoneStore } from './PhoneStore';
 import type {
@@ -64,14 +65,18 @@ export class AlertStore {
     }
     const { isLooping, sound, vibration } = effects;
     const soundId = sound ? settings.soundId : null;
-    this.displayNotification({
+    const display = this.displayNotification({
       ...content,
       style: isLooping
         ? { type: 'alarm', soundId }
         : { type: 'standard', sound, vibration },
     });
+    const startPlayback = () => this.startPlayback(content, soundId, effects);
     if (isLooping && this.canPlayerStopPlayback) {
-      this.startPlayback(content, soundId, effects);
+      startPlayback();
+    } else if (isLooping) {
+      // The permission may have been granted since it was last read.
+      void display.then((isDisplayed) => isDisplayed && startPlayback());
     }
     return effects;
   }
@@ -145,24 +150,40 @@ export class AlertStore {
   /** In the background, only the notification has a control that stops it. */
   private get canPlayerStopPlayback(): boolean {
     const { phone } = this.dependencies;
-    return phone.isForeground || phone.notificationPermission !== 'denied';
+    const permission = phone.notificationPermission;
+    return (
+      phone.isForeground ||
+      permission === 'granted' ||
+      permission === 'channelBlocked'
+    );
   }
 
-  private displayNotification(notification: AppNotification): void {
-    runDetached(
-      'displayNotification',
-      this.dependencies.services.notifier.displayNotification(notification),
-    );
+  /** Resolves to whether the system accepted `notification`. */
+  private async displayNotification(notification: AppNotification) {
+    const { notifier } = this.dependencies.services;
+    try {
+      const display = notifier.displayNotification(notification);
+      this.trackNotification(notification);
+      await display;
+      return true;
+    } catch (error) {
+      logError('displayNotification', error);
+      return false;
+    }
+  }
+
+  private trackNotification(notification: AppNotification): void {
     this.displayedAlerts = [
-      ...this.displayedAlerts.filter(({ id }) => id !== notification.id),
+      ...removeById(this.displayedAlerts, notification.id),
       notification,
     ];
-    const excessAlerts = this.displayedAlerts.slice(
-      0,
-      -MAX_DISPLAYED_NOTIFICATIONS,
-    );
-    if (excessAlerts.length > 0) {
-      this.cancelNotifications(excessAlerts.map(({ id }) => id));
+    // The playing alert's notification has the control that stops its sound.
+    const excessIds = this.displayedAlerts
+      .slice(0, -MAX_DISPLAYED_NOTIFICATIONS)
+      .map(({ id }) => id)
+      .filter((id) => id !== this.playingAlert?.id);
+    if (excessIds.length > 0) {
+      this.cancelNotifications(excessIds);
     }
   }
 

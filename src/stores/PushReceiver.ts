@@ -1,3 +1,4 @@
+import { isStaleAlarm } from '@breachbell/domain';
 import { action, makeObservable } from 'mobx';
 import { z } from 'zod';
 import { MAX_PROCESSED_MESSAGE_IDS } from '../services/push/PushChannel';
@@ -5,12 +6,14 @@ import type { AlarmProcessor } from './AlarmProcessor';
 import type { AlertStore } from './AlertStore';
 import type { PairingStore } from './PairingStore';
 import type { RecordStorage } from '../services/storage/RecordStorage';
-import type { PushMessage } from '../types/messages';
+import type { Alarm, PushMessage } from '../types/messages';
+import type { Scheduler } from '@breachbell/companion';
 
 const messageIdsSchema = z.array(z.string());
 
 interface Dependencies {
   storage: RecordStorage;
+  scheduler: Scheduler;
   alarmProcessor: AlarmProcessor;
   alerts: AlertStore;
   pairings: PairingStore;
@@ -54,16 +57,23 @@ export class PushReceiver {
   }
 
   private processMessage({ type, payload, isBacklog }: PushMessage): void {
-    const { alarmProcessor, alerts, pairings } = this.dependencies;
+    const { alarmProcessor, pairings } = this.dependencies;
     switch (type) {
       case 'alarm':
         return alarmProcessor.processAlarm(payload, { isBacklog });
       case 'resentAlarm':
         return alarmProcessor.processResend(payload);
       case 'testAlarm':
-        return alerts.showTestAlert(payload.title, payload.message);
+        return this.processTestAlarm(payload);
       case 'pairing':
         return pairings.processRequest(payload, { isBacklog });
+    }
+  }
+
+  private processTestAlarm({ title, message, occurredAt }: Alarm): void {
+    const { alerts, scheduler } = this.dependencies;
+    if (!isStaleAlarm(occurredAt, scheduler.getTime())) {
+      alerts.showTestAlert(title, message);
     }
   }
 }

@@ -1,4 +1,4 @@
-import { getGameServerKey } from '@breachbell/domain';
+import { getGameServerKey, RAID_GAP_MS } from '@breachbell/domain';
 import { makeAutoObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
@@ -48,9 +48,11 @@ export class RaidStore {
     return this.allRaids.find(({ id }) => id === raidId);
   }
 
-  findRaidAt(serverId: string, occurredAt: number): Raid | undefined {
+  /** Also finds a raid that "False alarm" has closed. */
+  findRecentRaid(serverId: string, time: number): Raid | undefined {
     return this.allRaids.find(
-      (raid) => isPartOfRaid(occurredAt, raid) && raid.serverId === serverId,
+      (raid) =>
+        raid.serverId === serverId && time < raid.lastAlarmAt + RAID_GAP_MS,
     );
   }
 
@@ -58,11 +60,17 @@ export class RaidStore {
     return this.allRaids.filter((raid) => isRaidActive(raid, currentTime));
   }
 
-  /** Returns the raid that `event` starts or extends, without storing it. */
-  getRaidWithAlarm(event: AlarmEvent): Raid {
+  /**
+   * Returns the raid that `event` starts or extends, without storing it.
+   * `isCounted` means that another copy of the alarm has already joined it.
+   */
+  getRaidWithAlarm(event: AlarmEvent, isCounted: boolean): Raid {
     const { id, serverId, deviceId, title, message, occurredAt } = event;
     const alarm = { eventId: id, deviceId, title, message };
-    const raid = this.findRaidAt(serverId, occurredAt) ?? {
+    const existingRaid = this.allRaids.find(
+      (other) => isPartOfRaid(occurredAt, other) && other.serverId === serverId,
+    );
+    const raid = existingRaid ?? {
       id: createUuid(),
       serverId,
       startedAt: occurredAt,
@@ -76,7 +84,7 @@ export class RaidStore {
       ...raid,
       startedAt: Math.min(raid.startedAt, occurredAt),
       lastAlarmAt: Math.max(raid.lastAlarmAt, occurredAt),
-      alarmCount: raid.alarmCount + 1,
+      alarmCount: raid.alarmCount + (existingRaid && isCounted ? 0 : 1),
       lastAlarm: occurredAt < raid.lastAlarmAt ? raid.lastAlarm : alarm,
     };
   }
