@@ -2,6 +2,7 @@ import { getAddress } from '@breachbell/domain';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { BackendConnection } from '../services/connections/BackendConnection';
 import { CompanionConnection } from '../services/connections/CompanionConnection';
+import { ConnectionPool } from '../services/connections/ConnectionPool';
 import {
   chooseConnectionRoute,
   MAX_ADDRESS_ATTEMPTS,
@@ -12,6 +13,7 @@ import type { PhoneStore } from './PhoneStore';
 import type { ServerStore } from './ServerStore';
 import type { BackendApi } from '../services/api/BackendApi';
 import type { BackendSocket } from '../services/api/BackendSocket';
+import type { ConnectionPlan } from '../services/connections/ConnectionPool';
 import type { ConnectionRoute } from '../services/connections/connectionRoute';
 import type {
   GameDataListener,
@@ -19,29 +21,12 @@ import type {
 } from '../services/connections/LiveConnection';
 import type { AppServices } from '../services/platform/AppServices';
 import type { SyncQueue } from '../services/sync/SyncQueue';
-import type { Device } from '../types/device';
 import type { Server } from '../types/server';
 import type {
   ConnectionStatus,
   PollingTopic,
   RejectionReason,
 } from '@breachbell/companion';
-
-/** A connection that should be open. */
-interface ConnectionPlan {
-  server: Server;
-  route: ConnectionRoute;
-  /** A connection is replaced when this value changes. */
-  configurationKey: string;
-  devices: Device[];
-  topics: PollingTopic[];
-}
-
-interface OpenConnection {
-  connection: LiveConnection;
-  configurationKey: string;
-  connectivityVersion: number;
-}
 
 interface TopicSubscription {
   serverId: string;
@@ -65,15 +50,16 @@ export class ConnectionStore {
   /** Server ID to the `pairedAt` of the pairing whose address failed. */
   private readonly failedAddresses = new Map<string, number>();
   private subscriptions: TopicSubscription[] = [];
-  private readonly openConnections = new Map<string, OpenConnection>();
+  private readonly pool = new ConnectionPool((serverId) =>
+    this.reportedStatuses.delete(serverId),
+  );
 
   constructor(
     private readonly dependencies: Dependencies,
     private readonly createListener: (serverId: string) => GameDataListener,
   ) {
-    makeAutoObservable<this, 'subscriptions' | 'openConnections'>(this, {
+    makeAutoObservable<this, 'subscriptions'>(this, {
       subscriptions: observableRef,
-      openConnections: false,
     });
   }
 
@@ -85,15 +71,14 @@ export class ConnectionStore {
 
   /** Returns the function that closes all connections. */
   start(): () => void {
-    const { phone } = this.dependencies;
     const disposeReaction = reaction(
-      () => ({ plans: this.getPlans(), version: phone.connectivityVersion }),
-      ({ plans }) => this.applyPlans(plans),
+      () => this.getPlans(),
+      (plans) => this.pool.applyPlans(plans),
       { fireImmediately: true },
     );
     return () => {
       disposeReaction();
-      this.openConnections.forEach(({ connection }) => connection.close());
+      this.pool.closeConnections();
     };
   }
 
@@ -116,7 +101,7 @@ export class ConnectionStore {
   }
 
   getConnection(serverId: string): LiveConnection {
-    const connection = this.openConnections.get(serverId)?.connection;
+    const connection = this.pool.findConnection(serverId);
     if (!connection) {
       throw new Error(`No connection is open for serverId ${serverId}`);
     }
@@ -144,19 +129,27 @@ export class ConnectionStore {
   }
 
   private getRoute(server: Server): ConnectionRoute {
-    const { token, refusal } = this.dependencies.companion;
     return chooseConnectionRoute(server, {
       hasAddressFailed: this.failedAddresses.get(server.id) === server.pairedAt,
-      isCompanionAvailable: token !== null && refusal !== 'accountLocked',
+      isCompanionAvailable: this.getCompanionRejection(server) === null,
     });
   }
 
   private getRejectionReason(server: Server): RejectionReason | null {
-    const { backend, companion } = this.dependencies;
-    if (this.getRoute(server) === 'backend') {
-      const isRefused = backend.status === 'refused';
-      return isRefused ? 'sessionRefused' : server.rejectionReason;
+    if (this.getRoute(server) === 'companion') {
+      return this.getCompanionRejection(server);
     }
+    if (this.dependencies.backend.status === 'refused') {
+      return 'sessionRefused';
+    }
+    // Facepunch's refusals do not apply to the game server's own address.
+    return server.rejectionReason === 'playerTokenRefused'
+      ? server.rejectionReason
+      : null;
+  }
+
+  private getCompanionRejection(server: Server): RejectionReason | null {
+    const { companion } = this.dependencies;
     if (companion.token === null) {
       return 'companionTokenExpired';
     }
@@ -180,45 +173,20 @@ export class ConnectionStore {
       }
       const address = getAddress(server);
       return {
-        server,
-        route,
+        serverId: server.id,
+        connectivityVersion: phone.connectivityVersion,
         configurationKey: [route, address, platformId, playerToken].join(),
         devices: devices.getActiveDevices(server.id),
         topics: this.getTopics(server),
+        createConnection: () => this.createConnection(server, route),
       };
     });
   }
 
-  private applyPlans(plans: ConnectionPlan[]): void {
-    const { connectivityVersion } = this.dependencies.phone;
-    for (const [serverId, current] of this.openConnections) {
-      const plan = plans.find(({ server }) => server.id === serverId);
-      if (plan?.configurationKey !== current.configurationKey) {
-        current.connection.disconnect();
-        this.openConnections.delete(serverId);
-        this.reportedStatuses.delete(serverId);
-      } else if (current.connectivityVersion !== connectivityVersion) {
-        current.connectivityVersion = connectivityVersion;
-        current.connection.reconnect?.();
-      }
-    }
-    for (const plan of plans) {
-      const current = this.openConnections.get(plan.server.id);
-      const connection = current?.connection ?? this.createConnection(plan);
-      connection.setDevices(plan.devices);
-      connection.setPollingTopics(plan.topics);
-      if (!current) {
-        this.openConnections.set(plan.server.id, {
-          connection,
-          configurationKey: plan.configurationKey,
-          connectivityVersion,
-        });
-        connection.start();
-      }
-    }
-  }
-
-  private createConnection({ server, route }: ConnectionPlan): LiveConnection {
+  private createConnection(
+    server: Server,
+    route: ConnectionRoute,
+  ): LiveConnection {
     const listener = {
       ...this.createListener(server.id),
       onStatus: (status: ConnectionStatus) =>
@@ -245,14 +213,19 @@ export class ConnectionStore {
     }
     this.reportedStatuses.set(serverId, status);
     const server = servers.findServer(serverId);
-    if (
-      server &&
-      route === 'backend' &&
+    if (server && route === 'backend') {
+      this.updateAddressFailure(server, status);
+    }
+  }
+
+  private updateAddressFailure(server: Server, status: ConnectionStatus): void {
+    if (status.state === 'live') {
+      this.failedAddresses.delete(server.id);
+    } else if (
       status.state === 'offline' &&
-      status.failedAttemptCount >= MAX_ADDRESS_ATTEMPTS &&
-      companion.refusal === null
+      status.failedAttemptCount >= MAX_ADDRESS_ATTEMPTS
     ) {
-      this.failedAddresses.set(serverId, server.pairedAt);
+      this.failedAddresses.set(server.id, server.pairedAt);
     }
   }
 }

@@ -6,6 +6,7 @@ import type { AlertStore } from './AlertStore';
 import type { ConnectionStore } from './ConnectionStore';
 import type { EventReporter } from './EventReporter';
 import type { HistoryStore } from './HistoryStore';
+import type { PhoneStore } from './PhoneStore';
 import type { ServerStore } from './ServerStore';
 import type { RecordStorage } from '../services/storage/RecordStorage';
 import type { CancelTimer, Scheduler } from '@breachbell/companion';
@@ -29,6 +30,7 @@ type ReportedOutage = z.infer<typeof reportedOutageSchema>;
 interface Dependencies {
   storage: RecordStorage;
   scheduler: Scheduler;
+  phone: PhoneStore;
   servers: ServerStore;
   connections: ConnectionStore;
   history: HistoryStore;
@@ -51,9 +53,17 @@ export class OutageMonitor {
 
   /** Returns the function that stops the monitor. */
   start(): () => void {
+    const { phone } = this.dependencies;
     const disposeReaction = reaction(
-      () => this.getRetryingServerIds(),
-      (serverIds) => this.updateOutages(serverIds),
+      () => ({
+        serverIds: this.getRetryingServerIds(),
+        isSuspended: !phone.isForeground && !phone.canAlertInBackground,
+      }),
+      ({ serverIds, isSuspended }) => {
+        this.endOutagesExcept(serverIds);
+        // A suspended app makes no attempts, and its timers fire on resuming.
+        this.updatePendingReports(isSuspended ? [] : serverIds);
+      },
       { equals: compareStructural, fireImmediately: true },
     );
     return () => {
@@ -72,17 +82,20 @@ export class OutageMonitor {
       .map(({ id }) => id);
   }
 
-  private updateOutages(serverIds: string[]): void {
+  private updatePendingReports(serverIds: string[]): void {
     for (const [serverId, cancelTimer] of this.pendingReports) {
       if (!serverIds.includes(serverId)) {
         cancelTimer();
         this.pendingReports.delete(serverId);
       }
     }
+    serverIds.forEach((serverId) => this.scheduleReport(serverId));
+  }
+
+  private endOutagesExcept(serverIds: string[]): void {
     this.reportedOutages.value
       .filter(({ serverId }) => !serverIds.includes(serverId))
       .forEach((outage) => this.endOutage(outage));
-    serverIds.forEach((serverId) => this.scheduleReport(serverId));
   }
 
   private scheduleReport(serverId: string): void {

@@ -8,7 +8,11 @@ import type { BackendApi } from '../api/BackendApi';
 import type { BackendSocket } from '../api/BackendSocket';
 import type { SyncOperation } from '../sync/syncOperations';
 import type { SyncQueue } from '../sync/SyncQueue';
-import type { GameMap, PollingTopic } from '@breachbell/companion';
+import type {
+  ConnectionStatus,
+  GameMap,
+  PollingTopic,
+} from '@breachbell/companion';
 
 type ServerEvent = {
   [Name in keyof ServerPayloads]: [name: Name, payload: ServerPayloads[Name]];
@@ -124,8 +128,24 @@ export class BackendConnection implements LiveConnection {
     }
   }
 
-  private readonly handleRefusal = ({ type, serverId }: SyncOperation) => {
-    if (type === 'connectServer' && serverId === this.server.id) {
+  // Until the backend has processed `connectServer`, a failure that it reports
+  // can be that of an older token or address. It repeats the state afterwards.
+  private handleState(status: ConnectionStatus): void {
+    const isRequestQueued = this.dependencies.syncQueue.operations.some(
+      (operation) => this.isConnectionRequest(operation),
+    );
+    const isOutdated =
+      status.state === 'disconnected' ||
+      (isRequestQueued && status.state !== 'live');
+    this.listener.onStatus(isOutdated ? { state: 'connecting' } : status);
+  }
+
+  private isConnectionRequest({ type, serverId }: SyncOperation): boolean {
+    return type === 'connectServer' && serverId === this.server.id;
+  }
+
+  private readonly handleRefusal = (operation: SyncOperation) => {
+    if (this.isConnectionRequest(operation)) {
       this.listener.onStatus({
         state: 'offline',
         reason: 'gameServerUnreachable',
@@ -144,12 +164,7 @@ export class BackendConnection implements LiveConnection {
     }
     switch (name) {
       case 'state':
-        // `disconnected` describes a connection that this one replaces.
-        return listener.onStatus(
-          payload.status.state === 'disconnected'
-            ? { state: 'connecting' }
-            : payload.status,
-        );
+        return this.handleState(payload.status);
       case 'info':
         return listener.onInfo(payload.info);
       case 'team':
