@@ -2,7 +2,6 @@ import { MAX_DEVICES_PER_ACCOUNT } from '@breachbell/domain';
 import { computed, makeAutoObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
-import { getUniqueDeviceName } from '../services/devices/deviceRules';
 import { deviceSchema } from '../types/device';
 import { removeById, updateById } from '../utils/collections';
 import { isBeforeWipe } from '../utils/isBeforeWipe';
@@ -82,7 +81,7 @@ export class DeviceStore {
   }
 
   addDevice(newDevice: NewDevice): Device {
-    const { serverId, entityId, name } = newDevice;
+    const { serverId, entityId } = newDevice;
     // The game reuses entity IDs after a wipe.
     this.removeDevices(
       this.getDevices(serverId).filter((other) => other.entityId === entityId),
@@ -90,7 +89,6 @@ export class DeviceStore {
     const device: Device = {
       ...newDevice,
       id: createUuid(),
-      name: getUniqueDeviceName(name, this.getActiveDevices(serverId)),
       alarmTitle: null,
       alertPriority: 'high',
       muted: false,

@@ -7,7 +7,9 @@ import { makeAutoObservable } from 'mobx';
 import { z } from 'zod';
 import { pairingRequestSchema } from '../types/messages';
 import { isBeforeWipe } from '../utils/isBeforeWipe';
+import { applyDevicePairing, findPairedDevice } from './devicePairing';
 import type { AlertStore } from './AlertStore';
+import type { ConnectionStore } from './ConnectionStore';
 import type { DeviceStore } from './DeviceStore';
 import type { EventReporter } from './EventReporter';
 import type { PhoneStore } from './PhoneStore';
@@ -20,11 +22,11 @@ const MAX_PENDING_REQUESTS = 200;
 const MAX_DISMISSALS = 1_000;
 const NOTIFICATION_ID = 'pairing-request';
 
-const PAIRED_DEVICE_DESCRIPTIONS = {
-  alarm: { title: 'Alarm paired', message: 'Ready to alert you' },
-  switch: { title: 'Switch paired', message: 'Ready to use' },
-  storage: { title: 'Storage monitor paired', message: 'Ready to use' },
-};
+const storedRequestSchema = pairingRequestSchema.extend({
+  isBacklog: z.boolean(),
+});
+
+type StoredRequest = z.infer<typeof storedRequestSchema>;
 
 /** A decline or removal. An `entityId` of `null` covers the whole server. */
 const dismissalSchema = z.object({
@@ -39,6 +41,7 @@ interface Dependencies {
   phone: PhoneStore;
   servers: ServerStore;
   devices: DeviceStore;
+  connections: ConnectionStore;
   alerts: AlertStore;
   eventReporter: EventReporter;
 }
@@ -58,7 +61,7 @@ export class PairingStore {
     const { storage } = dependencies;
     this.requests = storage.openRecord(
       'pairingRequests',
-      z.array(pairingRequestSchema),
+      z.array(storedRequestSchema),
       [],
     );
     this.dismissals = storage.openRecord(
@@ -72,7 +75,8 @@ export class PairingStore {
   /** Servers precede devices. */
   get pendingRequests(): PairingRequest[] {
     const requests = this.requests.value.filter(
-      (request) => !this.isObsolete(request),
+      (request) =>
+        !this.isObsolete(request) && !this.isAwaitingWipeTime(request),
     );
     return [
       ...requests.filter(({ device }) => device === null),
@@ -89,14 +93,14 @@ export class PairingStore {
     // Anybody who has the alert link can send a request through it.
     const isTrusted = request.origin !== 'webhook';
     if (isTrusted && servers.findPairedServer(request.gameServer)) {
-      servers.applyPairing(request);
-      if (!request.device || this.findPairedDevice(request)) {
-        this.renewDevice(request);
+      const server = servers.applyPairing(request);
+      if (!this.hasNewDevice(request)) {
+        applyDevicePairing(this.dependencies, server.id, request);
         return;
       }
     }
     if (!this.isObsolete(request)) {
-      this.addRequest(request);
+      this.addRequest({ ...request, isBacklog });
       if (!isBacklog) {
         this.notifyOfRequest(request);
       }
@@ -109,15 +113,18 @@ export class PairingStore {
     if (servers.isFull && !servers.findPairedServer(request.gameServer)) {
       return `You can pair up to ${MAX_SERVERS_PER_ACCOUNT} servers. Remove one first.`;
     }
-    if (devices.isFull && request.device && !this.findPairedDevice(request)) {
+    if (devices.isFull && this.hasNewDevice(request)) {
       return `You can pair up to ${MAX_DEVICES_PER_ACCOUNT} devices. Remove one first.`;
     }
     return null;
   }
 
-  /** `isShared` applies only to a server that is not paired yet. */
-  acceptRequest(request: PairingRequest, { isShared = false } = {}): void {
-    const { servers, devices, eventReporter } = this.dependencies;
+  /** The options apply only to a server or a device that is not paired yet. */
+  acceptRequest(
+    request: PairingRequest,
+    { isShared = false, deviceName = '' } = {},
+  ): void {
+    const { servers, eventReporter } = this.dependencies;
     const isNewServer = !servers.findPairedServer(request.gameServer);
     const serverId = servers.applyPairing(request).id;
     this.removeRequest(request);
@@ -131,21 +138,7 @@ export class PairingStore {
         message: 'Its map, team and devices are ready',
       });
     }
-    if (request.device && !this.findPairedDevice(request)) {
-      const { pairedAt } = request;
-      const device = devices.addDevice({
-        ...request.device,
-        serverId,
-        pairedAt,
-      });
-      eventReporter.recordEvent({
-        ...PAIRED_DEVICE_DESCRIPTIONS[device.type],
-        type: 'pairing',
-        serverId,
-        device,
-      });
-    }
-    this.renewDevice(request);
+    applyDevicePairing(this.dependencies, serverId, request, deviceName);
   }
 
   declineRequest(request: PairingRequest): void {
@@ -184,21 +177,22 @@ export class PairingStore {
     return isDismissed || (device !== null && isBeforeWipe(pairedAt, server));
   }
 
-  private findPairedDevice({ gameServer, device }: PairingRequest) {
-    const { servers, devices } = this.dependencies;
+  /** A device from the backlog may be from a previous wipe. */
+  private isAwaitingWipeTime({ gameServer, device, isBacklog }: StoredRequest) {
+    const { servers, connections } = this.dependencies;
     const server = servers.findPairedServer(gameServer);
     return (
-      server && device && devices.findActiveDevice(server.id, device.entityId)
+      isBacklog &&
+      device !== null &&
+      server?.wipeTime === null &&
+      ['connecting', 'live'].includes(connections.getStatus(server).state)
     );
   }
 
-  /** A newer `pairedAt` makes the connection subscribe to the device again. */
-  private renewDevice(request: PairingRequest): void {
-    const device = this.findPairedDevice(request);
-    const { pairedAt } = request;
-    if (device && pairedAt > device.pairedAt) {
-      this.dependencies.devices.saveDevice(device.id, { pairedAt });
-    }
+  private hasNewDevice(request: PairingRequest): boolean {
+    return (
+      request.device !== null && !findPairedDevice(this.dependencies, request)
+    );
   }
 
   // Each pairing, also of a device, can invalidate the previous player token.
@@ -214,10 +208,10 @@ export class PairingStore {
     }
   }
 
-  private addRequest(request: PairingRequest): void {
+  private addRequest(request: StoredRequest): void {
     const key = getRequestKey(request);
-    const otherRequests = this.pendingRequests.filter(
-      (other) => getRequestKey(other) !== key,
+    const otherRequests = this.requests.value.filter(
+      (other) => getRequestKey(other) !== key && !this.isObsolete(other),
     );
     this.requests.set([...otherRequests, request].slice(-MAX_PENDING_REQUESTS));
     this.isPostponed = false;

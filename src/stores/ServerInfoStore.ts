@@ -41,7 +41,7 @@ export class ServerInfoStore {
   }
 
   applyInfo(server: Server, info: ServerInfo): void {
-    const { servers, scheduler } = this.dependencies;
+    const { servers, devices, scheduler } = this.dependencies;
     const snapshot = {
       ...info,
       serverId: server.id,
@@ -59,7 +59,12 @@ export class ServerInfoStore {
     ) {
       servers.saveServer(server.id, { name, mapSize, wipeTime });
     }
-    if (server.wipeTime !== null && wipeTime !== server.wipeTime) {
+    // Before the first `getInfo`, only a device from an older wipe reveals one.
+    const isWiped =
+      server.wipeTime === null
+        ? devices.getWipedDevices(server.id).length > 0
+        : wipeTime !== server.wipeTime;
+    if (isWiped) {
       this.handleWipe(server);
     }
   }

@@ -1,3 +1,4 @@
+import { deviceNameSchema } from '@breachbell/domain';
 import { HOUR_MS } from '../../utils/durations';
 import type { Device } from '../../types/device';
 
@@ -26,5 +27,6 @@ export function getUniqueDeviceName(
   for (let number = 2; usedNames.has(name); number += 1) {
     name = `${baseName} ${number}`;
   }
-  return name;
+  // The backend would refuse a name that is too long, and so never subscribe.
+  return deviceNameSchema.safeParse(name).success ? name : baseName;
 }
