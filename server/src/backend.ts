@@ -46,7 +46,9 @@ export async function startBackend({
   middleware,
   scheduler = timerScheduler,
 }: BackendOptions): Promise<Backend> {
-  const db = createDatabase(createPool(config.DATABASE_URL, POOL_SIZE, logger));
+  const db = createDatabase(
+    createPool(config.DATABASE_URL, logger, { max: POOL_SIZE }),
+  );
   const { io, adapterReady, closeSocketServer } = createSocketServer(
     config,
     logger,

@@ -9,6 +9,7 @@ import {
   raids,
   rateLimits,
 } from './db/schema';
+import { MAX_PENDING_EVENTS_PER_ACCOUNT } from './events/queries';
 import { listLocalAccountIds } from './realtime/phones';
 import type { Queryable } from './db/database';
 import type { Services } from './services';
@@ -19,7 +20,6 @@ const DELIVERED_EVENT_RETENTION_MS = 2 * DAY_MS;
 const PENDING_EVENT_RETENTION_MS = 30 * DAY_MS;
 const RAID_RETENTION_MS = 2 * DAY_MS;
 const ACCOUNT_RETENTION_MS = 180 * DAY_MS;
-const MAX_PENDING_EVENTS_PER_ACCOUNT = 1_000;
 const MAX_TOMBSTONES_PER_ACCOUNT = 20_000;
 const MAX_ERASED_ACCOUNTS_PER_RUN = 200;
 

@@ -6,6 +6,7 @@ import {
   type LiveAlarm,
   type PollingTopic,
 } from '@breachbell/companion';
+import { DUPLICATE_WINDOW_MS } from '@breachbell/domain';
 import { createAlarmEvent } from '../events/storedEvent';
 import { requireDestination } from './addressPolicy';
 import { openGameSocket } from './gameSocket';
@@ -19,8 +20,12 @@ import type { EventWriter } from '../events/EventWriter';
 import type { CoreServices } from '../services';
 import type { BatchQueue } from '../utils/BatchQueue';
 
-// Per device, so that an oscillating circuit cannot suppress another alarm.
-const ALARM_RATE_LIMIT = { capacity: 100, refillPerSecond: 1 };
+// Per device, so that an oscillating circuit cannot suppress another alarm. The
+// phone would drop alarms above the refill rate as duplicates.
+const ALARM_RATE_LIMIT = {
+  capacity: 30,
+  refillPerSecond: 1000 / DUPLICATE_WINDOW_MS,
+};
 
 export interface ConnectionServices extends CoreServices {
   eventWriter: EventWriter;

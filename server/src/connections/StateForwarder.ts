@@ -50,7 +50,8 @@ export class StateForwarder {
     });
     session.on('device', (device) => {
       this.devices.set(device.entityId, device);
-      this.phone.emit('device', { serverId, device });
+      // Deferred, so that the write of this change's alarm starts first.
+      setImmediate(() => this.phone.emit('device', { serverId, device }));
     });
     session.on('team', (value) => {
       this.team = { value, expiresAt: Date.now() + TEAM_LIFETIME_MS };

@@ -15,6 +15,7 @@ import type {
 } from '@breachbell/companion';
 
 export type ConnectionRow = typeof connections.$inferSelect;
+type ConnectionVersion = Pick<ConnectionRow, 'id' | 'version'>;
 
 /** What an owner reloads when a connection's version changes. */
 export interface ConnectionSettings {
@@ -111,13 +112,17 @@ export async function claimConnections(
 }
 
 /** `accountIds` null selects every account. */
-export function listOwnedVersions(
+export async function listOwnedVersions(
   db: Queryable,
   leaseId: string,
   accountIds: string[] | null,
-) {
-  return db
-    .select({ id: connections.id, version: connections.version })
+): Promise<ConnectionVersion[]> {
+  // Decoding thousands of separate rows would stall alarm delivery.
+  const versions = sql<
+    ConnectionVersion[] | null
+  >`json_agg(json_build_object('id', id, 'version', version))`;
+  const [result] = await db
+    .select({ versions })
     .from(connections)
     .where(
       and(
@@ -125,6 +130,7 @@ export function listOwnedVersions(
         accountIds ? isAnyOf(connections.accountId, accountIds) : undefined,
       ),
     );
+  return result?.versions ?? [];
 }
 
 export async function loadSettings(

@@ -17,13 +17,13 @@ export type Database = Queryable & { $client: pg.Pool };
 
 export function createPool(
   databaseUrl: string,
-  maxConnectionCount: number,
   logger: Logger,
+  settings: Pick<pg.PoolConfig, 'max' | 'options'>,
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     min: 1,
-    max: maxConnectionCount,
+    ...settings,
     keepAlive: true,
     keepAliveInitialDelayMillis: QUERY_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

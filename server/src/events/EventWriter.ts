@@ -1,11 +1,13 @@
-import { createPool } from '../db/database';
 import { BatchQueue } from '../utils/BatchQueue';
 import { serializeEvent, type StoredEvent } from './storedEvent';
-import { writeBatch, type DeviceValue } from './writeBatch';
+import { createWriterPool, writeBatch, type DeviceValue } from './writeBatch';
 import type { EventDelivery } from './EventDelivery';
 import type { ShareWorker } from '../raids/ShareWorker';
 import type { CoreServices } from '../services';
 import type { Pool } from 'pg';
+
+// A value waits for the next event's batch, because its own would delay that event.
+const MAX_VALUE_DELAY_MS = 100;
 
 /** Stores events and device values in batches, then starts their delivery. */
 export class EventWriter {
@@ -14,6 +16,7 @@ export class EventWriter {
   private readonly queue: BatchQueue<StoredEvent | null>;
   private unsavedValues = new Map<string, DeviceValue>();
   private readonly eventsSentUnsaved = new WeakSet<StoredEvent>();
+  private valueTimer: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly services: CoreServices,
@@ -21,8 +24,7 @@ export class EventWriter {
     private readonly shareWorker: ShareWorker,
   ) {
     const { config, logger } = services;
-    // A connection of its own, so that alarms never wait behind requests.
-    this.pool = createPool(config.DATABASE_URL, 1, logger);
+    this.pool = createWriterPool(config.DATABASE_URL, logger);
     this.queue = new BatchQueue('events', logger, (items) =>
       this.storeBatch(items.filter((item) => item !== null)),
     );
@@ -36,14 +38,15 @@ export class EventWriter {
   /** Keeps only the latest value, so a fast-changing device cannot fill the queue. */
   writeValue(change: DeviceValue): void {
     const key = `${change.accountId}/${change.serverId}/${change.entityId}`;
-    if (this.unsavedValues.size === 0) {
-      void this.queue.addItem(null);
-    }
     this.unsavedValues.set(key, change);
+    this.valueTimer ??= setTimeout(
+      () => this.flushWrites(),
+      MAX_VALUE_DELAY_MS,
+    );
   }
 
   flushWrites(): Promise<void> {
-    return this.queue.waitUntilEmpty();
+    return this.queue.addItem(null);
   }
 
   async close(): Promise<void> {
@@ -51,12 +54,19 @@ export class EventWriter {
     await this.pool.end();
   }
 
+  private takeUnsavedValues(): Map<string, DeviceValue> {
+    const values = this.unsavedValues;
+    this.unsavedValues = new Map();
+    clearTimeout(this.valueTimer);
+    this.valueTimer = undefined;
+    return values;
+  }
+
   private async storeBatch(events: StoredEvent[]): Promise<void> {
     const rows = events.map((event) =>
       serializeEvent(event, this.services.cipher),
     );
-    const values = this.unsavedValues;
-    this.unsavedValues = new Map();
+    const values = this.takeUnsavedValues();
     try {
       const shareCount = await writeBatch(this.pool, rows, [
         ...values.values(),

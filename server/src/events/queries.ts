@@ -1,16 +1,32 @@
-import { and, between, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { getDatabaseTime, isAnyOf, NOW } from '../db/expressions';
 import { events } from '../db/schema';
 import type { EventKey, EventRow } from './storedEvent';
 import type { Queryable } from '../db/database';
 
+export const MAX_PENDING_EVENTS_PER_ACCOUNT = 1_000;
+
+/** Lists each account's newest pending events, oldest first. */
 function listPendingEvents(db: Queryable, condition: SQL): Promise<EventRow[]> {
-  const { id, accountId, name, payload } = events;
-  return db
-    .select({ id, accountId, name, payload })
+  const recencyRank = sql`row_number() over (partition by account_id order by sequence desc)`;
+  const { id, sequence, accountId, name, payload } = events;
+  const pending = db
+    .select({
+      id,
+      sequence,
+      accountId,
+      name,
+      payload,
+      rank: recencyRank.as('rank'),
+    })
     .from(events)
     .where(and(isNull(events.acknowledgedAt), condition))
-    .orderBy(events.sequence);
+    .as('pending');
+  return db
+    .select()
+    .from(pending)
+    .where(lte(pending.rank, MAX_PENDING_EVENTS_PER_ACCOUNT))
+    .orderBy(pending.sequence);
 }
 
 export function listPendingByAccount(db: Queryable, accountIds: string[]) {

@@ -14,6 +14,8 @@ export interface AppEnv {
 
 export function createRouter(): OpenAPIHono<AppEnv> {
   return new OpenAPIHono<AppEnv>({
+    // A pasted alert link can end in a slash.
+    strict: false,
     defaultHook: (result) => {
       if (!result.success) {
         throw createValidationError(result.error);

@@ -84,18 +84,14 @@ export class ShareWorker {
 
   private async shareAlarmsInSequence(): Promise<void> {
     const { db, io } = this.services;
-    while (true) {
-      const result = await runTransaction(db, async (transaction) => {
+    let isOutboxEmpty = false;
+    while (!isOutboxEmpty) {
+      const update = await runTransaction(db, async (transaction) => {
         const share = await takePendingShare(transaction);
-        return share && { update: await shareStoredAlarm(transaction, share) };
+        isOutboxEmpty = !share;
+        return share ? shareStoredAlarm(transaction, share) : null;
       });
-      if (!result) {
-        return;
-      }
-      publishRaidUpdate(
-        { io, eventDelivery: this.eventDelivery },
-        result.update,
-      );
+      publishRaidUpdate({ io, eventDelivery: this.eventDelivery }, update);
     }
   }
 }

@@ -26,10 +26,8 @@ async function handleEvent(
   name: unknown,
   payload: unknown,
 ): Promise<void> {
-  const { db, rateLimiters, connectionManager, eventDelivery, watches } =
-    services;
+  const { db, connectionManager, eventDelivery, watches } = services;
   const { accountId } = socket.data;
-  await consumeRateLimit(rateLimiters.socketMessages, accountId);
 
   switch (name) {
     case 'server:connect': {
@@ -61,21 +59,28 @@ export function registerClientEvents(
   services: Services,
   socket: PhoneSocket,
 ): void {
-  // Sequential, so that `server:disconnect` cannot overtake `server:connect`.
-  let previousEvent = Promise.resolve();
+  const { logger, rateLimiters } = services;
+  let previousEvent: Promise<unknown> = Promise.resolve();
 
-  socket.onAny((name: unknown, ...args: unknown[]) => {
-    previousEvent = previousEvent.then(async () => {
-      const acknowledgement: Acknowledgement = { error: null };
-      try {
-        await handleEvent(services, socket, name, args[0]);
-      } catch (error) {
-        acknowledgement.error = reportError(error, services.logger).details;
-      }
-      const callback = args.at(-1);
-      if (typeof callback === 'function') {
-        callback(acknowledgement);
-      }
-    });
+  socket.onAny(async (name: unknown, ...args: unknown[]) => {
+    const acknowledgement: Acknowledgement = { error: null };
+    try {
+      await consumeRateLimit(
+        rateLimiters.socketMessages,
+        socket.data.accountId,
+      );
+      // Sequential, so that `server:disconnect` cannot overtake `server:connect`.
+      const currentEvent = previousEvent.then(() =>
+        handleEvent(services, socket, name, args[0]),
+      );
+      previousEvent = Promise.allSettled([currentEvent]);
+      await currentEvent;
+    } catch (error) {
+      acknowledgement.error = reportError(error, logger).details;
+    }
+    const callback = args.at(-1);
+    if (typeof callback === 'function') {
+      callback(acknowledgement);
+    }
   });
 }

@@ -12,9 +12,9 @@ export function createPostgresAdapter(
   logger: Logger,
   onRecovery: () => void,
 ) {
-  const listenerPool = createPool(databaseUrl, 1, logger);
+  const listenerPool = createPool(databaseUrl, logger, { max: 1 });
   // A single connection publishes small messages in order.
-  const publisherPool = createPool(databaseUrl, 1, logger);
+  const publisherPool = createPool(databaseUrl, logger, { max: 1 });
   let recoveryTimer: NodeJS.Timeout | undefined;
 
   function handleError(error: Error): void {

@@ -93,6 +93,17 @@ describe('POST /push/{routeToken}', () => {
     });
   });
 
+  it.each(['/', '%20'])(
+    'accepts a pasted link that ends in %s',
+    async (suffix) => {
+      const client = createClient(backend, {
+        routeToken: player.routeToken + suffix,
+      });
+
+      expect((await client.sendPush(FIELDS)).status).toBe(202);
+    },
+  );
+
   it('cleans and truncates a title instead of refusing the alarm', async () => {
     await player.sendPush({ title: `\0\ud800"\\${'a'.repeat(500)}` });
 
