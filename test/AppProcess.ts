@@ -10,6 +10,7 @@ export class AppProcess {
 
   constructor(environment, phoneSettings, serviceOverrides) {
     const { backend, companion } = environment;
+    environment.processes.push(this);
     this.phone = new FakePhone(phoneSettings);
     this.app = startApp({
       ...this.phone.createServices(),

@@ -26,7 +26,7 @@ export class ScriptedBackend extends ScriptedHttpServer {
   accounts = [];
   /** `{name, payload}` of each Socket.IO event from the app. */
   clientEvents = [];
-  connectionAttemptTimes = [];
+  handshakes = [];
   squad = null;
   squadRaids = [];
   squadMarkers = [];
@@ -39,7 +39,7 @@ export class ScriptedBackend extends ScriptedHttpServer {
       transports: ['websocket'],
       serveClient: false,
       allowRequest: (_, callback) => {
-        this.connectionAttemptTimes.push(scheduler.getTime());
+        this.handshakes.push({ receivedAt: scheduler.getTime() });
         callback(null, this.isReachable);
       },
     });
@@ -62,9 +62,7 @@ export class ScriptedBackend extends ScriptedHttpServer {
   get messageCount() {
     return this.accounts.reduce(
       (count, { emittedEventCount }) => count + emittedEventCount,
-      this.requests.length +
-        this.clientEvents.length +
-        this.connectionAttemptTimes.length,
+      this.requests.length + this.clientEvents.length + this.handshakes.length,
     );
   }
 

@@ -19,7 +19,6 @@ export async function launchApp(environment, options = {}) {
     options.services,
   );
   const { app, phone } = appProcess;
-  environment.processes.push(appProcess);
   await waitUntilIdle(environment);
 
   const testApp = {

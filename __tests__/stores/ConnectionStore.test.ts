@@ -1,0 +1,276 @@
+import { encodeURI as encodeBase64Url } from 'js-base64';
+import { removeServer } from '../../src/stores/serverActions';
+import { MINUTE_MS, SECOND_MS } from '../../src/utils/durations';
+import { createPairedApp } from '../../test/createTestApp';
+import {
+  buildErrorResponse,
+  buildPairingMessage,
+  GAME_SERVERS,
+  PLAYER_TOKEN,
+  START_TIME,
+} from '../../test/factories';
+import { getIntervalSeconds } from '../../test/getIntervalSeconds';
+
+describe.each(['backend', 'companion'])('on the %s route', (route) => {
+  const gameServer = GAME_SERVERS[route];
+
+  async function createRejectedApp() {
+    const testApp = await createPairedApp({ route });
+    testApp.game.refusePlayerToken(PLAYER_TOKEN);
+    await testApp.advanceTime(2 * SECOND_MS);
+    return testApp;
+  }
+
+  it('alerts after the game server was down for 15 minutes', async () => {
+    const { phone, game, device, advanceTime, waitUntilIdle, getStatus } =
+      await createPairedApp({ route });
+    game.stop();
+    await advanceTime(15 * MINUTE_MS);
+    expect(getStatus()).toMatchObject({
+      state: 'offline',
+      reason: 'gameServerUnreachable',
+    });
+    game.requests = [];
+    game.start();
+    await advanceTime(5 * MINUTE_MS);
+    expect(getStatus().state).toBe('live');
+    expect(game.getRequests('getEntityInfo')).toMatchObject([
+      { entityId: '41' },
+    ]);
+
+    game.triggerAlarm(device.entityId);
+    await waitUntilIdle();
+
+    expect(phone.output.playback).not.toBeNull();
+  });
+
+  it('stops retrying a refused token, also after a restart', async () => {
+    const { game, restartApp } = await createRejectedApp();
+    game.requests = [];
+
+    const { advanceTime, getStatus } = await restartApp();
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(getStatus()).toEqual({
+      state: 'rejected',
+      reason: 'playerTokenRefused',
+    });
+    expect(game.requests).toEqual([]);
+  });
+
+  it.each([
+    ['a new', 2],
+    ['an unchanged', PLAYER_TOKEN],
+  ])('goes live after a re-pair with %s token', async (_, playerToken) => {
+    const { game, pushChannel, waitUntilIdle, getStatus } =
+      await createRejectedApp();
+    game.refusedPlayerTokens.delete(playerToken);
+
+    await pushChannel.deliverMessage(
+      buildPairingMessage({
+        gameServer,
+        playerToken,
+        occurredAt: START_TIME + SECOND_MS,
+      }),
+    );
+    await waitUntilIdle();
+
+    expect(getStatus().state).toBe('live');
+  });
+
+  it('stays disconnected across a restart', async () => {
+    const { stores, game, server, waitUntilIdle, restartApp } =
+      await createPairedApp({ route });
+    stores.servers.setConnectionEnabled(server.id, false);
+    await waitUntilIdle();
+
+    const { getStatus } = await restartApp();
+
+    expect(getStatus().state).toBe('disconnected');
+    expect(game.sockets.size).toBe(0);
+  });
+
+  it('ends the connection of a removed server', async () => {
+    const { stores, backend, game, server, waitUntilIdle } =
+      await createPairedApp({ route });
+
+    removeServer(stores, server);
+    await waitUntilIdle();
+
+    expect(game.sockets.size).toBe(0);
+    expect(backend.account.servers.size).toBe(0);
+  });
+
+  it('is offline without a network and live as soon as it returns', async () => {
+    const { phone, advanceTime, waitUntilIdle, getStatus } =
+      await createPairedApp({ route });
+
+    phone.updateSettings({ hasNetwork: false });
+    await advanceTime(MINUTE_MS);
+    expect(getStatus()).toMatchObject({
+      state: 'offline',
+      reason: 'noNetwork',
+    });
+
+    phone.updateSettings({ hasNetwork: true });
+    await waitUntilIdle();
+    expect(getStatus().state).toBe('live');
+  });
+
+  it('polls a subscribed topic only in the foreground', async () => {
+    const { stores, phone, game, server, advanceTime } = await createPairedApp({
+      route,
+    });
+    stores.connections.subscribeToTopics(server.id, ['markers']);
+    await advanceTime(3 * SECOND_MS);
+
+    phone.updateSettings({ isForeground: false });
+    await advanceTime(MINUTE_MS);
+
+    expect(game.getRequests('getMapMarkers')).toHaveLength(2);
+  });
+});
+
+describe('the companion socket', () => {
+  it('authenticates with the renewed token', async () => {
+    const { stores, companion, server } = await createPairedApp({
+      route: 'companion',
+    });
+
+    expect(companion.handshakes).toMatchObject([
+      {
+        url: `${companion.url.replace('http', 'ws')}/socket/${server.gameServerId}`,
+        protocols: [
+          'rustplus.auth.v1',
+          encodeBase64Url(stores.companion.token),
+        ],
+      },
+    ]);
+  });
+
+  it('backs off to 300 s', async () => {
+    const { companion, game, advanceTime } = await createPairedApp({
+      route: 'companion',
+    });
+
+    game.stop();
+    await advanceTime(15 * MINUTE_MS);
+
+    expect(getIntervalSeconds(companion.handshakes)).toEqual([
+      2, 4, 8, 16, 30, 60, 120, 300, 300,
+    ]);
+  });
+
+  it('alerts while the backend is down', async () => {
+    const { phone, backend, game, device, advanceTime } = await createPairedApp(
+      { route: 'companion' },
+    );
+    backend.setReachable(false);
+    await advanceTime(MINUTE_MS);
+
+    game.triggerAlarm(device.entityId);
+
+    expect(phone.output.playback).not.toBeNull();
+  });
+});
+
+it("ignores the old token's rejection that the backend replays after a re-pair", async () => {
+  const { phone, game, pushChannel, advanceTime, waitUntilIdle, getStatus } =
+    await createPairedApp();
+  phone.updateSettings({ hasNetwork: false });
+  game.refusePlayerToken(PLAYER_TOKEN);
+  await advanceTime(2 * SECOND_MS);
+  await pushChannel.deliverMessage(buildPairingMessage({ playerToken: 2 }));
+
+  phone.updateSettings({ hasNetwork: true });
+  await waitUntilIdle();
+
+  expect(getStatus().state).toBe('live');
+});
+
+describe('a server whose address fails', () => {
+  const THREE_ATTEMPTS_MS = (2 + 4 + 8) * SECOND_MS;
+
+  async function createFailingApp(options) {
+    const testApp = await createPairedApp(options);
+    testApp.game.stop();
+    const isHeldByBackend = () =>
+      Boolean(testApp.backend.account.servers.get(testApp.server.id).session);
+    return { ...testApp, isHeldByBackend };
+  }
+
+  it('moves to the companion socket after three attempts', async () => {
+    const { companion, advanceTime, isHeldByBackend } =
+      await createFailingApp();
+
+    await advanceTime(THREE_ATTEMPTS_MS);
+
+    expect(companion.handshakes).toMatchObject([
+      { receivedAt: START_TIME + THREE_ATTEMPTS_MS },
+    ]);
+    expect(isHeldByBackend()).toBe(false);
+  });
+
+  it.each([
+    ['a UUID', { gameServer: { ...GAME_SERVERS.backend, gameServerId: null } }],
+    ['a game sign-in', { login: null }],
+  ])('stays with the backend without %s', async (_, options) => {
+    const { companion, advanceTime, isHeldByBackend } =
+      await createFailingApp(options);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(companion.handshakes).toEqual([]);
+    expect(isHeldByBackend()).toBe(true);
+  });
+
+  it.each([
+    ['an app start', ({ restartApp }) => restartApp()],
+    ['a new pairing', ({ pairServer }) => pairServer(GAME_SERVERS.backend)],
+  ])('returns to the backend after %s', async (_, retryAddress) => {
+    const testApp = await createFailingApp();
+    await testApp.advanceTime(THREE_ATTEMPTS_MS);
+
+    await retryAddress(testApp);
+
+    expect(testApp.isHeldByBackend()).toBe(true);
+  });
+
+  it.each([403, 423, 429])(
+    'recovers on its address if the companion socket answers %i',
+    async (status) => {
+      const { companion, game, advanceTime, getStatus } =
+        await createFailingApp();
+      companion.handshakeStatus = status;
+      await advanceTime(MINUTE_MS);
+
+      game.start();
+      await advanceTime(30 * SECOND_MS);
+
+      expect(getStatus().state).toBe('live');
+      expect(companion.handshakes).toHaveLength(1);
+    },
+  );
+
+  it('moves at once if the backend refuses the address', async () => {
+    const { backend, companion, restartApp } = await createPairedApp();
+    backend.overrideRoute(
+      'PUT /servers/:serverId/credentials',
+      buildErrorResponse(422, 'addressNotAllowed'),
+    );
+
+    const { getStatus } = await restartApp();
+
+    expect(companion.handshakes).toHaveLength(1);
+    expect(getStatus().state).toBe('live');
+  });
+
+  it('moves if the backend itself is unreachable', async () => {
+    const { backend, advanceTime, getStatus } = await createPairedApp();
+
+    backend.setReachable(false);
+    await advanceTime(THREE_ATTEMPTS_MS);
+
+    expect(getStatus().state).toBe('live');
+  });
+});
