@@ -1,10 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import manifest from '../package.json';
 
-/**
- * Compiles entry points for plain Node. Paths are relative to server/. The
- * workspace packages are TypeScript sources, so they are bundled too.
- */
+// The workspace packages are TypeScript sources, so they are bundled. So are
+// their own dependencies, which npm need not install at the top level.
+const EXTERNAL_PACKAGES = Object.keys(manifest.dependencies).filter(
+  (name) => !name.startsWith('@breachbell/'),
+);
+
+/** Compiles entry points for plain Node. Paths are relative to server/. */
 export async function bundleEntryPoints(
   entryPoints: string[],
   outputDirectory: string,
@@ -17,10 +21,6 @@ export async function bundleEntryPoints(
     platform: 'node',
     target: 'node20',
     format: 'esm',
-    packages: 'external',
-    alias: {
-      '@breachbell/companion': './packages/companion/src/index.ts',
-      '@breachbell/domain': './packages/domain/src/index.ts',
-    },
+    external: EXTERNAL_PACKAGES,
   });
 }

@@ -54,7 +54,7 @@ export const apiErrorSchema = z
   .object({ error: errorDetailsSchema })
   .meta({ id: 'ApiError' });
 
-export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
+type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 
 /** A failure that is reported to the client, over REST or Socket.IO. */
 export class ApiError extends Error {
