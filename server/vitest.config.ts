@@ -6,6 +6,7 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // A backend opens up to 13 of PostgreSQL's default 100 connections.
     maxWorkers: 2,
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000, interval: 20 } },

@@ -132,6 +132,31 @@ describe('while database connections are cut', () => {
   });
 });
 
+describe('a database outage that outlasts every lease', () => {
+  it('does not move a connection to another process', async () => {
+    const database = await createTestDatabase();
+    const databaseProxy = await startTcpProxy(database.url);
+    const startProcess = () =>
+      startBackendProcess(databaseProxy, { LEASE_DURATION_MS: '4000' });
+    const listValidLeases = () =>
+      database.query('select id from leases where expires_at > now()');
+    const [owner] = await Promise.all([startProcess(), startProcess()]);
+    await createLivePlayer(owner);
+    const expectedOwners = await database.query(
+      'select lease_id from connections',
+    );
+
+    databaseProxy.cutConnections();
+    await expect.poll(listValidLeases).toHaveLength(0);
+    databaseProxy.acceptConnections();
+    await expect.poll(listValidLeases).toHaveLength(2);
+
+    expect(await database.query('select lease_id from connections')).toEqual(
+      expectedOwners,
+    );
+  });
+});
+
 describe('a half-open game socket', () => {
   it('is replaced, and the alarm that it concealed is raised', async () => {
     const scheduler = new AdjustableScheduler();
