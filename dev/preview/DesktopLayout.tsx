@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { PREVIEW_CONFIG } from './previewConfig';
 import { readPhoneSettings, writePhoneSettings } from './storedSettings';
 
@@ -15,6 +15,12 @@ const SETTING_LABELS = [
 
 function PhoneControls() {
   const [settings, setSettings] = useState(readPhoneSettings);
+
+  useEffect(() => {
+    const reloadSettings = () => setSettings(readPhoneSettings());
+    window.addEventListener('storage', reloadSettings);
+    return () => window.removeEventListener('storage', reloadSettings);
+  }, []);
   return (
     <fieldset className="phone-controls">
       <legend>Simulated phone</legend>

@@ -4,21 +4,23 @@ import { joinParts } from '../../src/utils/formatText';
 import type { AppNotification } from '../../src/types/notification';
 import type { FakePhone } from '../standIns/FakePhone';
 
-const HEADS_UP_DURATION_MS = 6_000;
+const HEADS_UP_DURATION_MS = 4_000;
 
 interface NotificationProps {
   phone: FakePhone;
   notification: AppNotification;
 }
 
-function NotificationCard({
-  phone: { notifier },
-  notification,
-}: NotificationProps) {
+function NotificationCard({ phone, notification }: NotificationProps) {
   const { title, body, subtitle, actions = [] } = notification;
+  const { notifier } = phone;
+  const openApp = () => {
+    phone.updateSettings({ isForeground: true });
+    return notifier.sendInteraction(notification, 'press');
+  };
   return (
     <section className="notification" aria-label="Notification">
-      <button onClick={() => notifier.sendInteraction(notification, 'press')}>
+      <button onClick={openApp}>
         <small>{joinParts('Breachbell', subtitle)}</small>
         <strong>{title}</strong>
         {body}

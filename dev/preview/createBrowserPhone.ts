@@ -1,6 +1,10 @@
 import { reaction } from 'mobx';
 import { FakePhone } from '../standIns/FakePhone';
-import { readPhoneSettings, SETTINGS_KEY } from './storedSettings';
+import {
+  readPhoneSettings,
+  SETTINGS_KEY,
+  writePhoneSettings,
+} from './storedSettings';
 
 // Browsers refuse sound and clipboard access without a recent user gesture.
 function ignoreRefusal(): void {}
@@ -52,6 +56,9 @@ export function createBrowserPhone(): FakePhone {
     () => phone.output.clipboardText,
     (text) => navigator.clipboard.writeText(text).catch(ignoreRefusal),
   );
+  if (window.parent !== window) {
+    reaction(() => ({ ...phone.settings }), writePhoneSettings);
+  }
   connectAudio(phone);
   return phone;
 }

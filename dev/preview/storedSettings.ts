@@ -8,7 +8,7 @@ export function readPhoneSettings(): PhoneSettings {
   return { ...DEFAULT_PHONE_SETTINGS, ...storedSettings };
 }
 
-/** The phone's frame receives the change as a `storage` event. */
+/** The other frame of the desktop layout receives a `storage` event. */
 export function writePhoneSettings(settings: PhoneSettings): void {
   localStorage.setItem(SETTINGS_KEY, JSON.stringify(settings));
 }

@@ -18,6 +18,8 @@ interface BannerProps {
   icon: IconName;
   title: string;
   isTitleLarge?: boolean;
+  /** Limits the title to one line. Use it for names. */
+  isTitleTruncated?: boolean;
   message?: string;
   /** A text button beside the title. */
   inlineAction?: LabeledAction;
@@ -30,6 +32,7 @@ export function Banner({
   icon,
   title,
   isTitleLarge = false,
+  isTitleTruncated = false,
   message,
   inlineAction,
   primaryAction,
@@ -39,12 +42,13 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={[styles.header, isTitleLarge && styles.largeHeader]}>
-        <View style={styles.title}>
+        <View style={[styles.title, isTitleTruncated && styles.truncatedTitle]}>
           <Icon name={icon} size={isTitleLarge ? 28 : 20} color={foreground} />
           <Typography
             variant={isTitleLarge ? 'heading' : 'bodyStrong'}
             color={foreground}
             aria-live="polite"
+            numberOfLines={isTitleTruncated ? 1 : undefined}
             style={styles.titleText}
           >
             {title}
@@ -80,6 +84,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
+  truncatedTitle: { flex: 1 },
   titleText: { flexShrink: 1 },
   body: { gap: SPACING.md, marginTop: -SPACING.xs, paddingBottom: SPACING.lg },
 });

@@ -8,7 +8,12 @@ export function openTarget(
 ): void {
   switch (target.type) {
     case 'raid':
-      return navigation.navigate('Raid', { raidId: target.raidId });
+      return navigation.navigate(
+        'Raid',
+        { raidId: target.raidId },
+        // Any other screen stays in the stack, because it may hold a draft.
+        { pop: navigation.getCurrentRoute()?.name === 'RaidTimeline' },
+      );
     case 'server':
       return navigation.navigate('Server', { serverId: target.serverId });
     case 'servers':

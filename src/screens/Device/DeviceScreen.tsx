@@ -3,10 +3,10 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListCard } from '../../components/Card';
-import { Confirmation } from '../../components/Confirmation';
+import { ConfirmedActionRow } from '../../components/ConfirmedActionRow';
 import { StackHeader } from '../../components/Header';
 import { IconTile } from '../../components/IconTile';
-import { ActionRow, LinkRow } from '../../components/ListRow';
+import { LinkRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useClock } from '../../hooks/useClock';
@@ -27,8 +27,9 @@ export const DeviceScreen = observer(function DeviceScreen({
   const navigation = useNavigation();
   const clock = useClock();
   const { deviceId } = useRoute<ScreenProps<'Device'>['route']>().params;
-  const [openSheet, setOpenSheet] = useState<'rename' | 'remove' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  // Held here, because the sheet unmounts while the Raid screen is in front.
+  const [nameDraft, setNameDraft] = useState<string | null>(null);
+  const closeSheet = () => setNameDraft(null);
   const device = stores.devices.findDevice(deviceId);
   if (!device) {
     return null;
@@ -48,37 +49,36 @@ export const DeviceScreen = observer(function DeviceScreen({
             <LinkRow
               leading={<IconTile icon="pencil-outline" />}
               title="Rename"
-              onPress={() => setOpenSheet('rename')}
+              onPress={() => setNameDraft(device.name)}
             />
           )}
-          <ActionRow
-            leading={<IconTile icon="trash-outline" tone="danger" />}
-            title="Remove device"
-            titleColor="danger"
-            onPress={() => setOpenSheet('remove')}
+          <ConfirmedActionRow
+            icon="trash-outline"
+            label="Remove device"
+            isDestructive
+            title={`Remove ${device.name}?`}
+            message={
+              device.type === 'alarm' && !isWiped
+                ? 'While it stays wired in the game, the game can still send its alarms, up to 2 minutes late. To silence it, mute it instead.'
+                : 'You can pair it again in the game.'
+            }
+            confirmLabel="Remove"
+
+            onConfirm={() => {
+              navigation.goBack();
+              removeDevice(stores, server, device);
+            }}
           />
         </ListCard>
       </Section>
       <BottomSheet onClose={closeSheet}>
-        {openSheet === 'rename' ? (
-          <RenameForm device={device} onClose={closeSheet} />
-        ) : (
-          openSheet === 'remove' && (
-            <Confirmation
-              title={`Remove ${device.name}?`}
-              message={
-                device.type === 'alarm' && !isWiped
-                  ? 'While it stays wired in the game, the game can still send its alarms, up to 2 minutes late. To silence it, mute it instead.'
-                  : 'You can pair it again in the game.'
-              }
-              confirmLabel="Remove"
-              onCancel={closeSheet}
-              onConfirm={() => {
-                navigation.goBack();
-                removeDevice(stores, server, device);
-              }}
-            />
-          )
+        {nameDraft !== null && (
+          <RenameForm
+            device={device}
+            name={nameDraft}
+            onNameChange={setNameDraft}
+            onClose={closeSheet}
+          />
         )}
       </BottomSheet>
     </ScrollScreen>

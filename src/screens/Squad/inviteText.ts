@@ -11,5 +11,5 @@ export function formatInvitation({ name, inviteCode }: Squad): string {
 
 /** Reduces a pasted invitation to its code, and keeps any other text. */
 export function extractInviteCode(text: string): string {
-  return /code: (\w{4}-\w{4}-\w{4})/.exec(text)?.[1] ?? text;
+  return /enter this code: (\w{4}-\w{4}-\w{4})/.exec(text)?.[1] ?? text;
 }

@@ -73,7 +73,7 @@ export function StoredDataScreen() {
           </ListCard>
         </Section>
       ))}
-      <Hint text="No ads and no analytics. An account that isn't used for 180 days is deleted." />
+      <Hint text="No ads and no analytics. An account that isn't used for 180 days is deleted. Facepunch keeps its own list of your recent Rust+ notifications, so those return if you sign in again." />
     </ScrollScreen>
   );
 }

@@ -1,5 +1,4 @@
 import { deviceNameSchema, MAX_DEVICE_NAME_LENGTH } from '@breachbell/domain';
-import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { TextField } from '../../../components/TextField';
@@ -10,12 +9,18 @@ import type { Device } from '../../../types/device';
 
 interface RenameFormProps {
   device: Device;
+  name: string;
+  onNameChange: (name: string) => void;
   onClose: () => void;
 }
 
-export function RenameForm({ device, onClose }: RenameFormProps) {
+export function RenameForm({
+  device,
+  name,
+  onNameChange,
+  onClose,
+}: RenameFormProps) {
   const { devices } = useStores();
-  const [name, setName] = useState(device.name);
   const errorMessage = getFieldError(deviceNameSchema, name, 'name');
 
   function saveName(): void {
@@ -36,7 +41,7 @@ export function RenameForm({ device, onClose }: RenameFormProps) {
         maxCharacterCount={MAX_DEVICE_NAME_LENGTH}
         errorMessage={errorMessage}
         selectTextOnFocus
-        onChangeText={setName}
+        onChangeText={onNameChange}
         onSubmitEditing={saveName}
       />
       <ButtonRow>

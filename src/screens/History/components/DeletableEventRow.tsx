@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../../components/Icon';
@@ -19,9 +20,11 @@ export function DeletableEventRow({
 }: CardEdges & { event: AlarmEvent }) {
   const { history } = useStores();
   const { colors } = useTheme();
+  const [openEventId, setOpenEventId] = useState<string | null>(null);
   const deleteEvent = () => history.deleteEvent(event);
   const renderDeleteButton = () => (
     <Touchable
+      aria-hidden={openEventId !== event.id}
       onPress={deleteEvent}
       style={[styles.button, { backgroundColor: colors.destructive }]}
     >
@@ -37,6 +40,8 @@ export function DeletableEventRow({
       <ReanimatedSwipeable
         key={event.id}
         overshootRight={false}
+        onSwipeableWillOpen={() => setOpenEventId(event.id)}
+        onSwipeableWillClose={() => setOpenEventId(null)}
         renderRightActions={renderDeleteButton}
       >
         <EventRow

@@ -6,25 +6,26 @@ import { useStores } from '../../../hooks/useStores';
 import { formatCount } from '../../../utils/formatText';
 
 export const StatusBanners = observer(function StatusBanners() {
-  const { phone, raids, pairings, storage } = useStores();
+  const { phone, raids, pairings, servers, storage } = useStores();
   const navigation = useNavigation();
-  const [activeRaid] = raids.getActiveRaids(useClock().currentTime);
+  const activeRaids = raids.getActiveRaids(useClock().currentTime);
   const requestCount = pairings.pendingRequests.length;
   const canAsk = phone.notificationPermission === 'undetermined';
   return (
     <>
-      {activeRaid && (
+      {activeRaids.map(({ id, serverId }) => (
         <Banner
+          key={id}
           tone="danger"
           icon="flame-outline"
-          title="Raid in progress"
+          title={`Raid on ${servers.findKnownServer(serverId)?.name}`}
+          isTitleTruncated
           inlineAction={{
             label: 'Open',
-            onPress: () =>
-              navigation.navigate('Raid', { raidId: activeRaid.id }),
+            onPress: () => navigation.navigate('Raid', { raidId: id }),
           }}
         />
-      )}
+      ))}
       {phone.areNotificationsOff && (
         <Banner
           tone="warning"
