@@ -58,13 +58,22 @@ export function renderFailurePage(message: string): Html {
   return renderLoginPage('Not signed in', html`<p>${message}</p>`);
 }
 
-/** A browser cannot observe an iframe's redirect to a custom scheme. */
-export function renderFramedRedirectPage(url: string): Html {
+/** A page cannot observe where a cross-origin iframe navigates. */
+function renderNavigationScript(url: string): Html {
+  return html`<script data-url="${url}">
+    const { url } = document.currentScript.dataset;
+    parent.postMessage({ type: 'navigation', url }, '*');
+  </script>`;
+}
+
+export function renderCancellationPage(url: string): Html {
   return renderLoginPage(
-    'Signed in',
-    html`<script data-url="${url}">
-      const { url } = document.currentScript.dataset;
-      parent.postMessage({ type: 'navigation', url }, '*');
-    </script>`,
+    'Not signed in',
+    html`<p>The sign-in was cancelled.</p>
+      ${renderNavigationScript(url)}`,
   );
+}
+
+export function renderFramedRedirectPage(url: string): Html {
+  return renderLoginPage('Signed in', renderNavigationScript(url));
 }

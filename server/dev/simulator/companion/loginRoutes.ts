@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Hono } from 'hono';
 import {
+  renderCancellationPage,
   renderFailurePage,
   renderFramedRedirectPage,
   renderPlayerPage,
@@ -78,6 +79,6 @@ export function createLoginRoutes(simulation: Simulation) {
         : context.redirect(url);
     })
     .get('/login-failed', (context) =>
-      context.html(renderFailurePage('The sign-in was cancelled.')),
+      context.html(renderCancellationPage(context.req.url)),
     );
 }

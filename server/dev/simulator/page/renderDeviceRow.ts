@@ -50,7 +50,7 @@ export function getDeviceButtons(server: ServerState, device: DeviceState) {
     trigger: {
       label: 'Trigger',
       path: `${path}/trigger`,
-      confirmation: `${device.name} tripped.`,
+      confirmation: `${device.name} tripped. The app ignores a repeat within 10 seconds.`,
       isDisabled:
         isDisabled || (!device.isPaired && device.subscriberCount === 0),
     },
