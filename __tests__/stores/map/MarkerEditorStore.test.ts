@@ -1,0 +1,88 @@
+import { createMapApp } from './support';
+
+async function openEditor(content) {
+  const { stores, server, screen } = await createMapApp();
+  screen.addMarker({ x: 1000, y: 1000 });
+  const { editor } = screen.sheet;
+  editor.updateDraft(content);
+  const getMarkers = () => stores.markers.getMarkers(server.id);
+  return { editor, server, screen, getMarkers };
+}
+
+it('reports an empty label only after an attempt to save', async () => {
+  const { editor, server, getMarkers } = await openEditor();
+  expect(editor.labelError).toBeNull();
+
+  editor.saveMarker(server);
+
+  expect(editor.labelError).toBe('The label must not be empty.');
+  expect(getMarkers()).toEqual([]);
+});
+
+it.each([
+  [32, null],
+  [33, 'The label must have at most 32 characters.'],
+])('gives a label of %d emoji the error %p', async (count, expectedError) => {
+  const { editor } = await openEditor({ label: '👨‍👩‍👧'.repeat(count) });
+
+  expect(editor.labelError).toBe(expectedError);
+});
+
+it('scrolls to a note that is too long instead of saving', async () => {
+  const { editor, server, getMarkers } = await openEditor({
+    label: 'Loot',
+    note: 'x'.repeat(201),
+  });
+
+  editor.saveMarker(server);
+
+  expect(editor.noteError).toBe('The note must have at most 200 characters.');
+  expect(editor.activeField.name).toBe('note');
+  expect(getMarkers()).toEqual([]);
+});
+
+it('normalizes pasted text', async () => {
+  const { editor, server, getMarkers } = await openEditor({
+    label: '  Main\0\nbase ',
+  });
+
+  editor.saveMarker(server);
+
+  expect(getMarkers()).toMatchObject([{ label: 'Main base' }]);
+});
+
+it('creates one marker when Save is pressed twice', async () => {
+  const { editor, server, getMarkers } = await openEditor({ label: 'Loot' });
+
+  editor.saveMarker(server);
+  editor.saveMarker(server);
+
+  expect(getMarkers()).toHaveLength(1);
+});
+
+it('stays open if a wipe has left its position outside the map', async () => {
+  const { editor, server, screen } = await openEditor({ label: 'Loot' });
+
+  editor.saveMarker({ ...server, mapSize: 900 });
+
+  expect(screen.isEditing).toBe(true);
+});
+
+it('closes at once if nothing was typed', async () => {
+  const { screen } = await openEditor({ colour: 5 });
+
+  screen.requestSheetClose();
+
+  expect(screen.sheet).toBeNull();
+});
+
+it('keeps typed text however often the sheet is dismissed', async () => {
+  const { editor, screen } = await openEditor({ note: 'Under the rock' });
+
+  screen.requestSheetClose();
+  expect(editor.pendingConfirmation).toBe('discard');
+  screen.requestSheetClose();
+
+  expect(editor.pendingConfirmation).toBeNull();
+  expect(screen.draft.note).toBe('Under the rock');
+});

@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { ZOOM_STEP_FACTOR } from '../../../src/stores/map/camera';
+import { layOutMarkers } from '../../../src/stores/map/layOutMarkers';
+
+function buildItem(overrides) {
+  return {
+    kind: 'ownMarker',
+    title: 'Loot',
+    status: null,
+    x: 0,
+    y: 0,
+    ...overrides,
+  };
+}
+
+function getLabel(markers, item) {
+  return markers.find(({ entry }) => entry === item).label;
+}
+
+it('puts a label below its symbol', () => {
+  expect(layOutMarkers([buildItem()], 1)[0].label.offsetY).toBeGreaterThan(0);
+});
+
+it('puts a label above its symbol if another symbol is below', () => {
+  const item = buildItem();
+
+  const markers = layOutMarkers(
+    [item, buildItem({ kind: 'event', y: -20 })],
+    1,
+  );
+
+  expect(getLabel(markers, item).offsetY).toBeLessThan(0);
+});
+
+it('draws a player over other markers', () => {
+  const player = buildItem({ kind: 'player' });
+
+  expect(layOutMarkers([player, buildItem()], 1).at(-1).entry).toBe(player);
+});
+
+it('truncates a long title instead of its status', () => {
+  const item = buildItem({ title: 'W'.repeat(32), status: 'queued' });
+
+  expect(layOutMarkers([item], 1)[0].label.text).toMatch(
+    /^W+… · waiting to sync$/,
+  );
+});
+
+it.each([
+  [8, 2],
+  [1, 3],
+])(
+  'at %d units per point, draws %d of three monuments with room for two names',
+  (unitsPerPoint, expectedCount) => {
+    const monuments = Array(3).fill(buildItem({ kind: 'monument' }));
+
+    expect(layOutMarkers(monuments, unitsPerPoint)).toHaveLength(expectedCount);
+  },
+);
+
+it('lets no two labels overlap at any zoom within the step', () => {
+  const itemArbitrary = fc
+    .record({
+      kind: fc.constantFrom('player', 'ownMarker', 'event', 'monument'),
+      title: fc.string({ unit: 'grapheme', minLength: 1 }),
+      x: fc.noBias(fc.nat(400)),
+      y: fc.noBias(fc.nat(400)),
+    })
+    .map(buildItem);
+  const property = fc.property(
+    fc.array(itemArbitrary, { minLength: 20, maxLength: 40 }),
+    fc.double({ min: 1, max: ZOOM_STEP_FACTOR, noNaN: true }),
+    (items, zoom) => {
+      const boxes = layOutMarkers(items, 1)
+        .filter(({ label }) => label)
+        .map(({ entry, label }) => ({
+          ...label,
+          x: entry.x * zoom,
+          y: label.offsetY - entry.y * zoom,
+        }));
+
+      const overlappingBoxes = boxes.filter((box) =>
+        boxes.some(
+          (other) =>
+            other !== box &&
+            Math.abs(box.x - other.x) < (box.width + other.width) / 2 &&
+            Math.abs(box.y - other.y) < (box.height + other.height) / 2,
+        ),
+      );
+      expect(overlappingBoxes).toEqual([]);
+    },
+  );
+
+  fc.assert(property, { seed: 1 });
+});
