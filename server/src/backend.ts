@@ -82,7 +82,8 @@ export async function startBackend({
   async function stop(): Promise<void> {
     await stopTasks();
     await services.connectionManager.releaseConnections();
-    // Closing Socket.IO closes the HTTP server, which waits for its connections.
+    // Closing Socket.IO closes the HTTP server, which waits for its
+    // connections.
     const timer = setInterval(
       () => httpServer.closeIdleConnections(),
       IDLE_CONNECTION_CHECK_INTERVAL_MS,

@@ -23,7 +23,10 @@ const ACCOUNT_RETENTION_MS = 180 * DAY_MS;
 const MAX_TOMBSTONES_PER_ACCOUNT = 20_000;
 const MAX_ERASED_ACCOUNTS_PER_RUN = 200;
 
-/** Keeps each account's newest `maxRowCount` rows among those matching `condition`. */
+/**
+ * Keeps each account's newest `maxRowCount` rows among those matching
+ * `condition`.
+ */
 async function deleteExcessRows(
   db: Queryable,
   table: typeof events | typeof markerTombstones,

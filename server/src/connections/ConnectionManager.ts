@@ -74,9 +74,15 @@ export class ConnectionManager {
     void this.reconcileQueue.addItem(accountId);
   }
 
-  announceDisconnection({ accountId, serverId }: ServerKey): void {
-    this.announceChange(accountId);
-    selectPhone(this.services.io, accountId).emit('state', {
+  /** Reports the state last, so that a session's own state cannot follow it. */
+  async announceDisconnection({
+    accountId,
+    serverId,
+  }: ServerKey): Promise<void> {
+    const { io } = this.services;
+    io.serverSideEmit('connectionsChanged', accountId);
+    await this.reconcileQueue.addItem(accountId);
+    selectPhone(io, accountId).emit('state', {
       serverId,
       status: { state: 'disconnected' },
     });
@@ -126,7 +132,8 @@ export class ConnectionManager {
 
   private async claimAndReconcile(): Promise<void> {
     const { config, db } = this.services;
-    // A database outage expires every lease; running processes need time to renew.
+    // A database outage expires every lease; running processes need time to
+    // renew.
     if (performance.now() - this.renewalFailedAt > config.LEASE_DURATION_MS) {
       await leaseQueries.deleteExpiredLeases(db, this.leaseId);
     }

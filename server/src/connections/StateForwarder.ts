@@ -12,7 +12,8 @@ import type {
   Team,
 } from '@breachbell/companion';
 
-// The polling intervals: the session requests older data as soon as it is watched.
+// The polling intervals: the session requests older data as soon as it is
+// watched.
 const TEAM_LIFETIME_MS = 30_000;
 const MARKERS_LIFETIME_MS = 3_000;
 

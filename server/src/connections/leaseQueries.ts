@@ -65,7 +65,9 @@ function selectLeaseId(leaseId: string) {
   return sql`(select id from ${leases} where id = ${leaseId})`;
 }
 
-/** Claims the connection unless it has an owner. Returns false without a row. */
+/**
+ * Claims the connection unless it has an owner. Returns false without a row.
+ */
 export async function markRequested(
   db: Queryable,
   key: ServerKey,
@@ -83,7 +85,9 @@ export async function markRequested(
   return rows.length > 0;
 }
 
-/** Claims requested connections without an owner, and returns their accounts. */
+/**
+ * Claims requested connections without an owner, and returns their accounts.
+ */
 export async function claimConnections(
   db: Queryable,
   leaseId: string,

@@ -6,7 +6,8 @@ import type { ShareWorker } from '../raids/ShareWorker';
 import type { CoreServices } from '../services';
 import type { Pool } from 'pg';
 
-// A value waits for the next event's batch, because its own would delay that event.
+// A value waits this long to share a batch with an event, because an event that
+// arrives during a value's own batch is delayed by it.
 const MAX_VALUE_DELAY_MS = 100;
 
 /** Stores events and device values in batches, then starts their delivery. */
@@ -35,7 +36,10 @@ export class EventWriter {
     return this.queue.addItem(event);
   }
 
-  /** Keeps only the latest value, so a fast-changing device cannot fill the queue. */
+  /**
+   * Keeps only the latest value, so a fast-changing device cannot fill the
+   * queue.
+   */
   writeValue(change: DeviceValue): void {
     const key = `${change.accountId}/${change.serverId}/${change.entityId}`;
     this.unsavedValues.set(key, change);

@@ -46,7 +46,9 @@ export function createWriterPool(databaseUrl: string, logger: Logger): Pool {
   });
 }
 
-/** Stores events and device values, and returns the number of new outbox rows. */
+/**
+ * Stores events and device values, and returns the number of new outbox rows.
+ */
 export async function writeBatch(
   pool: Pool,
   eventRows: EventRow[],

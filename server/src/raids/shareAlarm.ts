@@ -39,7 +39,9 @@ async function isShareable(
   return getAlarmPriority(candidates, alarm.occurredAt) === 'high';
 }
 
-/** Shares an alarm of `server` with its owner's squad, if the settings allow. */
+/**
+ * Shares an alarm of `server` with its owner's squad, if the settings allow.
+ */
 export async function shareAlarm(
   transaction: Queryable,
   server: ServerRow,

@@ -69,7 +69,8 @@ export function registerClientEvents(
         rateLimiters.socketMessages,
         socket.data.accountId,
       );
-      // Sequential, so that `server:disconnect` cannot overtake `server:connect`.
+      // Sequential, so that `server:disconnect` cannot overtake
+      // `server:connect`.
       const currentEvent = previousEvent.then(() =>
         handleEvent(services, socket, name, args[0]),
       );

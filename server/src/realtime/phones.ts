@@ -23,7 +23,9 @@ export function isPhoneLocal(io: SocketServer, accountId: string): boolean {
   return listLocalSockets(io, accountId).some(({ data }) => !data.isSuperseded);
 }
 
-/** Addresses the account's phone, through PostgreSQL only if it is not local. */
+/**
+ * Addresses the account's phone, through PostgreSQL only if it is not local.
+ */
 export function selectPhone(io: SocketServer, accountId: string) {
   return isPhoneLocal(io, accountId)
     ? io.local.to(accountId)

@@ -6,7 +6,9 @@ import type { Logger } from 'pino';
 // this long without an error means that it works again.
 const RECOVERY_DELAY_MS = 9_000;
 
-/** `onRecovery` is called after a period in which messages may have been lost. */
+/**
+ * `onRecovery` is called after a period in which messages may have been lost.
+ */
 export function createPostgresAdapter(
   databaseUrl: string,
   logger: Logger,

@@ -15,7 +15,7 @@ serversRouter.openapi(routes.saveServer, async (c) => {
   const key = { accountId: c.var.accountId, ...c.req.valid('param') };
   const change = await saveServer(db, key, c.req.valid('json'));
   if (change.hasNewAddress) {
-    connectionManager.announceDisconnection(key);
+    await connectionManager.announceDisconnection(key);
   } else {
     await connectionManager.reloadSettings(key);
   }

@@ -14,7 +14,9 @@ const MARKER_POLL_INTERVAL_MS = 3_000;
 const scheduler = new AdjustableScheduler();
 const backend = setUpBackend({ scheduler });
 
-/** The game answers in order, so earlier requests are counted after this one. */
+/**
+ * The game answers in order, so earlier requests are counted after this one.
+ */
 function getMap(player, server) {
   return player.sendRequest('GET', `/servers/${server.id}/map`);
 }

@@ -28,7 +28,10 @@ function runConcurrently(length, runOnce) {
   return Promise.all(Array.from({ length }, runOnce));
 }
 
-/** Copies the account's only row of `table`, with `changes` as SQL key-value pairs. */
+/**
+ * Copies the account's only row of `table`, with `changes` as SQL key-value
+ * pairs.
+ */
 function copyRow(player, table, copyCount, changes) {
   return backend.database.query(
     `insert into ${table}

@@ -9,7 +9,9 @@ import { createSquadOfTwo, uploadAlarm } from '../support/squad';
 
 const backend = setUpBackend();
 
-/** A backend applies retention when it starts, and waits for it when it stops. */
+/**
+ * A backend applies retention when it starts, and waits for it when it stops.
+ */
 async function applyRetention() {
   await (await startInProcessBackend(backend.database)).stop();
 }

@@ -12,7 +12,9 @@ import { createPlayer, expectError, sendRequest } from '../support/player';
 import { addMember, createSquad } from '../support/squad';
 import { startTcpProxy } from '../support/tcpProxy';
 
-/** Starts a process that holds a connection and reaches PostgreSQL by a proxy. */
+/**
+ * Starts a process that holds a connection and reaches PostgreSQL by a proxy.
+ */
 async function startProxiedBackend() {
   const database = await createTestDatabase();
   const databaseProxy = await startTcpProxy(database.url);
