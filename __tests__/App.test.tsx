@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../src/utils/durations';
+import { createPairedApp } from '../test/createTestApp';
+import { renderApp } from './screens/support/renderApp';
+
+describe('after a rendering error', () => {
+  function TimePicker() {
+    throw new Error('TimePicker failed to render');
+  }
+
+  async function causeRenderError() {
+    const testApp = await renderApp(
+      await createPairedApp({ services: { TimePicker } }),
+      'Alerts',
+      'Quiet hours',
+    );
+    // React logs each error that a boundary catches.
+    const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await testApp.pressText('From');
+    errorSpy.mockRestore();
+    return testApp;
+  }
+
+  it('shows a recovery screen that reloads the app', async () => {
+    const { pressText, server } = await causeRenderError();
+
+    await pressText('Reload');
+
+    expect(screen.getByText(server.name)).toBeVisible();
+  });
+
+  it('still rings for an alarm until it is silenced', async () => {
+    const { performAction, pressText, game, device, notifier, phone } =
+      await causeRenderError();
+
+    await performAction(() => game.triggerAlarm(device.entityId));
+    expect(notifier.displayedNotifications).toHaveLength(1);
+    expect(phone.output.playback).not.toBeNull();
+
+    await pressText('Silence');
+    expect(phone.output.playback).toBeNull();
+  });
+});
+
+it('explains a locked keychain and resumes once it can be read', async () => {
+  const { keychain, restartApp, server } = await createPairedApp();
+  keychain.isLocked = true;
+  const { performAction, advanceTime } = await renderApp(await restartApp());
+  expect(screen.getByText("Can't read your sign-in.")).toBeVisible();
+
+  keychain.isLocked = false;
+  await performAction(() => advanceTime(MINUTE_MS));
+
+  expect(screen.getByText(server.name)).toBeVisible();
+});
+
+it('hides the splash screen again when Android recreates the activity', async () => {
+  const testApp = await renderApp(await createPairedApp());
+  await screen.unmountAsync();
+  const hideSplashScreen = jest.spyOn(
+    testApp.app.services.system,
+    'hideSplashScreen',
+  );
+
+  await renderApp(testApp);
+
+  expect(hideSplashScreen).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { createSignedInApp } from '../../../test/createTestApp';
+import { renderApp } from '../support/renderApp';
+
+const FLASH_HALF_PERIOD_MS = 250;
+
+async function openAlerts(phone) {
+  return renderApp(await createSignedInApp({ phone }), 'Alerts');
+}
+
+it('tells an iPhone user that the app must stay open', async () => {
+  await openAlerts({ isIphone: true });
+
+  expect(screen.getByText('Keep Breachbell open')).toBeVisible();
+});
+
+it('does not tell an Android user to keep the app open', async () => {
+  await openAlerts({ isIphone: false });
+
+  expect(screen.queryByText('Keep Breachbell open')).toBeNull();
+});
+
+it('turns the light back off when the camera permission is refused', async () => {
+  const { pressText } = await openAlerts({ allowsCamera: false });
+
+  await pressText('Flashing light');
+
+  expect(
+    screen.getByRole('switch', { name: 'Flashing light' }),
+  ).not.toBeChecked();
+  expect(screen.getByText(/needs camera permission/)).toBeVisible();
+});
+
+it('flashes the screen on a phone without a torch', async () => {
+  const { pressText, performAction, advanceTime } = await openAlerts({
+    hasTorch: false,
+  });
+
+  await pressText('Flashing light', 'Test alert');
+  expect(screen.getByTestId('screen-flash')).toBeVisible();
+
+  await performAction(() => advanceTime(FLASH_HALF_PERIOD_MS));
+  expect(screen.queryByTestId('screen-flash')).toBeNull();
+});
+
+it('stops a test alert', async () => {
+  const { pressText, phone } = await openAlerts();
+  await pressText('Test alert');
+  expect(phone.output.playback).not.toBeNull();
+
+  await pressText('Stop');
+
+  expect(phone.output.playback).toBeNull();
+});
+
+it('says why a test alert is silent', async () => {
+  const { pressText } = await openAlerts();
+
+  await pressText('Sound', 'Test alert');
+
+  expect(screen.getByText('Silent, because sound is off')).toBeVisible();
+});

@@ -1,0 +1,65 @@
+import { MAX_DEVICE_NAME_LENGTH } from '@breachbell/domain';
+import { screen } from '@testing-library/react-native';
+import { createPairedApp } from '../../../test/createTestApp';
+import { buildLiveAlarmMessage } from '../../../test/factories';
+import { renderApp, typeText } from '../support/renderApp';
+
+async function openDevice(deviceFields) {
+  const testApp = await createPairedApp(deviceFields);
+  return renderApp(testApp, testApp.server.name, 'Devices', 'Smart Alarm');
+}
+
+async function renameDevice(name) {
+  const { pressText, stores, device } = await openDevice();
+  await pressText('Rename');
+  typeText('Name', name);
+  await pressText('Save');
+  return stores.devices.findDevice(device.id);
+}
+
+it.each([
+  ['an empty name', '', /must not be empty/],
+  ['a name of spaces and controls', ' \n\0', /must not be empty/],
+  [
+    'an overlong name',
+    'x'.repeat(MAX_DEVICE_NAME_LENGTH + 1),
+    /at most \d+ characters/,
+  ],
+])('refuses %s and says why', async (_, name, expectedError) => {
+  const device = await renameDevice(name);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
+  expect(device.name).toBe('Smart Alarm');
+});
+
+it('counts an emoji sequence in a name as one character', async () => {
+  const name = '👨‍👩‍👧'.repeat(MAX_DEVICE_NAME_LENGTH);
+
+  expect(await renameDevice(name)).toMatchObject({ name });
+});
+
+it.each([
+  ['Mute for 1 hour', 'Muted until 05:00'],
+  ['Mute for 8 hours', 'Muted until 12:00'],
+  ['Mute until I unmute it', 'Muted until you unmute it'],
+])('says when "%s" ends', async (option, expectedText) => {
+  const { pressText } = await openDevice();
+
+  await pressText(option);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it.each([
+  ['Unmute', { muted: true }, 'alarm'],
+  ['Notifies me', {}, 'standard'],
+  ['Wakes me', { alertPriority: 'normal' }, 'alarm'],
+])('applies "%s" to the next alarm', async (option, deviceFields, type) => {
+  const { pressText, deliverMessage, notifier } =
+    await openDevice(deviceFields);
+
+  await pressText(option);
+  await deliverMessage(buildLiveAlarmMessage());
+
+  expect(notifier.displayedNotifications).toMatchObject([{ style: { type } }]);
+});

@@ -1,0 +1,65 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createPairedApp } from '../../../test/createTestApp';
+import { buildAlarmMessage, GAME_SERVERS } from '../../../test/factories';
+import { renderApp } from '../support/renderApp';
+
+/** Its alarm only notifies, so that the Raid screen stays closed. */
+async function createAppWithAlarms() {
+  const testApp = await createPairedApp({ alertPriority: 'normal' });
+  await testApp.pushChannel.deliverMessage(
+    buildAlarmMessage({ title: 'Roof' }),
+  );
+  await testApp.pushChannel.deliverMessage(
+    buildAlarmMessage({ title: 'Gate' }),
+  );
+  return testApp;
+}
+
+it("shows an event's title, time, message, server and device", async () => {
+  await renderApp(await createAppWithAlarms(), 'History');
+
+  expect(screen.getByRole('listitem', { name: /Roof/ })).toHaveTextContent(
+    /Roof.*04:00.*Your base is under attack!.*Ironwood EU Main · Smart Alarm/,
+  );
+});
+
+it('deletes one entry through its accessibility action', async () => {
+  const { performAction } = await renderApp(
+    await createAppWithAlarms(),
+    'History',
+  );
+  const entry = screen.getByRole('listitem', { name: /Roof/ });
+  const { name: actionName } = entry.props.accessibilityActions.find(
+    ({ label }) => label === 'Delete',
+  );
+
+  await performAction(() =>
+    fireEvent(entry, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+
+  expect(screen.queryByText('Roof')).toBeNull();
+  expect(screen.getByText('Gate')).toBeOnTheScreen();
+});
+
+it('suggests another filter when none of the events match', async () => {
+  await renderApp(await createAppWithAlarms(), 'History', 'Connection');
+
+  expect(screen.getByText('Nothing matches.')).toBeVisible();
+});
+
+it("keeps other servers' events when one server's History is cleared", async () => {
+  const testApp = await createAppWithAlarms();
+  const otherServer = await testApp.pairServer(GAME_SERVERS.other);
+
+  await renderApp(
+    testApp,
+    testApp.server.name,
+    'History',
+    'Clear all',
+    'Clear',
+  );
+
+  expect(await testApp.getEvents(null)).toMatchObject([
+    { serverId: otherServer.id },
+  ]);
+});

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../../src/utils/durations';
+import { createPairedApp } from '../../../test/createTestApp';
+import { buildAlarmMessage } from '../../../test/factories';
+import { renderApp } from '../support/renderApp';
+
+/** Starts a new process, which receives the press before its stores load. */
+async function pressNotificationOnColdStart(ageMs) {
+  const testApp = await createPairedApp();
+  await testApp.pushChannel.deliverMessage(
+    buildAlarmMessage({ title: 'Roof' }),
+  );
+  await testApp.advanceTime(ageMs);
+  const [notification] = testApp.notifier.displayedNotifications;
+
+  const restart = testApp.restartApp();
+  const { app, phone } = testApp.processes.at(-1);
+  expect(app.loadStatus).toBe('loading');
+  await phone.notifier.sendInteraction(notification, 'press');
+  return renderApp(await restart);
+}
+
+describe('a notification press on a cold start', () => {
+  it('opens the Raid screen', async () => {
+    await pressNotificationOnColdStart(MINUTE_MS);
+
+    expect(screen.getByRole('heading', { name: 'Roof' })).toBeVisible();
+    expect(screen.getByText("It's real, I'm on it")).toBeVisible();
+  });
+
+  it('has Servers to return to', async () => {
+    const { pressButton } = await pressNotificationOnColdStart(MINUTE_MS);
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('heading', { name: 'Servers' })).toBeVisible();
+  });
+
+  it('opens the timeline of a raid that is over', async () => {
+    await pressNotificationOnColdStart(11 * MINUTE_MS);
+
+    expect(screen.getByRole('heading', { name: 'Timeline' })).toBeVisible();
+    expect(screen.getByText('Roof')).toBeVisible();
+  });
+});
+
+describe('an alarm in the open app', () => {
+  async function receiveAlarm() {
+    const testApp = await renderApp(await createPairedApp(), 'Account');
+    await testApp.deliverMessage(buildAlarmMessage({ title: 'Roof' }));
+    return testApp;
+  }
+
+  it('opens the Raid screen and keeps ringing', async () => {
+    const { phone } = await receiveAlarm();
+
+    expect(screen.getByRole('heading', { name: 'Roof' })).toBeVisible();
+    expect(phone.output.playback).not.toBeNull();
+  });
+
+  it.each([
+    "It's real, I'm on it",
+    "Can't come",
+    'False alarm',
+    'Silence',
+    'Close',
+  ])('stops ringing on "%s"', async (label) => {
+    const { phone, pressButton } = await receiveAlarm();
+
+    await pressButton(label);
+
+    expect(phone.output.playback).toBeNull();
+  });
+
+  it('keeps ringing when Android destroys the activity', async () => {
+    const { phone } = await receiveAlarm();
+
+    await screen.unmountAsync();
+
+    expect(phone.output.playback).not.toBeNull();
+  });
+});

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { HOUR_MS, SECOND_MS } from '../../../src/utils/durations';
+import { createPairedApp } from '../../../test/createTestApp';
+import { PLAYER_TOKEN } from '../../../test/factories';
+import { renderApp } from '../support/renderApp';
+
+const FIRST_BACKOFF_MS = 2 * SECOND_MS;
+
+async function openServer(route) {
+  const testApp = await createPairedApp({ route });
+  return renderApp(testApp, testApp.server.name);
+}
+
+function refuseHandshakes(status) {
+  return ({ companion, game }) => {
+    companion.handshakeStatus = status;
+    game.closeSockets();
+  };
+}
+
+const FAULTS = {
+  noNetwork: ({ phone }) => phone.updateSettings({ hasNetwork: false }),
+  backendUnreachable: ({ backend }) => backend.setReachable(false),
+  gameServerUnreachable: ({ game }) => game.stop(),
+  playerTokenRefused: ({ game }) => game.refusePlayerToken(PLAYER_TOKEN),
+  sessionRefused: ({ backend }) => backend.deleteAccount(),
+  async companionTokenExpired(testApp) {
+    // The refusal of a token that was issued just now is not an expiry.
+    await testApp.advanceTime(HOUR_MS);
+    refuseHandshakes(403)(testApp);
+  },
+  companionRefused: refuseHandshakes(418),
+  accountLocked: refuseHandshakes(423),
+};
+
+async function openFaultyServer(route, reason) {
+  const testApp = await openServer(route);
+  await testApp.performAction(() => FAULTS[reason](testApp));
+  await testApp.performAction(() => testApp.advanceTime(FIRST_BACKOFF_MS));
+  return testApp;
+}
+
+it('shows the players, game time and wipe age of a live server', async () => {
+  await openServer('backend');
+
+  expect(screen.getByText('Live')).toBeVisible();
+  expect(screen.getByText('142 / 200')).toBeVisible();
+  expect(screen.getByText('12:00')).toBeVisible();
+  expect(screen.getByText('2 days')).toBeVisible();
+});
+
+it('warns that alarms of a disconnected server arrive late', async () => {
+  const { pressText } = await openServer('backend');
+
+  await pressText('Disconnect');
+
+  expect(screen.getByText('Disconnected')).toBeVisible();
+  expect(screen.getByText(/up to 2 minutes late/)).toBeVisible();
+});
+
+it('shows "Connecting" until the game server answers', async () => {
+  const { game, pressText } = await openServer('backend');
+  game.responders.getInfo = () => null;
+
+  await pressText('Disconnect', 'Connect');
+
+  expect(screen.getByText('Connecting')).toBeVisible();
+});
+
+it.each([
+  ['noNetwork', 'backend', /no internet connection/],
+  ['noNetwork', 'companion', /no internet connection/],
+  ['backendUnreachable', 'backend', /service isn't answering/],
+  ['gameServerUnreachable', 'backend', /game server isn't answering/],
+  ['gameServerUnreachable', 'companion', /game server isn't answering/],
+])(
+  'explains the offline reason %s on the %s route',
+  async (reason, route, explanation) => {
+    await openFaultyServer(route, reason);
+
+    expect(screen.getByText('Offline')).toBeVisible();
+    expect(screen.getByText(explanation)).toBeVisible();
+  },
+);
+
+it.each`
+  reason                     | route          | title                     | action                          | result
+  ${'playerTokenRefused'}    | ${'backend'}   | ${'Token rejected'}       | ${'Show me how to re-pair'}     | ${'Pair it again'}
+  ${'sessionRefused'}        | ${'backend'}   | ${'Account rejected'}     | ${'Sign in again'}              | ${'Continue to Steam'}
+  ${'companionTokenExpired'} | ${'companion'} | ${'Sign-in needed'}       | ${'Sign in again'}              | ${'Continue to Steam'}
+  ${'companionRefused'}      | ${'companion'} | ${'Refused by Facepunch'} | ${'Try again'}                  | ${'Live'}
+  ${'accountLocked'}         | ${'companion'} | ${'Rust+ is locked'}      | ${'Get alerts from your squad'} | ${'Join with a code'}
+`(
+  'offers "$action" for the rejection $reason',
+  async ({ reason, route, title, action, result }) => {
+    const { companion, pressButton } = await openFaultyServer(route, reason);
+    expect(screen.getByText(title)).toBeVisible();
+    companion.handshakeStatus = null;
+
+    await pressButton(action);
+
+    expect(screen.getByText(result)).toBeVisible();
+  },
+);

@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createPairedApp,
+  createSignedInApp,
+} from '../../../test/createTestApp';
+import { buildAlarmMessage } from '../../../test/factories';
+import { renderApp } from '../support/renderApp';
+
+describe('the "Alerts are off" banner', () => {
+  it('links to the system settings while notifications are denied', async () => {
+    const testApp = await createSignedInApp({
+      phone: { allowsNotifications: false },
+    });
+    const { pressText, phone } = await renderApp(testApp);
+    expect(screen.getByText('Alerts are off')).toBeVisible();
+
+    await pressText('Open settings');
+
+    expect(phone.settings.allowsNotifications).toBe(true);
+  });
+
+  it.each([
+    ['appears', false, 1],
+    ['disappears', true, 0],
+  ])(
+    '%s on returning from the system settings',
+    async (_, allowsNotifications, expectedCount) => {
+      const testApp = await createSignedInApp({
+        phone: {
+          allowsNotifications: !allowsNotifications,
+          isForeground: false,
+        },
+      });
+      const { performAction, phone } = await renderApp(testApp);
+
+      await performAction(() =>
+        phone.updateSettings({ allowsNotifications, isForeground: true }),
+      );
+
+      expect(screen.queryAllByText('Alerts are off')).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+});
+
+describe('the damaged-data banner', () => {
+  async function restartWithHistory(text) {
+    const { storage, restartApp } = await createPairedApp();
+    const keys = await storage.getAllKeys();
+    storage.items.set(
+      keys.find((key) => key.includes('/history/')),
+      text,
+    );
+    return renderApp(await restartApp());
+  }
+
+  it.each([
+    ['empty', ''],
+    ['NUL bytes', '\0'.repeat(64)],
+    ['truncated', '{"events":['],
+  ])('appears when the stored History is %s', async (_, text) => {
+    await restartWithHistory(text);
+
+    expect(screen.getByText('Some saved data was damaged')).toBeVisible();
+  });
+
+  it('does not return after it was acknowledged', async () => {
+    const { pressText, restartApp } = await restartWithHistory('');
+
+    await pressText('OK');
+    await screen.unmountAsync();
+    await renderApp(await restartApp());
+
+    expect(screen.getByText('Ironwood EU Main')).toBeVisible();
+    expect(screen.queryByText('Some saved data was damaged')).toBeNull();
+  });
+});
+
+it("lists a server's name, last alarm time and connection state", async () => {
+  const { deliverMessage } = await renderApp(
+    await createPairedApp({ alertPriority: 'normal' }),
+  );
+
+  await deliverMessage(buildAlarmMessage());
+
+  expect(
+    screen.getByRole('button', { name: 'Ironwood EU Main' }),
+  ).toHaveTextContent(/Last alarm.*04:00.*Live/);
+});
+
+it("lets the player turn off an unpaired server's alarms", async () => {
+  const { deliverMessage, pressButton, pressText, notifier } = await renderApp(
+    await createSignedInApp(),
+  );
+  await deliverMessage(buildAlarmMessage({ title: 'Roof' }));
+  await pressButton('Close');
+
+  await pressText('Ironwood EU Main');
+  await deliverMessage(buildAlarmMessage({ title: 'Gate' }));
+
+  expect(notifier.displayedNotifications).toMatchObject([{ title: 'Roof' }]);
+});

@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { createTestApp } from '../../../test/createTestApp';
+import { renderApp } from '../support/renderApp';
+
+function LoginView(props) {
+  return <View testID="login-view" {...props} />;
+}
+
+async function failLoginPage(httpStatus) {
+  const testApp = await renderApp(
+    await createTestApp({ services: { LoginView } }),
+    'Sign in',
+    'Continue to Steam',
+  );
+  await testApp.performAction(() =>
+    fireEvent(screen.getByTestId('login-view'), 'loadError', httpStatus),
+  );
+  return testApp;
+}
+
+it.each([
+  [null, /Check your connection/],
+  [403, /Facepunch refused/],
+  [423, /Facepunch has locked/],
+])(
+  'explains a login page that fails with the status %s',
+  async (httpStatus, explanation) => {
+    await failLoginPage(httpStatus);
+
+    expect(screen.getByText(explanation)).toBeVisible();
+  },
+);
+
+it('allows no further attempt while the account is locked', async () => {
+  const { pressText } = await failLoginPage(423);
+  expect(screen.queryByText('Try again')).toBeNull();
+
+  await pressText('Cancel', 'Sign in');
+
+  expect(
+    screen.getByRole('button', { name: 'Continue to Steam' }),
+  ).toBeDisabled();
+});
