@@ -22,10 +22,10 @@ export class AppDriver {
   /** Starts the app, or restarts it with its stored data. */
   async launch() {
     await this.page.goto(this.url);
-    // A wide window loads the same URL again, in the phone's frame.
-    this.frame = this.page
-      .frames()
-      .findLast((frame) => frame.url() === this.url);
+    await this.page.locator('#root > *').first().waitFor({ state: 'attached' });
+    // A wide window shows the app in a frame.
+    const phoneElement = await this.page.$('[title="Phone"]');
+    this.frame = (await phoneElement?.contentFrame()) ?? this.page.mainFrame();
     // Tests read notifications from the fake phone, and this one covers buttons.
     await this.page.addStyleTag({ content: '.heads-up { display: none }' });
   }
@@ -54,6 +54,10 @@ export class AppDriver {
 
   getSwitch(name) {
     return this.frame.getByRole('switch', { name, exact: true });
+  }
+
+  getNotificationCard() {
+    return this.frame.getByRole('region', { name: 'Notification' });
   }
 
   async pressButton(name) {

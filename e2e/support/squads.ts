@@ -27,6 +27,7 @@ export async function joinSquad(app, inviteCode, displayName) {
   await expect(app.getHeading('Night Watch')).toBeVisible();
 }
 
+/** Returns a member's row among the responses to a raid. */
 export function getMemberRow(app, displayName) {
-  return app.getText(displayName, { exact: true }).locator('../..');
+  return app.getText(displayName, { exact: true }).first().locator('../..');
 }

@@ -1,0 +1,54 @@
+import { expect, test } from './support/fixtures';
+import { createSquad, getMemberRow } from './support/squads';
+
+test.use({
+  viewport: { width: 1280, height: 800 },
+  isMobile: false,
+  hasTouch: false,
+});
+
+function getControlPage(app) {
+  return app.page.frameLocator('[title="Simulator"]');
+}
+
+/** Waits until the control page suggests the step `name`, and clicks it. */
+async function clickCurrentStep(app, name) {
+  await getControlPage(app)
+    .locator('[aria-current="step"]')
+    .getByRole('button', { name })
+    .click();
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.signIn();
+  await clickCurrentStep(app, 'Pair server');
+  await app.acceptPairing();
+  await clickCurrentStep(app, 'Pair alarm');
+  await app.acceptPairing();
+});
+
+test('a newcomer gets a first alarm by following the control page', async ({
+  app,
+}) => {
+  await clickCurrentStep(app, 'Trigger alarm');
+
+  await expect(app.getNotificationCard()).toBeInViewport();
+  await app.pressButton('Close');
+  await expect(await app.openHistory('Raids')).toHaveText([/Core seismic/]);
+});
+
+test('a teammate from the control page joins the squad and answers', async ({
+  app,
+}) => {
+  const controlPage = getControlPage(app);
+  await controlPage
+    .getByLabel('Invite code')
+    .fill(await createSquad(app, 'Rook'));
+  await controlPage.getByLabel('Answer to a raid').selectOption("Can't come");
+  await controlPage.getByRole('button', { name: 'Add teammate' }).click();
+  await expect(app.getButton('Remove Moss')).toBeVisible();
+
+  await clickCurrentStep(app, 'Trigger alarm');
+
+  await expect(getMemberRow(app, 'Moss')).toContainText("Can't come");
+});
