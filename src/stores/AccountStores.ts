@@ -142,6 +142,7 @@ export class AccountStores {
   async start(): Promise<void> {
     const { phone, backend, services } = this;
     await this.storage.waitForReads();
+    this.alerts.resumePlayback();
     for (const channel of this.pushChannels) {
       channel.onMessage((message) => this.pushReceiver.receiveMessage(message));
       channel.register();
@@ -168,6 +169,8 @@ export class AccountStores {
       this.rejectionMonitor.start(),
     ];
     this.companion.scheduleReminders();
+    // The previous status was read before the service started.
+    phone.refreshStatus();
   }
 
   /** Retries what Facepunch refused. Only the player may cause this call. */

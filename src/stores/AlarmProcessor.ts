@@ -10,6 +10,8 @@ import {
   isDuplicateAlarm,
   MAX_ALARM_LOG_ENTRIES,
 } from '../services/alerts/alarmLog';
+import { getNameForAlarmTitle } from '../services/devices/deviceRules';
+import { removeById, sortNewestFirst } from '../utils/collections';
 import { SECOND_MS } from '../utils/durations';
 import { resolveAlarm } from './resolveAlarm';
 import type { DeviceStore } from './DeviceStore';
@@ -95,7 +97,7 @@ export class AlarmProcessor {
     ) {
       return;
     }
-    const raid = raids.findRecentRaid(server.id, event.occurredAt);
+    const [raid] = raids.getRecentRaids(server.id, event.occurredAt);
     if (raid) {
       raidAlerter.alertForResend({ event, server, raid, priority });
     } else {
@@ -177,7 +179,9 @@ export class AlarmProcessor {
 
   private appendToLog(alarm: ReceivedAlarm, eventId: string): void {
     const entry = alarmLogEntrySchema.parse({ ...alarm, eventId });
-    this.log.update((log) => [...log, entry].slice(-MAX_ALARM_LOG_ENTRIES));
+    this.log.update((log) =>
+      sortNewestFirst([entry, ...log]).slice(0, MAX_ALARM_LOG_ENTRIES),
+    );
   }
 
   // Without a merge, the title is already that of another device. A device
@@ -196,7 +200,13 @@ export class AlarmProcessor {
       device.alarmTitle !== match.alarmTitle &&
       (isMerged || device.alarmTitle === null)
     ) {
-      devices.saveDevice(device.id, { alarmTitle: match.alarmTitle });
+      const { alarmTitle } = match;
+      const otherDevices = removeById(
+        devices.getActiveDevices(alarm.serverId),
+        device.id,
+      );
+      const name = getNameForAlarmTitle(device, alarmTitle, otherDevices);
+      devices.saveDevice(device.id, { alarmTitle, name });
     }
   }
 

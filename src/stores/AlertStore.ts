@@ -1,18 +1,23 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable } from 'mobx';
+import { z } from 'zod';
 import { decideAlert } from '../services/alerts/decideAlert';
 import { FlashingLight } from '../services/alerts/FlashingLight';
 import { Timer } from '../services/time/Timer';
+import { alertContentSchema } from '../types/notification';
 import { removeById } from '../utils/collections';
 import { MINUTE_MS, SECOND_MS } from '../utils/durations';
 import { logError, runDetached } from '../utils/logError';
 import type { AlertSettingsStore } from './AlertSettingsStore';
 import type { PhoneStore } from './PhoneStore';
+import type { UiStore } from './UiStore';
 import type {
   AlertConditions,
   AlertEffects,
 } from '../services/alerts/decideAlert';
+import type { AlarmPlayback } from '../services/platform/alerting';
 import type { AppServices } from '../services/platform/AppServices';
-import type { AppNotification } from '../types/notification';
+import type { RecordStorage } from '../services/storage/RecordStorage';
+import type { AlertContent, AppNotification } from '../types/notification';
 import type { SoundId } from '../types/sound';
 
 const MAX_PLAYBACK_DURATION_MS = 5 * MINUTE_MS;
@@ -21,40 +26,68 @@ const PREVIEW_DURATION_MS = 4 * SECOND_MS;
 const MAX_DISPLAYED_NOTIFICATIONS = 16;
 const TEST_NOTIFICATION_ID = 'test-alert';
 
-export type AlertContent = Omit<AppNotification, 'style'>;
+const RAID_CONDITIONS: AlertConditions = {
+  eventType: 'raid',
+  priority: 'high',
+  alarmsEnabled: true,
+};
+
+const playbackSchema = z
+  .object({ content: alertContentSchema, endsAt: z.number() })
+  .nullable();
 
 interface Dependencies {
   services: AppServices;
+  storage: RecordStorage;
+  ui: UiStore;
   phone: PhoneStore;
   alertSettings: AlertSettingsStore;
 }
 
 /** Produces the notification, sound, vibration and light of every alert. */
 export class AlertStore {
-  /** The alert whose sound or vibration is looping. */
-  playingAlert: AlertContent | null = null;
   /** The effects of a test alert that the player has not closed yet. */
   testAlert: (AlertEffects & { title: string }) | null = null;
   readonly flashingLight;
   private displayedAlerts: AlertContent[] = [];
+  private readonly playback;
   private readonly playbackTimer;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { services, alertSettings } = dependencies;
+    const { services, storage, alertSettings } = dependencies;
+    this.playback = storage.openRecord('playback', playbackSchema, null);
     this.flashingLight = new FlashingLight(services, () =>
       alertSettings.handleCameraDenial(),
     );
     this.playbackTimer = new Timer(services.scheduler);
     makeAutoObservable<this, 'displayedAlerts'>(this, {
-      playingAlert: observableRef,
       displayedAlerts: false,
     });
+  }
+
+  /** The alert whose sound or vibration is looping. */
+  get playingAlert(): AlertContent | null {
+    return this.playback.value?.content ?? null;
+  }
+
+  /** Continues a raid alert that the end of the last process interrupted. */
+  resumePlayback(): void {
+    const { services, ui } = this.dependencies;
+    const playback = this.playback.value;
+    const remainingMs = (playback?.endsAt ?? 0) - services.scheduler.getTime();
+    this.playback.set(null);
+    if (playback?.content.target.type === 'raid' && remainingMs > 0) {
+      const maxDurationMs = Math.min(remainingMs, MAX_PLAYBACK_DURATION_MS);
+      this.showAlert(playback.content, RAID_CONDITIONS, maxDurationMs);
+      ui.setNavigationTarget(playback.content.target);
+    }
   }
 
   /** Returns the effects that were applied, or `null` for no notification. */
   showAlert(
     content: AlertContent,
     conditions: AlertConditions,
+    maxDurationMs = MAX_PLAYBACK_DURATION_MS,
   ): AlertEffects | null {
     const { services, alertSettings } = this.dependencies;
     const { settings } = alertSettings;
@@ -71,7 +104,12 @@ export class AlertStore {
         ? { type: 'alarm', soundId }
         : { type: 'standard', sound, vibration },
     });
-    const startPlayback = () => this.startPlayback(content, soundId, effects);
+    const startPlayback = () =>
+      this.startPlayback(
+        content,
+        { soundId, vibration, maxDurationMs },
+        effects.flashLight,
+      );
     if (isLooping && this.canPlayerStopPlayback) {
       startPlayback();
     } else if (isLooping) {
@@ -91,7 +129,7 @@ export class AlertStore {
         target: { type: 'testAlert' },
         actions: [{ id: 'silence', label: 'Stop' }],
       },
-      { eventType: 'raid', priority: 'high', alarmsEnabled: true },
+      RAID_CONDITIONS,
     );
     this.testAlert = effects && { ...effects, title };
   }
@@ -105,7 +143,7 @@ export class AlertStore {
   }
 
   stopPlayback(): void {
-    this.playingAlert = null;
+    this.playback.set(null);
     this.playbackTimer.cancel();
     this.flashingLight.stop();
     this.dependencies.services.alarmPlayer.stopAlarm();
@@ -158,14 +196,14 @@ export class AlertStore {
     );
   }
 
-  /** Resolves to whether the system accepted `notification`. */
+  /** Resolves to whether `notification` is displayed, and not yet cancelled. */
   private async displayNotification(notification: AppNotification) {
     const { notifier } = this.dependencies.services;
     try {
       const display = notifier.displayNotification(notification);
       this.trackNotification(notification);
       await display;
-      return true;
+      return this.displayedAlerts.includes(notification);
     } catch (error) {
       logError('displayNotification', error);
       return false;
@@ -189,13 +227,13 @@ export class AlertStore {
 
   private startPlayback(
     content: AlertContent,
-    soundId: SoundId | null,
-    { vibration, flashLight }: AlertEffects,
+    playback: AlarmPlayback,
+    flashLight: boolean,
   ): void {
-    const maxDurationMs = MAX_PLAYBACK_DURATION_MS;
-    const { alarmPlayer } = this.dependencies.services;
-    alarmPlayer.startAlarm({ soundId, vibration, maxDurationMs });
-    this.playingAlert = content;
+    const { alarmPlayer, scheduler } = this.dependencies.services;
+    const { maxDurationMs } = playback;
+    alarmPlayer.startAlarm(playback);
+    this.playback.set({ content, endsAt: scheduler.getTime() + maxDurationMs });
     this.playbackTimer.start(maxDurationMs, () => this.stopPlayback());
     if (flashLight) {
       runDetached('flashingLight.start', this.flashingLight.start());

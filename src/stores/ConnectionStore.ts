@@ -130,7 +130,9 @@ export class ConnectionStore {
 
   private getRoute(server: Server): ConnectionRoute {
     return chooseConnectionRoute(server, {
-      hasAddressFailed: this.failedAddresses.get(server.id) === server.pairedAt,
+      hasAddressFailed:
+        this.dependencies.backend.hasOutage ||
+        this.failedAddresses.get(server.id) === server.pairedAt,
       isCompanionAvailable: this.getCompanionRejection(server) === null,
     });
   }
@@ -223,6 +225,7 @@ export class ConnectionStore {
       this.failedAddresses.delete(server.id);
     } else if (
       status.state === 'offline' &&
+      status.reason === 'gameServerUnreachable' &&
       status.failedAttemptCount >= MAX_ADDRESS_ATTEMPTS
     ) {
       this.failedAddresses.set(server.id, server.pairedAt);

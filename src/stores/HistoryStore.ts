@@ -1,12 +1,12 @@
 import { makeAutoObservable } from 'mobx';
 import { z } from 'zod';
 import { alarmEventSchema } from '../types/alarmEvent';
-import { removeById, updateById } from '../utils/collections';
+import { removeById, sortNewestFirst, updateById } from '../utils/collections';
 import type { ServerStore } from './ServerStore';
 import type { RecordStorage } from '../services/storage/RecordStorage';
 import type { AlarmEvent, EventType } from '../types/alarmEvent';
 
-export const MAX_EVENTS_PER_SERVER = 500;
+const MAX_EVENTS_PER_SERVER = 500;
 
 /** `null` matches everything. */
 export interface HistoryFilter {
@@ -17,10 +17,6 @@ export interface HistoryFilter {
 interface Dependencies {
   storage: RecordStorage;
   servers: ServerStore;
-}
-
-function sortNewestFirst(events: AlarmEvent[]): AlarmEvent[] {
-  return events.sort((first, second) => second.occurredAt - first.occurredAt);
 }
 
 /**

@@ -3,12 +3,12 @@ import { RAID_RESPONSE_LABELS } from '../services/alerts/raidResponseLabels';
 import { isRaidAcknowledged } from '../services/alerts/raidRules';
 import { joinParts } from '../utils/formatText';
 import { formatShortTime } from '../utils/formatTime';
-import type { AlertContent, AlertStore } from './AlertStore';
+import type { AlertStore } from './AlertStore';
 import type { SquadStore } from './SquadStore';
 import type { UiStore } from './UiStore';
 import type { AppServices } from '../services/platform/AppServices';
 import type { AlarmEvent } from '../types/alarmEvent';
-import type { NotificationActionId } from '../types/notification';
+import type { AlertContent, NotificationActionId } from '../types/notification';
 import type { Raid } from '../types/raid';
 import type { KnownServer } from '../types/server';
 import type { AlertPriority } from '@breachbell/domain';
@@ -22,7 +22,7 @@ function createActions(...actionIds: NotificationActionId[]) {
 const SQUAD_ACTIONS = createActions('confirmed', 'unavailable', 'falseAlarm');
 const SOLO_ACTIONS = createActions('silence', 'confirmed', 'falseAlarm');
 
-export interface RaidAlarm {
+interface RaidAlarm {
   event: AlarmEvent;
   server: KnownServer;
   raid: Raid;

@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { isPartOfRaid, isRaidActive } from '../services/alerts/raidRules';
 import { raidSchema } from '../types/raid';
-import { removeById, updateById } from '../utils/collections';
+import { removeById, takeWhile, updateById } from '../utils/collections';
 import type { AlertStore } from './AlertStore';
 import type { ServerStore } from './ServerStore';
 import type { SquadStore } from './SquadStore';
@@ -16,7 +16,7 @@ import type { Scheduler } from '@breachbell/companion';
 import type { RaidResponse } from '@breachbell/domain';
 
 /** The events of an older raid stay in History, without their grouping. */
-const MAX_RAIDS = 300;
+export const MAX_RAIDS = 300;
 
 interface Dependencies {
   storage: RecordStorage;
@@ -39,7 +39,7 @@ export class RaidStore {
     makeAutoObservable(this);
   }
 
-  /** The most recently extended raid is first. */
+  /** Sorted by `lastAlarmAt`, newest first. */
   get allRaids(): readonly Raid[] {
     return this.record.value;
   }
@@ -48,12 +48,12 @@ export class RaidStore {
     return this.allRaids.find(({ id }) => id === raidId);
   }
 
-  /** Also finds a raid that "False alarm" has closed. */
-  findRecentRaid(serverId: string, time: number): Raid | undefined {
-    return this.allRaids.find(
-      (raid) =>
-        raid.serverId === serverId && time < raid.lastAlarmAt + RAID_GAP_MS,
-    );
+  /** Returns the raids with an alarm after `time`, or shortly before it. */
+  getRecentRaids(serverId: string, time: number): Raid[] {
+    return takeWhile(
+      this.allRaids,
+      ({ lastAlarmAt }) => time < lastAlarmAt + RAID_GAP_MS,
+    ).filter((raid) => raid.serverId === serverId);
   }
 
   getActiveRaids(currentTime: number): Raid[] {
@@ -67,8 +67,8 @@ export class RaidStore {
   getRaidWithAlarm(event: AlarmEvent, isCounted: boolean): Raid {
     const { id, serverId, deviceId, title, message, occurredAt } = event;
     const alarm = { eventId: id, deviceId, title, message };
-    const existingRaid = this.allRaids.find(
-      (other) => isPartOfRaid(occurredAt, other) && other.serverId === serverId,
+    const existingRaid = this.getRecentRaids(serverId, occurredAt).find(
+      (other) => isPartOfRaid(occurredAt, other),
     );
     const raid = existingRaid ?? {
       id: createUuid(),
@@ -91,7 +91,9 @@ export class RaidStore {
 
   saveRaid(raid: Raid): void {
     this.record.update((raids) =>
-      [raid, ...removeById(raids, raid.id)].slice(0, MAX_RAIDS),
+      [raid, ...removeById(raids, raid.id)]
+        .sort((first, second) => second.lastAlarmAt - first.lastAlarmAt)
+        .slice(0, MAX_RAIDS),
     );
   }
 

@@ -13,7 +13,7 @@ const snapshotSchema = serverInfoSchema.extend({
   updatedAt: z.number(),
 });
 
-export type ServerInfoSnapshot = z.infer<typeof snapshotSchema>;
+type ServerInfoSnapshot = z.infer<typeof snapshotSchema>;
 
 interface Dependencies {
   storage: RecordStorage;

@@ -1,4 +1,4 @@
-import { formatCount } from '../utils/formatText';
+import { formatCount, shortenName } from '../utils/formatText';
 import type { AccountStores } from './AccountStores';
 
 /** Returns the text of the foreground service's ongoing notification. */
@@ -12,7 +12,7 @@ export function getServiceStatusText(stores: AccountStores): string {
     return 'Waiting for a network';
   }
   if (failingServer) {
-    return `Not connected to ${failingServer.name}`;
+    return `Not connected to ${shortenName(failingServer.name)}`;
   }
   if (backend.status !== 'connected') {
     return 'Not connected to Breachbell';

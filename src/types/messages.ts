@@ -4,7 +4,7 @@ import type { GameServer } from '@breachbell/companion';
 import type { AlarmKind } from '@breachbell/domain';
 
 /** The last three arrive through the backend. */
-export const messageOriginSchema = z.enum([
+const messageOriginSchema = z.enum([
   'companionSocket',
   'companionHistory',
   'connection',
@@ -12,7 +12,7 @@ export const messageOriginSchema = z.enum([
   'squad',
 ]);
 
-export type MessageOrigin = z.infer<typeof messageOriginSchema>;
+type MessageOrigin = z.infer<typeof messageOriginSchema>;
 
 export interface Alarm {
   origin: MessageOrigin;

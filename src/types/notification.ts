@@ -14,6 +14,21 @@ export const notificationActionIdSchema = z.enum([
   'silence',
 ]);
 
+export const alertContentSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  subtitle: z.string().optional(),
+  timestamp: z.number(),
+  /** Notifications with the same `raid` target are displayed as one group. */
+  target: notificationTargetSchema,
+  /** Android displays at most three. None of them opens the app. */
+  actions: z
+    .array(z.object({ id: notificationActionIdSchema, label: z.string() }))
+    .optional(),
+});
+
+export type AlertContent = z.infer<typeof alertContentSchema>;
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 export type NotificationActionId = z.infer<typeof notificationActionIdSchema>;
 
@@ -23,17 +38,8 @@ export type NotificationStyle =
   /** Uses the system's notification sound and vibration, once. */
   | { type: 'standard'; sound: boolean; vibration: boolean };
 
-export interface AppNotification {
-  id: string;
-  title: string;
-  body: string;
-  subtitle?: string;
-  timestamp: number;
+export interface AppNotification extends AlertContent {
   style: NotificationStyle;
-  /** Notifications with the same `raid` target are displayed as one group. */
-  target: NotificationTarget;
-  /** Android displays at most three. None of them opens the app. */
-  actions?: readonly { id: NotificationActionId; label: string }[];
 }
 
 export interface NotificationInteraction {

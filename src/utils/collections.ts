@@ -14,6 +14,21 @@ export function removeById<Item extends { id: string }>(
   return items.filter((item) => item.id !== id);
 }
 
+/** Returns the items before the first one that fails `isIncluded`. */
+export function takeWhile<Item>(
+  items: readonly Item[],
+  isIncluded: (item: Item) => boolean,
+): readonly Item[] {
+  const endIndex = items.findIndex((item) => !isIncluded(item));
+  return endIndex === -1 ? items : items.slice(0, endIndex);
+}
+
+export function sortNewestFirst<Item extends { occurredAt: number }>(
+  items: Item[],
+): Item[] {
+  return items.sort((first, second) => second.occurredAt - first.occurredAt);
+}
+
 /** Returns the item of a list that has exactly one. */
 export function getOnlyItem<Item>(items: readonly Item[]): Item | undefined {
   return items.length === 1 ? items[0] : undefined;

@@ -1,6 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { ZodType } from 'zod';
 
+const MAX_SHORT_NAME_LENGTH = 28;
+
 export function formatCount(
   count: number,
   singular: string,
@@ -19,6 +21,16 @@ export function joinParts(
 export function getInitial(name: string): string {
   const [firstCharacter = ''] = splitGraphemes(name);
   return firstCharacter.toUpperCase();
+}
+
+/** Truncates `name`, so that the sentence around it stays visible. */
+export function shortenName(
+  name: string,
+  maxLength = MAX_SHORT_NAME_LENGTH,
+): string {
+  const characters = [...splitGraphemes(name)];
+  const prefix = characters.slice(0, maxLength - 1).join('');
+  return characters.length > maxLength ? `${prefix.trimEnd()}…` : name;
 }
 
 export function capitalizeText(text: string): string {

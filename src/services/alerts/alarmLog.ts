@@ -1,7 +1,7 @@
 import { DEFAULT_ALARM_TITLE } from '@breachbell/companion';
 import { alarmKindSchema, DUPLICATE_WINDOW_MS } from '@breachbell/domain';
 import { z } from 'zod';
-import { getOnlyItem } from '../../utils/collections';
+import { getOnlyItem, takeWhile } from '../../utils/collections';
 import type { AlarmDevice } from '@breachbell/domain';
 
 export const MAX_ALARM_LOG_ENTRIES = 500;
@@ -26,12 +26,16 @@ function getInterval(alarm: ReceivedAlarm, otherAlarm: ReceivedAlarm): number {
   return Math.abs(alarm.occurredAt - otherAlarm.occurredAt);
 }
 
-/** Returns the entries of the same server within the duplicate window. */
+/**
+ * Returns the entries of the same server within the duplicate window. `log`
+ * must be sorted newest first.
+ */
 export function findConcurrentEntries(
   alarm: ReceivedAlarm,
   log: readonly AlarmLogEntry[],
 ): AlarmLogEntry[] {
-  return log.filter(
+  const windowStart = alarm.occurredAt - DUPLICATE_WINDOW_MS;
+  return takeWhile(log, ({ occurredAt }) => occurredAt >= windowStart).filter(
     (entry) =>
       getInterval(alarm, entry) <= DUPLICATE_WINDOW_MS &&
       entry.serverId === alarm.serverId,

@@ -12,9 +12,11 @@ import type { Socket } from 'socket.io-client';
 
 /** The backend's ping interval of 45 s plus its ping timeout of 20 s. */
 const HEARTBEAT_TIMEOUT_MS = 65 * SECOND_MS;
+const OUTAGE_ATTEMPT_COUNT = 3;
+/** Each outage opens companion sockets, so brief recoveries must not end one. */
+const STABLE_CONNECTION_MS = 30 * SECOND_MS;
 
-export type BackendStatus =
-  'connecting' | 'connected' | 'unreachable' | 'refused';
+type BackendStatus = 'connecting' | 'connected' | 'unreachable' | 'refused';
 
 /**
  * Keeps a Socket.IO connection open. Socket.IO's own reconnection and timeouts
@@ -23,20 +25,26 @@ export type BackendStatus =
 export class BackendSocket {
   status: BackendStatus = 'connecting';
   failedAttemptCount = 0;
+  /** Set after repeated failures, until a connection has proved stable. */
+  hasOutage = false;
   readonly socket: Socket<ServerEvents, ClientEvents>;
   /** Runs the connect timeout, the heartbeat timeout or the backoff. */
   private readonly timer;
+  private readonly recoveryTimer;
 
   constructor(
     private readonly services: Pick<AppServices, 'config' | 'scheduler'>,
     sessionToken: string,
   ) {
-    makeObservable<this, 'setStatus'>(this, {
+    makeObservable<this, 'setStatus' | 'endOutage'>(this, {
       status: observableRef,
       failedAttemptCount: observableRef,
+      hasOutage: observableRef,
       setStatus: action,
+      endOutage: action,
     });
     this.timer = new Timer(services.scheduler);
+    this.recoveryTimer = new Timer(services.scheduler);
     this.socket = io(services.config.backendUrl, {
       auth: { token: sessionToken },
       transports: ['websocket'],
@@ -46,6 +54,7 @@ export class BackendSocket {
     });
     this.socket.on('connect', () => {
       this.expectHeartbeat();
+      this.recoveryTimer.start(STABLE_CONNECTION_MS, () => this.endOutage());
       this.setStatus('connected', 0);
     });
     this.socket.on('connect_error', (error) => this.handleConnectError(error));
@@ -118,6 +127,10 @@ export class BackendSocket {
     }
   }
 
+  private endOutage(): void {
+    this.hasOutage = false;
+  }
+
   private expectHeartbeat(): void {
     this.timer.start(HEARTBEAT_TIMEOUT_MS, () => this.connect());
   }
@@ -132,11 +145,13 @@ export class BackendSocket {
 
   private closeSocket(): void {
     this.timer.cancel();
+    this.recoveryTimer.cancel();
     this.socket.disconnect();
   }
 
   private setStatus(status: BackendStatus, failedAttemptCount: number): void {
     this.status = status;
     this.failedAttemptCount = failedAttemptCount;
+    this.hasOutage ||= failedAttemptCount >= OUTAGE_ATTEMPT_COUNT;
   }
 }

@@ -87,15 +87,13 @@ export class BackendConnection implements LiveConnection {
   // The phone may have held this connection last, and then its values are the
   // ones from which the backend must detect the next rising edge.
   private uploadAlarmValues(): void {
-    for (const device of this.devices.filter(({ type }) => type === 'alarm')) {
-      const { serverId, entityId } = device;
-      this.dependencies.syncQueue.enqueue({
-        type: 'saveDevice',
-        serverId,
-        entityId,
-        device,
+    const operations = this.devices
+      .filter(({ type }) => type === 'alarm')
+      .map((device): SyncOperation => {
+        const { serverId, entityId } = device;
+        return { type: 'saveDevice', serverId, entityId, device };
       });
-    }
+    this.dependencies.syncQueue.enqueue(...operations);
   }
 
   private requestConnection(): void {

@@ -1,9 +1,6 @@
 import type { ConnectionStatus } from '@breachbell/companion';
 
-export type ProblemReason = Extract<
-  ConnectionStatus,
-  { reason: string }
->['reason'];
+type ProblemReason = Extract<ConnectionStatus, { reason: string }>['reason'];
 
 /** Why a connection is not live, in the player's words. */
 export const PROBLEM_DESCRIPTIONS: Record<

@@ -2,7 +2,7 @@ import { action, makeObservable, observableRef } from 'mobx';
 
 type Update<Value> = (value: Value) => Value;
 
-export interface RecordAccess<Value> {
+interface RecordAccess<Value> {
   readValue(onRead: (value: Value) => void): Promise<void>;
   writeValue(value: Value): void;
 }

@@ -5,7 +5,12 @@ import {
 } from '../../services/connections/describeStatus';
 import { isDeviceUnavailable } from '../../services/devices/deviceRules';
 import { DAY_MS } from '../../utils/durations';
-import { capitalizeText, formatCount, joinParts } from '../../utils/formatText';
+import {
+  capitalizeText,
+  formatCount,
+  joinParts,
+  shortenName,
+} from '../../utils/formatText';
 import { formatDayAndTime, formatDuration } from '../../utils/formatTime';
 import type { ReadinessCheck, ReadinessFix } from './ReadinessCheck';
 import type { CompanionRefusal } from '../../services/companion/CompanionAccess';
@@ -81,7 +86,7 @@ function checkConnection(
   server: Server,
 ): ReadinessCheck {
   const { state } = stores.connections.getStatus(server);
-  const title = server.name;
+  const title = shortenName(server.name);
   if (state === 'live') {
     return { status: 'passed', title, detail: STATE_LABELS.live };
   }
@@ -101,17 +106,18 @@ function checkConnection(
 
 function checkAlarms(
   { devices }: AccountStores,
-  { id, name }: Server,
+  server: Server,
   { currentTime }: Clock,
 ): ReadinessCheck {
-  const alarms = devices.getActiveAlarms(id);
+  const name = shortenName(server.name);
+  const alarms = devices.getActiveAlarms(server.id);
   const effectiveAlarms = alarms.filter(
     (alarm) =>
       alarm.alertPriority === 'high' &&
       !isDeviceMuted(alarm, currentTime) &&
       !isDeviceUnavailable(alarm),
   );
-  const fix = { type: 'openDevices', serverId: id } as const;
+  const fix = { type: 'openDevices', serverId: server.id } as const;
   if (alarms.length === 0) {
     return {
       status: 'failed',

@@ -25,14 +25,14 @@ export interface GameNotification {
   body?: unknown;
 }
 
-export interface PushAlarm {
+interface PushAlarm {
   kind: 'smartAlarm' | 'plugin';
   gameServer: GameServer;
   title: string;
   message: string;
 }
 
-export type ParsedNotification =
+type ParsedNotification =
   { type: 'pairing'; pairing: Pairing } | { type: 'alarm'; alarm: PushAlarm };
 
 export const DEFAULT_ALARM_TITLE = 'Alarm';

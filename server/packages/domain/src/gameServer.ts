@@ -7,7 +7,7 @@ export interface GameServerIdentity {
   port: number | null;
 }
 
-export interface NamedGameServer extends GameServerIdentity {
+interface NamedGameServer extends GameServerIdentity {
   name: string;
 }
 

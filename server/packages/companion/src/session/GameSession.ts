@@ -30,7 +30,7 @@ const RECONNECT_RATE_LIMIT: RateLimit = {
 };
 const HIDDEN_MAP_ERRORS = ['no_map', 'not_enabled'];
 
-export interface GameSessionOptions {
+interface GameSessionOptions {
   createSocket: GameSocketFactory;
   scheduler: Scheduler;
   platformId: string;
