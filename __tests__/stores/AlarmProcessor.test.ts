@@ -91,6 +91,7 @@ describe('duplicates', () => {
   it('recognizes a copy that arrives after a restart', async () => {
     const firstRun = await createPairedApp();
     await firstRun.pushChannel.deliverMessage(buildLiveAlarmMessage());
+    await firstRun.advanceTime(5 * MINUTE_MS);
     const { pushChannel, notifier, getEvents } = await firstRun.restartApp();
 
     await pushChannel.deliverMessage(buildAlarmMessage());
@@ -196,7 +197,10 @@ describe('a live alarm and a push', () => {
       buildAlarmMessage(),
     ]);
 
-    expect(stores.devices.findDevice(device.id).alarmTitle).toBe('Roof');
+    expect(stores.devices.findDevice(device.id)).toMatchObject({
+      alarmTitle: 'Roof',
+      name: 'Roof',
+    });
   });
 
   it('give no device a title if two triggered together', async () => {

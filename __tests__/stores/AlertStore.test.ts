@@ -81,6 +81,39 @@ describe('a raid alarm', () => {
   });
 });
 
+describe('when the process ends during a raid alert', () => {
+  async function restartAfter(performAction) {
+    const firstRun = await createPairedApp({ phone: { isForeground: false } });
+    await firstRun.pushChannel.deliverMessage(buildAlarmMessage());
+    performAction(firstRun);
+    await firstRun.waitUntilIdle();
+    return firstRun.restartApp();
+  }
+
+  it('rings for the rest of the 5 minutes after the restart', async () => {
+    const { phone, notifier } = await restartAfter(({ scheduler }) =>
+      scheduler.skipTime(MINUTE_MS),
+    );
+
+    expect(phone.output.playback).toMatchObject({
+      maxDurationMs: 4 * MINUTE_MS,
+    });
+    expect(notifier.displayedNotifications).toMatchObject([{ title: 'Roof' }]);
+  });
+
+  it.each([
+    [
+      '5 minutes have passed',
+      ({ scheduler }) => scheduler.skipTime(5 * MINUTE_MS),
+    ],
+    ['the player had stopped it', ({ stores }) => stores.alerts.stopPlayback()],
+  ])('stays silent if %s', async (_, performAction) => {
+    const { phone } = await restartAfter(performAction);
+
+    expect(phone.output.playback).toBeNull();
+  });
+});
+
 describe('without the notification permission', () => {
   const createDeniedApp = (isForeground) =>
     createPairedApp({ phone: { allowsNotifications: false, isForeground } });

@@ -264,13 +264,38 @@ describe('a server whose address fails', () => {
     expect(companion.handshakes).toHaveLength(1);
     expect(getStatus().state).toBe('live');
   });
+});
 
-  it('moves if the backend itself is unreachable', async () => {
+describe('a server with an address, during a backend outage', () => {
+  it('moves to the companion socket', async () => {
     const { backend, advanceTime, getStatus } = await createPairedApp();
 
     backend.setReachable(false);
-    await advanceTime(THREE_ATTEMPTS_MS);
+    await advanceTime(6 * SECOND_MS);
 
     expect(getStatus().state).toBe('live');
+  });
+
+  it('returns to the backend within a minute of its recovery', async () => {
+    const { backend, game, server, advanceTime } = await createPairedApp();
+    backend.setReachable(false);
+    await advanceTime(10 * SECOND_MS);
+
+    backend.setReachable(true);
+    await advanceTime(MINUTE_MS);
+
+    expect(backend.account.servers.get(server.id).session).not.toBeNull();
+    expect(game.sockets.size).toBe(1);
+  });
+
+  it('keeps one companion socket while the backend only returns briefly', async () => {
+    const { backend, companion, advanceTime } = await createPairedApp();
+
+    for (const isReachable of [false, true, false, true]) {
+      backend.setReachable(isReachable);
+      await advanceTime(10 * SECOND_MS);
+    }
+
+    expect(companion.handshakes).toHaveLength(1);
   });
 });

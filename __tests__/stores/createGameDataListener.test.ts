@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../src/utils/durations';
 import { createPairedApp } from '../../test/createTestApp';
 import { MAP_SIZE, WIPE_TIME } from '../../test/factories';
 
@@ -36,11 +37,11 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
   });
 
   it('does not alert again after a restart for an alarm that stays on', async () => {
-    const { game, device, waitUntilIdle, restartApp } = await createPairedApp({
+    const { game, device, advanceTime, restartApp } = await createPairedApp({
       route,
     });
     game.updateEntity(device.entityId, { value: true });
-    await waitUntilIdle();
+    await advanceTime(5 * MINUTE_MS);
 
     const { notifier } = await restartApp();
 

@@ -36,6 +36,17 @@ describe('a raid notification', () => {
     ]);
   });
 
+  it('does not resume the sound when its Silence starts the app', async () => {
+    const { notification, ...firstRun } = await createRingingApp();
+    firstRun.appProcess.kill();
+    const { phone } = new AppProcess(firstRun, { isForeground: false });
+
+    await phone.notifier.sendInteraction(notification, 'silence');
+    await firstRun.waitUntilIdle();
+
+    expect(phone.output.playback).toBeNull();
+  });
+
   it('opens the raid when its press starts the app', async () => {
     const { notification, ...firstRun } = await createRingingApp();
     firstRun.appProcess.kill();

@@ -1,0 +1,64 @@
+import { MINUTE_MS } from '../../../src/utils/durations';
+import { launchApp } from '../../../test/createTestApp';
+import { PLATFORM_ID } from '../../../test/factories';
+import { MemoryKeyValueStorage } from '../../../test/memoryStorage';
+import { createTestEnvironment } from '../../../test/testEnvironment';
+// Installed apps hold records like these. If one fails to load, add a
+// migration instead of editing the fixture.
+import fixture from '../../fixtures/formatVersion1.json';
+
+async function loadFixture() {
+  const environment = await createTestEnvironment();
+  environment.storage = new MemoryKeyValueStorage(fixture.records);
+  environment.keychain.secret = fixture.keychain;
+  environment.scheduler.skipTime(10 * MINUTE_MS);
+  jest.spyOn(environment.storage, 'getItem');
+  const testApp = await launchApp(environment, {
+    phone: { hasNetwork: false },
+  });
+  const { servers, history, squad, maps, teams, markers } = testApp.stores;
+  await Promise.all([history.loadEvents(), squad.loadMarkers()]);
+  for (const { id } of servers.knownServers) {
+    await Promise.all([
+      maps.loadCachedMap(id),
+      maps.loadGameMarkers(id),
+      teams.loadTeam(id),
+      markers.loadMarkers(id),
+    ]);
+  }
+  await testApp.waitUntilIdle();
+  return testApp;
+}
+
+describe('the records of format version 1', () => {
+  it('are all still read', async () => {
+    const { storage } = await loadFixture();
+
+    expect(storage.getItem.mock.calls.flat()).toEqual(
+      expect.arrayContaining(Object.keys(fixture.records)),
+    );
+  });
+
+  it('are all valid', async () => {
+    const { storage } = await loadFixture();
+
+    expect(
+      [...storage.items.keys()].filter((key) => key.includes('/unreadable')),
+    ).toEqual([]);
+  });
+
+  it("restore the player's data", async () => {
+    const { stores, getEvents } = await loadFixture();
+
+    const [server] = stores.servers.pairedServers;
+    expect(stores.platformId).toBe(PLATFORM_ID);
+    expect(stores.devices.getActiveAlarms(server.id)).toMatchObject([
+      { alarmTitle: 'Roof', muted: true },
+    ]);
+    expect(stores.markers.getMarkers(server.id)).toMatchObject([
+      { label: 'Loot', colour: 3 },
+    ]);
+    expect(stores.alertSettings.settings.soundId).toBe('bell');
+    expect(await getEvents()).toHaveLength(4);
+  });
+});
