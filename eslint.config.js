@@ -72,7 +72,7 @@ module.exports = [
   },
   {
     // MobX's `const Name = observer(function Name() {})` counts as shadowing.
-    files: ['src/**/*.tsx'],
+    files: ['**/*.tsx'],
     rules: { '@typescript-eslint/no-shadow': 'off' },
   },
   {
