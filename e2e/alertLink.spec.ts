@@ -11,6 +11,8 @@ test.beforeEach(({ app }) => app.continueWithoutSteam());
 test('the documented curl command rings the phone', async ({ app }) => {
   const markdown = await readFile(DOCUMENT_URL, 'utf8');
   const [command] = /^curl [^`]*\$ALERT_LINK[^`]*/m.exec(markdown);
+  // The command must address only this test's link.
+  expect(command).not.toContain('://');
   const webhookUrl = await app.copyWebhookUrl();
 
   await promisify(exec)(command, {
