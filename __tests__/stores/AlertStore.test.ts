@@ -70,6 +70,18 @@ describe('a raid alarm', () => {
     expect(notifier.visibleNotifications[0].title).toBe('Roof');
   });
 
+  it('holds a wake lock while it is processed', async () => {
+    const { app, pushChannel } = await createPairedApp();
+    const acquireWakeLock = jest.spyOn(
+      app.services.backgroundService,
+      'acquireWakeLock',
+    );
+
+    await pushChannel.deliverMessage(buildAlarmMessage());
+
+    expect(acquireWakeLock).toHaveBeenCalledTimes(1);
+  });
+
   it('is not interrupted by a sound preview', async () => {
     const { stores, phone, pushChannel } = await createPairedApp();
     await pushChannel.deliverMessage(buildAlarmMessage());

@@ -252,6 +252,18 @@ describe('a server whose address fails', () => {
     },
   );
 
+  it("shows the companion socket's refusal while the address keeps failing", async () => {
+    const { companion, advanceTime, getStatus } = await createFailingApp();
+    companion.handshakeStatus = 429;
+
+    await advanceTime(MINUTE_MS);
+
+    expect(getStatus()).toEqual({
+      state: 'rejected',
+      reason: 'companionRefused',
+    });
+  });
+
   it('moves at once if the backend refuses the address', async () => {
     const { backend, companion, restartApp } = await createPairedApp();
     backend.overrideRoute(

@@ -83,7 +83,8 @@ export class ConnectionStore {
   }
 
   getStatus(server: Server): ConnectionStatus {
-    const reason = this.getRejectionReason(server);
+    const reason =
+      this.getRejectionReason(server) ?? this.getFallbackRejection(server);
     if (!server.isConnectionEnabled) {
       return { state: 'disconnected' };
     }
@@ -148,6 +149,15 @@ export class ConnectionStore {
     return server.rejectionReason === 'playerTokenRefused'
       ? server.rejectionReason
       : null;
+  }
+
+  /** The address is still attempted, but it may never work. */
+  private getFallbackRejection(server: Server): RejectionReason | null {
+    const needsFallback =
+      this.failedAddresses.get(server.id) === server.pairedAt &&
+      server.gameServerId !== null &&
+      this.dependencies.companion.token !== null;
+    return needsFallback ? this.getCompanionRejection(server) : null;
   }
 
   private getCompanionRejection(server: Server): RejectionReason | null {

@@ -16,6 +16,16 @@ it('retries after 2, 4, 8, 16 and then every 30 s', async () => {
   ]);
 });
 
+it('abandons an attempt after 8 s', async () => {
+  const { stores, scheduler } = await createSignedInApp();
+  stores.backend.connect();
+
+  // Unlike `advanceTime` of the app, this lets no response arrive.
+  await scheduler.advanceTime(8 * SECOND_MS);
+
+  expect(stores.backend.status).toBe('unreachable');
+});
+
 it('starts the backoff again after a connection', async () => {
   const { backend, advanceTime } = await createSignedInApp();
   backend.setReachable(false);
