@@ -15,16 +15,6 @@ export function isInsideMap({ x, y }: Position, mapSize: number): boolean {
 }
 
 /** World y increases northward, and pixel y increases downward. */
-export function convertWorldToPixel(
-  { x, y }: Position,
-  { mapSize, width, height, oceanMargin }: MapGeometry,
-): Position {
-  return {
-    x: oceanMargin + (x * (width - 2 * oceanMargin)) / mapSize,
-    y: height - oceanMargin - (y * (height - 2 * oceanMargin)) / mapSize,
-  };
-}
-
 export function convertPixelToWorld(
   { x, y }: Position,
   { mapSize, width, height, oceanMargin }: MapGeometry,
