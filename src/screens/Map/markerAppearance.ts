@@ -47,7 +47,7 @@ const EVENT_ICONS = new Map<string, IconName>([
   ['Travelling Vendor', 'bus-outline'],
 ]);
 
-export interface SymbolAppearance {
+interface SymbolAppearance {
   fillColor: string;
   strokeColor: string;
   glyphColor: string;

@@ -7,7 +7,10 @@ import type { Server } from '../../types/server';
 
 const FOCUS_UNITS_PER_POINT = 2;
 
-/** Applies the route's `focusedPlatformId`. Returns the function that does it. */
+/**
+ * Returns the function that centres `camera` on a team member, and calls it for
+ * the route's `focusedPlatformId`.
+ */
 export function useMemberFocus(server: Server, camera: MapCamera) {
   const { teams, maps, ui } = useStores();
   const navigation = useNavigation<ScreenProps<'Map'>['navigation']>();

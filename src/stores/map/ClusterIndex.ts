@@ -3,7 +3,8 @@ import { MIN_UNITS_PER_POINT } from './camera';
 import type { Bounds } from './camera';
 import type { Position } from '@breachbell/companion';
 
-const CLUSTER_RADIUS_POINTS = 40;
+/** Slightly more than a touch target. */
+const CLUSTER_RADIUS_POINTS = 48;
 
 // Supercluster expects longitudes and latitudes. The map is placed within a few
 // degrees of the equator, where the Mercator projection is almost linear.

@@ -86,10 +86,12 @@ export class MapContentStore {
       return layOutMarkers(entries, unitsPerPoint);
     }
     const draftItem = createDraftItem(draft);
-    const otherEntries = entries.filter(
-      (entry) => !canSymbolsOverlap(entry, draftItem, unitsPerPoint),
-    );
-    return layOutMarkers([draftItem, ...otherEntries], unitsPerPoint);
+    const markers = layOutMarkers([draftItem, ...entries], unitsPerPoint);
+    // Nothing may cover the pin that is being edited.
+    return [
+      ...markers.filter(({ entry }) => entry !== draftItem),
+      ...markers.filter(({ entry }) => entry === draftItem),
+    ];
   }
 
   /** Ignores the empty layout of a screen that is behind another. */

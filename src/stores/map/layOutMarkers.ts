@@ -18,7 +18,7 @@ const MAX_UNLABELED_MONUMENT_UNITS_PER_POINT = 2;
 export type MapEntry = MapItem | Cluster;
 
 /** A rectangle on the screen whose centre is `offsetY` below a position. */
-export interface Box extends Size {
+interface Box extends Size {
   offsetY: number;
 }
 

@@ -6,7 +6,9 @@ import type { MarkerDraft } from '../MarkerStore';
 import type { MemberStatus, TeamMember } from '../TeamStore';
 import type { GameMarker, MapNote, Position } from '@breachbell/companion';
 
-export type MarkerStatus = 'queued' | 'refused' | 'wiped';
+export const DRAFT_ITEM_ID = 'draft';
+
+type MarkerStatus = 'queued' | 'refused' | 'wiped';
 
 interface BaseItem extends Position {
   id: string;
@@ -67,7 +69,7 @@ export function createOwnMarkerItem(
 export function createDraftItem(draft: MarkerDraft): MapItem {
   return {
     kind: 'ownMarker',
-    id: 'draft',
+    id: DRAFT_ITEM_ID,
     x: draft.x,
     y: draft.y,
     title: draft.label.trim() || 'New marker',

@@ -51,7 +51,10 @@ export const MapCanvas = observer(function MapCanvas({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[styles.canvas, { backgroundColor }]}>
-        <Animated.View style={[styles.world, extent, cameraStyle]}>
+        <Animated.View
+          testID="mapWorld"
+          style={[styles.world, extent, cameraStyle]}
+        >
           {imageUri && (
             <TerrainImage
               uri={imageUri}

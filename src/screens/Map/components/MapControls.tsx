@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { IconButton, OverlayIconButton } from '../../../components/IconButton';
@@ -11,6 +11,8 @@ import type { MapScreenStore } from '../../../stores/map/MapScreenStore';
 import type { MapCamera } from '../useMapCamera';
 
 const ZOOM_FACTOR = 2;
+/** In a narrower window, the online count would wrap. */
+const MIN_ONLINE_COUNT_WINDOW_WIDTH = 340;
 
 const TeamButton = observer(function TeamButton({
   store,
@@ -20,7 +22,11 @@ const TeamButton = observer(function TeamButton({
   const navigation = useNavigation();
   const members = useStores().teams.getMembers(store.server);
   const onlineCount = members.filter(({ isOnline }) => isOnline).length;
-  const hasCount = store.connectionState === 'live' && members.length > 1;
+  const { width, fontScale } = useWindowDimensions();
+  const hasCount =
+    store.connectionState === 'live' &&
+    members.length > 1 &&
+    width >= MIN_ONLINE_COUNT_WINDOW_WIDTH * fontScale;
   return (
     <Button
       label={joinParts('Team', hasCount && `${onlineCount} online`)}

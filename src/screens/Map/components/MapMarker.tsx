@@ -3,16 +3,17 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { Touchable } from '../../../components/Touchable';
 import { SYMBOL_BOXES } from '../../../stores/map/layOutMarkers';
-import { getQualifiers } from '../../../stores/map/mapItems';
+import { DRAFT_ITEM_ID, getQualifiers } from '../../../stores/map/mapItems';
 import { SIZE } from '../../../theme';
 import { MarkerLabel } from './MarkerLabel';
 import { ClusterSymbol, ItemSymbol, MonumentDot } from './MarkerSymbol';
 import type { MapEntry, PlacedMarker } from '../../../stores/map/layOutMarkers';
-import type { ComponentProps } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 
 const MOVEMENT_TIMING = { duration: 900 };
 /** Contains the touch target of a pin, which is above its position. */
@@ -22,8 +23,7 @@ interface MapMarkerProps extends PlacedMarker {
   left: number;
   top: number;
   isStale: boolean;
-  /** Cancels the camera's zoom. */
-  constantSizeStyle: ComponentProps<typeof Animated.View>['style'];
+  unitsPerPoint: SharedValue<number>;
   onPress: (entry: MapEntry) => void;
 }
 
@@ -31,6 +31,12 @@ function getAccessibleName(entry: MapEntry): string {
   return entry.kind === 'cluster'
     ? `${entry.itemCount} markers`
     : [entry.title, ...getQualifiers(entry)].join(', ');
+}
+
+function isEntryGrey(entry: MapEntry, isStale: boolean): boolean {
+  const status = entry.kind === 'cluster' ? null : entry.status;
+  const isNewerThanCache = status === 'queued' || entry.id === DRAFT_ITEM_ID;
+  return status === 'wiped' || (isStale && !isNewerThanCache);
 }
 
 function renderSymbol(entry: MapEntry, isGrey: boolean) {
@@ -51,40 +57,41 @@ export const MapMarker = memo(function MapMarker({
   left,
   top,
   isStale,
-  constantSizeStyle,
+  unitsPerPoint,
   onPress,
 }: MapMarkerProps) {
-  const status = entry.kind === 'cluster' ? null : entry.status;
-  // A queued marker is newer than the cached map around it.
-  const isGrey = status === 'wiped' || (isStale && status !== 'queued');
+  const isGrey = isEntryGrey(entry, isStale);
   const { offsetY } = SYMBOL_BOXES[entry.kind];
-  const positionStyle = useAnimatedStyle(() => ({
+  const animatedLeft = useDerivedValue(() => withTiming(left, MOVEMENT_TIMING));
+  const animatedTop = useDerivedValue(() => withTiming(top, MOVEMENT_TIMING));
+  // The scale cancels the camera's. It belongs on the outermost view, because a
+  // phone misses touches on a child that an animation has made overflow.
+  const anchorStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(left, MOVEMENT_TIMING) },
-      { translateY: withTiming(top, MOVEMENT_TIMING) },
+      { translateX: animatedLeft.get() },
+      { translateY: animatedTop.get() },
+      { scale: unitsPerPoint.get() },
     ],
   }));
 
   return (
-    <Animated.View style={[styles.anchor, positionStyle]}>
-      <Animated.View style={[styles.content, constantSizeStyle]}>
-        <Touchable
-          testID="mapMarker"
-          aria-label={getAccessibleName(entry)}
-          onPress={() => onPress(entry)}
-          style={[styles.touchTarget, { top: offsetY }]}
-        >
-          {renderSymbol(entry, isGrey)}
-          {label && (
-            <MarkerLabel
-              label={label}
-              offsetY={label.offsetY - offsetY}
-              isOutlined={entry.kind === 'monument'}
-              isGrey={isGrey}
-            />
-          )}
-        </Touchable>
-      </Animated.View>
+    <Animated.View style={[styles.anchor, anchorStyle]}>
+      <Touchable
+        testID="mapMarker"
+        aria-label={getAccessibleName(entry)}
+        onPress={() => onPress(entry)}
+        style={[styles.touchTarget, { top: offsetY }]}
+      >
+        {renderSymbol(entry, isGrey)}
+        {label && (
+          <MarkerLabel
+            label={label}
+            offsetY={label.offsetY - offsetY}
+            isOutlined={entry.kind === 'monument'}
+            isGrey={isGrey}
+          />
+        )}
+      </Touchable>
     </Animated.View>
   );
 }, compareStructural);
@@ -94,9 +101,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: -ANCHOR_SIZE / 2,
     top: -ANCHOR_SIZE / 2,
-    pointerEvents: 'box-none',
-  },
-  content: {
     width: ANCHOR_SIZE,
     height: ANCHOR_SIZE,
     alignItems: 'center',

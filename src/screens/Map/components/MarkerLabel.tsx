@@ -26,7 +26,11 @@ export function MarkerLabel({
   const origin = { x: width / 2, y: BASELINE_OFFSET };
   const transform = [{ translateY: offsetY }];
   return (
-    <View testID="mapLabel" style={[styles.box, { width, height, transform }]}>
+    <View
+      aria-hidden
+      testID="mapLabel"
+      style={[styles.box, { width, height, transform }]}
+    >
       {isOutlined ? (
         <Svg width={width} height={height}>
           <G
@@ -61,7 +65,11 @@ export function MarkerLabel({
 }
 
 const styles = StyleSheet.create({
-  box: { position: 'absolute', alignItems: 'center' },
+  box: {
+    position: 'absolute',
+    alignItems: 'center',
+    pointerEvents: 'box-only',
+  },
   text: {
     paddingHorizontal: LABEL_PADDING,
     borderRadius: 6,

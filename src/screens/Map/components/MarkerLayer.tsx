@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
-import { useAnimatedStyle } from 'react-native-reanimated';
 import { MapMarker } from './MapMarker';
 import type { MapEntry } from '../../../stores/map/layOutMarkers';
 import type { MapScreenStore } from '../../../stores/map/MapScreenStore';
@@ -17,9 +16,6 @@ export const MarkerLayer = observer(function MarkerLayer({
 }: MarkerLayerProps) {
   const { unitsPerPoint, animateCamera } = camera;
   const { extent, mapSize } = camera.limits;
-  const constantSizeStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: unitsPerPoint.get() }],
-  }));
 
   const openEntry = useCallback(
     (entry: MapEntry) => {
@@ -41,7 +37,7 @@ export const MarkerLayer = observer(function MarkerLayer({
       left={(extent.width - mapSize) / 2 + entry.x}
       top={(extent.height + mapSize) / 2 - entry.y}
       isStale={store.isStale}
-      constantSizeStyle={constantSizeStyle}
+      unitsPerPoint={unitsPerPoint}
       onPress={openEntry}
     />
   ));
