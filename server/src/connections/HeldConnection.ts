@@ -102,7 +102,7 @@ export class HeldConnection {
     }
     const { gameServer, devices } = this.settings;
     const device = devices.find((candidate) => candidate.entityId === entityId);
-    void this.services.eventWriter.writeEvent(
+    const delivery = this.services.eventWriter.writeEvent(
       createAlarmEvent(this.row.accountId, 'connection', {
         kind: 'live',
         gameServer,
@@ -112,6 +112,7 @@ export class HeldConnection {
         occurredAt,
       }),
     );
+    void this.forwarder.deferDevice(entityId, delivery);
   }
 
   private storeValue({ entityId, value }: DeviceState): void {

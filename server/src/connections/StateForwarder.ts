@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { selectPhone } from '../realtime/phones';
 import type { ConnectionRow } from './leaseQueries';
 import type { SocketServer } from '../realtime/types';
@@ -27,6 +28,7 @@ export class StateForwarder {
   private readonly accountId: string;
   private readonly serverId: string;
   private readonly devices = new Map<string, DeviceState>();
+  private readonly deferredEntityIds = new Set<string>();
   private status: ConnectionStatus;
   private info: ServerInfo | null = null;
   private team: CacheEntry<Team> | null = null;
@@ -51,8 +53,7 @@ export class StateForwarder {
     });
     session.on('device', (device) => {
       this.devices.set(device.entityId, device);
-      // Deferred, so that the write of this change's alarm starts first.
-      setImmediate(() => this.phone.emit('device', { serverId, device }));
+      this.sendDevice(device.entityId);
     });
     session.on('team', (value) => {
       this.team = { value, expiresAt: Date.now() + TEAM_LIFETIME_MS };
@@ -96,6 +97,26 @@ export class StateForwarder {
       if (!entityIds.has(entityId)) {
         this.devices.delete(entityId);
       }
+    }
+  }
+
+  /** Withholds a device's state until `alarmDelivery`, which is more urgent. */
+  async deferDevice(
+    entityId: string,
+    alarmDelivery: Promise<void>,
+  ): Promise<void> {
+    this.deferredEntityIds.add(entityId);
+    await alarmDelivery;
+    // Lets the write of the next batch of alarms start first.
+    await setImmediate();
+    this.deferredEntityIds.delete(entityId);
+    this.sendDevice(entityId);
+  }
+
+  private sendDevice(entityId: string): void {
+    const device = this.devices.get(entityId);
+    if (device && !this.deferredEntityIds.has(entityId)) {
+      this.phone.emit('device', { serverId: this.serverId, device });
     }
   }
 

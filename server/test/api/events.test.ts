@@ -39,6 +39,16 @@ it('sends a live alarm with its device and game server', async () => {
   });
 });
 
+it("sends an alarm before its device's new state", async () => {
+  const { game, phone } = await createLivePlayer(backend);
+  const eventNames = [];
+  phone.socket.onAny((name) => eventNames.push(name));
+
+  game.updateDevice(ALARM_ID, { value: true });
+
+  await expect.poll(() => eventNames.slice(0, 2)).toEqual(['alarm', 'device']);
+});
+
 it("sends a muted device's alarm, which the phone needs for History", async () => {
   const { game, player, server, phone } = await createLivePlayer(backend);
   await saveDevice(player, server, { entityId: ALARM_ID, muted: true });

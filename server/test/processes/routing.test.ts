@@ -53,12 +53,21 @@ it('delivers an alarm to a phone on another process', async () => {
 });
 
 it('delivers device changes to a phone on another process in order', async () => {
-  triggerAlarm(game);
-  triggerAlarm(game);
+  const listValues = () =>
+    phone.received.device
+      .filter(({ device }) => device.entityId === SWITCH_ID)
+      .map(({ device }) => device.value);
+  await saveDevice(ownerClient, server, {
+    entityId: SWITCH_ID,
+    type: 'switch',
+  });
+  await expect.poll(listValues).toEqual([false]);
 
-  await expect
-    .poll(() => phone.received.device.map(({ device }) => device.value))
-    .toEqual([false, true, false, true, false]);
+  for (const value of [true, false, true]) {
+    game.updateDevice(SWITCH_ID, { value });
+  }
+
+  await expect.poll(listValues).toEqual([false, true, false, true]);
 });
 
 it('delivers a pairing to a phone on another process', async () => {
