@@ -161,6 +161,17 @@ describe('the companion socket', () => {
     ]);
   });
 
+  it('is replaced when an iPhone returns to the foreground', async () => {
+    const { phone, companion } = await createPairedApp({
+      route: 'companion',
+      phone: { isIphone: true, isForeground: false },
+    });
+
+    phone.updateSettings({ isForeground: true });
+
+    expect(companion.handshakes).toHaveLength(2);
+  });
+
   it('alerts while the backend is down', async () => {
     const { phone, backend, game, device, advanceTime } = await createPairedApp(
       { route: 'companion' },

@@ -94,6 +94,24 @@ describe('requests', () => {
     },
   );
 
+  it('name the limit for a 51st server', async () => {
+    const { stores } = await createSignedInApp({
+      phone: { hasNetwork: false },
+    });
+    for (let port = 1; port <= 50; port += 1) {
+      const gameServer = { ...GAME_SERVERS.backend, gameServerId: null, port };
+      stores.pairings.acceptRequest(
+        buildPairingMessage({ gameServer }).payload,
+      );
+    }
+
+    const message = stores.pairings.getLimitMessage(
+      buildPairingMessage().payload,
+    );
+
+    expect(message).toContain('up to 50 servers');
+  });
+
   it('supply the newest token when the older server request is accepted', async () => {
     const { stores, pushChannel } = await createSignedInApp();
     await pushChannel.deliverMessage(

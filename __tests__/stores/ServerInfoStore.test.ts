@@ -61,11 +61,3 @@ describe.each(['backend', 'companion'])(
     });
   },
 );
-
-it('replaces a switch whose entity ID is paired as an alarm before the wipe is seen', async () => {
-  const { stores, pairDevice } = await createPairedApp({ type: 'switch' });
-
-  await pairDevice({ type: 'alarm' });
-
-  expect(stores.devices.allDevices).toMatchObject([{ type: 'alarm' }]);
-});

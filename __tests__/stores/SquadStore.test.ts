@@ -185,6 +185,16 @@ describe('responses', () => {
 describe('"Ring again"', () => {
   const RESEND = { ...SQUAD_ALARM, isResend: true };
 
+  it("is requested for the squad's raid", async () => {
+    const { stores, backend } = await createSquadApp();
+
+    await stores.squad.resendAlert({ id: 'raid-7' });
+
+    expect(backend.getRequests('POST /squad/raids/raid-7/resend')).toHaveLength(
+      1,
+    );
+  });
+
   it('rings a silenced phone without another event', async () => {
     const { phone, backend, raids, raid, getEvents } = await startSquadRaid();
     raids.silenceRaid(raid.id);
