@@ -22,7 +22,26 @@ declare global {
   }
 }
 
+const LONG_PRESS_DURATION_MS = 400;
+
+/** Emulated touch sends a click after a long press, which a phone does not. */
+function suppressLongPressClicks(): void {
+  let touchStartTime = 0;
+  window.addEventListener('touchstart', ({ timeStamp }) => {
+    touchStartTime = timeStamp;
+  });
+  window.addEventListener('touchend', (event) => {
+    if (
+      event.timeStamp - touchStartTime > LONG_PRESS_DURATION_MS &&
+      event.cancelable
+    ) {
+      event.preventDefault();
+    }
+  });
+}
+
 export function startPreviewApp() {
+  suppressLongPressClicks();
   const phone = createBrowserPhone();
   const app = startApp({
     ...phone.createServices(),

@@ -13,10 +13,15 @@ interface SheetProps {
   children: ReactNode;
   /** Called on a swipe down, a backdrop press and Android's back button. */
   onClose: () => void;
+  backdropOpacity?: number;
 }
 
 /** A controlled wrapper around the imperative `ActionSheet`. */
-export function ModalSheet({ children, onClose }: SheetProps) {
+export function ModalSheet({
+  children,
+  onClose,
+  backdropOpacity = 0.55,
+}: SheetProps) {
   const { colors } = useTheme();
   // `ActionSheet` keeps its position when a foldable's window is resized.
   const { width: windowWidth } = useWindowDimensions();
@@ -44,7 +49,7 @@ export function ModalSheet({ children, onClose }: SheetProps) {
       ref={sheetRef}
       gestureEnabled
       disableElevation
-      defaultOverlayOpacity={0.55}
+      defaultOverlayOpacity={backdropOpacity}
       containerStyle={[styles.sheet, { backgroundColor: colors.surface }]}
       indicatorStyle={[styles.indicator, { backgroundColor: colors.border }]}
       backdropProps={{ role: 'button', 'aria-label': 'Close sheet' }}
@@ -68,11 +73,11 @@ export function ModalSheet({ children, onClose }: SheetProps) {
  * A sheet that belongs to a screen. It hides while another screen is in front,
  * so that it cannot cover the Raid screen.
  */
-export function BottomSheet({ children, onClose }: SheetProps) {
+export function BottomSheet({ children, ...sheetProps }: SheetProps) {
   const { ui } = useAppStore();
   const isOpen = useIsFocused() && Boolean(children);
   useEffect(() => (isOpen ? ui.registerOpenSheet() : undefined), [isOpen, ui]);
-  return <ModalSheet onClose={onClose}>{isOpen && children}</ModalSheet>;
+  return <ModalSheet {...sheetProps}>{isOpen && children}</ModalSheet>;
 }
 
 const styles = StyleSheet.create({

@@ -93,12 +93,18 @@ export const MARKER_COLORS = [
 
 const OWN_PLAYER_COLOR = MARKER_COLORS[7].value;
 const TEAMMATE_COLORS = MARKER_COLORS.slice(1, 7);
+const HASH_MULTIPLIER = 33;
+const HASH_MODULUS = 101;
 
 /** Returns a colour that is the same for one `name` on every screen. */
 export function getPlayerColor(name: string, isSelf: boolean): string {
   const hash = name
     .split('')
-    .reduce((sum, character) => sum + character.charCodeAt(0), name.length);
+    .reduce(
+      (sum, character) =>
+        (sum * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS,
+      0,
+    );
   const color = TEAMMATE_COLORS[hash % TEAMMATE_COLORS.length];
   return isSelf || !color ? OWN_PLAYER_COLOR : color.value;
 }

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useDeferredValue } from 'react';
 import { TabHeader } from '../../components/Header';
 import { PairingCheckButton } from '../../components/PairingCheckButton';
 import { ScrollScreen } from '../../components/Screen';
@@ -11,8 +12,12 @@ import { ServerCard } from './components/ServerCard';
 import { StatusBanners } from './components/StatusBanners';
 import { UnpairedServers } from './components/UnpairedServers';
 
+/** Fills the screen. The cards below it render in a second, deferred pass. */
+const INITIAL_CARD_COUNT = 6;
+
 export const ServersScreen = observer(function ServersScreen() {
   const { servers, companion, squad, backend } = useStores();
+  const cardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
   const hasServers = servers.pairedServers.length > 0;
   const hasGameSignIn = companion.token !== null;
   // A new player's only next step is to pair, which the guide already says.
@@ -28,7 +33,7 @@ export const ServersScreen = observer(function ServersScreen() {
       {!isAwaitingFirstPairing && <ReadinessCard />}
       {hasServers && (
         <Section title="Paired servers">
-          {servers.pairedServers.map((server) => (
+          {servers.pairedServers.slice(0, cardCount).map((server) => (
             <ServerCard key={server.id} server={server} />
           ))}
         </Section>
