@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Confirmation } from '../../../components/Confirmation';
 import { useStores } from '../../../hooks/useStores';
@@ -8,6 +9,9 @@ import { ItemDetails } from './ItemDetails';
 import { LayerList } from './LayerList';
 import { MarkerEditor } from './MarkerEditor';
 import type { MapScreenStore } from '../../../stores/map/MapScreenStore';
+
+/** The map behind the sheet shows what the sheet is about. */
+const BACKDROP_OPACITY = 0.15;
 
 interface MapSheetProps {
   store: MapScreenStore;
@@ -21,6 +25,15 @@ export const MapSheet = observer(function MapSheet({
 }: MapSheetProps) {
   const { markers } = useStores();
   const { sheet, server, selectedItems } = store;
+  const isSelectionEmpty =
+    sheet?.type === 'selection' && selectedItems.length === 0;
+
+  // Otherwise the sheet would open by itself if a removed item returned.
+  useEffect(() => {
+    if (isSelectionEmpty) {
+      store.setSheet(null);
+    }
+  }, [isSelectionEmpty, store]);
 
   function renderSelection() {
     const [firstItem] = selectedItems;
@@ -69,7 +82,10 @@ export const MapSheet = observer(function MapSheet({
   }
 
   return (
-    <BottomSheet onClose={() => store.requestSheetClose()}>
+    <BottomSheet
+      backdropOpacity={BACKDROP_OPACITY}
+      onClose={() => store.requestSheetClose()}
+    >
       {renderContent()}
     </BottomSheet>
   );
