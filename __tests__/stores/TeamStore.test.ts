@@ -5,16 +5,10 @@ import {
   buildPlayerMarker,
   createMapApp,
   MOSS_ID,
+  respondWithMoss,
 } from './map/support';
 
 const TEAM_INTERVAL_MS = 30 * SECOND_MS;
-
-function respondWithMoss(overrides) {
-  const moss = buildMember({ steamId: MOSS_ID, name: 'Moss', ...overrides });
-  return () => ({
-    teamInfo: { leaderSteamId: MOSS_ID, members: [moss, buildMember()] },
-  });
-}
 
 it('lists the player first and marks the leader', async () => {
   const { stores, server } = await createMapApp({

@@ -24,6 +24,14 @@ export function buildMember(overrides) {
   return { steamId: PLATFORM_ID, name: 'Rook', ...state, ...overrides };
 }
 
+/** A `getTeamInfo` responder for the player and their leader, Moss. */
+export function respondWithMoss(overrides) {
+  const moss = buildMember({ steamId: MOSS_ID, name: 'Moss', ...overrides });
+  return () => ({
+    teamInfo: { leaderSteamId: MOSS_ID, members: [moss, buildMember()] },
+  });
+}
+
 export function buildPlayerMarker(overrides) {
   return {
     id: 1,

@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../../src/utils/durations';
+import {
+  buildMember,
+  createMapApp,
+  respondWithMoss,
+} from '../../stores/map/support';
+import { renderApp } from '../support/renderApp';
+
+function openTeam(testApp) {
+  return renderApp(testApp, testApp.server.name, 'Team');
+}
+
+it.each([
+  [
+    'a team of one',
+    { teamInfo: { leaderSteamId: '0', members: [buildMember()] } },
+  ],
+  ['the error no_team', { error: { error: 'no_team' } }],
+])('shows the solo state for %s', async (_, response) => {
+  await openTeam(await createMapApp({ getTeamInfo: () => response }));
+
+  expect(screen.getByText("You're playing solo.")).toBeVisible();
+});
+
+it('shows the time since the phone saw an offline member online', async () => {
+  const testApp = await createMapApp({ getTeamInfo: respondWithMoss() });
+  testApp.game.responders.getTeamInfo = respondWithMoss({ isOnline: false });
+  await testApp.advanceTime(MINUTE_MS);
+
+  await openTeam(testApp);
+
+  expect(screen.getByText('G17 · Leader · Last seen 1 min ago')).toBeVisible();
+});
+
+it('gives a member at sea no grid cell', async () => {
+  await openTeam(
+    await createMapApp({ getTeamInfo: respondWithMoss({ x: -350 }) }),
+  );
+
+  expect(screen.getByText('Off the grid · Leader')).toBeVisible();
+});
+
+it('shows skeletons until the first team arrives', async () => {
+  await openTeam(await createMapApp({ getTeamInfo: () => null }));
+
+  expect(screen.getByRole('progressbar')).toBeVisible();
+});
+
+it('says that no team is saved when offline', async () => {
+  const testApp = await createMapApp({ getTeamInfo: () => null });
+  testApp.phone.updateSettings({ hasNetwork: false });
+
+  await openTeam(testApp);
+
+  expect(screen.getByText('No saved team yet.')).toBeVisible();
+});
