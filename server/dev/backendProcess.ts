@@ -7,6 +7,9 @@ import type { Readable } from 'node:stream';
 
 const BUNDLE_PATH = fileURLToPath(new URL('../build/main.js', import.meta.url));
 
+// The same as in `npm start`.
+const NODE_FLAGS = ['--heap-growing-percent=50'];
+
 export interface ServerProcess {
   url: string;
   pid: number;
@@ -31,7 +34,7 @@ export async function spawnServer(
   scriptPath: string,
   environment: NodeJS.ProcessEnv,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [scriptPath], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, scriptPath], {
     env: { ...process.env, PORT: '0', LOG_LEVEL: 'info', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -14,6 +14,7 @@ import { createServices } from './services';
 import { startTasks } from './tasks';
 import { Cipher } from './utils/Cipher';
 import { listenOnPort } from './utils/listenOnPort';
+import { trackSockets } from './utils/trackSockets';
 import type { Config } from './config';
 import type { AddressPolicy } from './connections/addressPolicy';
 import type { MiddlewareHandler } from 'hono';
@@ -22,7 +23,7 @@ import type { Logger } from 'pino';
 const POOL_SIZE = 10;
 // Longer than the 60 s for which reverse proxies reuse an idle connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
+const REQUEST_GRACE_PERIOD_MS = 2_000;
 
 interface BackendOptions {
   config: Config;
@@ -74,6 +75,7 @@ export async function startBackend({
       app.fetch(request, { ...bindings, services }),
     ),
   );
+  const sockets = trackSockets(httpServer);
   io.attach(httpServer);
   const port = await listenOnPort(httpServer, config.HOST, config.PORT);
   const stopTasks = startTasks(services);
@@ -82,14 +84,14 @@ export async function startBackend({
   async function stop(): Promise<void> {
     await stopTasks();
     await services.connectionManager.releaseConnections();
-    // Closing Socket.IO closes the HTTP server, which waits for its
-    // connections.
-    const timer = setInterval(
-      () => httpServer.closeIdleConnections(),
-      IDLE_CONNECTION_CHECK_INTERVAL_MS,
+    // Closing Socket.IO closes the HTTP server, which waits for every socket,
+    // even an unused or half-open one.
+    const timer = setTimeout(
+      () => sockets.forEach((socket) => socket.destroy()),
+      REQUEST_GRACE_PERIOD_MS,
     );
     await closeSocketServer();
-    clearInterval(timer);
+    clearTimeout(timer);
     await services.eventWriter.close();
     await services.shareWorker.waitUntilIdle();
     await services.eventDelivery.flushAcknowledgements();

@@ -1,4 +1,7 @@
-import { expect, it } from 'vitest';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { expect, it, onTestFinished } from 'vitest';
+import { WebSocket } from 'ws';
 import { createTestDatabase, startBackendProcess } from '../support/backend';
 import {
   ALARM_ID,
@@ -37,6 +40,23 @@ it('hands a connection over on a graceful stop, without waiting for the lease', 
   expect(await phone.waitForEvent('alarm')).toMatchObject({
     entityId: ALARM_ID,
   });
+});
+
+it('stops gracefully despite an unused connection and a half-open socket', async () => {
+  const backend = await startBackendProcess(await createTestDatabase());
+  const { host, hostname, port } = new URL(backend.url);
+  const unusedConnection = connect(Number(port), hostname);
+  const halfOpenSocket = new WebSocket(
+    `ws://${host}/socket.io/?EIO=4&transport=websocket`,
+  );
+  onTestFinished(() => halfOpenSocket.terminate());
+  await Promise.all([
+    once(unusedConnection, 'connect'),
+    once(halfOpenSocket, 'open'),
+  ]);
+  halfOpenSocket.pause();
+
+  expect(await backend.stop('SIGTERM')).toBe(0);
 });
 
 it('takes over after a crash and raises the alarm that was triggered meanwhile', async () => {
