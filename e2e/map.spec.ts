@@ -62,6 +62,22 @@ test.describe('on a live map', () => {
     }
   });
 
+  test('a marker beside teammates can be tapped', async ({ app }) => {
+    await app.page.evaluate(() => {
+      const { markers, servers } = window.preview.app.account;
+      const draft = { id: null, label: 'Base', colour: 0, icon: 0 };
+      markers.saveMarker(servers.pairedServers[0], {
+        ...draft,
+        x: 2200,
+        y: 2150,
+      });
+    });
+
+    await tapMarker(app, 'Base');
+
+    await expect(app.getButton('Edit marker')).toBeVisible();
+  });
+
   test('a teammate moves', async ({ app }) => {
     const getBox = () => app.getButton('Moss').boundingBox();
     const initialBox = await getBox();

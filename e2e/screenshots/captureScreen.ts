@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { findInaccessibleControls, setTextScale } from './layoutChecks';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
-const ANIMATION_DURATION_MS = 600;
+const ANIMATION_DURATION_MS = 1_000;
 
 const DEFAULT_VARIANT = {
   name: 'dark',

@@ -23,8 +23,9 @@ export function ModalSheet({
   backdropOpacity = 0.55,
 }: SheetProps) {
   const { colors } = useTheme();
-  // `ActionSheet` keeps its position when a foldable's window is resized.
-  const { width: windowWidth } = useWindowDimensions();
+  // `ActionSheet` keeps its position when split screen resizes the window.
+  const { width, height } = useWindowDimensions();
+  const windowSize = `${width}x${height}`;
   const sheetRef = useRef<ActionSheetRef>(null);
   const isOpen = Boolean(children);
   // The last children stay mounted during the closing animation.
@@ -41,11 +42,11 @@ export function ModalSheet({
     } else if (sheetRef.current?.isOpen()) {
       sheetRef.current.hide();
     }
-  }, [isOpen, closeCount, windowWidth]);
+  }, [isOpen, closeCount, windowSize]);
 
   return (
     <ActionSheet
-      key={windowWidth}
+      key={windowSize}
       ref={sheetRef}
       gestureEnabled
       disableElevation

@@ -16,8 +16,6 @@ import type { MapEntry, PlacedMarker } from '../../../stores/map/layOutMarkers';
 import type { SharedValue } from 'react-native-reanimated';
 
 const MOVEMENT_TIMING = { duration: 900 };
-/** Contains the touch target of a pin, which is above its position. */
-const ANCHOR_SIZE = 2 * SIZE.touchTarget;
 
 interface MapMarkerProps extends PlacedMarker {
   left: number;
@@ -71,6 +69,7 @@ export const MapMarker = memo(function MapMarker({
       { translateX: animatedLeft.get() },
       { translateY: animatedTop.get() },
       { scale: unitsPerPoint.get() },
+      { translateY: offsetY },
     ],
   }));
 
@@ -80,7 +79,7 @@ export const MapMarker = memo(function MapMarker({
         testID="mapMarker"
         aria-label={getAccessibleName(entry)}
         onPress={() => onPress(entry)}
-        style={[styles.touchTarget, { top: offsetY }]}
+        style={styles.touchTarget}
       >
         {renderSymbol(entry, isGrey)}
         {label && (
@@ -99,13 +98,8 @@ export const MapMarker = memo(function MapMarker({
 const styles = StyleSheet.create({
   anchor: {
     position: 'absolute',
-    left: -ANCHOR_SIZE / 2,
-    top: -ANCHOR_SIZE / 2,
-    width: ANCHOR_SIZE,
-    height: ANCHOR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-none',
+    left: -SIZE.touchTarget / 2,
+    top: -SIZE.touchTarget / 2,
   },
   touchTarget: {
     width: SIZE.touchTarget,

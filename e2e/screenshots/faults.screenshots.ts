@@ -1,0 +1,52 @@
+import { expect, test } from '../support/fixtures';
+import { PHONE_HELD_SERVER } from '../support/Simulator';
+import { captureScreen } from './captureScreen';
+
+test('refusals by Facepunch', async ({ app, simulator }) => {
+  await app.setUpAlarm(PHONE_HELD_SERVER);
+  await app.pressRow(PHONE_HELD_SERVER.name);
+  await simulator.sendControl('account/expire-token');
+  await expect(app.getButton('Sign in again')).toBeVisible();
+  await captureScreen(app, 'server-sign-in-expired');
+  await app.pressButton('Sign in again');
+  await app.completeSteamLogin('Rook');
+  await app.expectState('Live');
+  await simulator.sendControl('account/lock');
+  await expect(app.getButton('Get alerts from your squad')).toBeVisible();
+  await captureScreen(app, 'server-account-locked');
+  await app.goBack();
+  await app.openTab('Account');
+  await app.pressButton('Renew');
+  await captureScreen(app, 'sign-in-locked');
+});
+
+test('damaged storage and a rendering error', async ({ app }) => {
+  await app.setUpAlarm(PHONE_HELD_SERVER);
+  await app.page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.includes('/history/'))
+      .forEach((key) => localStorage.setItem(key, '{"events":[')),
+  );
+  await app.launch();
+  await expect(app.getText('Some saved data was damaged')).toBeVisible();
+  await captureScreen(app, 'servers-damaged-data');
+  await app.page.evaluate(() => {
+    // React logs the error that this scenario injects.
+    console.error = () => {};
+    window.preview.app.services.system.uses24HourClock = () => {
+      throw new Error('Injected rendering error');
+    };
+  });
+  await expect(app.getButton('Reload')).toBeVisible();
+  await captureScreen(app, 'recovery');
+});
+
+test('iPhone', async ({ app }) => {
+  await app.page.evaluate(() =>
+    localStorage.setItem('phoneSettings', '{"isIphone":true}'),
+  );
+  await app.launch();
+  await app.signIn();
+  await app.openTab('Alerts');
+  await captureScreen(app, 'alerts-iphone');
+});
