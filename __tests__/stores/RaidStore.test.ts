@@ -161,6 +161,35 @@ describe('the sound', () => {
   });
 });
 
+describe("the sound of another server's raid", () => {
+  async function startTwoRaids() {
+    const testApp = await startRaid();
+    await testApp.raiseAlarmAfter(MINUTE_MS, {
+      gameServer: GAME_SERVERS.other,
+    });
+    return testApp;
+  }
+
+  it.each(['press', 'dismiss', 'confirmed', 'unavailable', 'falseAlarm'])(
+    "continues after %s on the first raid's notification",
+    async (action) => {
+      const { phone, notifier } = await startTwoRaids();
+
+      await notifier.sendInteraction(notifier.visibleNotifications[0], action);
+
+      expect(phone.output.playback).not.toBeNull();
+    },
+  );
+
+  it('stops when the first raid is silenced', async () => {
+    const { phone, raids, raid } = await startTwoRaids();
+
+    raids.silenceRaid(raid.id);
+
+    expect(phone.output.playback).toBeNull();
+  });
+});
+
 describe('"False alarm"', () => {
   it('closes the raid', async () => {
     const { raids, raid } = await startRaid();

@@ -165,13 +165,15 @@ export class AlertStore {
     }
   }
 
-  cancelRaidNotifications(raidId: string): void {
+  /** The playback of another raid continues. */
+  stopRaidAlerts(raidId: string): void {
+    const isForRaid = ({ target }: AlertContent) =>
+      target.type === 'raid' && target.raidId === raidId;
+    if (this.playingAlert && isForRaid(this.playingAlert)) {
+      this.stopPlayback();
+    }
     this.cancelNotifications(
-      this.displayedAlerts
-        .filter(
-          ({ target }) => target.type === 'raid' && target.raidId === raidId,
-        )
-        .map(({ id }) => id),
+      this.displayedAlerts.filter(isForRaid).map(({ id }) => id),
     );
   }
 

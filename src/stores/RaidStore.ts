@@ -107,14 +107,14 @@ export class RaidStore {
     }
   }
 
-  /** Ends the current alert. The raid's next alarm starts another. */
+  /** Ends the raid's current alert. Its next alarm starts another. */
   stopAlert(raidId: string): void {
-    const { alerts } = this.dependencies;
-    alerts.stopPlayback();
-    alerts.cancelRaidNotifications(raidId);
+    this.dependencies.alerts.stopRaidAlerts(raidId);
   }
 
+  /** Unlike `stopAlert`, it also stops the playback of another raid. */
   silenceRaid(raidId: string): void {
+    this.dependencies.alerts.stopPlayback();
     this.stopAlert(raidId);
     const silencedAt = this.dependencies.scheduler.getTime();
     this.updateRaid(raidId, { silencedAt });
