@@ -203,6 +203,19 @@ describe("an alarm's server", () => {
     expect(notifier.displayedNotifications).toHaveLength(1);
   });
 
+  it('is not a declined server just because neither has a name', async () => {
+    const { stores, pushChannel, notifier } = await createSignedInApp();
+    stores.servers.declineServer({ ...GAME_SERVERS.other, name: '' });
+
+    await pushChannel.deliverMessage(
+      buildAlarmMessage({
+        gameServer: { gameServerId: null, ip: null, port: null, name: '' },
+      }),
+    );
+
+    expect(notifier.displayedNotifications).toHaveLength(1);
+  });
+
   it('becomes "Unnamed server" beyond 200 unpaired servers', async () => {
     const { stores, pushChannel, notifier } = await createSignedInApp();
     for (let index = 0; index < 200; index += 1) {

@@ -1,6 +1,7 @@
 import {
   findServerByIdentity,
   findServerForAlarm,
+  getGameServerKey,
   MAX_SERVERS_PER_ACCOUNT,
 } from '@breachbell/domain';
 import { makeAutoObservable } from 'mobx';
@@ -92,9 +93,7 @@ export class ServerStore {
   resolveAlarmServer(gameServer: GameServer): KnownServer {
     const name = gameServer.name || UNNAMED_SERVER.name;
     const identity = { ...gameServer, name };
-    const server =
-      findServerForAlarm(this.pairedServers, identity) ??
-      findServerForAlarm(this.unpairedServers, identity);
+    const server = this.findAlarmServer(identity);
     if (server) {
       return server;
     }
@@ -207,6 +206,24 @@ export class ServerStore {
         updateById(servers, serverId, changes),
       );
     }
+  }
+
+  private findAlarmServer(gameServer: GameServer): KnownServer | undefined {
+    const { pairedServers, unpairedServers, knownServers } = this;
+    if (gameServer.name !== UNNAMED_SERVER.name) {
+      return (
+        findServerForAlarm(pairedServers, gameServer) ??
+        findServerForAlarm(unpairedServers, gameServer)
+      );
+    }
+    // Unrelated servers share the default name, and may have their alarms off.
+    const serversWithoutKey = unpairedServers.filter(
+      (server) => getGameServerKey(server) === null,
+    );
+    return (
+      findServerByIdentity(knownServers, gameServer) ??
+      findServerForAlarm(serversWithoutKey, gameServer)
+    );
   }
 
   private getUnpairedServer(gameServer: GameServer): KnownServer {
