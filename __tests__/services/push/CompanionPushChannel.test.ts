@@ -65,17 +65,20 @@ describe('registration', () => {
     expect(companion.getRequests(REGISTER_ROUTE)).toHaveLength(2);
   });
 
-  it('does not delay an alarm by failing', async () => {
-    const { scheduler, companion, notifier, advanceTime } =
-      await createSignedInApp();
-    companion.overrideRoute(REGISTER_ROUTE, { status: 502 });
-    scheduler.skipTime(DAY_MS);
-    companion.addHistoryEntry(buildAlarmEntry());
+  it.each([400, 502])(
+    'does not delay an alarm by failing with status %i',
+    async (status) => {
+      const { scheduler, companion, notifier, advanceTime } =
+        await createSignedInApp();
+      companion.overrideRoute(REGISTER_ROUTE, { status });
+      scheduler.skipTime(DAY_MS);
+      companion.addHistoryEntry(buildAlarmEntry());
 
-    await advanceTime(0);
+      await advanceTime(0);
 
-    expect(notifier.displayedNotifications).toHaveLength(1);
-  });
+      expect(notifier.displayedNotifications).toHaveLength(1);
+    },
+  );
 });
 
 describe('the rate of reads', () => {

@@ -21,10 +21,6 @@ export class HttpError extends Error {
     this.retryAfterMs =
       Number(response?.headers['retry-after']) * SECOND_MS || null;
   }
-
-  get isClientError(): boolean {
-    return this.status !== null && this.status >= 400 && this.status < 500;
-  }
 }
 
 export class HttpClient {

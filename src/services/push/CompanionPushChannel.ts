@@ -15,6 +15,8 @@ import type { HistoryPollingConfig } from '../platform/AppServices';
 import type { RecordStorage } from '../storage/RecordStorage';
 import type { Scheduler } from '@breachbell/companion';
 
+const REFUSAL_STATUSES = new Set<number | null>([401, 403, 404, 410, 423, 429]);
+
 const channelStateSchema = z.object({
   /** `null` if this phone is not registered. */
   registeredAt: z.number().nullable(),
@@ -189,7 +191,7 @@ export class CompanionPushChannel implements PushChannel {
         this.state.update((state) => ({ ...state, registeredAt }));
       }
       // Only a refusal may cancel the read, which can contain an alarm.
-      if (error instanceof HttpError && error.isClientError) {
+      if (error instanceof HttpError && REFUSAL_STATUSES.has(error.status)) {
         throw error;
       }
     }
