@@ -173,7 +173,7 @@ export class AccountStores {
     phone.refreshStatus();
   }
 
-  /** Retries what Facepunch refused. Only the player may cause this call. */
+  /** Call only on a user action: automatic retries risk an account lock. */
   retryRefusedRequests(): void {
     const wasRefused = this.companion.refusal !== null;
     this.companion.clearRefusal();

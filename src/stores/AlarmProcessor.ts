@@ -80,7 +80,7 @@ export class AlarmProcessor {
       this.addEvent(alarm);
     }
     this.appendToLog(alarm, otherCopy?.eventId ?? alarm.event.id);
-    this.learnAlarmTitle(alarm, concurrentEntries, otherCopy !== undefined);
+    this.updateAlarmTitle(alarm, concurrentEntries, otherCopy !== undefined);
     this.recordAlarmTime(alarm);
   }
 
@@ -127,7 +127,7 @@ export class AlarmProcessor {
     history.updateEvent(serverId, eventId, changes);
     raids.updateLastAlarm(eventId, changes);
 
-    // The push came first and was attributed to a quieter device.
+    // The push came first and was assigned to a device with a lower priority.
     const isEscalation =
       alarm.kind === 'live' &&
       PRIORITY_RANKS[alarm.priority] > PRIORITY_RANKS[otherCopy.priority];
@@ -159,7 +159,7 @@ export class AlarmProcessor {
     return raid.id;
   }
 
-  /** The backend decides whether to share it, and has seen its own alarms. */
+  /** Uploads only alarms that bypassed the backend, which decides on sharing. */
   private uploadAlarm(alarm: ResolvedAlarm): void {
     const { servers, squad, syncQueue } = this.dependencies;
     const { origin, serverId, event } = alarm;
@@ -184,9 +184,9 @@ export class AlarmProcessor {
     );
   }
 
-  // Without a merge, the title is already that of another device. A device
-  // that has no title takes it too, because several alarms can share one.
-  private learnAlarmTitle(
+  // A push does not merge if another device has its title. A device without an
+  // `alarmTitle` stores that title anyway, because several alarms can share one.
+  private updateAlarmTitle(
     alarm: ResolvedAlarm,
     concurrentEntries: readonly AlarmLogEntry[],
     isMerged: boolean,

@@ -112,7 +112,8 @@ export class AppStore {
       this.themePreference.set('system');
       this.companionLock.clearLock();
       await this.storage.flush();
-      // After this step, a restart looks like a reinstall and does the rest.
+      // This removes the installation key. If the process ends here, the next
+      // start therefore deletes the users, as it does after a reinstall.
       await keyValueStorage.removeMany(await keyValueStorage.getAllKeys());
       await this.session.deleteAllUsers();
     });

@@ -51,7 +51,7 @@ export class CompanionStore implements CompanionAccess {
     return isLocked ? 'accountLocked' : this.storedRefusal.value;
   }
 
-  /** Unlike `refusal`, it includes an expiry that no request has met yet. */
+  /** Unlike `refusal`, it reports an expired token before any request fails. */
   getSignInProblem(currentTime: number): CompanionRefusal | null {
     const isExpired = currentTime >= (this.expiresAt ?? Infinity);
     return this.refusal ?? (isExpired ? 'companionTokenExpired' : null);

@@ -129,11 +129,14 @@ export class ConnectionStore {
     return this.dependencies.phone.isForeground ? [...new Set(topics)] : [];
   }
 
+  private hasAddressFailed({ id, pairedAt }: Server): boolean {
+    return this.failedAddresses.get(id) === pairedAt;
+  }
+
   private getRoute(server: Server): ConnectionRoute {
     return chooseConnectionRoute(server, {
       hasAddressFailed:
-        this.dependencies.backend.hasOutage ||
-        this.failedAddresses.get(server.id) === server.pairedAt,
+        this.dependencies.backend.hasOutage || this.hasAddressFailed(server),
       isCompanionAvailable: this.getCompanionRejection(server) === null,
     });
   }
@@ -151,10 +154,10 @@ export class ConnectionStore {
       : null;
   }
 
-  /** The address is still attempted, but it may never work. */
+  /** Why a server whose address failed cannot use the companion socket. */
   private getFallbackRejection(server: Server): RejectionReason | null {
     const needsFallback =
-      this.failedAddresses.get(server.id) === server.pairedAt &&
+      this.hasAddressFailed(server) &&
       server.gameServerId !== null &&
       this.dependencies.companion.token !== null;
     return needsFallback ? this.getCompanionRejection(server) : null;

@@ -135,7 +135,7 @@ export class MapStore {
     } catch {
       this.setFetchStatus(id, 'failed');
     }
-    // The call for a wipe that was reported during the fetch returned early.
+    // If `wipeTime` changed during the fetch, that `refreshMap` returned early.
     const currentServer = servers.findServer(id);
     if (currentServer && currentServer.wipeTime !== wipeTime) {
       await this.refreshMap(currentServer);

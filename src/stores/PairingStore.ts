@@ -195,7 +195,7 @@ export class PairingStore {
     );
   }
 
-  // Each pairing, also of a device, can invalidate the previous player token.
+  // A device pairing can also invalidate the previous player token.
   private applyNewerTokens(serverId: string): void {
     const { servers } = this.dependencies;
     for (const request of this.requests.value) {

@@ -36,7 +36,7 @@ interface Dependencies {
   ui: UiStore;
 }
 
-/** Words a raid's notifications, and opens the Raid screen when one loops. */
+/** Builds a raid's notifications. A looping alert also opens the Raid screen. */
 export class RaidAlerter {
   constructor(private readonly dependencies: Dependencies) {}
 

@@ -7,7 +7,7 @@ import {
 import { makeAutoObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
-import { serverSchema, unpairedServerSchema } from '../types/server';
+import { knownServerSchema, serverSchema } from '../types/server';
 import { removeById, updateById } from '../utils/collections';
 import type { RecordStorage } from '../services/storage/RecordStorage';
 import type { SyncQueue } from '../services/sync/SyncQueue';
@@ -43,7 +43,7 @@ export class ServerStore {
     );
     this.unpairedRecord = storage.openRecord(
       'unpairedServers',
-      z.array(unpairedServerSchema),
+      z.array(knownServerSchema),
       [],
     );
     makeAutoObservable(this);
@@ -110,7 +110,8 @@ export class ServerStore {
     if (existingServer && pairedAt < existingServer.pairedAt) {
       return existingServer;
     }
-    const knownServer = existingServer ?? this.getUnpairedServer(gameServer);
+    const knownServer =
+      existingServer ?? this.findOrAddUnpairedServer(gameServer);
     const server: Server = {
       mapSize: null,
       wipeTime: null,
@@ -145,7 +146,7 @@ export class ServerStore {
     this.unpairedRecord.update((servers) => [
       ...servers,
       {
-        ...unpairedServerSchema.parse(server),
+        ...knownServerSchema.parse(server),
         alarmsEnabled: false,
         lastAlarmAt: null,
       },
@@ -157,7 +158,7 @@ export class ServerStore {
   }
 
   declineServer(gameServer: GameServer): void {
-    this.setAlarmsEnabled(this.getUnpairedServer(gameServer).id, false);
+    this.setAlarmsEnabled(this.findOrAddUnpairedServer(gameServer).id, false);
   }
 
   setAlarmsEnabled(serverId: string, alarmsEnabled: boolean): void {
@@ -226,7 +227,7 @@ export class ServerStore {
     );
   }
 
-  private getUnpairedServer(gameServer: GameServer): KnownServer {
+  private findOrAddUnpairedServer(gameServer: GameServer): KnownServer {
     return (
       findServerForAlarm(this.unpairedServers, gameServer) ??
       this.addUnpairedServer(gameServer)

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { GameServer } from '@breachbell/companion';
 import type { AlarmKind } from '@breachbell/domain';
 
-/** The last three arrive through the backend. */
+/** `connection`, `webhook` and `squad` arrive through the backend. */
 const messageOriginSchema = z.enum([
   'companionSocket',
   'companionHistory',

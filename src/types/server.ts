@@ -5,7 +5,11 @@ import {
 } from '@breachbell/companion';
 import { z } from 'zod';
 
-const knownServerSchema = gameServerSchema.extend({
+/**
+ * The fields of every server. An unpaired server has only these: it sent an
+ * alarm without a pairing, or was removed or declined.
+ */
+export const knownServerSchema = gameServerSchema.extend({
   id: z.string(),
   alarmsEnabled: z.boolean(),
   lastAlarmAt: z.number().nullable(),
@@ -28,9 +32,6 @@ export const serverSchema = knownServerSchema.extend({
   /** Stored, so that a restart does not retry a refused connection. */
   rejectionReason: rejectionReasonSchema.nullable(),
 });
-
-/** A server that sent an alarm without a pairing, or was removed or declined. */
-export const unpairedServerSchema = knownServerSchema;
 
 export type KnownServer = z.infer<typeof knownServerSchema>;
 export type Server = z.infer<typeof serverSchema>;

@@ -6,7 +6,7 @@ import type { AlarmDevice } from '@breachbell/domain';
 
 export const MAX_ALARM_LOG_ENTRIES = 500;
 
-/** An alarm message that counted, as it was received. */
+/** An alarm message that was not a duplicate, as it was received. */
 export const alarmLogEntrySchema = z.object({
   serverId: z.string(),
   kind: alarmKindSchema,

@@ -15,7 +15,7 @@ export async function scheduleSignInReminders(
 ): Promise<void> {
   for (const { id, leadTimeMs } of REMINDERS) {
     const timestamp = expiresAt - leadTimeMs;
-    // A reminder whose time has passed is displayed, and still applies.
+    // A past reminder may be displayed and still applies, so it is not cancelled.
     if (timestamp > currentTime) {
       await notifier.cancelNotifications([id]);
       await notifier.scheduleNotification({

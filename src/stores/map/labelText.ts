@@ -1,7 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-// React Native measures text only after it has mounted. A label is therefore
-// given a generous estimate, and cannot draw outside it.
+// React Native measures text only after it has mounted. A label therefore
+// uses an upper estimate of its width, and cannot draw outside it.
 
 export const LABEL_FONT_SIZE = 11.5;
 

@@ -12,7 +12,7 @@ export interface Placement extends Position {
   orbitRadius?: number;
 }
 
-export interface SimulatedMember extends Placement {
+interface SimulatedMember extends Placement {
   steamId: string;
   name: string;
   isOnline: boolean;

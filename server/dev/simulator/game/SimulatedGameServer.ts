@@ -35,7 +35,7 @@ const GAME_DEFAULT_LIMITS: GameServerLimits = {
   ipRateLimit: { capacity: 50, refillPerSecond: 15 },
 };
 
-export interface GameServerRequest {
+interface GameServerRequest {
   operation: OperationName | 'handshake';
   route: SocketRoute;
   /** `ok`, or the error code. */

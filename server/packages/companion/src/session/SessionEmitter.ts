@@ -35,11 +35,6 @@ export class SessionEmitter {
     return this;
   }
 
-  off<Name extends EventName>(name: Name, listener: Listener<Name>): this {
-    this.emitter.off(name, listener);
-    return this;
-  }
-
   protected setStatus(status: ConnectionStatus): void {
     this.state = status.state;
     this.publish('state', status);
