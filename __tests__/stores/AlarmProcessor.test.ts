@@ -233,7 +233,7 @@ describe('a live alarm and a push', () => {
       return testApp;
     }
 
-    it('ring once the broadcast names an alarm that wakes', async () => {
+    it('start playback when the broadcast names a high-priority device', async () => {
       const { phone, notifier } = await deliverPushThenBroadcast();
 
       expect(phone.output.playback).not.toBeNull();
@@ -266,7 +266,7 @@ describe("an alarm's age", () => {
     expect(phone.output.playback).toBeNull();
   });
 
-  it('rings for an alarm that is exactly 10 minutes old', async () => {
+  it('starts playback for an alarm that is exactly 10 minutes old', async () => {
     const { phone, pushChannel } = await createPairedApp();
 
     await pushChannel.deliverMessage(
@@ -276,7 +276,7 @@ describe("an alarm's age", () => {
     expect(phone.output.playback).not.toBeNull();
   });
 
-  it('rings for an alarm dated a day ahead and clamps its time', async () => {
+  it('starts playback for an alarm dated a day ahead and clamps its time', async () => {
     const { phone, backend, getEvents } = await createPairedApp();
 
     backend.emitAlarm({ occurredAt: START_TIME + DAY_MS });

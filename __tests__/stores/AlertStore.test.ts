@@ -102,7 +102,7 @@ describe('when the process ends during a raid alert', () => {
     return firstRun.restartApp();
   }
 
-  it('rings for the rest of the 5 minutes after the restart', async () => {
+  it('resumes playback for the rest of the 5 minutes after the restart', async () => {
     const { phone, notifier } = await restartAfter(({ scheduler }) =>
       scheduler.skipTime(MINUTE_MS),
     );
@@ -139,7 +139,7 @@ describe('without the notification permission', () => {
     expect(phone.output.playback).toBeNull();
   });
 
-  it('rings in the foreground', async () => {
+  it('starts playback in the foreground', async () => {
     const { phone, pushChannel } = await createDeniedApp(true);
 
     await pushChannel.deliverMessage(buildAlarmMessage());
@@ -147,7 +147,7 @@ describe('without the notification permission', () => {
     expect(phone.output.playback).not.toBeNull();
   });
 
-  it('rings after the player granted it and did not return to the app', async () => {
+  it('starts playback after the player granted it and did not return to the app', async () => {
     const { phone, backend, waitUntilIdle } = await createDeniedApp(false);
     phone.updateSettings({ allowsNotifications: true });
 
@@ -159,7 +159,7 @@ describe('without the notification permission', () => {
 });
 
 describe('a test alert', () => {
-  it('rings without an event or a raid', async () => {
+  it('starts playback without an event or a raid', async () => {
     const { stores, phone, getEvents } = await createSignedInApp();
 
     stores.alerts.showTestAlert('Test', 'Message');

@@ -21,27 +21,47 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
     return testApp;
   }
 
-  it('alerts after the game server was down for 15 minutes', async () => {
-    const { phone, game, device, advanceTime, waitUntilIdle, getStatus } =
-      await createPairedApp({ route });
-    game.stop();
-    await advanceTime(15 * MINUTE_MS);
-    expect(getStatus()).toMatchObject({
-      state: 'offline',
-      reason: 'gameServerUnreachable',
+  describe('a game server that was down for 15 minutes', () => {
+    async function createAppWithOutage() {
+      const testApp = await createPairedApp({ route });
+      testApp.game.stop();
+      await testApp.advanceTime(15 * MINUTE_MS);
+      return testApp;
+    }
+
+    it('is reported as unreachable', async () => {
+      const { getStatus } = await createAppWithOutage();
+
+      expect(getStatus()).toMatchObject({
+        state: 'offline',
+        reason: 'gameServerUnreachable',
+      });
     });
-    game.requests = [];
-    game.start();
-    await advanceTime(5 * MINUTE_MS);
-    expect(getStatus().state).toBe('live');
-    expect(game.getRequests('getEntityInfo')).toMatchObject([
-      { entityId: '41' },
-    ]);
 
-    game.triggerAlarm(device.entityId);
-    await waitUntilIdle();
+    it('is live with its alarm subscribed after it starts', async () => {
+      const { game, advanceTime, getStatus } = await createAppWithOutage();
+      game.requests = [];
 
-    expect(phone.output.playback).not.toBeNull();
+      game.start();
+      await advanceTime(5 * MINUTE_MS);
+
+      expect(getStatus().state).toBe('live');
+      expect(game.getRequests('getEntityInfo')).toMatchObject([
+        { entityId: '41' },
+      ]);
+    });
+
+    it('delivers the next alarm after it starts', async () => {
+      const { phone, game, device, advanceTime, waitUntilIdle } =
+        await createAppWithOutage();
+      game.start();
+      await advanceTime(5 * MINUTE_MS);
+
+      game.triggerAlarm(device.entityId);
+      await waitUntilIdle();
+
+      expect(phone.output.playback).not.toBeNull();
+    });
   });
 
   it('stops retrying a refused token, also after a restart', async () => {

@@ -199,7 +199,7 @@ describe('"False alarm"', () => {
     expect(raids.getActiveRaids(START_TIME)).toEqual([]);
   });
 
-  it('lets the next alarm ring as a new raid', async () => {
+  it('lets the next alarm start a new raid with playback', async () => {
     const { phone, raids, raid, raiseAlarmAfter } = await startRaid();
     raids.answerRaid(raid.id, 'falseAlarm');
 

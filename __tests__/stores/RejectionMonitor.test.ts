@@ -206,7 +206,7 @@ describe('a locked account', () => {
     expect(companion.getRequests(HISTORY_ROUTE)).toHaveLength(1);
   });
 
-  it('still rings for the alert link', async () => {
+  it('still starts playback for the alert link', async () => {
     const { phone, backend, waitUntilIdle } = await createRefusedApp(423);
 
     backend.emitAlarm();

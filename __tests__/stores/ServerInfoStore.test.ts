@@ -39,7 +39,7 @@ describe.each(['backend', 'companion'])(
       expect(phone.output.playback).not.toBeNull();
     });
 
-    it('rings for a new alarm that reuses the entity ID of a muted one', async () => {
+    it('starts playback for a new alarm that reuses the entity ID of a muted one', async () => {
       const { phone, game, pairDevice, waitUntilIdle } = await createWipedApp();
       const { entityId } = await pairDevice();
 

@@ -106,7 +106,7 @@ describe('sharing', () => {
     expect(backend.getRequests('POST /alarms')).toEqual([]);
   });
 
-  it("rings for a teammate's alarm without a game sign-in", async () => {
+  it("alerts for a teammate's alarm without a game sign-in", async () => {
     const { backend, notifier, waitUntilIdle } = await createSignedInApp({
       login: null,
     });
@@ -182,7 +182,7 @@ describe('responses', () => {
   });
 });
 
-describe('"Ring again"', () => {
+describe('resendAlert', () => {
   const RESEND = { ...SQUAD_ALARM, isResend: true };
 
   it("is requested for the squad's raid", async () => {
@@ -195,7 +195,7 @@ describe('"Ring again"', () => {
     );
   });
 
-  it('rings a silenced phone without another event', async () => {
+  it('restarts the playback of a silenced raid without another event', async () => {
     const { phone, backend, raids, raid, getEvents } = await startSquadRaid();
     raids.silenceRaid(raid.id);
 
@@ -206,7 +206,7 @@ describe('"Ring again"', () => {
   });
 
   it.each(['confirmed', 'unavailable', 'falseAlarm'])(
-    'does not ring after the answer %s',
+    'starts no playback after the answer %s',
     async (response) => {
       const { phone, backend, raids, raid, advanceTime, waitUntilIdle } =
         await startSquadRaid();
@@ -220,7 +220,7 @@ describe('"Ring again"', () => {
     },
   );
 
-  it('does not ring when it arrives an hour late', async () => {
+  it('starts no playback when it arrives an hour late', async () => {
     const { phone, backend, scheduler, waitUntilIdle } = await createSquadApp();
     phone.updateSettings({ hasNetwork: false });
     backend.emitAlarm(SQUAD_ALARM);

@@ -143,7 +143,7 @@ describe('a signed-out player who continues without Steam and then signs in', ()
     expect(testApp.backend.accounts).toMatchObject([{ appAccountId }]);
   });
 
-  it('is still woken for a server that was removed before the sign-out', async () => {
+  it('is still alerted for a server that was removed before the sign-out', async () => {
     const testApp = await createPairedApp();
     removeServer(testApp.stores, testApp.server);
     await signInAfterGuestAlarm(testApp, GAME_SERVERS.backend);

@@ -25,7 +25,7 @@ it.each(['backend', 'companion'])(
   },
 );
 
-it('ends a ringing alert and cancels all notifications', async () => {
+it('stops playback and cancels all notifications', async () => {
   const { app, stores, phone, backend, notifier, waitUntilIdle } =
     await createPairedApp();
   await stores.alertSettings.setFlashLight(true);

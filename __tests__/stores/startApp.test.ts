@@ -3,7 +3,7 @@ import { AppProcess } from '../../test/AppProcess';
 import { createPairedApp } from '../../test/createTestApp';
 import { buildAlarmEntry, buildLiveAlarmMessage } from '../../test/factories';
 
-async function createRingingApp() {
+async function createAppWithPlayback() {
   const testApp = await createPairedApp({ phone: { isForeground: false } });
   await testApp.pushChannel.deliverMessage(buildLiveAlarmMessage());
   return { ...testApp, notification: testApp.notifier.visibleNotifications[0] };
@@ -18,7 +18,7 @@ describe('a raid notification', () => {
     'unavailable',
     'falseAlarm',
   ])('stops the sound on %s', async (action) => {
-    const { phone, notifier, notification } = await createRingingApp();
+    const { phone, notifier, notification } = await createAppWithPlayback();
 
     await notifier.sendInteraction(notification, action);
 
@@ -26,7 +26,8 @@ describe('a raid notification', () => {
   });
 
   it('has stored the answer when its handler returns', async () => {
-    const { notifier, notification, restartApp } = await createRingingApp();
+    const { notifier, notification, restartApp } =
+      await createAppWithPlayback();
 
     await notifier.sendInteraction(notification, 'confirmed');
 
@@ -37,7 +38,7 @@ describe('a raid notification', () => {
   });
 
   it('does not resume the sound when its Silence starts the app', async () => {
-    const { notification, ...firstRun } = await createRingingApp();
+    const { notification, ...firstRun } = await createAppWithPlayback();
     firstRun.appProcess.kill();
     const { phone } = new AppProcess(firstRun, { isForeground: false });
 
@@ -48,7 +49,7 @@ describe('a raid notification', () => {
   });
 
   it('opens the raid when its press starts the app', async () => {
-    const { notification, ...firstRun } = await createRingingApp();
+    const { notification, ...firstRun } = await createAppWithPlayback();
     firstRun.appProcess.kill();
     const { app, phone } = new AppProcess(firstRun);
 

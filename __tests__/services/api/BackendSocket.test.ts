@@ -64,7 +64,7 @@ describe('a half-open socket', () => {
     return testApp;
   }
 
-  it('is replaced after 65 s, and the alarm rings', async () => {
+  it('is replaced after 65 s, and the pending alarm starts playback', async () => {
     const { phone, advanceTime } = await createHalfOpenApp();
 
     await advanceTime(65 * SECOND_MS - 1);

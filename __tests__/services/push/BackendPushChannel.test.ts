@@ -34,7 +34,7 @@ describe('delivery', () => {
     expect(notifier.displayedNotifications).toHaveLength(1);
   });
 
-  it('rings once for an alarm that was raised while the phone was offline', async () => {
+  it('alerts once for an alarm that was raised while the phone was offline', async () => {
     const { phone, notifier, game, device, advanceTime, waitUntilIdle } =
       await createPairedApp();
     phone.updateSettings({ hasNetwork: false });
@@ -68,7 +68,7 @@ describe('when the app is killed between receiving and storing', () => {
     expect(backend.account.pendingEvents.size).toBe(1);
   });
 
-  it('rings again after the restart and stores one event', async () => {
+  it('starts playback again after the restart and stores one event', async () => {
     const { restartApp } = await receiveWithoutStoring();
 
     const { phone, backend, getEvents } = await restartApp();
@@ -160,7 +160,7 @@ describe("the phone's clock", () => {
     expect(phone.output.playback).not.toBeNull();
   });
 
-  it('a day behind does not make an old alarm ring', async () => {
+  it('a day behind does not make a stale alarm current', async () => {
     const { phoneClock, backend, notifier, waitUntilIdle } =
       await createSignedInApp();
     phoneClock.offsetMs = -24 * HOUR_MS;
@@ -241,7 +241,7 @@ describe('the alert link', () => {
     expect(backend.account.routeToken).not.toBeNull();
   });
 
-  it('rings for a test without an event', async () => {
+  it('starts playback for a test without an event', async () => {
     const { stores, phone, getEvents } = await createSignedInApp();
 
     await stores.backendChannel.sendTestAlarm();
@@ -250,7 +250,7 @@ describe('the alert link', () => {
     expect(phone.output.playback).not.toBeNull();
   });
 
-  it('does not ring for a test that arrives an hour late', async () => {
+  it('does not alert for a test that arrives an hour late', async () => {
     const { backend, notifier, waitUntilIdle } = await createSignedInApp();
 
     backend.emitAlarm({ isTest: true, occurredAt: START_TIME - HOUR_MS });

@@ -58,7 +58,7 @@ function changeDevice(changes) {
 it.each([
   ['everything works', () => {}],
   [
-    'raids ring through quiet hours',
+    'raids override quiet hours',
     changeAlertSettings({
       quietHoursEnabled: true,
       raidsOverrideQuietHours: true,
