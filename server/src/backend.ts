@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
-import { timerScheduler, type Scheduler } from '@breachbell/companion';
 import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
+import { jitteredScheduler } from './connections/jitteredScheduler';
 import {
   createDatabase,
   createPool,
@@ -17,6 +17,7 @@ import { listenOnPort } from './utils/listenOnPort';
 import { trackSockets } from './utils/trackSockets';
 import type { Config } from './config';
 import type { AddressPolicy } from './connections/addressPolicy';
+import type { Scheduler } from '@breachbell/companion';
 import type { MiddlewareHandler } from 'hono';
 import type { Logger } from 'pino';
 
@@ -45,7 +46,7 @@ export async function startBackend({
   logger,
   isAddressAllowed,
   middleware,
-  scheduler = timerScheduler,
+  scheduler = jitteredScheduler,
 }: BackendOptions): Promise<Backend> {
   const db = createDatabase(
     createPool(config.DATABASE_URL, logger, { max: POOL_SIZE }),

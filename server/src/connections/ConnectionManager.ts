@@ -137,7 +137,9 @@ export class ConnectionManager {
     if (performance.now() - this.renewalFailedAt > config.LEASE_DURATION_MS) {
       await leaseQueries.deleteExpiredLeases(db, this.leaseId);
     }
-    await this.reconcileAccounts(null);
+    if (await this.hasMissedChange()) {
+      await this.reconcileAccounts(null);
+    }
     while (!this.isStopped) {
       const accountIds = await leaseQueries.claimConnections(
         db,
@@ -149,6 +151,17 @@ export class ConnectionManager {
       }
       await this.reconcileAccounts(accountIds);
     }
+  }
+
+  /** Comparing thousands of rows on every check would delay alarms. */
+  private async hasMissedChange(): Promise<boolean> {
+    const heldChecksum = this.heldConnections
+      .listAll()
+      .reduce((sum, { row }) => sum + row.version + 1, 0);
+    const { db } = this.services;
+    return (
+      heldChecksum !== (await leaseQueries.getOwnedChecksum(db, this.leaseId))
+    );
   }
 
   /** `accountIds` null selects every account. */

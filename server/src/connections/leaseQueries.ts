@@ -115,6 +115,18 @@ export async function claimConnections(
   return rows.map(({ accountId }) => accountId);
 }
 
+/** Returns the row count plus the sum of the versions. */
+export async function getOwnedChecksum(
+  db: Queryable,
+  leaseId: string,
+): Promise<number> {
+  const [result] = await db
+    .select({ checksum: sql`sum(${connections.version} + 1)`.mapWith(Number) })
+    .from(connections)
+    .where(eq(connections.leaseId, leaseId));
+  return result?.checksum ?? 0;
+}
+
 /** `accountIds` null selects every account. */
 export async function listOwnedVersions(
   db: Queryable,

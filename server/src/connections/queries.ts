@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import { runAccountTransaction } from '../accounts/queries';
 import { connections } from '../db/schema';
@@ -11,6 +12,7 @@ import type { CoreServices } from '../services';
 
 // A game server accepts 500 companion connections by default.
 const MAX_CONNECTIONS_PER_DESTINATION = 500;
+const MAX_INITIAL_VERSION = 2 ** 30;
 
 export async function findConnection(db: Queryable, key: ServerKey) {
   const [connection] = await db
@@ -85,6 +87,8 @@ export function saveCredentials(
       ...destination,
       platformId,
       encryptedPlayerToken: cipher.encryptText(String(playerToken)),
+      // Random, so that replacing a row changes its owner's checksum.
+      version: randomInt(MAX_INITIAL_VERSION),
       isRequested: deleted?.isRequested ?? false,
       leaseId: deleted?.leaseId,
     });

@@ -7,6 +7,7 @@ import {
   ALARM_ID,
   createLivePlayer,
   CREDENTIALS,
+  SWITCH_ID,
   triggerAlarm,
   waitForRequestCount,
   waitForSocketCount,
@@ -119,6 +120,15 @@ it('closes its connection when it resumes after losing its lease', async () => {
   await expect
     .poll(() => database.query('select id from leases'))
     .toHaveLength(2);
+});
+
+it('applies a change whose announcement was lost', async () => {
+  const { database, game } = await startOwner(SHORT_LEASE);
+
+  await database.query('update devices set entity_id = $1', SWITCH_ID);
+  await database.query('update connections set version = version + 1');
+
+  await expect.poll(() => game.getSubscriberCount(SWITCH_ID)).toBe(1);
 });
 
 it('reconnects after the encryption key changes, once credentials are sent again', async () => {
