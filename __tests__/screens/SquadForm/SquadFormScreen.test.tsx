@@ -1,8 +1,12 @@
 import { inviteCodeSchema } from '@breachbell/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { formatInvitation } from '../../../src/screens/Squad/inviteText';
 import { createPairedApp } from '../../../test/createTestApp';
-import { buildErrorResponse, buildSquad } from '../../../test/factories';
+import {
+  buildAlarmMessage,
+  buildErrorResponse,
+  buildSquad,
+} from '../../../test/factories';
 import { renderApp, typeText } from '../support/renderApp';
 
 const JOIN_ROUTE = 'POST /squad/members';
@@ -121,5 +125,40 @@ describe('joining a squad', () => {
 
     expect(screen.getByText('Your squad')).toBeVisible();
     expect(screen.getByRole('switch', { name: server.name })).not.toBeChecked();
+  });
+});
+
+describe('a join request that completes late', () => {
+  async function startJoinRequest() {
+    const testApp = await openJoinForm();
+    let resolveRequest;
+    jest.spyOn(testApp.stores.api, 'joinSquad').mockReturnValue(
+      new Promise((resolve) => {
+        resolveRequest = resolve;
+      }),
+    );
+    // `pressText` would wait for the request.
+    fireEvent.press(screen.getByText('Join squad'));
+    const completeRequest = () =>
+      testApp.performAction(() => resolveRequest(buildSquad()));
+    return { ...testApp, completeRequest };
+  }
+
+  it('does not stop an alarm that arrived meanwhile', async () => {
+    const { deliverMessage, completeRequest, phone } = await startJoinRequest();
+    await deliverMessage(buildAlarmMessage());
+
+    await completeRequest();
+
+    expect(phone.output.playback).not.toBeNull();
+  });
+
+  it('does not close the screen that the player returned to', async () => {
+    const { pressButton, completeRequest } = await startJoinRequest();
+    await pressButton('Back');
+
+    await completeRequest();
+
+    expect(screen.queryByRole('heading', { name: 'Account' })).toBeNull();
   });
 });

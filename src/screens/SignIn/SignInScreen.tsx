@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppStore } from '../../hooks/useStores';
 import { LoginBrowser } from './components/LoginBrowser';
 import { SignInNotice } from './components/SignInNotice';
-import type { ScreenProps } from '../../navigation/routes';
 import type { GameLogin } from '../../types/user';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+export function SignInScreen() {
   const app = useAppStore();
+  const closeScreen = useCloseScreen();
   const [isBrowserOpen, setIsBrowserOpen] = useState(false);
   const { runRequest, isPending, errorMessage } = useRequest();
 
@@ -24,7 +25,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     await app.completeSignIn(login);
     // For another user, the whole navigator is replaced instead.
     if (app.account?.userId === previousUserId) {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

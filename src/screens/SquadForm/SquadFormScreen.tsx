@@ -12,6 +12,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { StackHeader } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useRequest } from '../../hooks/useRequest';
 import { useStores } from '../../hooks/useStores';
 import { getFieldError } from '../../utils/formatText';
@@ -19,11 +20,9 @@ import { SharedServerList } from '../Squad/components/SharedServerList';
 import { extractInviteCode } from '../Squad/inviteText';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function SquadFormScreen({
-  navigation,
-  route,
-}: ScreenProps<'SquadForm'>) {
+export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
   const { squad } = useStores();
+  const closeScreen = useCloseScreen();
   const isJoining = route.params.mode === 'join';
   const [name, setName] = useState('');
   const [inviteCode, setInviteCode] = useState('');
@@ -49,7 +48,7 @@ export function SquadFormScreen({
     await (isJoining
       ? squad.joinSquad({ inviteCode, displayName })
       : squad.createSquad({ name, displayName }));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
