@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { AccountStoresContext, useAppStore } from '../hooks/useStores';
 import { useTheme } from '../hooks/useTheme';
 import { TestAlertBanner } from '../screens/Alerts/components/TestAlertBanner';
@@ -34,6 +35,7 @@ export const NavigationRoot = observer(function NavigationRoot({
 
   useEffect(() => {
     if (isReady && account && navigationTarget) {
+      Keyboard.dismiss();
       openTarget(navigation, navigationTarget);
       ui.setNavigationTarget(null);
     }
@@ -56,7 +58,8 @@ export const NavigationRoot = observer(function NavigationRoot({
         {account && (
           <>
             <PairingSheet isAllowed={canShowSheet} />
-            <TestAlertBanner />
+            {/* It would label a real raid as a test. */}
+            {routeName !== 'Raid' && <TestAlertBanner />}
             <ScreenFlash />
           </>
         )}

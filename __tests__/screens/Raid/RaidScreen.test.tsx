@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { MINUTE_MS } from '../../../src/utils/durations';
 import { createPairedApp } from '../../../test/createTestApp';
 import { buildAlarmMessage } from '../../../test/factories';
@@ -70,6 +71,26 @@ describe('an alarm in the open app', () => {
     await pressButton(label);
 
     expect(phone.output.playback).toBeNull();
+  });
+
+  it('dismisses the keyboard, which would cover the answers', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await receiveAlarm();
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('hides the banner of an earlier test alert', async () => {
+    const testApp = await renderApp(
+      await createPairedApp(),
+      'Alerts',
+      'Test alert',
+    );
+
+    await testApp.deliverMessage(buildAlarmMessage());
+
+    expect(screen.queryByText('This is how a raid wakes you')).toBeNull();
   });
 
   it('keeps ringing when Android destroys the activity', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform, View } from 'react-native';
 import { createSignedInApp } from '../../../../test/createTestApp';
+import { buildAlarmMessage } from '../../../../test/factories';
 import { renderApp } from '../../support/renderApp';
 
 function TimePicker(props) {
@@ -42,6 +43,16 @@ describe('on Android', () => {
 
     expect(screen.getByTestId('time-picker')).toBeOnTheScreen();
     expect(screen.queryByText('Done')).toBeNull();
+  });
+
+  it('unmounts the dialog, which would cover the Raid screen', async () => {
+    const { deliverMessage } = await openPicker('android');
+
+    await deliverMessage(buildAlarmMessage());
+
+    expect(
+      screen.queryByTestId('time-picker', { includeHiddenElements: true }),
+    ).toBeNull();
   });
 
   it('unmounts a closed dialog, so that the next press opens another', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -22,7 +23,9 @@ export function TimeField({ label, minuteOfDay, onChange }: TimeFieldProps) {
   const time = formatMinuteOfDay(minuteOfDay, useClock());
   const [isOpen, setIsOpen] = useState(false);
   const closePicker = () => setIsOpen(false);
-  const picker = isOpen && (
+  // Android's dialog would cover the Raid screen.
+  const isFocused = useIsFocused();
+  const picker = isOpen && isFocused && (
     <TimePicker
       minuteOfDay={minuteOfDay}
       colorScheme={colorScheme}
