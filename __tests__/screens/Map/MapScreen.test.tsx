@@ -2,7 +2,7 @@ import { AppMarkerType } from '@breachbell/companion';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse, MAP_SIZE } from '../../../test/factories';
 import { buildDraft, createMapApp, VIEWPORT } from '../../stores/map/support';
-import { renderApp } from '../support/renderApp';
+import { renderApp, typeText } from '../support/renderApp';
 
 const MAP_CENTER = { x: MAP_SIZE / 2, y: MAP_SIZE / 2 };
 const SERVER_ERROR = { error: { error: 'server_error' } };
@@ -72,4 +72,17 @@ it('says why the backend refused a marker', async () => {
   await pressButton('Loot, not synced');
 
   expect(screen.getByText(/^Your account is full/)).toBeOnTheScreen();
+});
+
+it('saves a marker to the new stores after a renewed sign-in', async () => {
+  const { app, server, performAction, pressButton } = await openMap(
+    await createMapApp(),
+  );
+  await performAction(() => app.completeSignIn(null));
+
+  await pressButton('Marker');
+  typeText('Label', 'Loot');
+  await pressButton('Save');
+
+  expect(app.account.markers.getMarkers(server.id)).toHaveLength(1);
 });

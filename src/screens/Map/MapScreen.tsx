@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { useCachedServerData, usePolling } from '../../hooks/useServerData';
@@ -11,26 +11,36 @@ import { MapHeader } from './components/MapHeader';
 import { MapPlaceholder } from './components/MapPlaceholder';
 import { MapViewer } from './components/MapViewer';
 import type { ServerProps } from '../../navigation/withServer';
+import type { Size } from '../../stores/map/camera';
 
 const POLLING_TOPICS = ['team', 'markers'] as const;
 
 export const MapScreen = observer(function MapScreen({ server }: ServerProps) {
   const stores = useStores();
   const theme = useTheme();
-  const [store] = useState(() => new MapScreenStore(stores, server));
+  const [initialServer] = useState(server);
+  // A renewed sign-in replaces `stores` while this screen stays in the stack.
+  const store = useMemo(
+    () => new MapScreenStore(stores, initialServer),
+    [stores, initialServer],
+  );
+  const [layout, setLayout] = useState<Size | null>(null);
   const isCacheLoaded = useCachedServerData(server.id);
   const map = stores.maps.getMap(server.id);
   const { viewport } = store.content;
   usePolling(server.id, POLLING_TOPICS);
+  useEffect(() => {
+    if (layout) {
+      store.content.setViewport(layout);
+    }
+  }, [store, layout]);
 
   return (
     <ThemeContext value={THEMES.dark}>
       <Screen>
         <View
           style={styles.viewport}
-          onLayout={({ nativeEvent }) =>
-            store.content.setViewport(nativeEvent.layout)
-          }
+          onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
         >
           {isCacheLoaded && map && viewport ? (
             <MapViewer
