@@ -8,6 +8,17 @@ import { RADIUS, SPACING } from '../theme';
 import type { ReactNode } from 'react';
 import type { ActionSheetRef } from 'react-native-actions-sheet';
 
+const HANDLE_LAYOUT = { height: 4, marginTop: SPACING.sm, marginBottom: 5 };
+const CONTENT_PADDING = { paddingTop: SPACING.md, paddingBottom: SPACING.lg };
+
+/** The height that a sheet adds to its content, without the safe area. */
+export const SHEET_FRAME_HEIGHT =
+  HANDLE_LAYOUT.marginTop +
+  HANDLE_LAYOUT.height +
+  HANDLE_LAYOUT.marginBottom +
+  CONTENT_PADDING.paddingTop +
+  CONTENT_PADDING.paddingBottom;
+
 interface SheetProps {
   /** The sheet is open while it has children. */
   children: ReactNode;
@@ -86,11 +97,10 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  indicator: { width: 40, height: 4, marginTop: SPACING.sm },
+  indicator: { ...HANDLE_LAYOUT, width: 40 },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg + SPACING.xs,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.lg,
+    ...CONTENT_PADDING,
   },
 });

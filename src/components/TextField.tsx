@@ -19,6 +19,7 @@ export function TextField({
   label,
   maxCharacterCount,
   errorMessage,
+  onFocus,
   ...inputProps
 }: TextFieldProps) {
   const { colors, colorScheme } = useTheme();
@@ -42,7 +43,10 @@ export function TextField({
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.textSecondary}
           returnKeyType="done"
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, { color: colors.textPrimary }]}
           {...inputProps}

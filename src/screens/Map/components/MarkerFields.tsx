@@ -51,16 +51,15 @@ export const MarkerFields = observer(function MarkerFields({
       // The keyboard shrinks this view after the field has received the focus.
       onLayout={() => scrollToField(scrollRef.current, activeField.name)}
     >
-      <View onFocus={() => editor.setActiveField('label')}>
-        <TextField
-          label="Label"
-          placeholder="Main base"
-          value={draft.label}
-          maxCharacterCount={MAX_MARKER_LABEL_LENGTH}
-          errorMessage={editor.labelError}
-          onChangeText={(label) => editor.updateDraft({ label })}
-        />
-      </View>
+      <TextField
+        label="Label"
+        placeholder="Main base"
+        value={draft.label}
+        maxCharacterCount={MAX_MARKER_LABEL_LENGTH}
+        errorMessage={editor.labelError}
+        onChangeText={(label) => editor.updateDraft({ label })}
+        onFocus={() => editor.setActiveField('label')}
+      />
       <ColorPicker
         selectedIndex={draft.colour}
         onSelect={(colour) => editor.updateDraft({ colour })}
@@ -70,16 +69,15 @@ export const MarkerFields = observer(function MarkerFields({
         colorIndex={draft.colour}
         onSelect={(icon) => editor.updateDraft({ icon })}
       />
-      <View onFocus={() => editor.setActiveField('note')}>
-        <TextField
-          label="Note"
-          placeholder="Optional"
-          value={draft.note}
-          maxCharacterCount={MAX_MARKER_NOTE_LENGTH}
-          errorMessage={editor.noteError}
-          onChangeText={(note) => editor.updateDraft({ note })}
-        />
-      </View>
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        value={draft.note}
+        maxCharacterCount={MAX_MARKER_NOTE_LENGTH}
+        errorMessage={editor.noteError}
+        onChangeText={(note) => editor.updateDraft({ note })}
+        onFocus={() => editor.setActiveField('note')}
+      />
       {squad && (
         <View style={styles.sharing}>
           <Typography

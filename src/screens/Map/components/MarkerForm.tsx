@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../../../components/Badge';
+import { SHEET_FRAME_HEIGHT } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { getPositionError } from '../../../stores/map/MarkerEditorStore';
@@ -13,8 +14,6 @@ import { SheetHeader } from './SheetHeader';
 import type { ServerProps } from '../../../navigation/withServer';
 import type { MarkerEditorStore } from '../../../stores/map/MarkerEditorStore';
 
-/** The handle and the padding that `BottomSheet` adds to its content. */
-const SHEET_FRAME_HEIGHT = 45;
 /** The part of the map that stays uncovered, for the edited pin. */
 const PIN_AREA_HEIGHT = 96;
 /** The header, one field and the buttons. They take precedence over the pin. */
