@@ -42,12 +42,14 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={[styles.header, isTitleLarge && styles.largeHeader]}>
-        <View style={[styles.title, isTitleTruncated && styles.truncatedTitle]}>
+        <View
+          aria-live="polite"
+          style={[styles.title, isTitleTruncated && styles.truncatedTitle]}
+        >
           <Icon name={icon} size={isTitleLarge ? 28 : 20} color={foreground} />
           <Typography
             variant={isTitleLarge ? 'heading' : 'bodyStrong'}
             color={foreground}
-            aria-live="polite"
             numberOfLines={isTitleTruncated ? 1 : undefined}
             style={styles.titleText}
           >

@@ -11,6 +11,7 @@ import { AlertsScreen } from '../screens/Alerts/AlertsScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ServersScreen } from '../screens/Servers/ServersScreen';
 import { FONTS, SIZE } from '../theme';
+import { runDetached } from '../utils/logError';
 import type { TabParamList } from './routes';
 import type { IconName } from '../components/Icon';
 
@@ -37,7 +38,7 @@ export const TabNavigator = observer(function TabNavigator() {
 
   useEffect(() => {
     if (!isLoaded) {
-      void history.loadEvents();
+      runDetached('loadEvents', history.loadEvents());
     }
   }, [history, isLoaded]);
 

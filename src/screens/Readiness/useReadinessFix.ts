@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStores } from '../../hooks/useStores';
+import { runDetached } from '../../utils/logError';
 import type { ReadinessFix } from '../../stores/readiness/ReadinessCheck';
 
 /** Returns the function that performs a check's fix. */
@@ -11,13 +12,13 @@ export function useReadinessFix(): (fix: ReadinessFix) => void {
   return (fix) => {
     switch (fix.type) {
       case 'enableNotifications':
-        return phone.enableNotifications();
+        return runDetached(fix.type, phone.enableNotifications());
       case 'enableSound':
         return alertSettings.updateSettings({ sound: true });
       case 'overrideQuietHours':
         return alertSettings.updateSettings({ raidsOverrideQuietHours: true });
       case 'openAppSettings':
-        return system.openAppSettings();
+        return runDetached(fix.type, system.openAppSettings());
       case 'openSoundSettings':
         return backgroundService?.openSoundSettings();
       case 'requestBatteryExemption':

@@ -11,6 +11,7 @@ import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { SIZE, SPACING } from '../../../theme';
+import { runDetached } from '../../../utils/logError';
 import { SOUND_DESCRIPTIONS, SoundPicker } from './SoundPicker';
 
 export const EffectSettings = observer(function EffectSettings() {
@@ -49,14 +50,19 @@ export const EffectSettings = observer(function EffectSettings() {
           leading={<IconTile icon="flashlight-outline" />}
           title="Flashing light"
           value={settings.flashLight}
-          onValueChange={(value) => alertSettings.setFlashLight(value)}
+          onValueChange={(value) =>
+            runDetached('setFlashLight', alertSettings.setFlashLight(value))
+          }
         />
         {alertSettings.wasCameraDenied && (
           <Touchable
-            onPress={() => services.system.openAppSettings()}
+            aria-live="polite"
+            onPress={() =>
+              runDetached('openAppSettings', services.system.openAppSettings())
+            }
             style={[styles.note, { backgroundColor: colors.warningSurface }]}
           >
-            <Typography variant="caption" color="warning" aria-live="polite">
+            <Typography variant="caption" color="warning">
               The light needs camera permission, so it was turned off.{' '}
               <Typography
                 variant="captionStrong"

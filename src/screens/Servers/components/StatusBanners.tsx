@@ -4,6 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { formatCount } from '../../../utils/formatText';
+import { runDetached } from '../../../utils/logError';
 
 export const StatusBanners = observer(function StatusBanners() {
   const { phone, raids, pairings, servers, storage } = useStores();
@@ -33,7 +34,8 @@ export const StatusBanners = observer(function StatusBanners() {
           title="Alerts are off"
           inlineAction={{
             label: canAsk ? 'Turn on' : 'Open settings',
-            onPress: () => phone.enableNotifications(),
+            onPress: () =>
+              runDetached('enableNotifications', phone.enableNotifications()),
           }}
         />
       )}
