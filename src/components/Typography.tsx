@@ -11,7 +11,7 @@ const MAX_FONT_SCALE = 2;
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function Typography({

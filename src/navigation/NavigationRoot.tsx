@@ -5,11 +5,11 @@ import {
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { ScreenFlash } from '../components/ScreenFlash';
+import { TestAlertBanner } from '../components/TestAlertBanner';
 import { AccountStoresContext, useAppStore } from '../hooks/useStores';
 import { useTheme } from '../hooks/useTheme';
-import { TestAlertBanner } from '../screens/Alerts/components/TestAlertBanner';
 import { PairingSheet } from '../screens/Pairing/PairingSheet';
-import { ScreenFlash } from '../screens/Raid/components/ScreenFlash';
 import { createNavigationTheme } from './navigationTheme';
 import { openTarget } from './openTarget';
 import { StackNavigator } from './StackNavigator';

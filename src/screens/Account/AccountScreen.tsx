@@ -8,11 +8,11 @@ import { LinkRow, ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SquadRow } from '../../components/SquadRow';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useClock } from '../../hooks/useClock';
 import { useAppStore, useStores } from '../../hooks/useStores';
-import { SquadRow } from '../Squad/components/SquadRow';
 import { IdentityCard } from './components/IdentityCard';
 
 const THEME_OPTIONS = [

@@ -37,7 +37,7 @@ export const AlarmTestScreen = observer(function AlarmTestScreen({
   const { servers, squad } = useStores();
   const [initialAlarmTime] = useState(servers.lastAlarmAt);
   const { monitoredServers } = servers;
-  const wakesSquad =
+  const isSharedWithSquad =
     squad.squad && monitoredServers.some(({ isShared }) => isShared);
   const header = <StackHeader title="Test in the game" />;
 
@@ -65,7 +65,7 @@ export const AlarmTestScreen = observer(function AlarmTestScreen({
           monitoredServers.length > 0 ? OWN_ALARM_STEPS : SHARED_ALARM_STEPS
         }
       />
-      {wakesSquad && (
+      {isSharedWithSquad && (
         <Banner
           tone="warning"
           icon="megaphone-outline"

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradientFill } from '../../components/GradientFill';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { SquadResponses } from '../../components/SquadResponses';
 import { useClock } from '../../hooks/useClock';
 import { useStores } from '../../hooks/useStores';
 import { isRaidActive } from '../../services/alerts/raidRules';
@@ -12,7 +13,6 @@ import { RAID_GRADIENT, SPACING, ThemeContext, THEMES } from '../../theme';
 import { RaidTimeline } from '../RaidTimeline/RaidTimelineScreen';
 import { RaidActions } from './components/RaidActions';
 import { RaidSummary } from './components/RaidSummary';
-import { SquadResponses } from './components/SquadResponses';
 import type { ScreenProps } from '../../navigation/routes';
 
 const GRADIENT_STOPS = RAID_GRADIENT.map((color, index) => ({

@@ -6,6 +6,7 @@ import { ListCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ToggleRow } from '../../components/Toggle';
+import { WipeBanner } from '../../components/WipeBanner';
 import { useCachedServerData, usePolling } from '../../hooks/useServerData';
 import { useStores } from '../../hooks/useStores';
 import { removeServer } from '../../stores/serverActions';
@@ -14,7 +15,6 @@ import { ServerHeader } from './components/ServerHeader';
 import { ServerLinks } from './components/ServerLinks';
 import { ServerMenu } from './components/ServerMenu';
 import { ServerStatistics } from './components/ServerStatistics';
-import { WipeBanner } from './components/WipeBanner';
 import type { ServerProps } from '../../navigation/withServer';
 
 const POLLING_TOPICS = ['info', 'team'] as const;

@@ -7,10 +7,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { SharedServerList } from '../../components/SharedServerList';
 import { useStores } from '../../hooks/useStores';
 import { InviteCard } from './components/InviteCard';
 import { MemberList } from './components/MemberList';
-import { SharedServerList } from './components/SharedServerList';
 import type { ScreenProps } from '../../navigation/routes';
 
 export const SquadScreen = observer(function SquadScreen({

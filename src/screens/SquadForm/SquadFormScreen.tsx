@@ -11,12 +11,12 @@ import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { StackHeader } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
+import { SharedServerList } from '../../components/SharedServerList';
 import { TextField } from '../../components/TextField';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useRequest } from '../../hooks/useRequest';
 import { useStores } from '../../hooks/useStores';
 import { getFieldError } from '../../utils/formatText';
-import { SharedServerList } from '../Squad/components/SharedServerList';
 import { extractInviteCode } from '../Squad/inviteText';
 import type { ScreenProps } from '../../navigation/routes';
 

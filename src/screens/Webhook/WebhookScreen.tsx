@@ -17,8 +17,8 @@ const STEPS = [
     subtitle: 'Wherever it asks for a webhook address',
   },
   {
-    title: 'Have it send a title',
-    subtitle: 'It can add a message and a serverName too',
+    title: 'Have it send a “title” field',
+    subtitle: '“message” and “serverName” are optional',
   },
 ];
 

@@ -1,13 +1,12 @@
 import { isDeviceMuted } from '@breachbell/domain';
-import { Banner } from '../../../components/Banner';
 import { ListCard } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { ActionRow } from '../../../components/ListRow';
+import { MutedBanner } from '../../../components/MutedBanner';
 import { Section } from '../../../components/Section';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { HOUR_MS } from '../../../utils/durations';
-import { formatShortTime } from '../../../utils/formatTime';
 import type { Device } from '../../../types/device';
 
 const MUTE_OPTIONS = [
@@ -19,26 +18,6 @@ const MUTE_OPTIONS = [
     durationMs: null,
   },
 ] as const;
-
-export function MutedBanner({ device }: { device: Device }) {
-  const { devices } = useStores();
-  const clock = useClock();
-  const { mutedUntil } = device;
-  const end =
-    mutedUntil === null ? 'you unmute it' : formatShortTime(mutedUntil, clock);
-  return (
-    <Banner
-      tone="warning"
-      icon="notifications-off-outline"
-      title={`Muted until ${end}`}
-      message={`${device.name} only goes to History.`}
-      inlineAction={{
-        label: 'Unmute',
-        onPress: () => devices.unmuteDevice(device.id),
-      }}
-    />
-  );
-}
 
 export function MuteSection({ device }: { device: Device }) {
   const { devices } = useStores();

@@ -1,10 +1,10 @@
 import { isDeviceMuted } from '@breachbell/domain';
 import { observer } from 'mobx-react-lite';
 import { Banner } from '../../../components/Banner';
+import { MutedBanner } from '../../../components/MutedBanner';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { HOUR_MS } from '../../../utils/durations';
-import { MutedBanner } from '../../Device/components/MuteSection';
 import type { Raid } from '../../../types/raid';
 
 export const FalseAlarmBanner = observer(function FalseAlarmBanner({

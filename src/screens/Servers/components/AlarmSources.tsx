@@ -3,7 +3,7 @@ import { ListCard } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { LinkRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { SquadRow } from '../../Squad/components/SquadRow';
+import { SquadRow } from '../../../components/SquadRow';
 
 /** The ways to get alarms without a game sign-in. */
 export function AlarmSources() {

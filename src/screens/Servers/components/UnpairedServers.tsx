@@ -10,14 +10,14 @@ import { describeLastAlarm } from '../../../utils/describeLastAlarm';
 export const UnpairedServers = observer(function UnpairedServers() {
   const { servers } = useStores();
   const clock = useClock();
-  const alarmingServers = servers.unpairedServers.filter(
+  const serversWithAlarms = servers.unpairedServers.filter(
     ({ lastAlarmAt }) => lastAlarmAt !== null,
   );
   return (
-    alarmingServers.length > 0 && (
+    serversWithAlarms.length > 0 && (
       <Section title="Other servers">
         <ListCard>
-          {alarmingServers.map((server) => (
+          {serversWithAlarms.map((server) => (
             <ToggleRow
               key={server.id}
               title={server.name}

@@ -21,6 +21,8 @@ import {
 import { runDetached } from '../../../utils/logError';
 import type { GameLogin } from '../../../types/user';
 
+const HTTP_STATUS_LOCKED = 423;
+
 const FAILURE_MESSAGES = {
   network: "The sign-in page didn't load. Check your connection.",
   locked: 'Facepunch has locked Rust+ for your account. Try again in a day.',
@@ -55,7 +57,7 @@ export function LoginBrowser({ onLogin }: { onLogin(login: GameLogin): void }) {
   }
 
   function handleLoadError(httpStatus: number | null): void {
-    if (httpStatus === 423) {
+    if (httpStatus === HTTP_STATUS_LOCKED) {
       companionLock.startLock();
       setFailure('locked');
     } else {

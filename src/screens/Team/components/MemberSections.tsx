@@ -3,11 +3,11 @@ import { observer } from 'mobx-react-lite';
 import { Avatar } from '../../../components/Avatar';
 import { ListCard } from '../../../components/Card';
 import { ActionRow } from '../../../components/ListRow';
+import { MemberBadge } from '../../../components/MemberBadge';
 import { Section } from '../../../components/Section';
 import { useStores } from '../../../hooks/useStores';
 import { describeMember } from '../describeMember';
 import { useMemberContext } from '../useMemberContext';
-import { MemberBadge } from './MemberBadge';
 import type { ServerProps } from '../../../navigation/withServer';
 import type { TeamMember } from '../../../stores/TeamStore';
 import type { MemberContext } from '../describeMember';
@@ -33,7 +33,7 @@ function MemberRow({ member, context }: MemberRowProps) {
       isTitleTruncated
       subtitle={describeMember(member, context)}
       trailing={<MemberBadge member={member} isLive={isLive} />}
-      // `pop` returns to an open Map, so the two screens cannot pile up.
+      // `pop` returns to an open Map, so the stack does not grow.
       onPress={() =>
         navigation.navigate(
           'Map',

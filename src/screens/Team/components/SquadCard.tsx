@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { SquadRow } from '../../../components/SquadRow';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { InviteButton } from '../../Squad/components/InviteButton';
-import { SquadRow } from '../../Squad/components/SquadRow';
 
 export const SquadCard = observer(function SquadCard() {
   const { squad } = useStores().squad;

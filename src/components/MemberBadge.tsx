@@ -1,8 +1,8 @@
-import { Badge } from '../../../components/Badge';
-import { STATUS_LABELS } from '../../../stores/map/mapItems';
-import type { IconName } from '../../../components/Icon';
-import type { MemberStatus, TeamMember } from '../../../stores/TeamStore';
-import type { Tone } from '../../../theme';
+import { STATUS_LABELS } from '../stores/map/mapItems';
+import { Badge } from './Badge';
+import type { IconName } from './Icon';
+import type { MemberStatus, TeamMember } from '../stores/TeamStore';
+import type { Tone } from '../theme';
 
 const STATUS_APPEARANCES: Record<MemberStatus, { tone: Tone; icon: IconName }> =
   {

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { useStores } from '../../../hooks/useStores';
-import { RAID_COLORS } from '../../../theme';
+import { useStores } from '../hooks/useStores';
+import { RAID_COLORS } from '../theme';
 
 /** Replaces the torch on a phone that has none. */
 export const ScreenFlash = observer(function ScreenFlash() {

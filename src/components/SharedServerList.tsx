@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
-import { ListCard } from '../../../components/Card';
-import { Section } from '../../../components/Section';
-import { ToggleRow } from '../../../components/Toggle';
-import { useStores } from '../../../hooks/useStores';
-import type { Server } from '../../../types/server';
+import { useStores } from '../hooks/useStores';
+import { ListCard } from './Card';
+import { Section } from './Section';
+import { ToggleRow } from './Toggle';
+import type { Server } from '../types/server';
 
 interface SharedServerListProps {
   isServerShared: (server: Server) => boolean;

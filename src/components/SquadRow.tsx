@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { IconTile } from '../../../components/IconTile';
-import { LinkRow } from '../../../components/ListRow';
-import { useStores } from '../../../hooks/useStores';
-import { formatCount, joinParts } from '../../../utils/formatText';
-import type { TileTone } from '../../../components/IconTile';
+import { useStores } from '../hooks/useStores';
+import { formatCount, joinParts } from '../utils/formatText';
+import { IconTile } from './IconTile';
+import { LinkRow } from './ListRow';
+import type { TileTone } from './IconTile';
 
 export const SquadRow = observer(function SquadRow({
   tone,

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../../components/Button';
-import { ListCard } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { useStores } from '../../../hooks/useStores';
-import { useTheme } from '../../../hooks/useTheme';
-import { RADIUS, SIZE, SPACING } from '../../../theme';
+import { useStores } from '../hooks/useStores';
+import { useTheme } from '../hooks/useTheme';
+import { RADIUS, SIZE, SPACING } from '../theme';
+import { Button } from './Button';
+import { ListCard } from './Card';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
 
 /** Floats over every screen, because the alert link can start a test too. */
 export const TestAlertBanner = observer(function TestAlertBanner() {

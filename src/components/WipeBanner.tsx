@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { Banner } from '../../../components/Banner';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { Confirmation } from '../../../components/Confirmation';
-import { useStores } from '../../../hooks/useStores';
-import { clearWipedData } from '../../../stores/serverActions';
-import { formatCount } from '../../../utils/formatText';
-import type { ServerProps } from '../../../navigation/withServer';
+import { useStores } from '../hooks/useStores';
+import { clearWipedData } from '../stores/serverActions';
+import { formatCount } from '../utils/formatText';
+import { Banner } from './Banner';
+import { BottomSheet } from './BottomSheet';
+import { Confirmation } from './Confirmation';
+import type { ServerProps } from '../navigation/withServer';
 
 export const WipeBanner = observer(function WipeBanner({
   server,
