@@ -167,3 +167,13 @@ describe('a reinstall that keeps the keychain item', () => {
     ]);
   });
 });
+
+it('keeps the end time of an account lock, and nothing else', async () => {
+  const testApp = await createPairedApp();
+  testApp.app.companionLock.startLock();
+
+  await testApp.app.deleteAllData();
+  await testApp.waitUntilIdle();
+
+  expect(getStoredData(testApp)).toEqual(['phone/companionLockedUntil']);
+});

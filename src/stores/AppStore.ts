@@ -2,16 +2,18 @@ import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { z } from 'zod';
 import { mergeNamespaces } from '../services/storage/mergeNamespaces';
-import { RecordStorage } from '../services/storage/RecordStorage';
+import { getRecordKey, RecordStorage } from '../services/storage/RecordStorage';
 import { Timer } from '../services/time/Timer';
 import { logError, runDetached } from '../utils/logError';
 import { AccountStores, getUserNamespace } from './AccountStores';
-import { CompanionLockStore } from './CompanionLockStore';
+import { CompanionLockStore, LOCK_RECORD_NAME } from './CompanionLockStore';
 import { PhoneStore } from './PhoneStore';
 import { SessionStore } from './SessionStore';
 import { UiStore } from './UiStore';
 import type { AppServices } from '../services/platform/AppServices';
 import type { GameLogin, User } from '../types/user';
+
+const PHONE_NAMESPACE = 'phone';
 
 const themePreferenceSchema = z.enum(['system', 'light', 'dark']);
 
@@ -29,7 +31,7 @@ export class AppStore {
 
   constructor(readonly services: AppServices) {
     const { keyValueStorage, scheduler } = services;
-    this.storage = new RecordStorage(keyValueStorage, 'phone');
+    this.storage = new RecordStorage(keyValueStorage, PHONE_NAMESPACE);
     this.phone = new PhoneStore(services);
     this.session = new SessionStore(services);
     this.companionLock = new CompanionLockStore(this.storage, scheduler);
@@ -110,11 +112,10 @@ export class AppStore {
       await this.endAlerts();
       await imageCache.deleteAllImages();
       this.themePreference.set('system');
-      this.companionLock.clearLock();
       await this.storage.flush();
       // This removes the installation key. If the process ends here, the next
       // start therefore deletes the users, as it does after a reinstall.
-      await keyValueStorage.removeMany(await keyValueStorage.getAllKeys());
+      await keyValueStorage.removeMany(await this.getErasableKeys());
       await this.session.deleteAllUsers();
     });
   }
@@ -126,6 +127,14 @@ export class AppStore {
     } finally {
       await this.openAccount();
     }
+  }
+
+  /** A deletion must not become a way around Facepunch's lock. */
+  private async getErasableKeys(): Promise<string[]> {
+    const keys = await this.services.keyValueStorage.getAllKeys();
+    const lockKey = getRecordKey(PHONE_NAMESPACE, LOCK_RECORD_NAME);
+    const isLocked = this.companionLock.lockedUntil !== null;
+    return isLocked ? keys.filter((key) => key !== lockKey) : keys;
   }
 
   private async deactivateUser(): Promise<void> {

@@ -4,11 +4,12 @@ import { DAY_MS } from '../utils/durations';
 import type { RecordStorage } from '../services/storage/RecordStorage';
 import type { Scheduler } from '@breachbell/companion';
 
+export const LOCK_RECORD_NAME = 'companionLockedUntil';
 const LOCK_DURATION_MS = DAY_MS;
 
 /**
  * The pause of all requests to Facepunch after status 423. It belongs to the
- * phone, not to a user, so that signing out does not end it.
+ * phone, not to a user, so that neither a sign-out nor a deletion ends it.
  */
 export class CompanionLockStore {
   private readonly record;
@@ -19,7 +20,7 @@ export class CompanionLockStore {
     private readonly scheduler: Scheduler,
   ) {
     this.record = storage.openRecord(
-      'companionLockedUntil',
+      LOCK_RECORD_NAME,
       z.number().nullable(),
       null,
     );
@@ -35,11 +36,6 @@ export class CompanionLockStore {
     this.scheduleUnlock();
   }
 
-  clearLock(): void {
-    this.timer.cancel();
-    this.record.set(null);
-  }
-
   scheduleUnlock(): void {
     const remainingMs = (this.lockedUntil ?? 0) - this.scheduler.getTime();
     if (remainingMs > 0) {
@@ -47,5 +43,10 @@ export class CompanionLockStore {
     } else {
       this.clearLock();
     }
+  }
+
+  private clearLock(): void {
+    this.timer.cancel();
+    this.record.set(null);
   }
 }
