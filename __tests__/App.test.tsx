@@ -29,15 +29,23 @@ describe('after a rendering error', () => {
     expect(screen.getByText(server.name)).toBeVisible();
   });
 
-  it('still rings for an alarm until it is silenced', async () => {
-    const { performAction, pressText, game, device, notifier, phone } =
+  it('still alerts for an alarm', async () => {
+    const { performAction, game, device, notifier, phone } =
       await causeRenderError();
 
     await performAction(() => game.triggerAlarm(device.entityId));
+
     expect(notifier.displayedNotifications).toHaveLength(1);
     expect(phone.output.playback).not.toBeNull();
+  });
+
+  it('stops playback on "Silence"', async () => {
+    const { performAction, pressText, game, device, phone } =
+      await causeRenderError();
+    await performAction(() => game.triggerAlarm(device.entityId));
 
     await pressText('Silence');
+
     expect(phone.output.playback).toBeNull();
   });
 });

@@ -88,7 +88,7 @@ test('an alarm on a server with alarms off goes to History without a notificatio
   await app.expectRinging(false);
 });
 
-test('an alarm that is two hours old notifies as a missed raid without ringing', async ({
+test('an alarm that is two hours old notifies as a missed raid without playback', async ({
   app,
   simulator,
 }) => {

@@ -8,7 +8,7 @@ const DOCUMENT_URL = new URL('../docs/backend.md', import.meta.url);
 
 test.beforeEach(({ app }) => app.continueWithoutSteam());
 
-test('the documented curl command rings the phone', async ({ app }) => {
+test('the documented curl command starts playback', async ({ app }) => {
   const markdown = await readFile(DOCUMENT_URL, 'utf8');
   const [command] = /^curl [^`]*\$ALERT_LINK[^`]*/m.exec(markdown);
   // The command must address only this test's link.
@@ -24,7 +24,7 @@ test('the documented curl command rings the phone', async ({ app }) => {
   expect(command).toContain(title);
 });
 
-test('a test sent through the link rings and stays out of History', async ({
+test('a test sent through the link alerts and stays out of History', async ({
   app,
 }) => {
   await app.pressRow('Alert link');
@@ -38,7 +38,7 @@ test('a test sent through the link rings and stays out of History', async ({
   await expect(app.getHeading('All quiet.')).toBeVisible();
 });
 
-test('only the new link rings after a replacement', async ({ app }) => {
+test('only the new link alerts after a replacement', async ({ app }) => {
   const oldUrl = await app.copyWebhookUrl();
   await app.pressRow('Alert link');
 

@@ -77,7 +77,7 @@ test.describe('a removed server', () => {
     await app.confirmSheet('Remove');
   });
 
-  test('is gone from the phone and the backend', async ({
+  test('is deleted from the phone and the backend', async ({
     app,
     database,
     simulator,
@@ -97,7 +97,7 @@ test.describe('a removed server', () => {
     await app.expectNotifications([]);
   });
 
-  test('rings again after it is paired again', async ({ app, simulator }) => {
+  test('alerts again after it is paired again', async ({ app, simulator }) => {
     await simulator.expectAlarmSubscribers(BACKEND_HELD_SERVER, 0);
 
     await app.pairDevice(BACKEND_HELD_SERVER, BACKEND_HELD_SERVER.alarmKey);

@@ -50,7 +50,7 @@ test('a renamed alarm alerts under its new name', async ({
   await app.expectNotifications(['Ядро 🔥']);
 });
 
-test('a removed device is gone from the phone and the backend', async ({
+test('a removed device is deleted from the phone and the backend', async ({
   app,
   database,
 }) => {

@@ -15,7 +15,7 @@ import { BACKEND_HELD_SERVER, GAME_SERVERS } from './support/Simulator';
 import { createSquad, joinSquad } from './support/squads';
 
 for (const server of GAME_SERVERS) {
-  test(`acceptance check 8: a saved marker survives a restart (${server.holder}-held)`, async ({
+  test(`a saved marker survives a restart (${server.holder}-held)`, async ({
     app,
     database,
   }) => {
@@ -32,7 +32,7 @@ for (const server of GAME_SERVERS) {
     await expect(app.getButton('Loot')).toBeVisible();
   });
 
-  test(`acceptance check 9: a marker added after an offline start is sent later (${server.holder}-held)`, async ({
+  test(`a marker added after an offline start is sent later (${server.holder}-held)`, async ({
     app,
     database,
   }) => {

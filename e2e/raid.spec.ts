@@ -17,7 +17,7 @@ test('pressing the notification opens the Raid screen and stops the sound', asyn
   await expect(app.getButton("It's real, I'm on it")).toBeVisible();
 });
 
-test('a further alarm rings again in an unanswered raid', async ({
+test('a further alarm restarts playback in an unanswered raid', async ({
   app,
   simulator,
 }) => {

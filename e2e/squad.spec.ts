@@ -46,7 +46,7 @@ test('one alarm notifies three members once, and each sees the other answers', a
   }
 });
 
-test("a backend-held alarm wakes the squad while its owner's phone is off", async ({
+test("a backend-held alarm alerts the squad while its owner's phone is off", async ({
   installApp,
 }) => {
   const { rook, kestrel } = await setUpSquad(installApp, BACKEND_HELD_SERVER);

@@ -24,7 +24,7 @@ test('clearing the last wipe removes its devices and keeps History', async ({
   ]);
 });
 
-test('an alarm that is paired after a wipe rings', async ({ app }) => {
+test('an alarm that is paired after a wipe alerts', async ({ app }) => {
   await wipePairedServer(app, BACKEND_HELD_SERVER);
 
   await app.pairDevice(BACKEND_HELD_SERVER, BACKEND_HELD_SERVER.alarmKey);

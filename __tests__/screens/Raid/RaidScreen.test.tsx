@@ -52,7 +52,7 @@ describe('an alarm in the open app', () => {
     return testApp;
   }
 
-  it('opens the Raid screen and keeps ringing', async () => {
+  it('opens the Raid screen and continues playback', async () => {
     const { phone } = await receiveAlarm();
 
     expect(screen.getByRole('heading', { name: 'Roof' })).toBeVisible();
@@ -65,7 +65,7 @@ describe('an alarm in the open app', () => {
     'False alarm',
     'Silence',
     'Close',
-  ])('stops ringing on "%s"', async (label) => {
+  ])('stops playback on "%s"', async (label) => {
     const { phone, pressButton } = await receiveAlarm();
 
     await pressButton(label);
@@ -93,7 +93,7 @@ describe('an alarm in the open app', () => {
     expect(screen.queryByText('This is how a raid wakes you')).toBeNull();
   });
 
-  it('keeps ringing when Android destroys the activity', async () => {
+  it('continues playback when Android destroys the activity', async () => {
     const { phone } = await receiveAlarm();
 
     await screen.unmountAsync();
