@@ -8,9 +8,9 @@ describe('after a rendering error', () => {
     throw new Error('TimePicker failed to render');
   }
 
-  async function causeRenderError() {
+  async function causeRenderError(phone) {
     const testApp = await renderApp(
-      await createPairedApp({ services: { TimePicker } }),
+      await createPairedApp({ phone, services: { TimePicker } }),
       'Alerts',
       'Quiet hours',
     );
@@ -37,6 +37,12 @@ describe('after a rendering error', () => {
 
     expect(notifier.displayedNotifications).toHaveLength(1);
     expect(phone.output.playback).not.toBeNull();
+  });
+
+  it('keeps an iPhone awake', async () => {
+    const { phone } = await causeRenderError({ isIphone: true });
+
+    expect(phone.output.isKeptAwake).toBe(true);
   });
 
   it('stops playback on "Silence"', async () => {
