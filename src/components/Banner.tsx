@@ -42,10 +42,7 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={[styles.header, isTitleLarge && styles.largeHeader]}>
-        <View
-          aria-live="polite"
-          style={[styles.title, isTitleTruncated && styles.truncatedTitle]}
-        >
+        <View aria-live="polite" style={styles.title}>
           <Icon name={icon} size={isTitleLarge ? 28 : 20} color={foreground} />
           <Typography
             variant={isTitleLarge ? 'heading' : 'bodyStrong'}
@@ -73,7 +70,6 @@ const styles = StyleSheet.create({
   header: {
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
@@ -86,7 +82,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  truncatedTitle: { flex: 1 },
   titleText: { flexShrink: 1 },
   body: { gap: SPACING.md, marginTop: -SPACING.xs, paddingBottom: SPACING.lg },
 });
