@@ -50,3 +50,30 @@ test('iPhone', async ({ app }) => {
   await app.openTab('Alerts');
   await captureScreen(app, 'alerts-iphone');
 });
+
+test('abandoned sign-in', async ({ app }) => {
+  await app.pressButton('Sign in');
+  await app.pressButton('Continue to Steam');
+  await app.submitLoginPage('Abandon sign-in');
+  await expect(app.getButton('Try again')).toBeVisible();
+  await captureScreen(app, 'sign-in-abandoned');
+});
+
+test('slow backend and slow storage', async ({ app }) => {
+  await app.page.route('**/push-route', () => {});
+  await app.signIn();
+  await app.openTab('Alerts');
+  await app.pressRow('Alert link');
+  await captureScreen(app, 'alert-link-loading');
+  await app.updatePhone({ hasNetwork: false });
+  await captureScreen(app, 'alert-link-offline');
+  await app.updatePhone({ hasNetwork: true });
+  await app.goBack();
+  await app.page.evaluate(() => {
+    const { keyValueStorage } = window.preview.app.services;
+    keyValueStorage.getItem = () => new Promise(() => {});
+  });
+  await app.pairServer(PHONE_HELD_SERVER);
+  await app.openTab('History');
+  await captureScreen(app, 'history-loading');
+});

@@ -213,6 +213,20 @@ describe('rate limits', () => {
     expectOneRefusal(responses, 'The limit is 120 alert link requests in 60 s');
   });
 
+  it('apply to map requests', async () => {
+    const player = await createPlayer(backend);
+    const server = await saveServer(player);
+
+    const responses = await runConcurrently(121, () =>
+      player.tryRequest('GET', `/servers/${server.id}/map`),
+    );
+
+    expectOneRefusal(
+      responses,
+      'The limit is 120 game requests per account in 60 s',
+    );
+  });
+
   it('apply to join attempts', async () => {
     const player = await createPlayer(backend);
 
