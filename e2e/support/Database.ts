@@ -5,7 +5,7 @@ import { createLogger } from '../../server/src/logger';
 export class Database {
   constructor(url) {
     this.url = url;
-    this.pool = createPool(url, 1, createLogger('silent'));
+    this.pool = createPool(url, createLogger('silent'), { max: 1 });
   }
 
   async readTable(tableName) {
