@@ -37,6 +37,7 @@ for (const server of GAME_SERVERS) {
 
       await simulator.triggerAlarm(server);
       await simulator.triggerAlarm(server);
+      await app.expectRinging(true);
 
       // Each route delivers in order, so these arrive after every copy.
       await simulator.sendPluginAlarm(server, 'Later alarm');
