@@ -69,7 +69,7 @@ export async function launchApp(environment, options = {}) {
       const [server] = servers.pairedServers;
       await testApp.pairServer(server, { entityId, type, name });
       const { id } = devices.findActiveDevice(server.id, entityId);
-      devices.saveDevice(id, changes);
+      devices.updateAndUploadDevice(id, changes);
       await waitUntilIdle(environment);
       return devices.findDevice(id);
     },

@@ -7,7 +7,7 @@ import {
 } from './storedSettings';
 
 // Browsers refuse sound and clipboard access without a recent user gesture.
-function ignoreRefusal(): void {}
+function ignoreRejection(): void {}
 
 function connectAudio(phone: FakePhone): void {
   const audio = new Audio();
@@ -25,7 +25,7 @@ function connectAudio(phone: FakePhone): void {
           import.meta.url,
         ).href;
         audio.volume = phone.settings.alarmVolume / 4;
-        audio.play().catch(ignoreRefusal);
+        audio.play().catch(ignoreRejection);
         stopTimer = window.setTimeout(() => audio.pause(), maxDurationMs);
       }
     },
@@ -54,7 +54,7 @@ export function createBrowserPhone(): FakePhone {
   );
   reaction(
     () => phone.output.clipboardText,
-    (text) => navigator.clipboard.writeText(text).catch(ignoreRefusal),
+    (text) => navigator.clipboard.writeText(text).catch(ignoreRejection),
   );
   if (window.parent !== window) {
     reaction(() => ({ ...phone.settings }), writePhoneSettings);

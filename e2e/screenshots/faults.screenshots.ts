@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { PHONE_HELD_SERVER } from '../support/Simulator';
 import { captureScreen } from './captureScreen';
 
-test('refusals by Facepunch', async ({ app, simulator }) => {
+test('rejections by Facepunch', async ({ app, simulator }) => {
   await app.setUpAlarm(PHONE_HELD_SERVER);
   await app.pressRow(PHONE_HELD_SERVER.name);
   await simulator.sendControl('account/expire-token');

@@ -26,7 +26,7 @@ test('long names', async ({ app, simulator }) => {
   await app.pressButton('Disconnect');
   await app.page.evaluate((name) => {
     const { servers } = window.preview.app.account;
-    servers.saveServer(servers.pairedServers[0].id, { name });
+    servers.updateAndUploadServer(servers.pairedServers[0].id, { name });
   }, SERVER_NAME);
   await app.updatePhone({ uses24HourClock: false });
   await simulator.triggerAlarm(BACKEND_HELD_SERVER, {

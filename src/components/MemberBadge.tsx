@@ -1,7 +1,7 @@
 import { STATUS_LABELS } from '../stores/map/mapItems';
 import { Badge } from './Badge';
 import type { IconName } from './Icon';
-import type { MemberStatus, TeamMember } from '../stores/TeamStore';
+import type { MemberStatus, TeamMember } from '../stores/map/TeamStore';
 import type { Tone } from '../theme';
 
 const STATUS_APPEARANCES: Record<MemberStatus, { tone: Tone; icon: IconName }> =

@@ -15,7 +15,7 @@ function describeResult(result: HistoryReadResult): string {
       return `Facepunch limits how often apps may ask. Checking in ${formatDuration(result.delayMs + SECOND_MS)}.`;
     case 'failed':
       return "Can't reach Facepunch. Check your connection.";
-    case 'refused':
+    case 'rejected':
       return "Facepunch isn't accepting your sign-in right now.";
   }
 }

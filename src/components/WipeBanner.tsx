@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useStores } from '../hooks/useStores';
-import { clearWipedData } from '../stores/serverActions';
+import { clearWipedData } from '../stores/servers/serverActions';
 import { formatCount } from '../utils/formatText';
 import { Banner } from './Banner';
 import { BottomSheet } from './BottomSheet';
@@ -35,7 +35,7 @@ export const WipeBanner = observer(function WipeBanner({
         inlineAction={{
           label: 'Dismiss',
           onPress: () =>
-            servers.saveServer(server.id, { hasWipeNotice: false }),
+            servers.updateAndUploadServer(server.id, { hasWipeNotice: false }),
         }}
         primaryAction={deviceCount + markerCount > 0 ? clearAction : undefined}
       />

@@ -6,51 +6,65 @@ import { BackendPushChannel } from '../services/push/BackendPushChannel';
 import { CompanionPushChannel } from '../services/push/CompanionPushChannel';
 import { RecordStorage } from '../services/storage/RecordStorage';
 import { SyncQueue } from '../services/sync/SyncQueue';
-import { AlarmProcessor } from './AlarmProcessor';
-import { AlertSettingsStore } from './AlertSettingsStore';
-import { AlertStore } from './AlertStore';
-import { CompanionStore } from './CompanionStore';
-import { ConnectionStore } from './ConnectionStore';
-import { createGameDataListener } from './createGameDataListener';
-import { DeviceMonitor } from './DeviceMonitor';
-import { DeviceStore } from './DeviceStore';
-import { EventReporter } from './EventReporter';
-import { getServiceStatusText } from './getServiceStatusText';
-import { HistoryStore } from './HistoryStore';
-import { MapStore } from './MapStore';
-import { MarkerStore } from './MarkerStore';
-import { OutageMonitor } from './OutageMonitor';
-import { PairingStore } from './PairingStore';
-import { PushReceiver } from './PushReceiver';
-import { RaidAlerter } from './RaidAlerter';
-import { RaidStore } from './RaidStore';
-import { RejectionMonitor } from './RejectionMonitor';
-import { uploadMissingServers } from './serverActions';
-import { ServerInfoStore } from './ServerInfoStore';
-import { ServerStore } from './ServerStore';
-import { SquadStore } from './SquadStore';
-import { SwitchStore } from './SwitchStore';
-import { TeamStore } from './TeamStore';
-import type { AppStore } from './AppStore';
+import { AlarmProcessor } from './alarms/AlarmProcessor';
+import { AlertSettingsStore } from './alarms/AlertSettingsStore';
+import { AlertStore } from './alarms/AlertStore';
+import { EventReporter } from './alarms/EventReporter';
+import { HistoryStore } from './alarms/HistoryStore';
+import { PushReceiver } from './alarms/PushReceiver';
+import { RaidAlerter } from './alarms/RaidAlerter';
+import { RaidStore } from './alarms/RaidStore';
+import { ConnectionStore } from './connections/ConnectionStore';
+import { createGameDataListener } from './connections/createGameDataListener';
+import { getServiceStatusText } from './connections/getServiceStatusText';
+import { OutageMonitor } from './connections/OutageMonitor';
+import { RejectionMonitor } from './connections/RejectionMonitor';
+import { DeviceMonitor } from './devices/DeviceMonitor';
+import { DeviceStore } from './devices/DeviceStore';
+import { SwitchStore } from './devices/SwitchStore';
+import { MapStore } from './map/MapStore';
+import { MarkerStore } from './map/MarkerStore';
+import { TeamStore } from './map/TeamStore';
+import { PairingStore } from './servers/PairingStore';
+import { uploadMissingServers } from './servers/serverActions';
+import { ServerInfoStore } from './servers/ServerInfoStore';
+import { ServerStore } from './servers/ServerStore';
+import { CompanionStore } from './session/CompanionStore';
+import { SquadStore } from './squad/SquadStore';
+import type { CompanionLockStore } from './session/CompanionLockStore';
+import type { PhoneStore } from './session/PhoneStore';
+import type { SessionStore } from './session/SessionStore';
+import type { UiStore } from './session/UiStore';
+import type { AppServices } from '../services/platform/AppServices';
 import type { PushChannel } from '../services/push/PushChannel';
 import type { User } from '../types/user';
+import type { Scheduler } from '@breachbell/companion';
 
 export function getUserNamespace({ id }: User): string {
   return `users/${id}`;
 }
 
+interface Dependencies {
+  services: AppServices;
+  session: SessionStore;
+  companionLock: CompanionLockStore;
+  phone: PhoneStore;
+  ui: UiStore;
+  user: User;
+}
+
 /**
- * The stores of the active user. Each store receives this object, and its
- * `Dependencies` interface lists the members that it may use.
+ * The stores of the active user. A constructor receives only stores that
+ * already exist, and subscribes to nothing before `start`.
  */
 export class AccountStores {
   readonly userId: string;
   readonly userCreatedAt: number;
   readonly platformId: string | null;
-  readonly services: AppStore['services'];
-  readonly scheduler: AppStore['services']['scheduler'];
-  readonly ui: AppStore['ui'];
-  readonly phone: AppStore['phone'];
+  readonly services: AppServices;
+  readonly scheduler: Scheduler;
+  readonly ui: UiStore;
+  readonly phone: PhoneStore;
   readonly storage: RecordStorage;
   readonly api: BackendApi;
   readonly backend: BackendSocket;
@@ -82,52 +96,170 @@ export class AccountStores {
   private readonly pushReceiver: PushReceiver;
   private disposers: (() => void)[] = [];
 
-  constructor(app: AppStore, user: User) {
-    const { services, session, companionLock } = app;
+  constructor({
+    services,
+    session,
+    companionLock,
+    phone,
+    ui,
+    user,
+  }: Dependencies) {
     const { config, scheduler, keyValueStorage } = services;
-    const { sessionToken } = user;
     const storage = new RecordStorage(keyValueStorage, getUserNamespace(user));
+    const api = new BackendApi(services, user.sessionToken);
+    const backend = new BackendSocket(services, user.sessionToken);
+    const syncQueue = new SyncQueue({ api, backend, scheduler, storage });
     this.userId = user.id;
     this.userCreatedAt = user.createdAt;
     this.platformId = user.platformId;
     this.services = services;
     this.scheduler = scheduler;
-    this.ui = app.ui;
-    this.phone = app.phone;
+    this.ui = ui;
+    this.phone = phone;
     this.storage = storage;
-    this.api = new BackendApi(services, sessionToken);
-    this.backend = new BackendSocket(services, sessionToken);
-    this.syncQueue = new SyncQueue(this, () => uploadMissingServers(this));
+    this.api = api;
+    this.backend = backend;
+    this.syncQueue = syncQueue;
     this.companion = new CompanionStore({
       services,
       storage,
       session,
       companionLock,
     });
-    this.servers = new ServerStore(this);
-    this.serverInfo = new ServerInfoStore(this);
-    this.devices = new DeviceStore(this);
-    this.switches = new SwitchStore(this);
-    this.connections = new ConnectionStore(this, (serverId) =>
-      createGameDataListener(this, serverId),
-    );
-    this.teams = new TeamStore(this);
-    this.maps = new MapStore(this);
-    this.markers = new MarkerStore(this);
-    this.history = new HistoryStore(this);
-    this.raids = new RaidStore(this);
-    this.squad = new SquadStore(this);
-    this.pairings = new PairingStore(this);
-    this.alertSettings = new AlertSettingsStore(this);
-    this.alerts = new AlertStore(this);
-    this.raidAlerter = new RaidAlerter(this);
-    this.eventReporter = new EventReporter(this);
-    this.alarmProcessor = new AlarmProcessor(this);
-    this.deviceMonitor = new DeviceMonitor(this);
-    this.outageMonitor = new OutageMonitor(this);
-    this.rejectionMonitor = new RejectionMonitor(this);
-    this.pushReceiver = new PushReceiver(this);
-    this.backendChannel = new BackendPushChannel(this);
+    this.servers = new ServerStore({ storage, syncQueue });
+    this.devices = new DeviceStore({
+      storage,
+      scheduler,
+      syncQueue,
+      servers: this.servers,
+    });
+    this.alertSettings = new AlertSettingsStore({ storage, services });
+    this.alerts = new AlertStore({
+      services,
+      storage,
+      ui,
+      phone,
+      alertSettings: this.alertSettings,
+    });
+    this.history = new HistoryStore({ storage, servers: this.servers });
+    this.eventReporter = new EventReporter({
+      scheduler,
+      servers: this.servers,
+      history: this.history,
+      alerts: this.alerts,
+    });
+    this.serverInfo = new ServerInfoStore({
+      storage,
+      scheduler,
+      servers: this.servers,
+      devices: this.devices,
+      eventReporter: this.eventReporter,
+    });
+    this.connections = new ConnectionStore({
+      services,
+      api,
+      backend,
+      syncQueue,
+      phone,
+      companion: this.companion,
+      servers: this.servers,
+      devices: this.devices,
+    });
+    this.switches = new SwitchStore({
+      connections: this.connections,
+      devices: this.devices,
+      ui,
+    });
+    this.teams = new TeamStore({ storage, scheduler });
+    this.maps = new MapStore({
+      services,
+      storage,
+      servers: this.servers,
+      connections: this.connections,
+      teams: this.teams,
+    });
+    this.markers = new MarkerStore({ storage, scheduler, syncQueue, ui });
+    this.squad = new SquadStore({
+      storage,
+      scheduler,
+      api,
+      backend,
+      servers: this.servers,
+    });
+    this.raids = new RaidStore({
+      storage,
+      scheduler,
+      syncQueue,
+      servers: this.servers,
+      alerts: this.alerts,
+      squad: this.squad,
+    });
+    this.pairings = new PairingStore({
+      storage,
+      scheduler,
+      phone,
+      servers: this.servers,
+      devices: this.devices,
+      connections: this.connections,
+      alerts: this.alerts,
+      eventReporter: this.eventReporter,
+    });
+    this.raidAlerter = new RaidAlerter({
+      services,
+      alerts: this.alerts,
+      squad: this.squad,
+      ui,
+    });
+    this.alarmProcessor = new AlarmProcessor({
+      services,
+      scheduler,
+      storage,
+      syncQueue,
+      servers: this.servers,
+      devices: this.devices,
+      history: this.history,
+      raids: this.raids,
+      squad: this.squad,
+      raidAlerter: this.raidAlerter,
+    });
+    this.deviceMonitor = new DeviceMonitor({
+      scheduler,
+      devices: this.devices,
+      connections: this.connections,
+      eventReporter: this.eventReporter,
+    });
+    this.outageMonitor = new OutageMonitor({
+      storage,
+      scheduler,
+      phone,
+      servers: this.servers,
+      connections: this.connections,
+      history: this.history,
+      alerts: this.alerts,
+      eventReporter: this.eventReporter,
+    });
+    this.rejectionMonitor = new RejectionMonitor({
+      storage,
+      scheduler,
+      backend,
+      companion: this.companion,
+      servers: this.servers,
+      connections: this.connections,
+      alerts: this.alerts,
+    });
+    this.pushReceiver = new PushReceiver({
+      storage,
+      scheduler,
+      alarmProcessor: this.alarmProcessor,
+      alerts: this.alerts,
+      pairings: this.pairings,
+    });
+    this.backendChannel = new BackendPushChannel({
+      api,
+      backend,
+      services,
+      storage,
+    });
     this.companionChannel = user.companionToken
       ? new CompanionPushChannel({
           api: new CompanionApi(config.companionUrl, scheduler, user.id),
@@ -142,6 +274,9 @@ export class AccountStores {
   async start(): Promise<void> {
     const { phone, backend, services } = this;
     await this.storage.waitForReads();
+    this.syncQueue.start(() => uploadMissingServers(this));
+    this.markers.start();
+    this.squad.start();
     this.alerts.resumePlayback();
     for (const channel of this.pushChannels) {
       channel.onMessage((message) => this.pushReceiver.receiveMessage(message));
@@ -162,7 +297,9 @@ export class AccountStores {
         (text) => services.backgroundService?.setStatusText(text),
         { fireImmediately: true },
       ),
-      this.connections.start(),
+      this.connections.start((serverId) =>
+        createGameDataListener(this, serverId),
+      ),
       this.maps.start(),
       this.deviceMonitor.start(),
       this.outageMonitor.start(),
@@ -174,15 +311,15 @@ export class AccountStores {
   }
 
   /** Call only on a user action: automatic retries risk an account lock. */
-  retryRefusedRequests(): void {
-    const wasRefused = this.companion.refusal !== null;
-    this.companion.clearRefusal();
+  retryRejectedRequests(): void {
+    const wasRejected = this.companion.rejection !== null;
+    this.companion.clearRejection();
     for (const { id, rejectionReason } of this.servers.pairedServers) {
       if (rejectionReason !== null) {
         this.servers.setRejection(id, null);
       }
     }
-    if (wasRefused || this.companionChannel?.isHistoryReadable === false) {
+    if (wasRejected || this.companionChannel?.isHistoryReadable === false) {
       void this.companionChannel?.requestRead();
     }
   }

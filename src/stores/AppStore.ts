@@ -6,10 +6,13 @@ import { getRecordKey, RecordStorage } from '../services/storage/RecordStorage';
 import { Timer } from '../services/time/Timer';
 import { logError, runDetached } from '../utils/logError';
 import { AccountStores, getUserNamespace } from './AccountStores';
-import { CompanionLockStore, LOCK_RECORD_NAME } from './CompanionLockStore';
-import { PhoneStore } from './PhoneStore';
-import { SessionStore } from './SessionStore';
-import { UiStore } from './UiStore';
+import {
+  CompanionLockStore,
+  LOCK_RECORD_NAME,
+} from './session/CompanionLockStore';
+import { PhoneStore } from './session/PhoneStore';
+import { SessionStore } from './session/SessionStore';
+import { UiStore } from './session/UiStore';
 import type { AppServices } from '../services/platform/AppServices';
 import type { GameLogin, User } from '../types/user';
 
@@ -42,14 +45,19 @@ export class AppStore {
     );
     this.retryTimer = new Timer(scheduler);
     makeAutoObservable(this, { services: false, account: observableRef });
+  }
+
+  start(): void {
+    this.phone.start();
     reaction(
       () => this.phone.connectivityVersion,
       () => this.session.startCleanup(),
     );
+    runDetached('load', this.load());
   }
 
   get needsAppAccount(): boolean {
-    return !this.account || this.account.backend.status === 'refused';
+    return !this.account || this.account.backend.status === 'rejected';
   }
 
   async load(attemptNumber = 1): Promise<void> {
@@ -95,7 +103,7 @@ export class AppStore {
       await this.mergeSignedOutUser(user, login);
       await this.session.activateUser(user, login);
     });
-    this.account?.retryRefusedRequests();
+    this.account?.retryRejectedRequests();
     runDetached(
       'requestNotificationPermission',
       this.phone.requestNotificationPermission(),
@@ -176,13 +184,17 @@ export class AppStore {
   }
 
   private async openAccount(): Promise<void> {
-    const { user } = this.session;
-    const account = user && new AccountStores(this, user);
+    const { services, session, companionLock, phone, ui } = this;
+    const { user } = session;
+    const account =
+      user &&
+      new AccountStores({ services, session, companionLock, phone, ui, user });
     if (account) {
       await account.start();
     } else {
-      // The service survives the loss of the keychain item.
-      this.services.backgroundService?.stopService();
+      // Android restarts the service after a reboot even if the keychain has
+      // lost the user. It would show "Listening for alarms" without an account.
+      services.backgroundService?.stopService();
     }
     this.setAccount(account);
   }

@@ -1,8 +1,7 @@
 import { when } from 'mobx';
-import { runDetached } from '../utils/logError';
 import { AppStore } from './AppStore';
 import type { AccountStores } from './AccountStores';
-import type { UiStore } from './UiStore';
+import type { UiStore } from './session/UiStore';
 import type { AppServices } from '../services/platform/AppServices';
 import type { NotificationInteraction } from '../types/notification';
 
@@ -42,6 +41,6 @@ export function startApp(services: AppServices): AppStore {
       await app.account.storage.flush();
     }
   });
-  runDetached('load', app.load());
+  app.start();
   return app;
 }

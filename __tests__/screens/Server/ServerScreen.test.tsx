@@ -25,7 +25,7 @@ const FAULTS = {
   playerTokenRefused: ({ game }) => game.refusePlayerToken(PLAYER_TOKEN),
   sessionRefused: ({ backend }) => backend.deleteAccount(),
   async companionTokenExpired(testApp) {
-    // The refusal of a token that was issued just now is not an expiry.
+    // The rejection of a token that was issued just now is not an expiry.
     await testApp.advanceTime(HOUR_MS);
     refuseHandshakes(403)(testApp);
   },

@@ -1,5 +1,5 @@
 import {
-  getTokenRefusalReason,
+  getTokenRejectionReason,
   parseTokenLifetime,
 } from '../../../src/services/companion/companionToken';
 import { MINUTE_MS } from '../../../src/utils/durations';
@@ -29,10 +29,10 @@ it.each([
   [29, 'companionRefused'],
   [30, 'companionTokenExpired'],
 ])(
-  'interprets the refusal of a token that is %i minutes old as %s',
+  'interprets the rejection of a token that is %i minutes old as %s',
   (ageMinutes, expectedReason) => {
     expect(
-      getTokenRefusalReason(TOKEN, START_TIME + ageMinutes * MINUTE_MS),
+      getTokenRejectionReason(TOKEN, START_TIME + ageMinutes * MINUTE_MS),
     ).toBe(expectedReason);
   },
 );

@@ -160,7 +160,7 @@ describe('the rate of reads', () => {
     [423, 'accountLocked'],
   ])(
     'is zero after status %i, which means %s',
-    async (status, expectedRefusal) => {
+    async (status, expectedRejection) => {
       const { stores, scheduler, companion, advanceTime } =
         await createSignedInApp();
       companion.overrideRoute(HISTORY_ROUTE, { status });
@@ -170,7 +170,7 @@ describe('the rate of reads', () => {
       await advanceTime(10 * MINUTE_MS);
       await stores.companionChannel.requestRead();
 
-      expect(stores.companion.refusal).toBe(expectedRefusal);
+      expect(stores.companion.rejection).toBe(expectedRejection);
       expect(companion.requests).toHaveLength(1);
     },
   );

@@ -1,4 +1,4 @@
-import { removeServer } from '../../../src/stores/serverActions';
+import { removeServer } from '../../../src/stores/servers/serverActions';
 import { MINUTE_MS, SECOND_MS } from '../../../src/utils/durations';
 import { createPairedApp } from '../../../test/createTestApp';
 import { buildErrorResponse, GAME_SERVERS } from '../../../test/factories';
@@ -22,7 +22,7 @@ it('sends only the last of several offline changes', async () => {
   const { stores, phone, backend, device, waitUntilIdle } =
     await createPairedApp();
   phone.updateSettings({ hasNetwork: false });
-  stores.devices.saveDevice(device.id, { name: 'Gate' });
+  stores.devices.updateAndUploadDevice(device.id, { name: 'Gate' });
   stores.devices.muteDevice(device.id, null);
   backend.requests = [];
 

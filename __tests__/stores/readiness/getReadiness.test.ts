@@ -52,7 +52,7 @@ function changeAlertSettings(changes) {
 
 function changeDevice(changes) {
   return ({ stores, device }) =>
-    stores.devices.updateDevice(device.id, changes);
+    stores.devices.updateDeviceLocally(device.id, changes);
 }
 
 it.each([
@@ -136,7 +136,7 @@ it.each([
   ['a refused session', 'openSignIn', ({ backend }) => backend.deleteAccount()],
   [
     'failing history reads',
-    'retryRefusedRequests',
+    'retryRejectedRequests',
     ({ companion }) => companion.overrideRoute(HISTORY_ROUTE, { status: 502 }),
   ],
   ['a locked account', 'openSquad', ({ app }) => app.companionLock.startLock()],

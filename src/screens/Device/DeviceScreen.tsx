@@ -11,7 +11,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useClock } from '../../hooks/useClock';
 import { useStores } from '../../hooks/useStores';
-import { removeDevice } from '../../stores/serverActions';
+import { removeDevice } from '../../stores/servers/serverActions';
 import { isBeforeWipe } from '../../utils/isBeforeWipe';
 import { describeDevice } from '../Devices/describeDevice';
 import { MuteSection } from './components/MuteSection';

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { ModalSheet } from '../../components/BottomSheet';
 import { useStores } from '../../hooks/useStores';
-import { getRequestKey } from '../../stores/PairingStore';
+import { getRequestKey } from '../../stores/servers/PairingStore';
 import { PairingPrompt } from './components/PairingPrompt';
 
 export const PairingSheet = observer(function PairingSheet({

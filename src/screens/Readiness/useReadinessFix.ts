@@ -27,8 +27,8 @@ export function useReadinessFix(): (fix: ReadinessFix) => void {
         return backgroundService?.startService();
       case 'reconnectBackend':
         return backend.connect();
-      case 'retryRefusedRequests':
-        return stores.retryRefusedRequests();
+      case 'retryRejectedRequests':
+        return stores.retryRejectedRequests();
       case 'openAlarmTest':
         return navigation.navigate('AlarmTest');
       case 'openKeepAwake':

@@ -9,7 +9,7 @@ import { ToggleRow } from '../../components/Toggle';
 import { WipeBanner } from '../../components/WipeBanner';
 import { useCachedServerData, usePolling } from '../../hooks/useServerData';
 import { useStores } from '../../hooks/useStores';
-import { removeServer } from '../../stores/serverActions';
+import { removeServer } from '../../stores/servers/serverActions';
 import { ConnectionBanner } from './components/ConnectionBanner';
 import { ServerHeader } from './components/ServerHeader';
 import { ServerLinks } from './components/ServerLinks';
@@ -54,7 +54,7 @@ export const ServerScreen = observer(function ServerScreen({
               subtitle="Raids here wake them too"
               value={server.isShared}
               onValueChange={(isShared) =>
-                servers.saveServer(server.id, { isShared })
+                servers.updateAndUploadServer(server.id, { isShared })
               }
             />
           )}

@@ -25,8 +25,8 @@ export const ServersScreen = observer(function ServersScreen() {
     hasGameSignIn &&
     !hasServers &&
     !squad.squad &&
-    !companion.refusal &&
-    backend.status !== 'refused';
+    !companion.rejection &&
+    backend.status !== 'rejected';
   return (
     <ScrollScreen header={<TabHeader title="Servers" />}>
       <StatusBanners />

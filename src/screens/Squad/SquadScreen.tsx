@@ -50,7 +50,9 @@ export const SquadScreen = observer(function SquadScreen({
       </Section>
       <SharedServerList
         isServerShared={({ isShared }) => isShared}
-        onChange={({ id }, isShared) => servers.saveServer(id, { isShared })}
+        onChange={({ id }, isShared) =>
+          servers.updateAndUploadServer(id, { isShared })
+        }
       />
       <ListCard>
         <ConfirmedActionRow

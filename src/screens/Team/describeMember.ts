@@ -1,7 +1,7 @@
 import { getGridLabel } from '@breachbell/companion';
 import { joinParts } from '../../utils/formatText';
 import { formatAge, formatDuration } from '../../utils/formatTime';
-import type { TeamMember } from '../../stores/TeamStore';
+import type { TeamMember } from '../../stores/map/TeamStore';
 import type { Server } from '../../types/server';
 import type { Clock } from '../../utils/formatTime';
 import type { Position } from '@breachbell/companion';

@@ -26,7 +26,7 @@ export const WebhookScreen = observer(function WebhookScreen() {
   const { backendChannel, backend } = useStores();
   const { webhookUrl } = backendChannel;
   const isOffline =
-    backend.status === 'unreachable' || backend.status === 'refused';
+    backend.status === 'unreachable' || backend.status === 'rejected';
   return (
     <ScrollScreen header={<StackHeader title="Alert link" />}>
       <Typography color="textSecondary">

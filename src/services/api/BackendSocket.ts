@@ -16,7 +16,7 @@ const OUTAGE_ATTEMPT_COUNT = 3;
 /** Each outage opens companion sockets, so brief recoveries must not end one. */
 const STABLE_CONNECTION_MS = 30 * SECOND_MS;
 
-type BackendStatus = 'connecting' | 'connected' | 'unreachable' | 'refused';
+type BackendStatus = 'connecting' | 'connected' | 'unreachable' | 'rejected';
 
 /**
  * Keeps a Socket.IO connection open. Socket.IO's own reconnection and timeouts
@@ -68,7 +68,7 @@ export class BackendSocket {
 
   /** Opens a new connection at once, replacing the current one. */
   connect(): void {
-    if (this.status === 'refused') {
+    if (this.status === 'rejected') {
       return;
     }
     this.closeSocket();
@@ -81,15 +81,15 @@ export class BackendSocket {
 
   disconnect(): void {
     this.closeSocket();
-    if (this.status !== 'refused') {
+    if (this.status !== 'rejected') {
       this.setStatus('unreachable', 0);
     }
   }
 
   /** Stops all attempts, because the backend does not accept the session. */
-  markRefused(): void {
+  markRejected(): void {
     this.closeSocket();
-    this.setStatus('refused', 0);
+    this.setStatus('rejected', 0);
   }
 
   /** Rejects with `BackendError` unless the backend confirms the event. */
@@ -121,7 +121,7 @@ export class BackendSocket {
 
   private handleConnectError(error: Error & { data?: { code?: string } }) {
     if (error.data?.code === 'unauthorized') {
-      this.markRefused();
+      this.markRejected();
     } else {
       this.scheduleRetry();
     }

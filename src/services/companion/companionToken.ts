@@ -28,7 +28,7 @@ export function parseTokenLifetime(token: string): TokenLifetime | null {
  * Interprets status 401 or 403. Another sign-in cannot help if the refused
  * token is itself new, and repeated sign-ins risk an account lock.
  */
-export function getTokenRefusalReason(
+export function getTokenRejectionReason(
   token: string,
   currentTime: number,
 ): 'companionRefused' | 'companionTokenExpired' {

@@ -39,7 +39,7 @@ export class BackendConnection implements LiveConnection {
   start(): void {
     const { backend, syncQueue } = this.dependencies;
     backend.socket.onAny(this.handleEvent);
-    syncQueue.on('refused', this.handleRefusal);
+    syncQueue.on('rejected', this.handleRejection);
     this.uploadAlarmValues();
     this.requestConnection();
     this.disposeReaction = reaction(
@@ -52,7 +52,7 @@ export class BackendConnection implements LiveConnection {
   close(): void {
     const { backend, syncQueue } = this.dependencies;
     backend.socket.offAny(this.handleEvent);
-    syncQueue.off('refused', this.handleRefusal);
+    syncQueue.off('rejected', this.handleRejection);
     this.disposeReaction?.();
   }
 
@@ -142,7 +142,7 @@ export class BackendConnection implements LiveConnection {
     return type === 'connectServer' && serverId === this.server.id;
   }
 
-  private readonly handleRefusal = (operation: SyncOperation) => {
+  private readonly handleRejection = (operation: SyncOperation) => {
     if (this.isConnectionRequest(operation)) {
       this.listener.onStatus({
         state: 'offline',

@@ -1,7 +1,7 @@
 import { GameSession } from '@breachbell/companion';
 import { encodeURI as encodeBase64Url } from 'js-base64';
 import { logError } from '../../utils/logError';
-import { getTokenRefusalReason } from '../companion/companionToken';
+import { getTokenRejectionReason } from '../companion/companionToken';
 import type { LiveConnection, LiveConnectionListener } from './LiveConnection';
 import type { Device } from '../../types/device';
 import type { Server } from '../../types/server';
@@ -101,7 +101,7 @@ export class CompanionConnection implements LiveConnection {
       return status;
     }
     const currentTime = services.scheduler.getTime();
-    const reason = getTokenRefusalReason(companion.token ?? '', currentTime);
+    const reason = getTokenRejectionReason(companion.token ?? '', currentTime);
     return { state: 'rejected', reason };
   }
 }

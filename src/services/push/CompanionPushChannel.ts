@@ -2,7 +2,7 @@ import { action, makeObservable, observableRef } from 'mobx';
 import { z } from 'zod';
 import { DAY_MS } from '../../utils/durations';
 import { logError } from '../../utils/logError';
-import { getTokenRefusalReason } from '../companion/companionToken';
+import { getTokenRejectionReason } from '../companion/companionToken';
 import { parseHistory } from '../companion/parseHistory';
 import { HttpError } from '../http/HttpClient';
 import { Timer } from '../time/Timer';
@@ -15,7 +15,9 @@ import type { HistoryPollingConfig } from '../platform/AppServices';
 import type { RecordStorage } from '../storage/RecordStorage';
 import type { Scheduler } from '@breachbell/companion';
 
-const REFUSAL_STATUSES = new Set<number | null>([401, 403, 404, 410, 423, 429]);
+const REJECTION_STATUSES = new Set<number | null>([
+  401, 403, 404, 410, 423, 429,
+]);
 
 const channelStateSchema = z.object({
   /** `null` if this phone is not registered. */
@@ -27,7 +29,7 @@ const channelStateSchema = z.object({
 });
 
 export type HistoryReadResult =
-  | { type: 'completed' | 'failed' | 'refused' }
+  | { type: 'completed' | 'failed' | 'rejected' }
   | { type: 'deferred'; delayMs: number };
 
 interface Dependencies {
@@ -80,7 +82,7 @@ export class CompanionPushChannel implements PushChannel {
     const { api, access } = this.dependencies;
     this.close();
     this.state.update((state) => ({ ...state, registeredAt: null }));
-    if (access.token !== null && access.refusal !== 'accountLocked') {
+    if (access.token !== null && access.rejection !== 'accountLocked') {
       // It cannot be retried, because the token is about to be erased.
       await api
         .unregisterDevice(access.token)
@@ -111,8 +113,8 @@ export class CompanionPushChannel implements PushChannel {
 
   /** `null` while no request may be sent. */
   private get usableToken(): string | null {
-    const { token, refusal } = this.dependencies.access;
-    return this.handler && refusal === null ? token : null;
+    const { token, rejection } = this.dependencies.access;
+    return this.handler && rejection === null ? token : null;
   }
 
   private scheduleRead(delayMs: number): void {
@@ -135,7 +137,7 @@ export class CompanionPushChannel implements PushChannel {
   /** The timer continues, because a lock ends by itself. */
   private skipRead(): HistoryReadResult {
     this.scheduleRead(this.dependencies.config.intervalMs);
-    return { type: 'refused' };
+    return { type: 'rejected' };
   }
 
   private async readHistory(): Promise<HistoryReadResult> {
@@ -155,7 +157,7 @@ export class CompanionPushChannel implements PushChannel {
       this.handleRequestError(error);
       this.setHistoryReadable(false);
     }
-    return { type: this.usableToken === null ? 'refused' : 'failed' };
+    return { type: this.usableToken === null ? 'rejected' : 'failed' };
   }
 
   private async deliverEntries(entries: unknown[]): Promise<void> {
@@ -190,8 +192,8 @@ export class CompanionPushChannel implements PushChannel {
       if (error instanceof HttpError && error.status === null) {
         this.state.update((state) => ({ ...state, registeredAt }));
       }
-      // Only a refusal may cancel the read, which can contain an alarm.
-      if (error instanceof HttpError && REFUSAL_STATUSES.has(error.status)) {
+      // Only a rejection may cancel the read, which can contain an alarm.
+      if (error instanceof HttpError && REJECTION_STATUSES.has(error.status)) {
         throw error;
       }
     }
@@ -210,16 +212,16 @@ export class CompanionPushChannel implements PushChannel {
     switch (error.status) {
       case 401:
       case 403:
-        access.reportRefusal(
-          getTokenRefusalReason(access.token ?? '', scheduler.getTime()),
+        access.reportRejection(
+          getTokenRejectionReason(access.token ?? '', scheduler.getTime()),
         );
         break;
       case 404:
       case 410:
-        access.reportRefusal('companionRefused');
+        access.reportRejection('companionRefused');
         break;
       case 423:
-        access.reportRefusal('accountLocked');
+        access.reportRejection('accountLocked');
         break;
       case 429:
         this.deferReads(error.retryAfterMs ?? config.intervalMs);

@@ -25,30 +25,36 @@ interface Dependencies {
 
 /**
  * Sends local changes to the backend one at a time, across outages and
- * restarts. It emits `refused` for an operation that it drops.
+ * restarts. It emits `rejected` for an operation that it drops.
  */
 export class SyncQueue extends EventEmitter<{
-  refused: [operation: SyncOperation, error: BackendError];
+  rejected: [operation: SyncOperation, error: BackendError];
 }> {
   private readonly record;
   private readonly retryTimer;
   private failureCount = 0;
   private isSending = false;
-  private isReconciled = false;
+  /** `null` once it has succeeded. */
+  private enqueueMissingData: (() => Promise<void>) | null = null;
 
-  constructor(
-    private readonly dependencies: Dependencies,
-    /** Runs once before the first operation, which may depend on its uploads. */
-    private readonly enqueueMissingData: () => Promise<void>,
-  ) {
+  constructor(private readonly dependencies: Dependencies) {
     super();
-    const { storage, scheduler, backend } = dependencies;
+    const { storage, scheduler } = dependencies;
     this.record = storage.openRecord(
       'syncQueue',
       z.array(syncOperationSchema),
       [],
     );
     this.retryTimer = new Timer(scheduler);
+  }
+
+  /**
+   * `enqueueMissingData` runs once before the first operation, which may depend
+   * on its uploads.
+   */
+  start(enqueueMissingData: () => Promise<void>): void {
+    const { backend } = this.dependencies;
+    this.enqueueMissingData = enqueueMissingData;
     backend.socket.on('disconnect', () => this.retryTimer.cancel());
     backend.socket.on('connect', () => this.sendOperations());
   }
@@ -92,13 +98,11 @@ export class SyncQueue extends EventEmitter<{
   }
 
   private async reconcileOnce(): Promise<void> {
-    if (!this.isReconciled) {
-      await this.enqueueMissingData();
-      this.isReconciled = true;
-    }
+    await this.enqueueMissingData?.();
+    this.enqueueMissingData = null;
   }
 
-  /** Rejects if `operation` was neither applied nor refused. */
+  /** Rejects if `operation` was neither applied nor rejected. */
   private async completeOperation(operation: SyncOperation): Promise<void> {
     const { api, backend } = this.dependencies;
     try {
@@ -111,7 +115,7 @@ export class SyncQueue extends EventEmitter<{
       }
       if (this.operations.includes(operation)) {
         this.removeOperation(operation);
-        this.emit('refused', operation, error);
+        this.emit('rejected', operation, error);
       }
     }
   }
@@ -124,7 +128,7 @@ export class SyncQueue extends EventEmitter<{
   private handleInterruption({ code, retryAfterMs }: BackendError): void {
     const { backend } = this.dependencies;
     if (code === 'unauthorized') {
-      backend.markRefused();
+      backend.markRejected();
     }
     // Otherwise the next `connect` event resumes the queue.
     if (backend.status === 'connected') {

@@ -18,11 +18,11 @@ import {
 import type { Camera, MountedRegion, Size } from './camera';
 import type { MapEntry, PlacedMarker } from './layOutMarkers';
 import type { MapItem } from './mapItems';
+import type { MapStore } from './MapStore';
+import type { MarkerDraft, MarkerStore } from './MarkerStore';
+import type { TeamStore } from './TeamStore';
 import type { Server } from '../../types/server';
-import type { MapStore } from '../MapStore';
-import type { MarkerDraft, MarkerStore } from '../MarkerStore';
-import type { SquadStore } from '../SquadStore';
-import type { TeamStore } from '../TeamStore';
+import type { SquadStore } from '../squad/SquadStore';
 
 export interface ContentDependencies {
   maps: MapStore;

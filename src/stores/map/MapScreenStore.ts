@@ -7,11 +7,11 @@ import {
 } from './MarkerEditorStore';
 import type { ContentDependencies } from './MapContentStore';
 import type { MapItem } from './mapItems';
+import type { MarkerDraft } from './MarkerStore';
 import type { Server } from '../../types/server';
-import type { ConnectionStore } from '../ConnectionStore';
-import type { MarkerDraft } from '../MarkerStore';
-import type { ServerStore } from '../ServerStore';
-import type { UiStore } from '../UiStore';
+import type { ConnectionStore } from '../connections/ConnectionStore';
+import type { ServerStore } from '../servers/ServerStore';
+import type { UiStore } from '../session/UiStore';
 import type { ConnectionStatus, Position } from '@breachbell/companion';
 
 type Sheet =

@@ -3,8 +3,8 @@ import { markerContentSchema } from '@breachbell/domain';
 import { makeAutoObservable, observableRef } from 'mobx';
 import { OUTSIDE_MAP_MESSAGE } from '../../services/api/describeBackendError';
 import { getFieldError } from '../../utils/formatText';
+import type { MarkerDraft, MarkerStore } from './MarkerStore';
 import type { Server } from '../../types/server';
-import type { MarkerDraft, MarkerStore } from '../MarkerStore';
 import type { Position } from '@breachbell/companion';
 import type { MarkerContent } from '@breachbell/domain';
 

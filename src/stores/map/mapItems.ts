@@ -1,14 +1,14 @@
 import { isBeforeWipe } from '../../utils/isBeforeWipe';
+import type { MarkerDraft } from './MarkerStore';
+import type { MemberStatus, TeamMember } from './TeamStore';
 import type { UserMarker } from '../../types/marker';
 import type { Server } from '../../types/server';
 import type { SquadMarker } from '../../types/squad';
-import type { MarkerDraft } from '../MarkerStore';
-import type { MemberStatus, TeamMember } from '../TeamStore';
 import type { GameMarker, MapNote, Position } from '@breachbell/companion';
 
 export const DRAFT_ITEM_ID = 'draft';
 
-type MarkerStatus = 'queued' | 'refused' | 'wiped';
+type MarkerStatus = 'queued' | 'rejected' | 'wiped';
 
 interface BaseItem extends Position {
   id: string;
@@ -31,7 +31,7 @@ export const STATUS_LABELS: Record<MemberStatus | MarkerStatus, string> = {
   dead: 'Dead',
   offline: 'Offline',
   queued: 'Waiting to sync',
-  refused: 'Not synced',
+  rejected: 'Not synced',
   wiped: 'Last wipe',
 };
 
@@ -50,7 +50,7 @@ function getOwnMarkerStatus(
     return 'queued';
   }
   if (marker.refusalMessage !== null) {
-    return 'refused';
+    return 'rejected';
   }
   return isBeforeWipe(marker.createdAt, server) ? 'wiped' : null;
 }

@@ -14,7 +14,7 @@ export type ReadinessFix = { label: string } & (
         | 'overrideQuietHours'
         | 'reconnectBackend'
         | 'requestBatteryExemption'
-        | 'retryRefusedRequests'
+        | 'retryRejectedRequests'
         | 'startService';
     }
   | { type: 'openServer' | 'openDevices'; serverId: string }

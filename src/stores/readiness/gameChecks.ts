@@ -13,28 +13,28 @@ import {
 } from '../../utils/formatText';
 import { formatDayAndTime, formatDuration } from '../../utils/formatTime';
 import type { ReadinessCheck, ReadinessFix } from './ReadinessCheck';
-import type { CompanionRefusal } from '../../services/companion/CompanionAccess';
+import type { ReadinessSources } from './ReadinessSources';
+import type { CompanionRejection } from '../../services/companion/CompanionAccess';
 import type { Server } from '../../types/server';
 import type { Clock } from '../../utils/formatTime';
-import type { AccountStores } from '../AccountStores';
 
-const REFUSAL_FIXES: Record<CompanionRefusal, ReadinessFix> = {
+const REJECTION_FIXES: Record<CompanionRejection, ReadinessFix> = {
   companionTokenExpired: { type: 'openSignIn', label: 'Sign in again' },
-  companionRefused: { type: 'retryRefusedRequests', label: 'Try again' },
+  companionRefused: { type: 'retryRejectedRequests', label: 'Try again' },
   accountLocked: { type: 'openSquad', label: 'Get alerts from your squad' },
 };
 
 function checkSignIn(
-  { companion }: AccountStores,
+  { companion }: ReadinessSources,
   { currentTime }: Clock,
 ): ReadinessCheck[] {
   if (companion.token === null) {
     return [];
   }
-  const refusal = companion.getSignInProblem(currentTime);
-  if (refusal) {
-    const { title, message } = PROBLEM_DESCRIPTIONS[refusal];
-    const fix = REFUSAL_FIXES[refusal];
+  const rejection = companion.getSignInProblem(currentTime);
+  if (rejection) {
+    const { title, message } = PROBLEM_DESCRIPTIONS[rejection];
+    const fix = REJECTION_FIXES[rejection];
     return [{ status: 'failed', title, detail: message, fix }];
   }
   const remainingMs = (companion.expiresAt ?? Infinity) - currentTime;
@@ -56,11 +56,11 @@ function checkSignIn(
 function checkHistory({
   companion,
   companionChannel,
-}: AccountStores): ReadinessCheck[] {
+}: ReadinessSources): ReadinessCheck[] {
   if (
     !companionChannel ||
     companionChannel.isHistoryReadable ||
-    companion.refusal
+    companion.rejection
   ) {
     return [];
   }
@@ -76,13 +76,13 @@ function checkHistory({
           title: "Can't read Rust+ notifications",
           detail:
             "Facepunch isn't answering, so pairings and some alarms may arrive late.",
-          fix: REFUSAL_FIXES.companionRefused,
+          fix: REJECTION_FIXES.companionRefused,
         },
   ];
 }
 
 function checkConnection(
-  stores: AccountStores,
+  stores: ReadinessSources,
   server: Server,
 ): ReadinessCheck {
   const { state } = stores.connections.getStatus(server);
@@ -105,7 +105,7 @@ function checkConnection(
 }
 
 function checkAlarms(
-  { devices }: AccountStores,
+  { devices }: ReadinessSources,
   server: Server,
   { currentTime }: Clock,
 ): ReadinessCheck {
@@ -148,7 +148,7 @@ function checkAlarms(
 }
 
 /** Applies when no paired server has its alarms on. */
-function checkOtherSources(stores: AccountStores): ReadinessCheck {
+function checkOtherSources(stores: ReadinessSources): ReadinessCheck {
   const { servers, companion, backendChannel } = stores;
   const { squad } = stores.squad;
   if (servers.pairedServers.length > 0) {
@@ -192,7 +192,10 @@ function checkOtherSources(stores: AccountStores): ReadinessCheck {
       };
 }
 
-function checkLastAlarm(stores: AccountStores, clock: Clock): ReadinessCheck {
+function checkLastAlarm(
+  stores: ReadinessSources,
+  clock: Clock,
+): ReadinessCheck {
   const { lastAlarmAt } = stores.servers;
   // An older alarm is from the backlog, which never alerted.
   if (lastAlarmAt === null || lastAlarmAt < stores.userCreatedAt) {
@@ -212,7 +215,7 @@ function checkLastAlarm(stores: AccountStores, clock: Clock): ReadinessCheck {
 }
 
 export function getGameChecks(
-  stores: AccountStores,
+  stores: ReadinessSources,
   clock: Clock,
 ): ReadinessCheck[] {
   const serverChecks = stores.servers.monitoredServers.flatMap((server) => [

@@ -2,8 +2,8 @@ import { getGameChecks } from './gameChecks';
 import { getPhoneChecks } from './phoneChecks';
 import { CHECK_STATUSES } from './ReadinessCheck';
 import type { CheckStatus, ReadinessCheck } from './ReadinessCheck';
+import type { ReadinessSources } from './ReadinessSources';
 import type { Clock } from '../../utils/formatTime';
-import type { AccountStores } from '../AccountStores';
 
 export const VERDICTS: Record<CheckStatus, string> = {
   failed: 'You might miss a raid',
@@ -32,7 +32,10 @@ function sortWorstFirst(checks: ReadinessCheck[]): ReadinessCheck[] {
   );
 }
 
-export function getReadiness(stores: AccountStores, clock: Clock): Readiness {
+export function getReadiness(
+  stores: ReadinessSources,
+  clock: Clock,
+): Readiness {
   const phoneChecks = sortWorstFirst(getPhoneChecks(stores, clock));
   const gameChecks = sortWorstFirst(getGameChecks(stores, clock));
   const checks = sortWorstFirst([...phoneChecks, ...gameChecks]);

@@ -1,11 +1,11 @@
 import { formatMinuteOfDay } from '../../utils/formatTime';
 import type { ReadinessCheck } from './ReadinessCheck';
+import type { ReadinessSources } from './ReadinessSources';
 import type { Clock } from '../../utils/formatTime';
-import type { AccountStores } from '../AccountStores';
 
 const MIN_ALARM_VOLUME = 0.25;
 
-function checkNotifications({ phone }: AccountStores): ReadinessCheck {
+function checkNotifications({ phone }: ReadinessSources): ReadinessCheck {
   if (phone.notificationPermission === null) {
     return {
       status: 'pending',
@@ -31,7 +31,10 @@ function checkNotifications({ phone }: AccountStores): ReadinessCheck {
   };
 }
 
-function checkSound({ phone, alertSettings }: AccountStores): ReadinessCheck {
+function checkSound({
+  phone,
+  alertSettings,
+}: ReadinessSources): ReadinessCheck {
   const { alarmVolume, backgroundDiagnostics, canAlertInBackground } = phone;
   if (!alertSettings.settings.sound) {
     return {
@@ -71,7 +74,7 @@ function checkSound({ phone, alertSettings }: AccountStores): ReadinessCheck {
 }
 
 function checkQuietHours(
-  { alertSettings: { settings } }: AccountStores,
+  { alertSettings: { settings } }: ReadinessSources,
   clock: Clock,
 ): ReadinessCheck[] {
   if (!settings.quietHoursEnabled) {
@@ -93,7 +96,7 @@ function checkQuietHours(
   ];
 }
 
-function checkBackground({ phone }: AccountStores): ReadinessCheck {
+function checkBackground({ phone }: ReadinessSources): ReadinessCheck {
   const diagnostics = phone.backgroundDiagnostics;
   if (!phone.canAlertInBackground) {
     return {
@@ -145,7 +148,7 @@ function checkBackground({ phone }: AccountStores): ReadinessCheck {
   };
 }
 
-function checkBackend(stores: AccountStores): ReadinessCheck {
+function checkBackend(stores: ReadinessSources): ReadinessCheck {
   const { backend, backendChannel, phone } = stores;
   const title = 'Not connected to Breachbell';
   // Without a push route, the account receives no squad alarms.
@@ -164,7 +167,7 @@ function checkBackend(stores: AccountStores): ReadinessCheck {
         title: 'Connecting to Breachbell',
         detail: "Connecting to Breachbell's service.",
       };
-    case 'refused':
+    case 'rejected':
       return {
         status: 'failed',
         title,
@@ -184,7 +187,7 @@ function checkBackend(stores: AccountStores): ReadinessCheck {
 }
 
 export function getPhoneChecks(
-  stores: AccountStores,
+  stores: ReadinessSources,
   clock: Clock,
 ): ReadinessCheck[] {
   return [

@@ -35,7 +35,9 @@ export function PrioritySection({ device }: { device: Device }) {
                 <IconTile icon={icon} tone={isSelected ? 'brand' : 'neutral'} />
               }
               isSelected={isSelected}
-              onPress={() => devices.saveDevice(device.id, { alertPriority })}
+              onPress={() =>
+                devices.updateAndUploadDevice(device.id, { alertPriority })
+              }
             />
           );
         })}

@@ -25,7 +25,9 @@ export function RenameForm({
 
   function saveName(): void {
     if (errorMessage === null) {
-      devices.saveDevice(device.id, { name: deviceNameSchema.parse(name) });
+      devices.updateAndUploadDevice(device.id, {
+        name: deviceNameSchema.parse(name),
+      });
       onClose();
     }
   }

@@ -8,7 +8,7 @@ import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { FilterChip } from './FilterChip';
-import type { HistoryFilter } from '../../../stores/HistoryStore';
+import type { HistoryFilter } from '../../../stores/alarms/HistoryStore';
 import type { EventType } from '../../../types/alarmEvent';
 
 const ALL_SERVERS = { id: null, name: 'All servers' };

@@ -12,7 +12,7 @@ import { formatDay } from '../../../utils/formatTime';
 import { buildHistoryRows } from '../buildHistoryRows';
 import { DeletableEventRow } from './DeletableEventRow';
 import { RaidHeaderRow } from './RaidHeaderRow';
-import type { HistoryFilter } from '../../../stores/HistoryStore';
+import type { HistoryFilter } from '../../../stores/alarms/HistoryStore';
 import type { HistoryRow } from '../buildHistoryRows';
 
 function DayTitle({ dayStart }: { dayStart: number }) {

@@ -23,12 +23,12 @@ function StatusBanner({ item }: { item: MapItem }) {
       />
     );
   }
-  if (item.status === 'refused' && item.kind === 'ownMarker') {
+  if (item.status === 'rejected' && item.kind === 'ownMarker') {
     return (
       <Banner
         tone="danger"
         icon="alert-circle-outline"
-        title={STATUS_LABELS.refused}
+        title={STATUS_LABELS.rejected}
         message={`${item.refusalMessage} It's on this phone only until you save it again.`}
       />
     );

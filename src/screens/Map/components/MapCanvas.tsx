@@ -10,7 +10,7 @@ import { GridLayer } from './GridLayer';
 import { MarkerLayer } from './MarkerLayer';
 import { getOceanColor, TerrainImage } from './TerrainImage';
 import type { MapScreenStore } from '../../../stores/map/MapScreenStore';
-import type { CachedMap } from '../../../stores/MapStore';
+import type { CachedMap } from '../../../stores/map/MapStore';
 import type { MapCamera } from '../useMapCamera';
 
 /** Keeps the status bar readable over snow. */

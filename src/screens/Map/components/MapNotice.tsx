@@ -5,7 +5,7 @@ import { formatCount } from '../../../utils/formatText';
 import { formatDayAndTime } from '../../../utils/formatTime';
 import { NoticeCard } from './NoticeCard';
 import type { MapScreenStore } from '../../../stores/map/MapScreenStore';
-import type { CachedMap } from '../../../stores/MapStore';
+import type { CachedMap } from '../../../stores/map/MapStore';
 
 const CachedMapNotice = observer(function CachedMapNotice({
   store,

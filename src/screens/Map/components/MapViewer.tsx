@@ -14,7 +14,7 @@ import { MapNotice } from './MapNotice';
 import { MapSheet } from './MapSheet';
 import type { Size } from '../../../stores/map/camera';
 import type { MapScreenStore } from '../../../stores/map/MapScreenStore';
-import type { CachedMap } from '../../../stores/MapStore';
+import type { CachedMap } from '../../../stores/map/MapStore';
 import type { Theme } from '../../../theme';
 
 const INITIAL_UNITS_PER_POINT = 4;

@@ -2,7 +2,7 @@ import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { MapImage } from '../../../components/MapImage';
 import { DARK_COLORS } from '../../../theme';
 import type { Size } from '../../../stores/map/camera';
-import type { CachedMap } from '../../../stores/MapStore';
+import type { CachedMap } from '../../../stores/map/MapStore';
 
 /** Android refuses to draw a bitmap of more than 100 MB. */
 const MAX_UNSCALED_PIXEL_COUNT = 4_096 ** 2;

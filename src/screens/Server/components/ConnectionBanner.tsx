@@ -40,7 +40,7 @@ function RejectionBanner({ reason }: { reason: RejectionReason }) {
     sessionRefused: signInAction,
     companionRefused: {
       label: 'Try again',
-      onPress: () => stores.retryRefusedRequests(),
+      onPress: () => stores.retryRejectedRequests(),
     },
     accountLocked: {
       label: 'Get alerts from your squad',

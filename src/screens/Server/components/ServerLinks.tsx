@@ -10,7 +10,7 @@ import { describeLastAlarm } from '../../../utils/describeLastAlarm';
 import { formatCount } from '../../../utils/formatText';
 import { formatDayAndTime } from '../../../utils/formatTime';
 import type { ServerProps } from '../../../navigation/withServer';
-import type { TeamSnapshot } from '../../../stores/TeamStore';
+import type { TeamSnapshot } from '../../../stores/map/TeamStore';
 import type { Device } from '../../../types/device';
 
 const DEVICE_NOUNS = [

@@ -26,7 +26,7 @@ const HTTP_STATUS_LOCKED = 423;
 const FAILURE_MESSAGES = {
   network: "The sign-in page didn't load. Check your connection.",
   locked: 'Facepunch has locked Rust+ for your account. Try again in a day.',
-  refused: 'Facepunch refused the sign-in page. Try again later.',
+  rejected: 'Facepunch refused the sign-in page. Try again later.',
   incomplete: "Steam didn't confirm the sign-in. Nothing was saved.",
 };
 
@@ -61,7 +61,7 @@ export function LoginBrowser({ onLogin }: { onLogin(login: GameLogin): void }) {
       companionLock.startLock();
       setFailure('locked');
     } else {
-      setFailure(httpStatus === null ? 'network' : 'refused');
+      setFailure(httpStatus === null ? 'network' : 'rejected');
     }
   }
 

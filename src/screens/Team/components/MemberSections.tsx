@@ -9,7 +9,7 @@ import { useStores } from '../../../hooks/useStores';
 import { describeMember } from '../describeMember';
 import { useMemberContext } from '../useMemberContext';
 import type { ServerProps } from '../../../navigation/withServer';
-import type { TeamMember } from '../../../stores/TeamStore';
+import type { TeamMember } from '../../../stores/map/TeamStore';
 import type { MemberContext } from '../describeMember';
 
 interface MemberRowProps {

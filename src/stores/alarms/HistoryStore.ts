@@ -1,0 +1,107 @@
+import { makeAutoObservable } from 'mobx';
+import { z } from 'zod';
+import { alarmEventSchema } from '../../types/alarmEvent';
+import {
+  removeById,
+  sortNewestFirst,
+  updateById,
+} from '../../utils/collections';
+import type { RecordStorage } from '../../services/storage/RecordStorage';
+import type { AlarmEvent, EventType } from '../../types/alarmEvent';
+import type { ServerStore } from '../servers/ServerStore';
+
+const MAX_EVENTS_PER_SERVER = 500;
+
+/** `null` matches everything. */
+export interface HistoryFilter {
+  serverId: string | null;
+  type: EventType | null;
+}
+
+interface Dependencies {
+  storage: RecordStorage;
+  servers: ServerStore;
+}
+
+/**
+ * Each server's events are one record that loads on demand, so the size of
+ * History affects neither the app's start nor the time to alert.
+ */
+export class HistoryStore {
+  private readonly getRecord;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.getRecord = dependencies.storage.openServerRecords(
+      'history',
+      z.array(alarmEventSchema),
+      [],
+    );
+    makeAutoObservable(this);
+  }
+
+  get isLoaded(): boolean {
+    return this.getRecords(null).every((record) => record.isLoaded);
+  }
+
+  /** Loads one record at a time, so that rendering can run in between. */
+  async loadEvents(): Promise<void> {
+    while (!this.isLoaded) {
+      await this.getRecords(null)
+        .find(({ isLoaded }) => !isLoaded)
+        ?.load();
+    }
+  }
+
+  getEvents({ serverId, type }: HistoryFilter): AlarmEvent[] {
+    return sortNewestFirst(
+      this.getRecords(serverId).flatMap(({ value }) =>
+        type === null ? value : value.filter((event) => event.type === type),
+      ),
+    );
+  }
+
+  hasEvents(serverId: string | null): boolean {
+    return this.getRecords(serverId).some(({ value }) => value.length > 0);
+  }
+
+  getUnreadCount(serverId: string | null): number {
+    return this.getRecords(serverId).reduce(
+      (count, { value }) => count + value.filter(({ read }) => !read).length,
+      0,
+    );
+  }
+
+  addEvent(event: AlarmEvent): void {
+    this.getRecord(event.serverId).update((events) =>
+      sortNewestFirst([event, ...events]).slice(0, MAX_EVENTS_PER_SERVER),
+    );
+  }
+
+  updateEvent(serverId: string, eventId: string, changes: Partial<AlarmEvent>) {
+    this.getRecord(serverId).update((events) =>
+      updateById(events, eventId, changes),
+    );
+  }
+
+  deleteEvent({ serverId, id }: AlarmEvent): void {
+    this.getRecord(serverId).update((events) => removeById(events, id));
+  }
+
+  clearEvents(serverId: string | null): void {
+    this.getRecords(serverId).forEach((record) => record.set([]));
+  }
+
+  markEventsRead(serverId: string | null): void {
+    for (const record of this.getRecords(serverId)) {
+      if (record.value.some(({ read }) => !read)) {
+        record.set(record.value.map((event) => ({ ...event, read: true })));
+      }
+    }
+  }
+
+  private getRecords(serverId: string | null) {
+    return this.dependencies.servers.knownServers
+      .filter(({ id }) => serverId === null || id === serverId)
+      .map(({ id }) => this.getRecord(id));
+  }
+}

@@ -1,0 +1,52 @@
+import type { GameDataListener } from '../../services/connections/LiveConnection';
+import type { AlarmProcessor } from '../alarms/AlarmProcessor';
+import type { DeviceMonitor } from '../devices/DeviceMonitor';
+import type { DeviceStore } from '../devices/DeviceStore';
+import type { MapStore } from '../map/MapStore';
+import type { TeamStore } from '../map/TeamStore';
+import type { ServerInfoStore } from '../servers/ServerInfoStore';
+import type { ServerStore } from '../servers/ServerStore';
+
+interface Dependencies {
+  servers: ServerStore;
+  serverInfo: ServerInfoStore;
+  teams: TeamStore;
+  maps: MapStore;
+  devices: DeviceStore;
+  deviceMonitor: DeviceMonitor;
+  alarmProcessor: AlarmProcessor;
+}
+
+/** Routes one server's live data to the stores. */
+export function createGameDataListener(
+  stores: Dependencies,
+  serverId: string,
+): GameDataListener {
+  return {
+    onInfo: (info) => {
+      const server = stores.servers.findServer(serverId);
+      if (server) {
+        stores.serverInfo.applyInfo(server, info);
+      }
+    },
+    onTeam: (team) => stores.teams.applyTeam(serverId, team),
+    onMarkers: (markers) => stores.maps.setGameMarkers(serverId, markers),
+    onDevice: (state) => stores.deviceMonitor.applyState(serverId, state),
+    onAlarm: ({ entityId, occurredAt }) => {
+      const server = stores.servers.findServer(serverId);
+      const device = stores.devices.findActiveDevice(serverId, entityId);
+      if (server && device) {
+        stores.alarmProcessor.processAlarm({
+          origin: 'companionSocket',
+          kind: 'live',
+          gameServer: server,
+          entityId,
+          title: device.name,
+          message: '',
+          occurredAt,
+          senderName: null,
+        });
+      }
+    },
+  };
+}

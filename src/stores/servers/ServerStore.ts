@@ -1,0 +1,254 @@
+import {
+  findServerByIdentity,
+  findServerForAlarm,
+  getGameServerKey,
+  MAX_SERVERS_PER_ACCOUNT,
+} from '@breachbell/domain';
+import { makeAutoObservable } from 'mobx';
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+import { knownServerSchema, serverSchema } from '../../types/server';
+import { removeById, updateById } from '../../utils/collections';
+import type { RecordStorage } from '../../services/storage/RecordStorage';
+import type { SyncQueue } from '../../services/sync/SyncQueue';
+import type { PairingRequest } from '../../types/messages';
+import type { KnownServer, Server } from '../../types/server';
+import type { GameServer, RejectionReason } from '@breachbell/companion';
+
+/** Bounds what a sender can create through the alert link. */
+const MAX_UNPAIRED_SERVERS = 200;
+
+const UNNAMED_SERVER: GameServer = {
+  name: 'Unnamed server',
+  gameServerId: null,
+  ip: null,
+  port: null,
+};
+
+interface Dependencies {
+  storage: RecordStorage;
+  syncQueue: SyncQueue;
+}
+
+export class ServerStore {
+  private readonly pairedRecord;
+  private readonly unpairedRecord;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const { storage } = dependencies;
+    this.pairedRecord = storage.openRecord(
+      'servers',
+      z.array(serverSchema),
+      [],
+    );
+    this.unpairedRecord = storage.openRecord(
+      'unpairedServers',
+      z.array(knownServerSchema),
+      [],
+    );
+    makeAutoObservable(this);
+  }
+
+  get pairedServers(): readonly Server[] {
+    return this.pairedRecord.value;
+  }
+
+  get unpairedServers(): readonly KnownServer[] {
+    return this.unpairedRecord.value;
+  }
+
+  get knownServers(): readonly KnownServer[] {
+    return [...this.pairedServers, ...this.unpairedServers];
+  }
+
+  /** The paired servers whose alarms are on. */
+  get monitoredServers(): Server[] {
+    return this.pairedServers.filter(({ alarmsEnabled }) => alarmsEnabled);
+  }
+
+  get lastAlarmAt(): number | null {
+    const times = this.knownServers.flatMap(
+      ({ lastAlarmAt }) => lastAlarmAt ?? [],
+    );
+    return times.length > 0 ? Math.max(...times) : null;
+  }
+
+  get isFull(): boolean {
+    return this.pairedServers.length >= MAX_SERVERS_PER_ACCOUNT;
+  }
+
+  findServer(serverId: string): Server | undefined {
+    return this.pairedServers.find(({ id }) => id === serverId);
+  }
+
+  findKnownServer(serverId: string | null): KnownServer | undefined {
+    return this.knownServers.find(({ id }) => id === serverId);
+  }
+
+  findPairedServer(gameServer: GameServer): Server | undefined {
+    return findServerByIdentity(this.pairedServers, gameServer);
+  }
+
+  /** Returns the server of an alarm, and records it if it is new. */
+  resolveAlarmServer(gameServer: GameServer): KnownServer {
+    const name = gameServer.name || UNNAMED_SERVER.name;
+    const identity = { ...gameServer, name };
+    const server = this.findAlarmServer(identity);
+    if (server) {
+      return server;
+    }
+    const isFull = this.unpairedServers.length >= MAX_UNPAIRED_SERVERS;
+    return isFull && gameServer !== UNNAMED_SERVER
+      ? this.resolveAlarmServer(UNNAMED_SERVER)
+      : this.addUnpairedServer(identity);
+  }
+
+  /** Adds the server, or updates it unless `request` is outdated. */
+  applyPairing(request: PairingRequest): Server {
+    const { gameServer, platformId, playerToken, pairedAt } = request;
+    const existingServer = this.findPairedServer(gameServer);
+    if (existingServer && pairedAt < existingServer.pairedAt) {
+      return existingServer;
+    }
+    const knownServer =
+      existingServer ?? this.findOrAddUnpairedServer(gameServer);
+    const server: Server = {
+      mapSize: null,
+      wipeTime: null,
+      hasWipeNotice: false,
+      isShared: false,
+      isConnectionEnabled: true,
+      ...knownServer,
+      alarmsEnabled: existingServer?.alarmsEnabled ?? true,
+      gameServerId: gameServer.gameServerId ?? knownServer.gameServerId,
+      name: gameServer.name || knownServer.name,
+      // A player token is only ever sent to the address that came with it.
+      ip: gameServer.ip,
+      port: gameServer.port,
+      platformId,
+      playerToken,
+      pairedAt,
+      rejectionReason: null,
+    };
+    this.unpairedRecord.update((servers) => removeById(servers, server.id));
+    this.pairedRecord.update((servers) =>
+      existingServer
+        ? updateById(servers, server.id, server)
+        : [...servers, server],
+    );
+    this.uploadServer(server.id);
+    return server;
+  }
+
+  /** Keeps the server's identity with its alarms off, and so its History. */
+  unpairServer(server: Server): void {
+    this.pairedRecord.update((servers) => removeById(servers, server.id));
+    this.unpairedRecord.update((servers) => [
+      ...servers,
+      {
+        ...knownServerSchema.parse(server),
+        alarmsEnabled: false,
+        lastAlarmAt: null,
+      },
+    ]);
+    this.dependencies.syncQueue.enqueue({
+      type: 'deleteServer',
+      serverId: server.id,
+    });
+  }
+
+  declineServer(gameServer: GameServer): void {
+    this.setAlarmsEnabled(this.findOrAddUnpairedServer(gameServer).id, false);
+  }
+
+  setAlarmsEnabled(serverId: string, alarmsEnabled: boolean): void {
+    this.updateKnownServer(serverId, { alarmsEnabled });
+    this.uploadServer(serverId);
+  }
+
+  setConnectionEnabled(serverId: string, isConnectionEnabled: boolean): void {
+    this.updateServerLocally(serverId, {
+      isConnectionEnabled,
+      rejectionReason: null,
+    });
+  }
+
+  setRejection(serverId: string, rejectionReason: RejectionReason | null) {
+    this.updateServerLocally(serverId, { rejectionReason });
+  }
+
+  recordAlarmTime(server: KnownServer, occurredAt: number): void {
+    const lastAlarmAt = Math.max(occurredAt, server.lastAlarmAt ?? 0);
+    this.updateKnownServer(server.id, { lastAlarmAt });
+  }
+
+  /** Applies `changes` to a paired server, and sends it to the backend. */
+  updateAndUploadServer(serverId: string, changes: Partial<Server>): void {
+    this.updateServerLocally(serverId, changes);
+    this.uploadServer(serverId);
+  }
+
+  uploadServer(serverId: string): void {
+    const server = this.findServer(serverId);
+    if (server) {
+      const { syncQueue } = this.dependencies;
+      syncQueue.enqueue({ type: 'saveServer', serverId, server });
+    }
+  }
+
+  private updateServerLocally(
+    serverId: string,
+    changes: Partial<Server>,
+  ): void {
+    this.pairedRecord.update((servers) =>
+      updateById(servers, serverId, changes),
+    );
+  }
+
+  private updateKnownServer(serverId: string, changes: Partial<KnownServer>) {
+    if (this.findServer(serverId)) {
+      this.updateServerLocally(serverId, changes);
+    } else {
+      this.unpairedRecord.update((servers) =>
+        updateById(servers, serverId, changes),
+      );
+    }
+  }
+
+  private findAlarmServer(gameServer: GameServer): KnownServer | undefined {
+    const { pairedServers, unpairedServers, knownServers } = this;
+    if (gameServer.name !== UNNAMED_SERVER.name) {
+      return (
+        findServerForAlarm(pairedServers, gameServer) ??
+        findServerForAlarm(unpairedServers, gameServer)
+      );
+    }
+    // Unrelated servers share the default name, and may have their alarms off.
+    const serversWithoutKey = unpairedServers.filter(
+      (server) => getGameServerKey(server) === null,
+    );
+    return (
+      findServerByIdentity(knownServers, gameServer) ??
+      findServerForAlarm(serversWithoutKey, gameServer)
+    );
+  }
+
+  private findOrAddUnpairedServer(gameServer: GameServer): KnownServer {
+    return (
+      findServerForAlarm(this.unpairedServers, gameServer) ??
+      this.addUnpairedServer(gameServer)
+    );
+  }
+
+  private addUnpairedServer(gameServer: GameServer): KnownServer {
+    const server = {
+      ...gameServer,
+      name: gameServer.name || UNNAMED_SERVER.name,
+      id: createUuid(),
+      alarmsEnabled: true,
+      lastAlarmAt: null,
+    };
+    this.unpairedRecord.update((servers) => [...servers, server]);
+    return server;
+  }
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { Timer } from '../../services/time/Timer';
+import { DAY_MS } from '../../utils/durations';
+import type { RecordStorage } from '../../services/storage/RecordStorage';
+import type { Scheduler } from '@breachbell/companion';
+
+export const LOCK_RECORD_NAME = 'companionLockedUntil';
+const LOCK_DURATION_MS = DAY_MS;
+
+/**
+ * The pause of all requests to Facepunch after status 423. It belongs to the
+ * phone, not to a user, so that neither a sign-out nor a deletion ends it.
+ */
+export class CompanionLockStore {
+  private readonly record;
+  private readonly timer;
+
+  constructor(
+    storage: RecordStorage,
+    private readonly scheduler: Scheduler,
+  ) {
+    this.record = storage.openRecord(
+      LOCK_RECORD_NAME,
+      z.number().nullable(),
+      null,
+    );
+    this.timer = new Timer(scheduler);
+  }
+
+  get lockedUntil(): number | null {
+    return this.record.value;
+  }
+
+  startLock(): void {
+    this.record.set(this.scheduler.getTime() + LOCK_DURATION_MS);
+    this.scheduleUnlock();
+  }
+
+  scheduleUnlock(): void {
+    const remainingMs = (this.lockedUntil ?? 0) - this.scheduler.getTime();
+    if (remainingMs > 0) {
+      this.timer.start(remainingMs, () => this.clearLock());
+    } else {
+      this.clearLock();
+    }
+  }
+
+  private clearLock(): void {
+    this.timer.cancel();
+    this.record.set(null);
+  }
+}

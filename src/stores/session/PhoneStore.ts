@@ -1,0 +1,89 @@
+import { makeAutoObservable, runInAction } from 'mobx';
+import { runDetached } from '../../utils/logError';
+import type { BackgroundDiagnostics } from '../../services/platform/alerting';
+import type { AppServices } from '../../services/platform/AppServices';
+import type { NotificationPermission } from '../../services/platform/Notifier';
+
+/** The state of the phone. `null` means that a value has not been checked. */
+export class PhoneStore {
+  isForeground: boolean;
+  hasNetwork = true;
+  /** Increments whenever open sockets may have broken without a close event. */
+  connectivityVersion = 0;
+  notificationPermission: NotificationPermission | null = null;
+  alarmVolume: number | null = null;
+  backgroundDiagnostics: BackgroundDiagnostics | null = null;
+  private hasInitialNetworkState = false;
+
+  constructor(private readonly services: AppServices) {
+    this.isForeground = services.appLifecycle.isForeground();
+    makeAutoObservable<this, 'services'>(this, { services: false });
+  }
+
+  start(): void {
+    const { networkMonitor, appLifecycle } = this.services;
+    networkMonitor.onChange((value) => this.setHasNetwork(value));
+    appLifecycle.onChange((value) => this.setIsForeground(value));
+  }
+
+  get canAlertInBackground(): boolean {
+    return this.services.backgroundService !== null;
+  }
+
+  get areNotificationsOff(): boolean {
+    const permission = this.notificationPermission;
+    return permission !== null && permission !== 'granted';
+  }
+
+  refreshStatus(): void {
+    runDetached('readStatus', this.readStatus());
+  }
+
+  /** Shows the system dialog if it has not been answered yet. */
+  async requestNotificationPermission(): Promise<void> {
+    const { notifier } = this.services;
+    if ((await notifier.getPermission()) !== 'granted') {
+      await notifier.requestPermission();
+    }
+    await this.readStatus();
+  }
+
+  enableNotifications(): Promise<void> {
+    return this.notificationPermission === 'undetermined'
+      ? this.requestNotificationPermission()
+      : this.services.notifier.openSettings();
+  }
+
+  private async readStatus(): Promise<void> {
+    const { notifier, alarmPlayer, backgroundService } = this.services;
+    const [permission, alarmVolume, diagnostics] = await Promise.all([
+      notifier.getPermission(),
+      alarmPlayer.getVolume(),
+      backgroundService?.getDiagnostics() ?? null,
+    ]);
+    runInAction(() => {
+      this.notificationPermission = permission;
+      this.alarmVolume = alarmVolume;
+      this.backgroundDiagnostics = diagnostics;
+    });
+  }
+
+  private setHasNetwork(hasNetwork: boolean): void {
+    this.hasNetwork = hasNetwork;
+    if (this.hasInitialNetworkState || !hasNetwork) {
+      this.connectivityVersion += 1;
+    }
+    this.hasInitialNetworkState = true;
+  }
+
+  private setIsForeground(isForeground: boolean): void {
+    const isResuming = isForeground && !this.isForeground;
+    this.isForeground = isForeground;
+    if (isResuming) {
+      this.refreshStatus();
+    }
+    if (isResuming && !this.canAlertInBackground) {
+      this.connectivityVersion += 1;
+    }
+  }
+}
