@@ -8,7 +8,8 @@ export const DEVELOPMENT_CONFIG: AppConfig = {
   appVersion: version,
   backendUrl: 'http://127.0.0.1:3000',
   companionUrl: 'http://127.0.0.1:3001',
-  loginOrigins: [],
+  loginOrigin: 'http://127.0.0.1:3001',
+  loginRedirectOrigins: [],
   historyPolling: {
     intervalMs: 1_000,
     minIntervalMs: 250,

@@ -18,7 +18,8 @@ export class AppProcess {
         appVersion: '1.0.0',
         backendUrl: backend.url,
         companionUrl: companion.url,
-        loginOrigins: [],
+        loginOrigin: companion.url,
+        loginRedirectOrigins: [],
         historyPolling: {
           intervalMs: 2 * MINUTE_MS,
           minIntervalMs: 20 * SECOND_MS,

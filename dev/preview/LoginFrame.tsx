@@ -6,10 +6,7 @@ import type { LoginViewProps } from '../../src/services/platform/views';
 export function LoginFrame({ url, shouldLoadUrl, onPageLoad }: LoginViewProps) {
   useEffect(() => {
     function handleMessage({ origin, data }: MessageEvent) {
-      if (
-        origin === PREVIEW_CONFIG.companionUrl &&
-        data.type === 'navigation'
-      ) {
+      if (origin === PREVIEW_CONFIG.loginOrigin && data.type === 'navigation') {
         shouldLoadUrl(data.url);
       }
     }

@@ -3,9 +3,12 @@ import type { AppConfig } from '../../src/services/platform/AppServices';
 
 // End-to-end tests run their servers on free ports.
 const query = new URLSearchParams(window.location.search);
+// The simulator serves the login page and the API on one origin.
+const simulatorUrl = query.get('companionUrl');
 
 export const PREVIEW_CONFIG: AppConfig = {
   ...DEVELOPMENT_CONFIG,
   backendUrl: query.get('backendUrl') ?? DEVELOPMENT_CONFIG.backendUrl,
-  companionUrl: query.get('companionUrl') ?? DEVELOPMENT_CONFIG.companionUrl,
+  companionUrl: simulatorUrl ?? DEVELOPMENT_CONFIG.companionUrl,
+  loginOrigin: simulatorUrl ?? DEVELOPMENT_CONFIG.loginOrigin,
 };

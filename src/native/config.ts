@@ -19,7 +19,8 @@ export function createReleaseConfig(backendUrl: string): AppConfig {
     appVersion: version,
     backendUrl: parseBackendUrl(backendUrl),
     companionUrl: 'https://companion-rust.facepunch.com',
-    loginOrigins: [
+    loginOrigin: 'https://companion-rust.facepunch.com',
+    loginRedirectOrigins: [
       'https://steamcommunity.com',
       'https://api.facepunch.com',
       'https://rust.facepunch.com',

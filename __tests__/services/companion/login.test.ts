@@ -5,8 +5,9 @@ import {
 import { PLATFORM_ID } from '../../../test/factories';
 
 const CONFIG = {
-  companionUrl: 'https://companion.test',
-  loginOrigins: ['https://steam.test'],
+  companionUrl: 'https://api.test/companion',
+  loginOrigin: 'https://companion.test',
+  loginRedirectOrigins: ['https://steam.test'],
 };
 const REDIRECT_URL = 'rust-plus://rust-auth-session';
 

@@ -16,17 +16,17 @@ type LoginNavigation =
   | { type: 'allowed' | 'blocked' | 'failed' }
   | { type: 'completed'; login: GameLogin };
 
-export function getLoginUrl({ companionUrl }: AppConfig): string {
+export function getLoginUrl({ loginOrigin }: AppConfig): string {
   const returnUrl = encodeURIComponent(`/app?returnUrl=${REDIRECT_URL}`);
-  return `${companionUrl}/login?returnUrl=${returnUrl}`;
+  return `${loginOrigin}/login?returnUrl=${returnUrl}`;
 }
 
 /** Compares text, because React Native's `URL` misreads some host names. */
 export function findLoginOrigin(
   url: string,
-  { companionUrl, loginOrigins }: AppConfig,
+  { loginOrigin, loginRedirectOrigins }: AppConfig,
 ): string | undefined {
-  return [companionUrl, ...loginOrigins].find(
+  return [loginOrigin, ...loginRedirectOrigins].find(
     (origin) => url === origin || url.startsWith(`${origin}/`),
   );
 }

@@ -21,10 +21,15 @@ export interface AppConfig {
   appVersion: string;
   /** Origin of the backend, without a trailing slash. */
   backendUrl: string;
-  /** Origin of the companion service, without a trailing slash. */
+  /**
+   * Base URL of the companion service's REST endpoints and socket. It can have
+   * a path, and has no trailing slash.
+   */
   companionUrl: string;
-  /** Origins other than `companionUrl` that the login page may navigate to. */
-  loginOrigins: readonly string[];
+  /** Origin of the companion service's login page. */
+  loginOrigin: string;
+  /** The other origins that the login page may navigate to. */
+  loginRedirectOrigins: readonly string[];
   historyPolling: HistoryPollingConfig;
 }
 
