@@ -101,7 +101,7 @@ export class ScriptedAccount {
     }
   }
 
-  deletePushRoute() {
+  deleteWebhook() {
     this.routeToken = null;
     this.pendingEvents.clear();
     this.servers.forEach((_, serverId) => this.stopConnection(serverId));

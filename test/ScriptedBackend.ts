@@ -95,7 +95,7 @@ export class ScriptedBackend extends ScriptedHttpServer {
   /** Afterwards its session token is refused. */
   deleteAccount(account = this.account) {
     this.accounts = this.accounts.filter((other) => other !== account);
-    account.deletePushRoute();
+    account.deleteWebhook();
     account.sockets.forEach((socket) => socket.disconnect(true));
   }
 

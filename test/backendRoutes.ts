@@ -53,7 +53,7 @@ export function createBackendRoutes(backend) {
       setRouteToken(account, account.routeToken ?? randomUUID()),
     'POST /push-route/token': ({ account }) =>
       setRouteToken(account, randomUUID()),
-    'DELETE /push-route': ({ account }) => account.deletePushRoute(),
+    'DELETE /push-route': ({ account }) => account.deleteWebhook(),
     'POST /push/:routeToken': ({ body }) => {
       backend.emitAlarm(body);
     },

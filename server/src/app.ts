@@ -13,10 +13,10 @@ import {
 } from './http/middleware';
 import { createRouter } from './http/router';
 import { markersRouter } from './markers/handlers';
-import { pushRouter } from './push/handlers';
 import { raidsRouter } from './raids/handlers';
 import { serversRouter } from './servers/handlers';
 import { squadsRouter } from './squads/handlers';
+import { webhookRouter } from './webhook/handlers';
 import type { MiddlewareHandler } from 'hono';
 
 const PUBLIC_PATHS = ['/health', '/auth/session', '/push/*'];
@@ -36,7 +36,7 @@ export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
   app.route('/', serversRouter);
   app.route('/', connectionsRouter);
   app.route('/', devicesRouter);
-  app.route('/', pushRouter);
+  app.route('/', webhookRouter);
   app.route('/', markersRouter);
   app.route('/', squadsRouter);
   app.route('/', raidsRouter);

@@ -12,7 +12,7 @@ export const timeSchema = z
 /** Lower case, like the UUIDs that PostgreSQL returns. */
 export const idSchema = z.guid().toLowerCase();
 
-/** Text from the game is truncated, because a refusal could lose an alarm. */
+/** Text from the game is truncated, because a rejection could lose an alarm. */
 export function createGameTextSchema(maxLength: number) {
   return z
     .string()

@@ -5,25 +5,7 @@ import { WatchRegistry } from './connections/WatchRegistry';
 import { EventDelivery } from './events/EventDelivery';
 import { EventWriter } from './events/EventWriter';
 import { ShareWorker } from './raids/ShareWorker';
-import type { Config } from './config';
-import type { AddressPolicy } from './connections/addressPolicy';
-import type { Database } from './db/database';
-import type { RateLimiters } from './limits/rateLimiters';
-import type { SocketServer } from './realtime/types';
-import type { Cipher } from './utils/Cipher';
-import type { Scheduler } from '@breachbell/companion';
-import type { Logger } from 'pino';
-
-export interface CoreServices {
-  config: Config;
-  logger: Logger;
-  db: Database;
-  io: SocketServer;
-  cipher: Cipher;
-  rateLimiters: RateLimiters;
-  isAddressAllowed: AddressPolicy;
-  scheduler: Scheduler;
-}
+import type { CoreServices } from './coreServices';
 
 /** What request and socket handlers work with. One set exists per process. */
 export interface Services extends CoreServices {
@@ -38,10 +20,10 @@ export interface Services extends CoreServices {
 
 export function createServices(core: CoreServices): Services {
   const eventDelivery = new EventDelivery(core);
-  const shareWorker = new ShareWorker(core, eventDelivery);
-  const eventWriter = new EventWriter(core, eventDelivery, shareWorker);
+  const shareWorker = new ShareWorker({ ...core, eventDelivery });
+  const eventWriter = new EventWriter({ ...core, eventDelivery, shareWorker });
   const heldConnections = new ConnectionIndex();
-  const watches = new WatchRegistry(core, heldConnections);
+  const watches = new WatchRegistry({ ...core, heldConnections });
   return {
     ...core,
     eventDelivery,
@@ -49,12 +31,12 @@ export function createServices(core: CoreServices): Services {
     eventWriter,
     heldConnections,
     watches,
-    gameRequests: new GameRequestRouter(core, heldConnections),
-    connectionManager: new ConnectionManager(
-      core,
+    gameRequests: new GameRequestRouter({ ...core, heldConnections }),
+    connectionManager: new ConnectionManager({
+      ...core,
       eventWriter,
       heldConnections,
       watches,
-    ),
+    }),
   };
 }

@@ -229,7 +229,7 @@ describe('the alert link', () => {
 
   it('is created after a failed attempt', async () => {
     const { backend, restartApp } = await createSignedInApp();
-    backend.account.deletePushRoute();
+    backend.account.deleteWebhook();
     const restoreRoute = backend.overrideRoute('PUT /push-route', {
       status: 502,
     });

@@ -212,7 +212,7 @@ describe('something unchecked', () => {
     [
       'the connection',
       ({ backend }) => {
-        backend.account.deletePushRoute();
+        backend.account.deleteWebhook();
         backend.holdRoute('PUT /servers/:serverId/credentials');
       },
     ],
@@ -240,7 +240,7 @@ describe('something unchecked', () => {
     expect([...statuses]).toEqual(['passed', 'pending']);
   });
 
-  it('includes the push route, without which squad alarms are not sent', async () => {
+  it('includes the webhook, without which squad alarms are not sent', async () => {
     const testApp = await createSignedInApp();
     await testApp.app.signOut();
     testApp.backend.holdRoute('PUT /push-route');

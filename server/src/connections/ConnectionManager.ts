@@ -4,19 +4,25 @@ import { selectPhone } from '../realtime/phones';
 import { requireServer } from '../servers/queries';
 import { BatchQueue } from '../utils/BatchQueue';
 import { requireDestination } from './addressPolicy';
-import { HeldConnection, type ConnectionServices } from './HeldConnection';
+import { HeldConnection } from './HeldConnection';
 import * as leaseQueries from './leaseQueries';
 import { incrementVersion } from './queries';
 import type { ConnectionIndex } from './ConnectionIndex';
 import type { ConnectionSettings, StatusChange } from './leaseQueries';
 import type { WatchRegistry } from './WatchRegistry';
+import type { CoreServices } from '../coreServices';
 import type { EventWriter } from '../events/EventWriter';
 import type { ServerKey } from '../servers/schemas';
-import type { CoreServices } from '../services';
 
 // Several processes share a takeover when each claims a part at a time.
 const CLAIM_BATCH_SIZE = 250;
 const ALL_ACCOUNTS = '*';
+
+interface Dependencies extends Omit<CoreServices, 'rateLimiters'> {
+  eventWriter: EventWriter;
+  heldConnections: ConnectionIndex;
+  watches: WatchRegistry;
+}
 
 /**
  * Keeps this process's game connections equal to the `connections` rows that
@@ -24,24 +30,16 @@ const ALL_ACCOUNTS = '*';
  */
 export class ConnectionManager {
   private readonly leaseId = randomUUID();
-  private readonly services: ConnectionServices;
+  private readonly statusQueue: BatchQueue<StatusChange>;
   private readonly reconcileQueue: BatchQueue<string>;
   private renewalFailedAt = -Infinity;
   private isStopped = false;
 
-  constructor(
-    coreServices: CoreServices,
-    eventWriter: EventWriter,
-    private readonly heldConnections: ConnectionIndex,
-    private readonly watches: WatchRegistry,
-  ) {
-    const { db, io, logger } = coreServices;
-    const statusQueue = new BatchQueue<StatusChange>(
-      'statuses',
-      logger,
-      (changes) => leaseQueries.saveStatuses(db, this.leaseId, changes),
+  constructor(private readonly dependencies: Dependencies) {
+    const { db, io, logger } = dependencies;
+    this.statusQueue = new BatchQueue('statuses', logger, (changes) =>
+      leaseQueries.saveStatuses(db, this.leaseId, changes),
     );
-    this.services = { ...coreServices, eventWriter, statusQueue };
     this.reconcileQueue = new BatchQueue('connections', logger, (accountIds) =>
       accountIds.includes(ALL_ACCOUNTS)
         ? this.claimAndReconcile()
@@ -55,7 +53,7 @@ export class ConnectionManager {
   }
 
   async renewLease(): Promise<void> {
-    const { config, db } = this.services;
+    const { config, db } = this.dependencies;
     try {
       await leaseQueries.renewLease(db, this.leaseId, config.LEASE_DURATION_MS);
     } catch (error) {
@@ -70,7 +68,7 @@ export class ConnectionManager {
 
   /** Makes every process read the account's `connections` rows again. */
   announceChange(accountId: string): void {
-    this.services.io.serverSideEmit('connectionsChanged', accountId);
+    this.dependencies.io.serverSideEmit('connectionsChanged', accountId);
     void this.reconcileQueue.addItem(accountId);
   }
 
@@ -79,7 +77,7 @@ export class ConnectionManager {
     accountId,
     serverId,
   }: ServerKey): Promise<void> {
-    const { io } = this.services;
+    const { io } = this.dependencies;
     io.serverSideEmit('connectionsChanged', accountId);
     await this.reconcileQueue.addItem(accountId);
     selectPhone(io, accountId).emit('state', {
@@ -90,14 +88,14 @@ export class ConnectionManager {
 
   /** Makes the connection's owner read the server and its devices again. */
   async reloadSettings(key: ServerKey): Promise<void> {
-    if (await incrementVersion(this.services.db, key)) {
+    if (await incrementVersion(this.dependencies.db, key)) {
       this.announceChange(key.accountId);
     }
   }
 
   /** A connection without an owner starts here, next to the phone's socket. */
   async requestConnection(key: ServerKey): Promise<void> {
-    const { db, io, isAddressAllowed } = this.services;
+    const { db, io, isAddressAllowed } = this.dependencies;
     requireDestination(await requireServer(db, key), isAddressAllowed);
     if (!(await leaseQueries.markRequested(db, key, this.leaseId))) {
       throw new ApiError(
@@ -111,27 +109,27 @@ export class ConnectionManager {
 
   /** Stops all connections, stores what they reported, and hands them over. */
   async releaseConnections(): Promise<void> {
-    const { db, io, eventWriter, statusQueue } = this.services;
+    const { db, io, eventWriter, heldConnections } = this.dependencies;
     this.isStopped = true;
     await this.reconcileQueue.waitUntilEmpty();
-    for (const connection of this.heldConnections.listAll()) {
-      this.heldConnections.stopConnection(connection);
+    for (const connection of heldConnections.listAll()) {
+      heldConnections.stopConnection(connection);
     }
     await eventWriter.flushWrites();
-    await statusQueue.waitUntilEmpty();
+    await this.statusQueue.waitUntilEmpty();
     await leaseQueries.deleteLease(db, this.leaseId);
     io.serverSideEmit('leaseReleased');
   }
 
   private async startRequestedConnection(key: ServerKey): Promise<void> {
     await this.reconcileQueue.addItem(key.accountId);
-    const connection = this.heldConnections.findByServer(key);
+    const connection = this.dependencies.heldConnections.findByServer(key);
     connection?.session.start();
     connection?.forwarder.sendSnapshot();
   }
 
   private async claimAndReconcile(): Promise<void> {
-    const { config, db } = this.services;
+    const { config, db } = this.dependencies;
     // A database outage expires every lease; running processes need time to
     // renew.
     if (performance.now() - this.renewalFailedAt > config.LEASE_DURATION_MS) {
@@ -155,10 +153,10 @@ export class ConnectionManager {
 
   /** Comparing thousands of rows on every check would delay alarms. */
   private async hasMissedChange(): Promise<boolean> {
-    const heldChecksum = this.heldConnections
+    const heldChecksum = this.dependencies.heldConnections
       .listAll()
       .reduce((sum, { row }) => sum + row.version + 1, 0);
-    const { db } = this.services;
+    const { db } = this.dependencies;
     return (
       heldChecksum !== (await leaseQueries.getOwnedChecksum(db, this.leaseId))
     );
@@ -169,8 +167,7 @@ export class ConnectionManager {
     if (this.isStopped) {
       return;
     }
-    const { heldConnections } = this;
-    const { db } = this.services;
+    const { db, heldConnections } = this.dependencies;
     const ownedRows = await leaseQueries.listOwnedVersions(
       db,
       this.leaseId,
@@ -197,9 +194,9 @@ export class ConnectionManager {
   }
 
   private applySettings(settings: ConnectionSettings): void {
-    const { cipher, logger } = this.services;
+    const { cipher, logger } = this.dependencies;
     const { id, encryptedPlayerToken } = settings.connection;
-    const runningConnection = this.heldConnections.findById(id);
+    const runningConnection = this.dependencies.heldConnections.findById(id);
     if (runningConnection) {
       runningConnection.applySettings(settings);
       return;
@@ -213,11 +210,11 @@ export class ConnectionManager {
       return;
     }
     const connection = new HeldConnection(
-      this.services,
+      { ...this.dependencies, statusQueue: this.statusQueue },
       settings,
       Number(playerToken),
     );
-    connection.setTopics(this.watches.listTopics(connection.row));
-    this.heldConnections.addConnection(connection);
+    connection.setTopics(this.dependencies.watches.listTopics(connection.row));
+    this.dependencies.heldConnections.addConnection(connection);
   }
 }

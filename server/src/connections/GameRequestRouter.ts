@@ -7,20 +7,19 @@ import {
 import { ApiError } from '../errors';
 import { consumeRateLimit } from '../limits/rateLimiters';
 import { findConnection } from './queries';
+import type { GameRequest, GameResult } from './clusterMessages';
 import type { ConnectionIndex } from './ConnectionIndex';
+import type { CoreServices } from '../coreServices';
 import type { DeviceKey } from '../devices/schemas';
 import type { ServerKey } from '../servers/schemas';
-import type { CoreServices } from '../services';
 
 const REMOTE_TIMEOUTS_MS = { getMap: 30_000, setSwitchValue: 7_000 };
 
-export type GameRequest =
-  | ({ operation: 'getMap' } & ServerKey)
-  | ({ operation: 'setSwitchValue'; value: boolean } & DeviceKey);
-
-export interface GameResult {
-  map?: GameMap;
-  errorCode?: string;
+interface Dependencies extends Pick<
+  CoreServices,
+  'db' | 'io' | 'logger' | 'rateLimiters'
+> {
+  heldConnections: ConnectionIndex;
 }
 
 function createUnavailableError({ errorCode }: GameResult): ApiError {
@@ -37,11 +36,8 @@ export class GameRequestRouter {
     (result: GameResult) => void
   >();
 
-  constructor(
-    private readonly services: CoreServices,
-    private readonly heldConnections: ConnectionIndex,
-  ) {
-    const { io } = services;
+  constructor(private readonly dependencies: Dependencies) {
+    const { io, heldConnections } = dependencies;
     io.on('gameRequest', async (requestId, request) => {
       const connection = heldConnections.findByServer(request);
       if (connection) {
@@ -74,9 +70,9 @@ export class GameRequestRouter {
   }
 
   private async routeRequest(request: GameRequest): Promise<GameResult> {
-    const { db, rateLimiters } = this.services;
+    const { db, heldConnections, rateLimiters } = this.dependencies;
     await consumeRateLimit(rateLimiters.gameRequests, request.accountId);
-    const connection = this.heldConnections.findByServer(request);
+    const connection = heldConnections.findByServer(request);
     if (connection) {
       return this.executeRequest(connection.session, request);
     }
@@ -100,7 +96,7 @@ export class GameRequestRouter {
       if (error instanceof GameRequestError) {
         return { errorCode: error.code };
       }
-      this.services.logger.error({ error }, 'Game request failed');
+      this.dependencies.logger.error({ error }, 'Game request failed');
       return { errorCode: 'unknown_error' };
     }
   }
@@ -119,7 +115,7 @@ export class GameRequestRouter {
         REMOTE_TIMEOUTS_MS[request.operation],
       );
       this.resultCallbacks.set(requestId, handleResult);
-      this.services.io.serverSideEmit('gameRequest', requestId, request);
+      this.dependencies.io.serverSideEmit('gameRequest', requestId, request);
     });
   }
 }

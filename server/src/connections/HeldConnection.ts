@@ -7,7 +7,7 @@ import {
   type PollingTopic,
 } from '@breachbell/companion';
 import { DUPLICATE_WINDOW_MS } from '@breachbell/domain';
-import { createAlarmEvent } from '../events/storedEvent';
+import { createStoredAlarm } from '../events/storedEvent';
 import { requireDestination } from './addressPolicy';
 import { openGameSocket } from './gameSocket';
 import { StateForwarder } from './StateForwarder';
@@ -16,8 +16,8 @@ import type {
   ConnectionSettings,
   StatusChange,
 } from './leaseQueries';
+import type { CoreServices } from '../coreServices';
 import type { EventWriter } from '../events/EventWriter';
-import type { CoreServices } from '../services';
 import type { BatchQueue } from '../utils/BatchQueue';
 
 // Per device, so that an oscillating circuit cannot suppress another alarm. The
@@ -27,7 +27,10 @@ const ALARM_RATE_LIMIT = {
   refillPerSecond: 1000 / DUPLICATE_WINDOW_MS,
 };
 
-export interface ConnectionServices extends CoreServices {
+export interface HeldConnectionDependencies extends Pick<
+  CoreServices,
+  'io' | 'logger' | 'scheduler' | 'isAddressAllowed'
+> {
   eventWriter: EventWriter;
   statusQueue: BatchQueue<StatusChange>;
 }
@@ -39,13 +42,13 @@ export class HeldConnection {
   private readonly alarmBuckets = new Map<string, TokenBucket>();
 
   constructor(
-    private readonly services: ConnectionServices,
+    private readonly dependencies: HeldConnectionDependencies,
     private settings: ConnectionSettings,
     playerToken: number,
   ) {
-    const { io, logger, scheduler, isAddressAllowed } = services;
+    const { io, logger, scheduler, isAddressAllowed } = dependencies;
     this.session = new GameSession({
-      route: 'direct',
+      transport: 'direct',
       scheduler,
       platformId: this.row.platformId,
       playerToken,
@@ -91,7 +94,7 @@ export class HeldConnection {
   private isWithinRateLimit(entityId: string): boolean {
     const bucket =
       this.alarmBuckets.get(entityId) ??
-      new TokenBucket(ALARM_RATE_LIMIT, this.services.scheduler);
+      new TokenBucket(ALARM_RATE_LIMIT, this.dependencies.scheduler);
     this.alarmBuckets.set(entityId, bucket);
     return bucket.tryConsume(1);
   }
@@ -102,8 +105,8 @@ export class HeldConnection {
     }
     const { gameServer, devices } = this.settings;
     const device = devices.find((candidate) => candidate.entityId === entityId);
-    const delivery = this.services.eventWriter.writeEvent(
-      createAlarmEvent(this.row.accountId, 'connection', {
+    const delivery = this.dependencies.eventWriter.writeEvent(
+      createStoredAlarm(this.row.accountId, 'connection', {
         kind: 'live',
         gameServer,
         entityId,
@@ -118,7 +121,7 @@ export class HeldConnection {
   private storeValue({ entityId, value }: DeviceState): void {
     if (value !== null) {
       const { accountId, serverId } = this.row;
-      this.services.eventWriter.writeValue({
+      this.dependencies.eventWriter.writeValue({
         accountId,
         serverId,
         entityId,
@@ -128,6 +131,6 @@ export class HeldConnection {
   }
 
   private storeStatus(status: ConnectionStatus): void {
-    void this.services.statusQueue.addItem({ id: this.row.id, status });
+    void this.dependencies.statusQueue.addItem({ id: this.row.id, status });
   }
 }

@@ -1,18 +1,14 @@
 import { MAX_SERVERS_PER_ACCOUNT } from '@breachbell/domain';
 import { ApiError } from '../errors';
+import type { Watch } from './clusterMessages';
 import type { ConnectionIndex } from './ConnectionIndex';
+import type { CoreServices } from '../coreServices';
 import type { PhoneSocket, SocketServer } from '../realtime/types';
 import type { ServerKey } from '../servers/schemas';
-import type { CoreServices } from '../services';
 import type { PollingTopic } from '@breachbell/companion';
 
-/** What the visible screen of one phone socket shows. */
-export interface Watch {
-  accountId: string;
-  socketId: string;
-  /** Increases with each change, so that a reordered message is ignored. */
-  version: number;
-  topicsByServerId: Record<string, PollingTopic[]>;
+interface Dependencies extends Pick<CoreServices, 'config' | 'io'> {
+  heldConnections: ConnectionIndex;
 }
 
 /**
@@ -21,6 +17,7 @@ export interface Watch {
  */
 export class WatchRegistry {
   private readonly io: SocketServer;
+  private readonly heldConnections: ConnectionIndex;
   private readonly lifetimeMs: number;
   private readonly localWatches = new Map<PhoneSocket, Watch>();
   private readonly watchesByAccountId = new Map<
@@ -29,10 +26,8 @@ export class WatchRegistry {
   >();
   private nextVersion = 0;
 
-  constructor(
-    { config, io }: CoreServices,
-    private readonly heldConnections: ConnectionIndex,
-  ) {
+  constructor({ config, io, heldConnections }: Dependencies) {
+    this.heldConnections = heldConnections;
     this.io = io;
     this.lifetimeMs = config.LEASE_DURATION_MS;
     io.on('watchesChanged', (watches) =>

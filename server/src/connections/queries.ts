@@ -6,9 +6,9 @@ import { ApiError } from '../errors';
 import { matchServerKey, requireServer } from '../servers/queries';
 import { requireDestination, type Destination } from './addressPolicy';
 import type { Credentials } from './schemas';
+import type { CoreServices } from '../coreServices';
 import type { Queryable } from '../db/database';
 import type { ServerKey } from '../servers/schemas';
-import type { CoreServices } from '../services';
 
 // A game server accepts 500 companion connections by default.
 const MAX_CONNECTIONS_PER_DESTINATION = 500;
@@ -62,7 +62,11 @@ async function assertDestinationLimit(
 }
 
 export function saveCredentials(
-  { db, cipher, isAddressAllowed }: CoreServices,
+  {
+    db,
+    cipher,
+    isAddressAllowed,
+  }: Pick<CoreServices, 'db' | 'cipher' | 'isAddressAllowed'>,
   key: ServerKey,
   { platformId, playerToken }: Credentials,
 ): Promise<void> {

@@ -14,18 +14,20 @@ import {
   type EventRow,
   type StoredEvent,
 } from './storedEvent';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 
 // A phone's CPU can suspend before the app handles the first copy.
 const RECENT_EVENT_MIN_AGE_MS = 1_000;
 const RECENT_EVENT_MAX_AGE_MS = 11_000;
 
+type Dependencies = Pick<CoreServices, 'db' | 'io' | 'logger' | 'cipher'>;
+
 /** Emits stored events until their phone acknowledges them. */
 export class EventDelivery {
   private readonly acknowledgementQueue: BatchQueue<EventKey>;
 
-  constructor(private readonly services: CoreServices) {
-    const { io, logger } = services;
+  constructor(private readonly dependencies: Dependencies) {
+    const { io, logger } = dependencies;
     this.acknowledgementQueue = new BatchQueue(
       'acknowledgements',
       logger,
@@ -40,7 +42,7 @@ export class EventDelivery {
 
   /** Sends events that this process has just stored. */
   sendNewEvents(events: StoredEvent[]): void {
-    const { io } = this.services;
+    const { io } = this.dependencies;
     events.forEach((event) => this.emitLocally(event));
     // Other processes get only IDs, so no player token passes through NOTIFY.
     const remoteKeys = events
@@ -55,7 +57,7 @@ export class EventDelivery {
   }
 
   emitLocally({ accountId, name, payload }: StoredEvent): void {
-    const phone = this.services.io.local.to(accountId);
+    const phone = this.dependencies.io.local.to(accountId);
     if (name === 'alarm') {
       phone.emit('alarm', payload);
     } else {
@@ -64,13 +66,13 @@ export class EventDelivery {
   }
 
   async sendPendingEvents(accountIds: string[]): Promise<void> {
-    this.emitRows(await listPendingByAccount(this.services.db, accountIds));
+    this.emitRows(await listPendingByAccount(this.dependencies.db, accountIds));
   }
 
   async resendRecentEvents(): Promise<void> {
     this.emitRows(
       await listPendingByAge(
-        this.services.db,
+        this.dependencies.db,
         RECENT_EVENT_MIN_AGE_MS,
         RECENT_EVENT_MAX_AGE_MS,
       ),
@@ -86,7 +88,7 @@ export class EventDelivery {
   }
 
   private async sendAnnouncedEvents(keys: EventKey[]): Promise<void> {
-    const { db, io } = this.services;
+    const { db, io } = this.dependencies;
     const eventIds = keys
       .filter(({ accountId }) => hasLocalSocket(io, accountId))
       .map(({ eventId }) => eventId);
@@ -96,7 +98,7 @@ export class EventDelivery {
   }
 
   private emitRows(rows: EventRow[]): void {
-    const { cipher, io } = this.services;
+    const { cipher, io } = this.dependencies;
     rows
       .filter(({ accountId }) => hasLocalSocket(io, accountId))
       .flatMap((row) => deserializeEvent(row, cipher) ?? [])
@@ -104,7 +106,7 @@ export class EventDelivery {
   }
 
   private async saveAcknowledgements(keys: EventKey[]): Promise<void> {
-    const { db, io } = this.services;
+    const { db, io } = this.dependencies;
     const raidIds = await acknowledgeEvents(db, keys);
     if (raidIds.length > 0) {
       notifyMembers(io, await listRaidMembers(db, raidIds), 'raids');

@@ -2,13 +2,21 @@ import { BatchQueue } from '../utils/BatchQueue';
 import { serializeEvent, type StoredEvent } from './storedEvent';
 import { createWriterPool, writeBatch, type DeviceValue } from './writeBatch';
 import type { EventDelivery } from './EventDelivery';
+import type { CoreServices } from '../coreServices';
 import type { ShareWorker } from '../raids/ShareWorker';
-import type { CoreServices } from '../services';
 import type { Pool } from 'pg';
 
 // A value waits this long to share a batch with an event, because an event that
 // arrives during a value's own batch is delayed by it.
 const MAX_VALUE_DELAY_MS = 100;
+
+interface Dependencies extends Pick<
+  CoreServices,
+  'config' | 'logger' | 'cipher'
+> {
+  eventDelivery: EventDelivery;
+  shareWorker: ShareWorker;
+}
 
 /** Stores events and device values in batches, then starts their delivery. */
 export class EventWriter {
@@ -19,12 +27,8 @@ export class EventWriter {
   private readonly eventsSentUnsaved = new WeakSet<StoredEvent>();
   private valueTimer: NodeJS.Timeout | undefined;
 
-  constructor(
-    private readonly services: CoreServices,
-    private readonly eventDelivery: EventDelivery,
-    private readonly shareWorker: ShareWorker,
-  ) {
-    const { config, logger } = services;
+  constructor(private readonly dependencies: Dependencies) {
+    const { config, logger } = dependencies;
     this.pool = createWriterPool(config.DATABASE_URL, logger);
     this.queue = new BatchQueue('events', logger, (items) =>
       this.storeBatch(items.filter((item) => item !== null)),
@@ -68,16 +72,16 @@ export class EventWriter {
 
   private async storeBatch(events: StoredEvent[]): Promise<void> {
     const rows = events.map((event) =>
-      serializeEvent(event, this.services.cipher),
+      serializeEvent(event, this.dependencies.cipher),
     );
     const values = this.takeUnsavedValues();
     try {
       const shareCount = await writeBatch(this.pool, rows, [
         ...values.values(),
       ]);
-      this.eventDelivery.sendNewEvents(events);
+      this.dependencies.eventDelivery.sendNewEvents(events);
       if (shareCount > 0) {
-        void this.shareWorker.processOutbox();
+        void this.dependencies.shareWorker.processOutbox();
       }
     } catch (error) {
       this.unsavedValues = new Map([...values, ...this.unsavedValues]);
@@ -91,7 +95,7 @@ export class EventWriter {
     for (const event of events) {
       if (!this.eventsSentUnsaved.has(event)) {
         this.eventsSentUnsaved.add(event);
-        this.eventDelivery.emitLocally(event);
+        this.dependencies.eventDelivery.emitLocally(event);
       }
     }
   }

@@ -13,20 +13,20 @@ export interface EventKey {
   eventId: string;
 }
 
-export interface AlarmEvent {
+export interface StoredAlarm {
   accountId: string;
   name: 'alarm';
   payload: AlarmPayload;
 }
 
-interface PairingEvent {
+interface StoredPairing {
   accountId: string;
   name: 'pairing';
   payload: PairingPayload;
 }
 
 /** An event that is sent again until the phone acknowledges it. */
-export type StoredEvent = AlarmEvent | PairingEvent;
+export type StoredEvent = StoredAlarm | StoredPairing;
 
 export interface EventRow {
   id: string;
@@ -35,11 +35,11 @@ export interface EventRow {
   payload: string;
 }
 
-export function createAlarmEvent(
+export function createStoredAlarm(
   accountId: string,
   origin: AlarmPayload['origin'],
   alarm: AlarmContent & Partial<AlarmPayload>,
-): AlarmEvent {
+): StoredAlarm {
   return {
     accountId,
     name: 'alarm',

@@ -14,7 +14,7 @@ export const logRequest = createMiddleware<AppEnv>(async (c, next) => {
   c.env.services.logger.info(
     {
       method: c.req.method,
-      // The pattern, because the path of an alert link contains its token.
+      // The pattern, because the path of a webhook contains its token.
       route: routePath(c, -1),
       status: c.res.status,
       durationMs: Math.round(performance.now() - startTime),

@@ -9,7 +9,7 @@ function describeJson<Schema extends z.ZodType>(
 }
 
 export const ERROR_RESPONSES = {
-  '4XX': describeJson(apiErrorSchema, 'The request was refused'),
+  '4XX': describeJson(apiErrorSchema, 'The request was rejected'),
   '5XX': describeJson(apiErrorSchema, 'The request failed and can be retried'),
 };
 

@@ -14,7 +14,7 @@ export interface AppEnv {
 
 export function createRouter(): OpenAPIHono<AppEnv> {
   return new OpenAPIHono<AppEnv>({
-    // A pasted alert link can end in a slash.
+    // A pasted webhook URL can end in a slash.
     strict: false,
     defaultHook: (result) => {
       if (!result.success) {

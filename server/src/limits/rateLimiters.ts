@@ -41,7 +41,7 @@ export function createRateLimiters(db: Database, config: Config) {
     gameRequests: createLocalLimiter('game requests per account', 120, 60),
     addressJoins: createSharedLimiter('join attempts per address', 200, 600),
     accountJoins: createSharedLimiter('join attempts per account', 10, 600),
-    pushes: createSharedLimiter('alert link requests', 120, 60),
+    webhookRequests: createSharedLimiter('alert link requests', 120, 60),
     newAccounts: createSharedLimiter(
       'new accounts per address',
       config.MAX_NEW_ACCOUNTS_PER_HOUR,

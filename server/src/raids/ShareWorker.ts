@@ -6,11 +6,15 @@ import { listServerRows } from '../servers/queries';
 import { BatchQueue } from '../utils/BatchQueue';
 import { shareAlarm } from './shareAlarm';
 import { publishRaidUpdate, type RaidUpdate } from './squadAlarms';
+import type { CoreServices } from '../coreServices';
 import type { EventDelivery } from '../events/EventDelivery';
-import type { CoreServices } from '../services';
 
 // Fewer than the pool's connections, so that a burst does not block requests.
 const CONCURRENT_TRANSACTION_COUNT = 4;
+
+interface Dependencies extends Pick<CoreServices, 'db' | 'io' | 'logger'> {
+  eventDelivery: EventDelivery;
+}
 
 type PendingShare = typeof pendingShares.$inferSelect;
 
@@ -57,11 +61,8 @@ async function shareStoredAlarm(
 export class ShareWorker {
   private readonly runQueue: BatchQueue<void>;
 
-  constructor(
-    private readonly services: CoreServices,
-    private readonly eventDelivery: EventDelivery,
-  ) {
-    this.runQueue = new BatchQueue('shares', services.logger, () =>
+  constructor(private readonly dependencies: Dependencies) {
+    this.runQueue = new BatchQueue('shares', dependencies.logger, () =>
       this.shareAllAlarms(),
     );
   }
@@ -75,7 +76,7 @@ export class ShareWorker {
   }
 
   private async shareAllAlarms(): Promise<void> {
-    const shareCount = await this.services.db.$count(pendingShares);
+    const shareCount = await this.dependencies.db.$count(pendingShares);
     const length = Math.min(shareCount, CONCURRENT_TRANSACTION_COUNT);
     await Promise.all(
       Array.from({ length }, () => this.shareAlarmsInSequence()),
@@ -83,7 +84,7 @@ export class ShareWorker {
   }
 
   private async shareAlarmsInSequence(): Promise<void> {
-    const { db, io } = this.services;
+    const { db } = this.dependencies;
     let isOutboxEmpty = false;
     while (!isOutboxEmpty) {
       const update = await runTransaction(db, async (transaction) => {
@@ -91,7 +92,7 @@ export class ShareWorker {
         isOutboxEmpty = !share;
         return share ? shareStoredAlarm(transaction, share) : null;
       });
-      publishRaidUpdate({ io, eventDelivery: this.eventDelivery }, update);
+      publishRaidUpdate(this.dependencies, update);
     }
   }
 }

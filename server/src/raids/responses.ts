@@ -67,7 +67,7 @@ export function saveRaidResponse(
           lte(raidMembers.respondedAt, respondedAt),
         ),
       });
-    return { raidId: raid.id, membership, alarmEvents: [] };
+    return { raidId: raid.id, membership, storedAlarms: [] };
   });
 }
 
@@ -117,12 +117,12 @@ export function resendAlert(
       .update(raids)
       .set({ lastResendAt: currentTime })
       .where(eq(raids.id, raidId));
-    const alarmEvents = await storeSquadAlarms(
+    const storedAlarms = await storeSquadAlarms(
       transaction,
       membership.self,
       { ...raid.lastAlarm, occurredAt: currentTime, raidId, isResend: true },
       notInArray(squadMembers.id, selectRespondentIds(transaction, raidId)),
     );
-    return { raidId, membership, alarmEvents };
+    return { raidId, membership, storedAlarms };
   });
 }

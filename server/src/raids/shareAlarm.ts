@@ -65,14 +65,14 @@ export async function shareAlarm(
     id,
     content,
   );
-  const alarmEvents = isCopy
+  const storedAlarms = isCopy
     ? []
     : await storeSquadAlarms(transaction, membership.self, {
         ...content,
         raidId,
         isResend: false,
       });
-  return { raidId, membership, alarmEvents };
+  return { raidId, membership, storedAlarms };
 }
 
 export function shareUploadedAlarm(

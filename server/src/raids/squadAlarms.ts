@@ -1,43 +1,44 @@
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import { events, pushRoutes, squadMembers } from '../db/schema';
+import { events, webhooks, squadMembers } from '../db/schema';
 import {
-  createAlarmEvent,
+  createStoredAlarm,
   type AlarmContent,
-  type AlarmEvent,
+  type StoredAlarm,
 } from '../events/storedEvent';
 import { notifyMembers } from '../squads/notices';
 import type { Queryable } from '../db/database';
-import type { Services } from '../services';
+import type { EventDelivery } from '../events/EventDelivery';
+import type { SocketServer } from '../realtime/types';
 import type { Member, Membership } from '../squads/membership';
 
 /** The result of a transaction, to be published after its commit. */
 export interface RaidUpdate {
   raidId: string;
   membership: Membership;
-  alarmEvents: AlarmEvent[];
+  storedAlarms: StoredAlarm[];
 }
 
 export function publishRaidUpdate(
-  { io, eventDelivery }: Pick<Services, 'io' | 'eventDelivery'>,
+  { io, eventDelivery }: { io: SocketServer; eventDelivery: EventDelivery },
   update: RaidUpdate | null,
 ): void {
   if (update) {
-    eventDelivery.sendNewEvents(update.alarmEvents);
+    eventDelivery.sendNewEvents(update.storedAlarms);
     notifyMembers(io, update.membership.members, 'raids');
   }
 }
 
-/** Stores `alarm` for the sender's teammates who have a push route. */
+/** Stores `alarm` for the sender's teammates who have a webhook, which sign-out deletes. */
 export async function storeSquadAlarms(
   transaction: Queryable,
   sender: Member,
   alarm: AlarmContent & { raidId: string; isResend: boolean },
   recipientCondition?: SQL,
-): Promise<AlarmEvent[]> {
+): Promise<StoredAlarm[]> {
   const recipients = await transaction
     .select({ memberId: squadMembers.id, accountId: squadMembers.accountId })
     .from(squadMembers)
-    .innerJoin(pushRoutes, eq(pushRoutes.accountId, squadMembers.accountId))
+    .innerJoin(webhooks, eq(webhooks.accountId, squadMembers.accountId))
     .where(
       and(
         eq(squadMembers.squadId, sender.squadId),
@@ -45,16 +46,16 @@ export async function storeSquadAlarms(
         recipientCondition,
       ),
     );
-  const alarmEvents = recipients.map(({ memberId, accountId }) => ({
+  const storedAlarms = recipients.map(({ memberId, accountId }) => ({
     memberId,
-    ...createAlarmEvent(accountId, 'squad', {
+    ...createStoredAlarm(accountId, 'squad', {
       ...alarm,
       senderName: sender.displayName,
     }),
   }));
-  if (alarmEvents.length > 0) {
+  if (storedAlarms.length > 0) {
     await transaction.insert(events).values(
-      alarmEvents.map((event) => ({
+      storedAlarms.map((event) => ({
         ...event,
         id: event.payload.eventId,
         raidId: alarm.raidId,
@@ -62,5 +63,5 @@ export async function storeSquadAlarms(
       })),
     );
   }
-  return alarmEvents;
+  return storedAlarms;
 }

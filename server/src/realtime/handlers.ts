@@ -23,7 +23,7 @@ function handleConnection(services: Services, socket: PhoneSocket): void {
   const { io, logger, heldConnections, eventDelivery, watches } = services;
   const { accountId } = socket.data;
   void socket.join(accountId);
-  // Refusing the newest socket would let half-open ones block the phone.
+  // Rejecting the newest socket would let half-open ones block the phone.
   listLocalSockets(io, accountId)
     .slice(0, -MAX_SOCKETS_PER_ACCOUNT)
     .forEach((oldSocket) => oldSocket.disconnect(true));

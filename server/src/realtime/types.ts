@@ -1,6 +1,9 @@
 import type { ClientPayloads, ServerPayloads } from './schemas';
-import type { GameRequest, GameResult } from '../connections/GameRequestRouter';
-import type { Watch } from '../connections/WatchRegistry';
+import type {
+  GameRequest,
+  GameResult,
+  Watch,
+} from '../connections/clusterMessages';
 import type { EventKey } from '../events/storedEvent';
 import type { ServerKey } from '../servers/schemas';
 import type { Server, Socket } from 'socket.io';

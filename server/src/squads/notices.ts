@@ -1,8 +1,8 @@
 import { selectPhone } from '../realtime/phones';
 import { findMembership, type Member } from './membership';
+import type { CoreServices } from '../coreServices';
 import type { ServerPayloads } from '../realtime/schemas';
 import type { SocketServer } from '../realtime/types';
-import type { Services } from '../services';
 
 type SquadChange = ServerPayloads['squad']['change'];
 
@@ -19,7 +19,7 @@ export function notifyMembers(
 }
 
 export async function notifySquad(
-  { db, io }: Services,
+  { db, io }: Pick<CoreServices, 'db' | 'io'>,
   accountId: string,
   change: SquadChange,
 ): Promise<void> {

@@ -44,7 +44,7 @@ async function createActivePlayer() {
   await tryJoinSquad(player, squad.inviteCode);
   await saveMarker(player, server);
   await player.sendRequest('DELETE', `/markers/${crypto.randomUUID()}`);
-  await player.sendPush(
+  await player.postWebhook(
     buildPairingPush({ playerToken: CREDENTIALS.playerToken }),
   );
   await uploadAlarm(player, server);
@@ -56,7 +56,7 @@ async function createActivePlayer() {
 
 describe('authentication', () => {
   it.each(listProtectedRoutes())(
-    'refuses %s %s without a token',
+    'rejects %s %s without a token',
     async (method, path) => {
       expectError(await sendRequest(backend, method, path), 401, {
         code: 'unauthorized',
@@ -64,7 +64,7 @@ describe('authentication', () => {
     },
   );
 
-  it('refuses an unknown token', async () => {
+  it('rejects an unknown token', async () => {
     const headers = { Authorization: 'Bearer unknown' };
 
     const response = await sendRequest(backend, 'GET', '/servers', { headers });
@@ -73,7 +73,7 @@ describe('authentication', () => {
   });
 
   it.each(['unknown', undefined, { length: 1 }])(
-    'refuses a socket with the token %j',
+    'rejects a socket with the token %j',
     async (sessionToken) => {
       await expect(
         connectPhone(backend, { sessionToken }),
@@ -96,7 +96,7 @@ describe('tokens', () => {
   it('are not stored in plain text', async () => {
     const { player, phone } = await createLivePlayer(backend);
     phone.socket.close();
-    await player.sendPush(
+    await player.postWebhook(
       buildPairingPush({ playerToken: CREDENTIALS.playerToken }),
     );
 
@@ -105,7 +105,7 @@ describe('tokens', () => {
     }
   });
 
-  it('are not logged, even from a mistyped alert link', async () => {
+  it('are not logged, even from a mistyped webhook URL', async () => {
     const { player } = await createActivePlayer();
     await sendRequest(backend, 'GET', `/push/${player.routeToken}/`);
 
@@ -154,7 +154,7 @@ describe('DELETE /account', () => {
     await waitForSocketCount(game, 0);
   });
 
-  it('invalidates the session token and the alert link', async () => {
+  it('invalidates the session token and the webhook', async () => {
     const player = await createPlayer(backend);
 
     await player.sendRequest('DELETE', '/account');
@@ -162,7 +162,7 @@ describe('DELETE /account', () => {
     expectError(await player.tryRequest('GET', '/servers'), 401, {
       code: 'unauthorized',
     });
-    expectError(await player.sendPush({ title: 'Raid' }), 404, {
+    expectError(await player.postWebhook({ title: 'Raid' }), 404, {
       field: 'routeToken',
     });
   });

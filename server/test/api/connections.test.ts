@@ -73,7 +73,7 @@ describe('server:connect', () => {
     );
   });
 
-  it('reports a refused player token as rejected', async () => {
+  it('reports a rejected player token as rejected', async () => {
     const { phone } = await createRejectedPlayer();
 
     expect(phone.received.state.at(-1).status.reason).toBe(
@@ -136,7 +136,7 @@ describe('credentials', () => {
     expect(game.requestCounts.get('handshake')).toBe(2);
   });
 
-  it('are refused for a server without an address', async () => {
+  it('are rejected for a server without an address', async () => {
     const player = await createPlayer(backend);
     const server = await saveServer(player);
 

@@ -70,7 +70,7 @@ it('delivers an alarm raised while the phone was offline on its next connection 
   await (await connectPhone(backend, player)).waitForAlarms(1);
   await waitForPendingCount(player, 0);
   const laterPhone = await connectPhone(backend, player);
-  await player.sendPush({ title: 'Later' });
+  await player.postWebhook({ title: 'Later' });
 
   expect(await laterPhone.waitForAlarms(1)).toMatchObject([{ title: 'Later' }]);
 });
@@ -79,7 +79,7 @@ it('replays pending events oldest first', async () => {
   const player = await createPlayer(backend);
   const titles = ['First', 'Second', 'Third'];
   for (const title of titles) {
-    await player.sendPush({ title });
+    await player.postWebhook({ title });
   }
 
   const alarms = await (await connectPhone(backend, player)).waitForAlarms(3);
@@ -89,7 +89,7 @@ it('replays pending events oldest first', async () => {
 
 it('replays a pairing with its player token', async () => {
   const player = await createPlayer(backend);
-  await player.sendPush(buildPairingPush());
+  await player.postWebhook(buildPairingPush());
 
   const phone = await connectPhone(backend, player);
 
@@ -104,7 +104,7 @@ it('resends an unacknowledged event with the same ID', async () => {
     shouldAcknowledge: false,
   });
 
-  await player.sendPush({ title: 'Raid' });
+  await player.postWebhook({ title: 'Raid' });
 
   await expect.poll(() => phone.received.alarm.length).toBeGreaterThan(1);
   expect(phone.listAlarms()).toHaveLength(1);
@@ -115,13 +115,13 @@ it("ignores an acknowledgement of another account's event", async () => {
     await createPlayer(backend),
     await createPlayer(backend),
   ];
-  await player.sendPush({ title: 'Raid' });
+  await player.postWebhook({ title: 'Raid' });
   const [event] = await listPendingEvents(backend.database, player);
   const otherPhone = await connectPhone(backend, otherPlayer);
 
   await otherPhone.emitEvent('event:ack', { eventId: event.id });
   // Acknowledgements are stored in order, so this one follows the one above.
-  await otherPlayer.sendPush({ title: 'Later' });
+  await otherPlayer.postWebhook({ title: 'Later' });
   await waitForPendingCount(otherPlayer, 0);
 
   expect(await listPendingEvents(backend.database, player)).toEqual([event]);

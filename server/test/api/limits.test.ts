@@ -64,7 +64,7 @@ describe('count limits', () => {
     );
   });
 
-  it('refuse device 1,001 but allow an update', async () => {
+  it('reject device 1,001 but allow an update', async () => {
     const player = await createPlayer(backend);
     const server = await saveServer(player);
     await saveDevice(player, server);
@@ -82,7 +82,7 @@ describe('count limits', () => {
     });
   });
 
-  it('refuse marker 5,001 but allow an update', async () => {
+  it('reject marker 5,001 but allow an update', async () => {
     const player = await createPlayer(backend);
     const server = await saveServer(player);
     const marker = await saveMarker(player, server);
@@ -100,7 +100,7 @@ describe('count limits', () => {
     });
   });
 
-  it('refuse connection 501 to one game server', async () => {
+  it('reject connection 501 to one game server', async () => {
     const { player, server } = await createPairedPlayer(backend);
     await copyRow(player, 'servers', 499, `'id', ${SERIAL_UUID}`);
     await copyRow(
@@ -135,7 +135,7 @@ describe('count limits', () => {
     expect(phones.every(({ socket }) => socket.connected)).toBe(true);
   });
 
-  it('refuse a watch of a 51st server', async () => {
+  it('reject a watch of a 51st server', async () => {
     const phone = await connectPhone(backend, await createPlayer(backend));
 
     const acknowledgements = await runConcurrently(51, () =>
@@ -155,11 +155,11 @@ describe('size limits', () => {
   it.each([
     ['with Content-Length', (text) => text],
     ['sent in chunks', (text) => new Blob([text]).stream()],
-  ])('refuse a body over 16 KiB %s', async (_encoding, encodeBody) => {
+  ])('reject a body over 16 KiB %s', async (_encoding, encodeBody) => {
     const player = await createPlayer(backend);
     const body = encodeBody(JSON.stringify({ title: OVERSIZED_TEXT }));
 
-    const response = await player.sendPush(body, {
+    const response = await player.postWebhook(body, {
       'Content-Type': 'application/json',
     });
 
@@ -179,12 +179,12 @@ describe('size limits', () => {
 });
 
 describe('rate limits', () => {
-  function expectOneRefusal(responses, message) {
-    const refusals = responses.filter(({ status }) => status === 429);
-    expect(refusals).toMatchObject([
+  function expectOneRejection(responses, message) {
+    const rejections = responses.filter(({ status }) => status === 429);
+    expect(rejections).toMatchObject([
       { body: { error: { code: 'rateLimited', message } } },
     ]);
-    expect(Number(refusals[0].headers.get('Retry-After'))).toBeGreaterThan(0);
+    expect(Number(rejections[0].headers.get('Retry-After'))).toBeGreaterThan(0);
   }
 
   it('apply to account creation per forwarded address', async () => {
@@ -197,20 +197,23 @@ describe('rate limits', () => {
       createAccount('192.0.2.1'),
     );
 
-    expectOneRefusal(
+    expectOneRejection(
       [...responses, await createAccount('192.0.2.2')],
       'The limit is 30 new accounts per address in 3600 s',
     );
   });
 
-  it('apply to the alert link', async () => {
+  it('apply to the webhook', async () => {
     const player = await createPlayer(backend);
 
     const responses = await runConcurrently(121, () =>
-      player.sendPush({ title: 'Raid' }),
+      player.postWebhook({ title: 'Raid' }),
     );
 
-    expectOneRefusal(responses, 'The limit is 120 alert link requests in 60 s');
+    expectOneRejection(
+      responses,
+      'The limit is 120 alert link requests in 60 s',
+    );
   });
 
   it('apply to map requests', async () => {
@@ -221,7 +224,7 @@ describe('rate limits', () => {
       player.tryRequest('GET', `/servers/${server.id}/map`),
     );
 
-    expectOneRefusal(
+    expectOneRejection(
       responses,
       'The limit is 120 game requests per account in 60 s',
     );
@@ -234,7 +237,7 @@ describe('rate limits', () => {
       tryJoinSquad(player, 'AAAA-AAAA-AAAA'),
     );
 
-    expectOneRefusal(
+    expectOneRejection(
       responses,
       'The limit is 10 join attempts per account in 600 s',
     );

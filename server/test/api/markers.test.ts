@@ -91,7 +91,7 @@ it('accepts a position on the edge of the map', async () => {
 it.each([
   ['x', -0.1],
   ['y', 4000.1],
-])('refuses %s = %d as outside the map', async (field, value) => {
+])('rejects %s = %d as outside the map', async (field, value) => {
   const response = await player.tryRequest(
     'POST',
     '/markers',

@@ -109,7 +109,7 @@ describe('a response', () => {
     expect((await getMemberStatus(teammate)).response).toBe('confirmed');
   });
 
-  it('is refused when no raid covers its alarm', async () => {
+  it('is rejected when no raid covers its alarm', async () => {
     const response = await sendResponse(teammate, server, {
       alarmOccurredAt: raid.startedAt - 10 * MINUTE_MS,
     });

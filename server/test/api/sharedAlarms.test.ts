@@ -47,7 +47,7 @@ describe('an alarm on a backend-held connection', () => {
   });
 });
 
-describe('an alarm from the phone or the alert link', () => {
+describe('an alarm from the phone or the webhook', () => {
   let squad, server, owner, teammate;
 
   beforeEach(async () => {
@@ -192,8 +192,8 @@ describe('an alarm from the phone or the alert link', () => {
     expect(alarm.occurredAt).toBeLessThanOrEqual(Date.now());
   });
 
-  it("is shared when the alert link names one of the account's servers", async () => {
-    await owner.sendPush({ title: 'Raid', serverName: ' rustafied eu ' });
+  it("is shared when the webhook names one of the account's servers", async () => {
+    await owner.postWebhook({ title: 'Raid', serverName: ' rustafied eu ' });
 
     expect(await teammate.phone.waitForEvent('alarm')).toMatchObject({
       kind: 'plugin',
@@ -206,8 +206,8 @@ describe('an alarm from the phone or the alert link', () => {
     ['a test', { serverName: 'Rustafied EU', isTest: true }],
     ['an unknown server name', { serverName: 'Other' }],
     ['no server name', {}],
-  ])('is not shared when the alert link sends %s', async (_content, fields) => {
-    await owner.sendPush({ title: 'Raid', ...fields });
+  ])('is not shared when the webhook sends %s', async (_content, fields) => {
+    await owner.postWebhook({ title: 'Raid', ...fields });
 
     await expect
       .poll(() => backend.database.query('select id from pending_shares'))

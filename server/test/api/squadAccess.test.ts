@@ -114,7 +114,7 @@ it("drops a removed member's undelivered squad alarms but not their own", async 
   const { server, owner, teammate } = await createSquadOfTwo(backend);
   teammate.phone.socket.close();
   await uploadAlarm(owner, server);
-  await teammate.sendPush({ title: 'Own alarm' });
+  await teammate.postWebhook({ title: 'Own alarm' });
 
   await owner.sendRequest('DELETE', `/squad/members/${teammate.memberId}`);
   const phone = await connectPhone(backend, teammate);

@@ -13,7 +13,7 @@ const WEEK_MS = 7 * 24 * 3_600_000;
 
 const backend = setUpBackend();
 
-async function expectCodeRefused(inviteCode) {
+async function expectCodeRejected(inviteCode) {
   const response = await tryJoinSquad(await createPlayer(backend), inviteCode);
   expectError(response, 404, {
     code: 'invalidInviteCode',
@@ -110,7 +110,7 @@ it('issues a code for 7 days', async () => {
   expect(squad.inviteCodeExpiresAt - squad.members[0].joinedAt).toBe(WEEK_MS);
 });
 
-it('refuses an expired code', async () => {
+it('rejects an expired code', async () => {
   const squad = await createSquad(await createPlayer(backend));
 
   await backend.database.query(
@@ -118,7 +118,7 @@ it('refuses an expired code', async () => {
     squad.id,
   );
 
-  await expectCodeRefused(squad.inviteCode);
+  await expectCodeRejected(squad.inviteCode);
 });
 
 it('lets any member replace the code', async () => {
@@ -129,7 +129,7 @@ it('lets any member replace the code', async () => {
     '/squad/invite-code',
   );
 
-  await expectCodeRefused(squad.inviteCode);
+  await expectCodeRejected(squad.inviteCode);
   expect(
     (await tryJoinSquad(await createPlayer(backend), inviteCode)).status,
   ).toBe(200);
@@ -144,7 +144,7 @@ it('lets any member remove another, which replaces the code', async () => {
     change: 'members',
   });
   expect(await getSquad(owner)).toBeNull();
-  await expectCodeRefused(squad.inviteCode);
+  await expectCodeRejected(squad.inviteCode);
 });
 
 it('deletes the squad when its last members leave concurrently', async () => {

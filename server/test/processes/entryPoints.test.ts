@@ -52,7 +52,7 @@ it('migrates an empty database and serves from it', async () => {
   });
 });
 
-it('refuses a loopback game server in production', async () => {
+it('rejects a loopback game server in production', async () => {
   const backend = await startProductionBackend(await createTestDatabase());
   const player = await createPlayer(backend);
   const server = await saveServer(player, {

@@ -196,7 +196,7 @@ describe('a half-open phone socket', () => {
 
   it('does not consume an alarm, which the next socket receives', async () => {
     const { backend, player, phone } = await openHalfOpenSocket();
-    await player.sendPush({ title: 'Raid' });
+    await player.postWebhook({ title: 'Raid' });
 
     const laterPhone = await connectPhone(backend, player);
 

@@ -71,7 +71,7 @@ it('delivers device changes to a phone on another process in order', async () =>
 });
 
 it('delivers a pairing to a phone on another process', async () => {
-  await ownerClient.sendPush(buildPairingPush());
+  await ownerClient.postWebhook(buildPairingPush());
 
   expect((await phone.waitForEvent('pairing')).pairing.playerToken).toBe(
     -1234567890,

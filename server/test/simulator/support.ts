@@ -103,7 +103,7 @@ export async function startPairedSession(serverKey, deviceKey) {
           `${simulator.url}/socket/${gameServerId}`,
           getProtocols(token),
         ),
-    route: ip ? 'direct' : 'companion',
+    transport: ip ? 'direct' : 'companion',
     scheduler: timerScheduler,
     platformId: pairing.platformId,
     playerToken: pairing.playerToken,

@@ -12,7 +12,7 @@ const EVENT_NAMES = [
   'squad',
 ];
 
-/** Opens a socket that records what it receives. Rejects if it is refused. */
+/** Opens a socket that records what it receives. Rejects if it is rejected. */
 export async function connectPhone(
   backend,
   player,

@@ -45,7 +45,7 @@ export function createClient(backend, { accountId, sessionToken, routeToken }) {
       expect(response.status, response.body?.error?.message).toBeLessThan(300);
       return response.body;
     },
-    sendPush: (body, pushHeaders) =>
+    postWebhook: (body, pushHeaders) =>
       sendRequest(backend, 'POST', `/push/${routeToken}`, {
         body,
         headers: pushHeaders,
@@ -53,7 +53,7 @@ export function createClient(backend, { accountId, sessionToken, routeToken }) {
   };
 }
 
-/** Creates an account with a push route. */
+/** Creates an account with a webhook. */
 export async function createPlayer(backend) {
   const { body } = await sendRequest(backend, 'POST', '/auth/session');
   const account = {

@@ -11,10 +11,11 @@ let io, registry;
 beforeEach(() => {
   vi.useFakeTimers();
   io = new EventEmitter();
-  registry = new WatchRegistry(
-    { io, config: { LEASE_DURATION_MS } },
-    new ConnectionIndex(),
-  );
+  registry = new WatchRegistry({
+    io,
+    config: { LEASE_DURATION_MS },
+    heldConnections: new ConnectionIndex(),
+  });
 });
 
 afterEach(() => {

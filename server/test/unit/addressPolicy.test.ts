@@ -27,7 +27,7 @@ it.each([
     'non-literal',
     ['', 'localhost', 'example.com', '51.68.10.20:80', '2a01:4f8::1%eth0'],
   ],
-])('refuses %s addresses', (_description, addresses) => {
+])('rejects %s addresses', (_description, addresses) => {
   expect(addresses.filter(isPublicAddress)).toEqual([]);
 });
 

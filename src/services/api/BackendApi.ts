@@ -19,8 +19,8 @@ export function createSession({
   });
 }
 
-export function getPushPath(routeToken: string): string {
-  return `/push/${routeToken}`;
+export function getWebhookPath(token: string): string {
+  return `/push/${token}`;
 }
 
 /** The backend's REST routes, for one account. */
@@ -86,20 +86,20 @@ export class BackendApi {
     return this.sendRequest('PUT', path, { value });
   }
 
-  createPushRoute(): Promise<ResponseBody<'createPushRoute'>> {
+  createWebhook(): Promise<ResponseBody<'createWebhook'>> {
     return this.sendRequest('PUT', '/push-route');
   }
 
-  replaceRouteToken(): Promise<ResponseBody<'replaceRouteToken'>> {
+  replaceWebhookToken(): Promise<ResponseBody<'replaceWebhookToken'>> {
     return this.sendRequest('POST', '/push-route/token');
   }
 
-  deletePushRoute() {
+  deleteWebhook() {
     return this.sendRequest('DELETE', '/push-route');
   }
 
-  sendPush(routeToken: string, message: ApiSchemas['PushMessage']) {
-    return this.sendRequest('POST', getPushPath(routeToken), message);
+  postWebhook(token: string, message: ApiSchemas['WebhookMessage']) {
+    return this.sendRequest('POST', getWebhookPath(token), message);
   }
 
   saveMarker(marker: ApiSchemas['MarkerInput']) {

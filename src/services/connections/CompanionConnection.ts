@@ -32,7 +32,7 @@ export class CompanionConnection implements LiveConnection {
     private readonly dependencies: Dependencies,
   ) {
     this.session = new GameSession({
-      route: 'companion',
+      transport: 'companion',
       scheduler: dependencies.services.scheduler,
       platformId: server.platformId,
       playerToken: server.playerToken,

@@ -2,7 +2,7 @@ import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
 import { z } from 'zod';
 import { SECOND_MS } from '../../utils/durations';
 import { runDetached } from '../../utils/logError';
-import { getPushPath } from '../api/BackendApi';
+import { getWebhookPath } from '../api/BackendApi';
 import { REQUEST_TIMEOUT_MS } from '../http/HttpClient';
 import { Timer } from '../time/Timer';
 import type { PushChannel, PushMessageHandler } from './PushChannel';
@@ -32,9 +32,9 @@ function getAlarmMessageType({ isTest, isResend }: ServerPayloads['alarm']) {
 
 /** Receives the events that the backend stores until they are acknowledged. */
 export class BackendPushChannel implements PushChannel {
-  private readonly routeToken;
+  private readonly webhookToken;
   /** The token through which the last real alarm arrived. */
-  private readonly usedRouteToken;
+  private readonly usedWebhookToken;
   private readonly retryTimer;
   private offsetMeasurement: Promise<unknown> | null = null;
   private handler: PushMessageHandler | null = null;
@@ -42,8 +42,8 @@ export class BackendPushChannel implements PushChannel {
   constructor(private readonly dependencies: Dependencies) {
     const { storage, services } = dependencies;
     const tokenSchema = z.string().nullable();
-    this.routeToken = storage.openRecord('routeToken', tokenSchema, null);
-    this.usedRouteToken = storage.openRecord(
+    this.webhookToken = storage.openRecord('routeToken', tokenSchema, null);
+    this.usedWebhookToken = storage.openRecord(
       'usedRouteToken',
       tokenSchema,
       null,
@@ -51,22 +51,22 @@ export class BackendPushChannel implements PushChannel {
     this.retryTimer = new Timer(services.scheduler);
   }
 
-  /** `null` until the backend has created the push route. */
+  /** `null` until the backend has created the webhook. */
   get webhookUrl(): string | null {
     const { backendUrl } = this.dependencies.services.config;
-    const routeToken = this.routeToken.value;
-    return routeToken && backendUrl + getPushPath(routeToken);
+    const token = this.webhookToken.value;
+    return token && backendUrl + getWebhookPath(token);
   }
 
   get hasWebhookDelivered(): boolean {
-    const routeToken = this.routeToken.value;
-    return routeToken !== null && routeToken === this.usedRouteToken.value;
+    const token = this.webhookToken.value;
+    return token !== null && token === this.usedWebhookToken.value;
   }
 
   register(): void {
     const { backend, services } = this.dependencies;
     services.backgroundService?.startService();
-    backend.socket.on('connect', () => this.createRoute(1));
+    backend.socket.on('connect', () => this.createWebhook(1));
     backend.socket.on('alarm', (payload) =>
       runDetached('handleAlarm', this.handleAlarm(payload)),
     );
@@ -84,35 +84,35 @@ export class BackendPushChannel implements PushChannel {
     this.retryTimer.cancel();
   }
 
-  /** `SessionStore` deletes the route, as that request can outlast a channel. */
+  /** `SessionStore` deletes the webhook, as that request can outlast a channel. */
   async unregister(): Promise<void> {
     this.close();
-    this.routeToken.set(null);
+    this.webhookToken.set(null);
     this.dependencies.services.backgroundService?.stopService();
   }
 
   async replaceWebhookUrl(): Promise<void> {
-    const { routeToken } = await this.dependencies.api.replaceRouteToken();
-    this.routeToken.set(routeToken);
+    const { routeToken } = await this.dependencies.api.replaceWebhookToken();
+    this.webhookToken.set(routeToken);
   }
 
   async sendTestAlarm(): Promise<void> {
-    await this.dependencies.api.sendPush(this.routeToken.value ?? '', {
+    await this.dependencies.api.postWebhook(this.webhookToken.value ?? '', {
       title: 'Alert link test',
       message: 'Your alert link reaches this phone.',
       isTest: true,
     });
   }
 
-  private async createRoute(attemptNumber: number): Promise<void> {
+  private async createWebhook(attemptNumber: number): Promise<void> {
     const { api, backend } = this.dependencies;
     try {
-      this.routeToken.set((await api.createPushRoute()).routeToken);
+      this.webhookToken.set((await api.createWebhook()).routeToken);
     } catch {
       if (backend.status === 'connected') {
         this.retryTimer.start(
           getBackoffDelay(BACKOFF_DELAYS_MS, attemptNumber),
-          () => this.createRoute(attemptNumber + 1),
+          () => this.createWebhook(attemptNumber + 1),
         );
       }
     }
@@ -136,7 +136,7 @@ export class BackendPushChannel implements PushChannel {
   private async handleAlarm(alarm: ServerPayloads['alarm']): Promise<void> {
     const occurredAt = await this.convertEventTime(alarm.occurredAt);
     if (alarm.origin === 'webhook' && !alarm.isTest) {
-      this.usedRouteToken.set(this.routeToken.value);
+      this.usedWebhookToken.set(this.webhookToken.value);
     }
     return this.deliverMessage({
       type: getAlarmMessageType(alarm),

@@ -151,7 +151,7 @@ function checkBackground({ phone }: ReadinessSources): ReadinessCheck {
 function checkBackend(stores: ReadinessSources): ReadinessCheck {
   const { backend, backendChannel, phone } = stores;
   const title = 'Not connected to Breachbell';
-  // Without a push route, the account receives no squad alarms.
+  // Without a webhook, the account receives no squad alarms.
   const isRegistering =
     backend.status === 'connected' && backendChannel.webhookUrl === null;
   switch (isRegistering ? 'connecting' : backend.status) {

@@ -166,7 +166,9 @@ export class SessionStore {
   private async sendCleanup(request: CleanupRequest): Promise<void> {
     const api = new BackendApi(this.services, request.sessionToken);
     try {
-      await api[request.operation]();
+      await (request.operation === 'deleteAccount'
+        ? api.deleteAccount()
+        : api.deleteWebhook());
     } catch (error) {
       // `unauthorized` means that the account no longer exists.
       if (convertToBackendError(error).code !== 'unauthorized') {

@@ -10,7 +10,7 @@ export interface GameSocketHandlers {
   onOpen(): void;
   /** Receives binary frames only. */
   onFrame(frame: Uint8Array): void;
-  /** `handshakeStatus` is the HTTP status of a refused handshake, or null. */
+  /** `handshakeStatus` is the HTTP status of a rejected handshake, or null. */
   onClose(handshakeStatus: number | null): void;
 }
 

@@ -11,7 +11,7 @@ it.each([
 });
 
 it.each(['', 'AB012345EFG', 'AB012345EFGHJ', 'AB012345EFGU', 'AB012345EF🔥'])(
-  'refuses the invite code "%s"',
+  'rejects the invite code "%s"',
   (text) => {
     expect(inviteCodeSchema.safeParse(text).error.issues).toMatchObject([
       { message: 'must have 12 letters and digits' },

@@ -22,6 +22,6 @@ it.each([
     `a${'\u0301'.repeat(1_000)}`,
     'must have at most 4 characters',
   ],
-])('refuses %s', (_, text, message) => {
+])('rejects %s', (_, text, message) => {
   expect(schema.safeParse(text).error.issues).toMatchObject([{ message }]);
 });

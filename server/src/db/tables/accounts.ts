@@ -15,7 +15,7 @@ export function createAccountIdColumn() {
     .references(() => accounts.id, { onDelete: 'cascade' });
 }
 
-export const pushRoutes = pgTable('push_routes', {
+export const webhooks = pgTable('push_routes', {
   accountId: createAccountIdColumn().primaryKey(),
   tokenHash: text().notNull().unique('push_routes_token_unique'),
   encryptedToken: text().notNull(),

@@ -18,7 +18,11 @@ const UNAVAILABLE_DELAYS_MS = [
 ];
 const MISSING_NOT_FOUND_COUNT = 3;
 const STORAGE_THROTTLE_MS = 2_000;
-const REFUSAL_ERRORS = ['access_denied', 'too_many_subscribers', 'not_enabled'];
+const REJECTION_ERRORS = [
+  'access_denied',
+  'too_many_subscribers',
+  'not_enabled',
+];
 
 /** Keeps one device subscribed on one connection, and detects its removal. */
 export class DeviceSubscription {
@@ -51,7 +55,7 @@ export class DeviceSubscription {
     this.cancelCheckTimer?.();
   }
 
-  /** Call after a getInfo response: a refused token also gives not_found. */
+  /** Call after a getInfo response: a rejected token also gives not_found. */
   confirmRemoval(): void {
     if (this.notFoundCount >= MISSING_NOT_FOUND_COUNT) {
       this.device.markUnavailable('missing');
@@ -95,7 +99,7 @@ export class DeviceSubscription {
       this.applyPayload(entityInfo.payload ?? AppEntityPayload.create(), false);
     } else if (error?.error === 'not_found') {
       this.handleNotFound();
-    } else if (error && REFUSAL_ERRORS.includes(error.error)) {
+    } else if (error && REJECTION_ERRORS.includes(error.error)) {
       this.notFoundCount = 0;
       this.scheduleRetry(UNAVAILABLE_DELAYS_MS);
       this.device.markUnavailable('refused');

@@ -14,7 +14,7 @@ import { TokenBucket, type RateLimit } from '../TokenBucket';
 import { DeviceTracker } from './DeviceTracker';
 import { GameConnection, type ConnectionFailure } from './GameConnection';
 import { Poller } from './Poller';
-import { ReconnectPolicy, type ConnectionRoute } from './ReconnectPolicy';
+import { ReconnectPolicy, type GameTransport } from './ReconnectPolicy';
 import { REQUEST_RATE_LIMIT, type Operation } from './RequestQueue';
 import { SessionEmitter } from './SessionEmitter';
 import { TimerGroup } from './TimerGroup';
@@ -36,7 +36,7 @@ interface GameSessionOptions {
   platformId: string;
   playerToken: number;
   /** Selects the backoff and the meaning of handshake statuses. */
-  route: ConnectionRoute;
+  transport: GameTransport;
 }
 
 function getErrorCode(response: AppResponse): string {
@@ -67,11 +67,11 @@ export class GameSession extends SessionEmitter {
 
   constructor(private readonly options: GameSessionOptions) {
     super();
-    const { scheduler, route } = options;
+    const { scheduler, transport } = options;
     this.requestBucket = new TokenBucket(REQUEST_RATE_LIMIT, scheduler);
     this.reconnectBucket = new TokenBucket(RECONNECT_RATE_LIMIT, scheduler);
     this.retryTimers = new TimerGroup(scheduler);
-    this.reconnectPolicy = new ReconnectPolicy(route);
+    this.reconnectPolicy = new ReconnectPolicy(transport);
   }
 
   private get isRunning(): boolean {
@@ -81,7 +81,7 @@ export class GameSession extends SessionEmitter {
   /** Does nothing while running. Retries a rejected or stopped session. */
   start(): void {
     if (!this.isRunning) {
-      this.reconnectPolicy = new ReconnectPolicy(this.options.route);
+      this.reconnectPolicy = new ReconnectPolicy(this.options.transport);
       this.setStatus({ state: 'connecting' });
       this.openConnection();
     }

@@ -3,9 +3,9 @@ import type { AppResponse } from '../generated/companion';
 
 /**
  * `unresponsive` is a socket that opened and then answered nothing, or only
- * getInfo. On the companion route that indicates a restricted account.
+ * getInfo. On the companion transport that indicates a restricted account.
  */
-export type FailureCause = 'unreachable' | 'unresponsive' | 'tokenRefused';
+export type FailureCause = 'unreachable' | 'unresponsive' | 'tokenRejected';
 
 const TOKEN_ERRORS = ['not_found', 'banned'];
 const TRANSPORT_ERRORS = ['connection_error', 'timed_out', 'send_failed'];
@@ -50,7 +50,7 @@ export class LivenessMonitor {
     }
     const code = response.error?.error ?? '';
     if (TOKEN_ERRORS.includes(code)) {
-      return 'tokenRefused';
+      return 'tokenRejected';
     }
     // On a slow link the map image delays every frame that follows it.
     const isSilent =

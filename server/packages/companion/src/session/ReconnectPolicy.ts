@@ -6,7 +6,7 @@ import {
 import type { ConnectionFailure } from './GameConnection';
 import type { ConnectionStatus, RejectionReason } from '../connectionStatus';
 
-export type ConnectionRoute = 'direct' | 'companion';
+export type GameTransport = 'direct' | 'companion';
 
 // A connection that drops sooner continues the backoff instead of resetting it.
 const STABLE_CONNECTION_MS = 60_000;
@@ -29,7 +29,7 @@ export class ReconnectPolicy {
   private failedAttemptCount = 0;
   private unresponsiveSocketCount = 0;
 
-  constructor(private readonly route: ConnectionRoute) {}
+  constructor(private readonly transport: GameTransport) {}
 
   /** Returns the status that results from `failure`. */
   recordFailure(failure: ConnectionFailure): ConnectionStatus {
@@ -54,7 +54,9 @@ export class ReconnectPolicy {
 
   getRetryDelayMs(): number {
     return getBackoffDelay(
-      this.route === 'direct' ? BACKOFF_DELAYS_MS : COMPANION_BACKOFF_DELAYS_MS,
+      this.transport === 'direct'
+        ? BACKOFF_DELAYS_MS
+        : COMPANION_BACKOFF_DELAYS_MS,
       this.backoffFailureCount,
     );
   }
@@ -63,10 +65,10 @@ export class ReconnectPolicy {
     cause,
     handshakeStatus,
   }: ConnectionFailure): RejectionReason | undefined {
-    if (cause === 'tokenRefused') {
+    if (cause === 'tokenRejected') {
       return 'playerTokenRefused';
     }
-    if (this.route === 'direct') {
+    if (this.transport === 'direct') {
       return undefined;
     }
     return this.unresponsiveSocketCount >= MAX_UNRESPONSIVE_SOCKETS

@@ -52,8 +52,8 @@ describe('backoff', () => {
   it.each([
     ['direct', [2, 4, 8, 16, 30, 30, 30, 30, 30]],
     ['companion', [2, 4, 8, 16, 30, 60, 120, 300, 300]],
-  ])('on the %s route waits %j seconds', async (route, expected) => {
-    const { server } = await startSession({ route, handshake: 502 });
+  ])('on the %s transport waits %j seconds', async (transport, expected) => {
+    const { server } = await startSession({ transport, handshake: 502 });
 
     await advanceTime(15 * MINUTE_MS);
 
@@ -109,7 +109,7 @@ describe('rejection', () => {
     [429, 'companionRefused'],
   ])('stops after companion status %d with %s', async (handshake, reason) => {
     const { session, server, events } = await startSession({
-      route: 'companion',
+      transport: 'companion',
       handshake,
     });
 
@@ -120,14 +120,14 @@ describe('rejection', () => {
     expect(server.sockets).toHaveLength(1);
   });
 
-  it('treats status 403 on the direct route as offline', async () => {
+  it('treats status 403 on the direct transport as offline', async () => {
     const { events } = await startSession({ handshake: 403 });
 
     expect(events.state.at(-1).state).toBe('offline');
   });
 
   it.each(['not_found', 'banned'])(
-    'reports a refused token when getInfo answers %s',
+    'reports a rejected token when getInfo answers %s',
     async (code) => {
       const { events } = await startSession({
         responders: { getInfo: () => buildError(code) },
@@ -144,7 +144,7 @@ describe('rejection', () => {
     'stops after three companion sockets that never answer %s',
     async (operation) => {
       const { server, events } = await startSession({
-        route: 'companion',
+        transport: 'companion',
         responders: { [operation]: () => null },
       });
 
@@ -157,7 +157,7 @@ describe('rejection', () => {
 
   it('connects again when a rejected session is started', async () => {
     const { session, server, events } = await startSession({
-      route: 'companion',
+      transport: 'companion',
       handshake: 429,
     });
 
@@ -183,7 +183,7 @@ describe('liveness', () => {
   });
 
   it('goes offline when the companion socket loses the game server', async () => {
-    const { server, events } = await startSession({ route: 'companion' });
+    const { server, events } = await startSession({ transport: 'companion' });
 
     server.responders.getInfo = () => buildError('connection_error');
     await advanceTime(MINUTE_MS);

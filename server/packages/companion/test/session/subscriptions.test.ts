@@ -192,7 +192,7 @@ describe('missing devices', () => {
     expect(getEntityIds(events, 'missing')).toEqual(['1000']);
   });
 
-  it('reports none when not_found is caused by a refused token', async () => {
+  it('reports none when not_found is caused by a rejected token', async () => {
     const { server, events } = await startSession();
     server.broadcastEntity('41', { value: true });
 

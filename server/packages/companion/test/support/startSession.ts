@@ -48,7 +48,7 @@ export async function startSession({
     scheduler: timerScheduler,
     platformId: '76561198000000042',
     playerToken: 7,
-    route: 'direct',
+    transport: 'direct',
     ...options,
   });
   onTestFinished(() => {

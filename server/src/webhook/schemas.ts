@@ -5,7 +5,7 @@ const textSchema = z
   .union([z.string(), z.number()], 'must be text')
   .transform(String);
 
-export const pushMessageSchema = z
+export const webhookMessageSchema = z
   .object({
     title: textSchema.nullish().describe('Required without `channelId`'),
     message: textSchema.nullish(),
@@ -25,10 +25,10 @@ export const pushMessageSchema = z
       .optional()
       .describe('Required with `channelId`'),
   })
-  .meta({ id: 'PushMessage' });
+  .meta({ id: 'WebhookMessage' });
 
-export type PushMessage = z.infer<typeof pushMessageSchema>;
+export type WebhookMessage = z.infer<typeof webhookMessageSchema>;
 
-export const pushRouteSchema = z
+export const webhookSchema = z
   .object({ routeToken: z.string() })
-  .meta({ id: 'PushRoute' });
+  .meta({ id: 'Webhook' });

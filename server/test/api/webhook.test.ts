@@ -35,7 +35,7 @@ describe('POST /push/{routeToken}', () => {
     ['URL-encoded', new URLSearchParams(FIELDS)],
     ['multipart', buildFormData(FIELDS)],
   ])('raises an alarm from a %s body', async (_format, body) => {
-    const response = await player.sendPush(body);
+    const response = await player.postWebhook(body);
 
     expect(response.status).toBe(202);
     expect(await phone.waitForEvent('alarm')).toMatchObject({
@@ -52,7 +52,7 @@ describe('POST /push/{routeToken}', () => {
     ['true', true],
     ['false', false],
   ])('reads isTest=%s from form data', async (isTest, expectedValue) => {
-    await player.sendPush(new URLSearchParams({ title: 'Test', isTest }));
+    await player.postWebhook(new URLSearchParams({ title: 'Test', isTest }));
 
     expect((await phone.waitForEvent('alarm')).isTest).toBe(expectedValue);
   });
@@ -61,7 +61,7 @@ describe('POST /push/{routeToken}', () => {
     ['smartAlarm', { type: 'alarm', name: 'EU Main' }],
     ['plugin', '{"name":"EU Main"}'],
   ])("raises a %s alarm from the game's notification", async (kind, body) => {
-    await player.sendPush({
+    await player.postWebhook({
       channelId: 'alarm',
       message: 'gate destroyed at K7',
       body,
@@ -75,7 +75,7 @@ describe('POST /push/{routeToken}', () => {
   });
 
   it('forwards a pairing without creating a server', async () => {
-    await player.sendPush(
+    await player.postWebhook(
       buildPairingPush({
         type: 'entity',
         entityId: '5000000001',
@@ -100,12 +100,12 @@ describe('POST /push/{routeToken}', () => {
         routeToken: player.routeToken + suffix,
       });
 
-      expect((await client.sendPush(FIELDS)).status).toBe(202);
+      expect((await client.postWebhook(FIELDS)).status).toBe(202);
     },
   );
 
-  it('cleans and truncates a title instead of refusing the alarm', async () => {
-    await player.sendPush({ title: `\0\ud800"\\${'a'.repeat(500)}` });
+  it('cleans and truncates a title instead of rejecting the alarm', async () => {
+    await player.postWebhook({ title: `\0\ud800"\\${'a'.repeat(500)}` });
 
     expect((await phone.waitForEvent('alarm')).title).toBe(
       `"\\${'a'.repeat(125)}…`,
@@ -122,14 +122,14 @@ describe('POST /push/{routeToken}', () => {
     ['body', buildPairingPush({ playerToken: undefined })],
     ['body.playerId', { channelId: 'pairing', body: { playerId: 1 } }],
   ])('names %s as the invalid field of %j', async (field, body) => {
-    expectError(await player.sendPush(body), 400, {
+    expectError(await player.postWebhook(body), 400, {
       code: 'validationFailed',
       field,
     });
   });
 
   it('names the body when its JSON is malformed', async () => {
-    const response = await player.sendPush('{"title":', {
+    const response = await player.postWebhook('{"title":', {
       'Content-Type': 'application/json',
     });
 
@@ -137,14 +137,14 @@ describe('POST /push/{routeToken}', () => {
   });
 
   it('names an unsupported Content-Type', async () => {
-    expectError(await player.sendPush('Raid'), 415, {
+    expectError(await player.postWebhook('Raid'), 415, {
       code: 'unsupportedMediaType',
       field: 'Content-Type',
     });
   });
 });
 
-describe('the push route', () => {
+describe('the webhook', () => {
   it('keeps its token when it is created again', async () => {
     expect(await player.sendRequest('PUT', '/push-route')).toEqual({
       routeToken: player.routeToken,
@@ -154,19 +154,19 @@ describe('the push route', () => {
   it('accepts only the new token after a replacement', async () => {
     const route = await player.sendRequest('POST', '/push-route/token');
 
-    expectError(await player.sendPush(FIELDS), 404, { field: 'routeToken' });
-    expect((await createClient(backend, route).sendPush(FIELDS)).status).toBe(
-      202,
-    );
+    expectError(await player.postWebhook(FIELDS), 404, { field: 'routeToken' });
+    expect(
+      (await createClient(backend, route).postWebhook(FIELDS)).status,
+    ).toBe(202);
   });
 
-  it('stops the alert link and drops pending events when it is deleted', async () => {
+  it('stops the webhook and drops pending events when it is deleted', async () => {
     phone.socket.close();
-    await player.sendPush(FIELDS);
+    await player.postWebhook(FIELDS);
 
     await player.sendRequest('DELETE', '/push-route');
 
-    expectError(await player.sendPush(FIELDS), 404, { field: 'routeToken' });
+    expectError(await player.postWebhook(FIELDS), 404, { field: 'routeToken' });
     expect(await listPendingEvents(backend.database, player)).toEqual([]);
   });
 });

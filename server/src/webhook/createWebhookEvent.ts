@@ -4,8 +4,8 @@ import {
   type GameNotification,
 } from '@breachbell/companion';
 import { createFieldError } from '../errors';
-import { createAlarmEvent, type StoredEvent } from '../events/storedEvent';
-import type { PushMessage } from './schemas';
+import { createStoredAlarm, type StoredEvent } from '../events/storedEvent';
+import type { WebhookMessage } from './schemas';
 
 const BODY_REQUIREMENTS = {
   alarm: 'must be a JSON object',
@@ -13,7 +13,7 @@ const BODY_REQUIREMENTS = {
     'must be a JSON object with type, playerId, playerToken and either id or ip and port; a device also needs entityId and entityType',
 };
 
-function getBodyText(body: PushMessage['body']): string | undefined {
+function getBodyText(body: WebhookMessage['body']): string | undefined {
   if (typeof body !== 'object') {
     return body;
   }
@@ -25,8 +25,10 @@ function getBodyText(body: PushMessage['body']): string | undefined {
 }
 
 /** Converts the short form to the game's notification for a plugin alarm. */
-function convertToNotification(pushMessage: PushMessage): GameNotification {
-  const { channelId, title, message, serverName, body } = pushMessage;
+function convertToNotification(
+  webhookMessage: WebhookMessage,
+): GameNotification {
+  const { channelId, title, message, serverName, body } = webhookMessage;
   if (channelId) {
     return { channelId, title, message, body: getBodyText(body) };
   }
@@ -41,15 +43,15 @@ function convertToNotification(pushMessage: PushMessage): GameNotification {
   };
 }
 
-export function createPushEvent(
+export function createWebhookEvent(
   accountId: string,
-  pushMessage: PushMessage,
+  webhookMessage: WebhookMessage,
 ): StoredEvent {
-  const notification = parseNotification(convertToNotification(pushMessage));
+  const notification = parseNotification(convertToNotification(webhookMessage));
   if (!notification) {
     throw createFieldError(
       'body',
-      BODY_REQUIREMENTS[pushMessage.channelId ?? 'alarm'],
+      BODY_REQUIREMENTS[webhookMessage.channelId ?? 'alarm'],
     );
   }
   const occurredAt = Date.now();
@@ -61,10 +63,10 @@ export function createPushEvent(
       payload: { eventId: randomUUID(), occurredAt, pairing },
     };
   }
-  return createAlarmEvent(accountId, 'webhook', {
+  return createStoredAlarm(accountId, 'webhook', {
     ...notification.alarm,
     entityId: null,
     occurredAt,
-    isTest: pushMessage.isTest ?? false,
+    isTest: webhookMessage.isTest ?? false,
   });
 }
