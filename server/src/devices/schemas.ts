@@ -3,7 +3,7 @@ import {
   entityIdSchema,
   MAX_ALARM_TITLE_LENGTH,
 } from '@breachbell/companion';
-import { alertPrioritySchema, deviceNameSchema } from '@breachbell/domain';
+import { alertPrioritySchema, createTextSchema, MAX_DEVICE_NAME_LENGTH } from '@breachbell/domain';
 import { z } from 'zod';
 import { createGameTextSchema, idSchema, timeSchema } from '../schemas';
 
@@ -15,7 +15,9 @@ export const deviceParamsSchema = z.object({
 export const deviceInputSchema = z
   .object({
     type: deviceTypeSchema,
-    name: deviceNameSchema,
+    // A phone can hold a name without a visible character. Rejecting it would
+    // leave the alarm unsubscribed.
+    name: createTextSchema(0, MAX_DEVICE_NAME_LENGTH),
     alarmTitle: createGameTextSchema(MAX_ALARM_TITLE_LENGTH).nullable(),
     muted: z.boolean(),
     mutedUntil: timeSchema.nullable(),
