@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { RADIUS, SIZE, SPACING, STRONG_TONE_COLORS } from '../theme';
 import { Button } from './Button';
@@ -39,10 +40,11 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = STRONG_TONE_COLORS[tone];
+  useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={[styles.header, isTitleLarge && styles.largeHeader]}>
-        <View aria-live="polite" style={styles.title}>
+        <View style={styles.title}>
           <Icon name={icon} size={isTitleLarge ? 28 : 20} color={foreground} />
           <Typography
             variant={isTitleLarge ? 'heading' : 'bodyStrong'}

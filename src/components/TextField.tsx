@@ -1,6 +1,7 @@
 import { countCharacters, normalizeText } from '@breachbell/domain';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { FONTS, RADIUS, SPACING } from '../theme';
 import { SectionTitle } from './Section';
@@ -26,6 +27,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(normalizeText(inputProps.value));
   const validBorderColor = isFocused ? colors.accent : colors.border;
+  useAnnouncement(errorMessage);
   return (
     <View>
       <SectionTitle title={label} />

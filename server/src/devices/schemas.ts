@@ -3,7 +3,11 @@ import {
   entityIdSchema,
   MAX_ALARM_TITLE_LENGTH,
 } from '@breachbell/companion';
-import { alertPrioritySchema, createTextSchema, MAX_DEVICE_NAME_LENGTH } from '@breachbell/domain';
+import {
+  alertPrioritySchema,
+  createTextSchema,
+  MAX_DEVICE_NAME_LENGTH,
+} from '@breachbell/domain';
 import { z } from 'zod';
 import { createGameTextSchema, idSchema, timeSchema } from '../schemas';
 

@@ -15,7 +15,11 @@ it.each([
 
 it.each([
   ['only spaces and controls', ' \n\0', 'must not be empty'],
-  ['zero-width characters', '\u200b\u200d\u2060', 'must have a visible character'],
+  [
+    'zero-width characters',
+    '\u200b\u200d\u2060',
+    'must have a visible character',
+  ],
   ['a Hangul filler', '\u3164', 'must have a visible character'],
   ['blank Braille patterns', '\u2800 \u2800', 'must have a visible character'],
   ['a lone variation selector', '\ufe0f', 'must have a visible character'],
