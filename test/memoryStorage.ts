@@ -7,6 +7,8 @@ import type {
 export class MemoryKeyValueStorage implements KeyValueStorage {
   readonly items: Map<string, string>;
   isFull = false;
+  /** UTF-8 bytes of all keys and values that `setMany` has stored. */
+  writtenByteCount = 0;
 
   constructor(items: Record<string, string> = {}) {
     this.items = new Map(Object.entries(items));
@@ -16,11 +18,20 @@ export class MemoryKeyValueStorage implements KeyValueStorage {
     return this.items.get(key) ?? null;
   }
 
+  async getMany(keys: string[]) {
+    return Object.fromEntries(
+      keys.map((key) => [key, this.items.get(key) ?? null]),
+    );
+  }
+
   async setMany(entries: Record<string, string>) {
     if (this.isFull) {
       throw new Error('The database or disk is full');
     }
-    Object.entries(entries).forEach(([key, text]) => this.items.set(key, text));
+    for (const [key, text] of Object.entries(entries)) {
+      this.items.set(key, text);
+      this.writtenByteCount += new TextEncoder().encode(key + text).length;
+    }
   }
 
   async removeMany(keys: string[]) {

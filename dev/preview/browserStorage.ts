@@ -10,6 +10,10 @@ const IMAGE_CACHE_NAME = 'images';
 
 export const browserKeyValueStorage: KeyValueStorage = {
   getItem: async (key) => localStorage.getItem(RECORD_PREFIX + key),
+  getMany: async (keys) =>
+    Object.fromEntries(
+      keys.map((key) => [key, localStorage.getItem(RECORD_PREFIX + key)]),
+    ),
   setMany: async (entries) =>
     Object.entries(entries).forEach(([key, value]) =>
       localStorage.setItem(RECORD_PREFIX + key, value),

@@ -104,8 +104,8 @@ export class AccountStores {
     ui,
     user,
   }: Dependencies) {
-    const { config, scheduler, keyValueStorage } = services;
-    const storage = new RecordStorage(keyValueStorage, getUserNamespace(user));
+    const { config, scheduler } = services;
+    const storage = new RecordStorage(services, getUserNamespace(user));
     const api = new BackendApi(services, user.sessionToken);
     const backend = new BackendSocket(services, user.sessionToken);
     const syncQueue = new SyncQueue({ api, backend, scheduler, storage });

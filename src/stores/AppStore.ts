@@ -2,7 +2,8 @@ import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { z } from 'zod';
 import { mergeNamespaces } from '../services/storage/mergeNamespaces';
-import { getRecordKey, RecordStorage } from '../services/storage/RecordStorage';
+import { getRecordKey } from '../services/storage/RecordCodec';
+import { RecordStorage } from '../services/storage/RecordStorage';
 import { Timer } from '../services/time/Timer';
 import { logError, runDetached } from '../utils/logError';
 import { AccountStores, getUserNamespace } from './AccountStores';
@@ -33,8 +34,8 @@ export class AppStore {
   private readonly retryTimer;
 
   constructor(readonly services: AppServices) {
-    const { keyValueStorage, scheduler } = services;
-    this.storage = new RecordStorage(keyValueStorage, PHONE_NAMESPACE);
+    const { scheduler } = services;
+    this.storage = new RecordStorage(services, PHONE_NAMESPACE);
     this.phone = new PhoneStore(services);
     this.session = new SessionStore(services);
     this.companionLock = new CompanionLockStore(this.storage, scheduler);

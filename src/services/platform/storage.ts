@@ -1,5 +1,6 @@
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** Writes all `entries` in one transaction. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;

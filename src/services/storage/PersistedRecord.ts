@@ -2,15 +2,31 @@ import { action, makeObservable, observableRef } from 'mobx';
 
 type Update<Value> = (value: Value) => Value;
 
-interface RecordAccess<Value> {
-  readValue(onRead: (value: Value) => void): Promise<void>;
-  writeValue(value: Value): void;
+export interface ReadListener<Value> {
+  onRead(value: Value): void;
+  /** The read is retried, so `onRead` can still follow. */
+  onFailure(): void;
 }
 
-/** An immutable, observable value that is written whenever it is replaced. */
+interface RecordAccess<Value> {
+  readValue(listener: ReadListener<Value>): Promise<void>;
+  writeValue(value: Value): void;
+  /** Reports a change that cannot be written before a read has succeeded. */
+  deferWrite(): void;
+}
+
+/**
+ * An immutable, observable value that is written whenever it is replaced.
+ *
+ * After a failed read it works on the default value, so that alarms still ring,
+ * and writes nothing. Once a read succeeds, it repeats those updates on the
+ * stored value.
+ */
 export class PersistedRecord<Value> {
   value: Value;
   isLoaded = false;
+  /** Whether `value` lacks the stored data, because the read failed. */
+  hasReadFailure = false;
   private loadPromise: Promise<void> | null = null;
   private pendingUpdates: Update<Value>[] = [];
 
@@ -19,22 +35,27 @@ export class PersistedRecord<Value> {
     private readonly access: RecordAccess<Value>,
   ) {
     this.value = defaultValue;
-    makeObservable<this, 'applyStoredValue'>(this, {
+    makeObservable<this, 'finishLoading'>(this, {
       value: observableRef,
       isLoaded: observableRef,
+      hasReadFailure: observableRef,
       update: action,
-      applyStoredValue: action,
+      finishLoading: action,
     });
   }
 
   load(): Promise<void> {
-    this.loadPromise ??= this.access.readValue((storedValue) =>
-      this.applyStoredValue(storedValue),
-    );
+    this.loadPromise ??= this.access.readValue({
+      onRead: (storedValue) => this.finishLoading(storedValue, false),
+      onFailure: () => this.finishLoading(this.value, true),
+    });
     return this.loadPromise;
   }
 
-  /** Loads the record first if necessary, and then applies `getNewValue`. */
+  /**
+   * Loads the record first if necessary, and then applies `getNewValue`, which
+   * must have no side effects.
+   */
   update(getNewValue: Update<Value>): void {
     if (!this.isLoaded) {
       this.pendingUpdates.push(getNewValue);
@@ -42,8 +63,14 @@ export class PersistedRecord<Value> {
       return;
     }
     const newValue = getNewValue(this.value);
-    if (newValue !== this.value) {
-      this.value = newValue;
+    if (newValue === this.value) {
+      return;
+    }
+    this.value = newValue;
+    if (this.hasReadFailure) {
+      this.pendingUpdates.push(getNewValue);
+      this.access.deferWrite();
+    } else {
       this.access.writeValue(newValue);
     }
   }
@@ -52,9 +79,10 @@ export class PersistedRecord<Value> {
     this.update(() => value);
   }
 
-  private applyStoredValue(storedValue: Value): void {
-    this.value = storedValue;
+  private finishLoading(value: Value, hasReadFailure: boolean): void {
+    this.value = value;
     this.isLoaded = true;
+    this.hasReadFailure = hasReadFailure;
     this.pendingUpdates.splice(0).forEach((update) => this.update(update));
   }
 }

@@ -1,12 +1,21 @@
-import { makeObservable, observableRef, runInAction } from 'mobx';
+import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
+import { action, makeObservable, observableRef, observableShallow } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
+import { logError } from '../../utils/logError';
+import { Timer } from '../time/Timer';
 import { PersistedRecord } from './PersistedRecord';
-import { parseRecord, serializeRecord } from './recordFormat';
-import type { KeyValueStorage } from '../platform/storage';
+import { getRecordKey, RecordCodec } from './RecordCodec';
+import type { PreparedWrite, ReadResult } from './RecordCodec';
+import type { AppServices } from '../platform/AppServices';
 
-export function getRecordKey(namespace: string, recordName: string): string {
-  return `${namespace}/${recordName}`;
+/** The attempts that a caller waits for. Later ones follow with a backoff. */
+const INITIAL_READ_ATTEMPT_COUNT = 3;
+
+interface RecordRead {
+  /** Resolves to whether the record was read. */
+  attemptRead(): Promise<boolean>;
+  discardStoredValue(): void;
 }
 
 /**
@@ -15,25 +24,51 @@ export function getRecordKey(namespace: string, recordName: string): string {
  */
 export class RecordStorage {
   hasWriteFailure = false;
-  /** Names of the records that could not be read, until the player is told. */
+  /** Names of the damaged records that were copied, until the player is told. */
   readonly unreadableRecordNames: PersistedRecord<string[]>;
   private readonly pendingReads = new Set<Promise<void>>();
-  private pendingWrites = new Map<string, () => string>();
-  /** Keys whose read failed. A write would destroy data that has no copy. */
-  private readonly readOnlyKeys = new Set<string>();
+  private readonly failedReads = new Map<string, RecordRead>();
+  /** Names of the records that have changed since their read failed. */
+  private readonly deferredWrites = new Set<string>();
+  private pendingWrites = new Map<string, () => PreparedWrite>();
   private lastFlush = Promise.resolve(true);
+  private readonly retryTimer;
+  private retryCount = 0;
   private isClosed = false;
 
   constructor(
-    private readonly keyValueStorage: KeyValueStorage,
+    private readonly services: Pick<
+      AppServices,
+      'keyValueStorage' | 'scheduler'
+    >,
     private readonly namespace: string,
   ) {
-    makeObservable(this, { hasWriteFailure: observableRef });
+    this.retryTimer = new Timer(services.scheduler);
+    makeObservable<
+      this,
+      'failedReads' | 'deferredWrites' | 'setFailedRead' | 'setWriteFailure'
+    >(this, {
+      hasWriteFailure: observableRef,
+      failedReads: observableShallow,
+      deferredWrites: observableShallow,
+      setFailedRead: action,
+      setWriteFailure: action,
+    });
     this.unreadableRecordNames = this.openRecord(
       'unreadableRecordNames',
       z.array(z.string()),
       [],
     );
+  }
+
+  /** While it is true, a record can lack data that the phone still stores. */
+  get hasReadFailure(): boolean {
+    return this.failedReads.size > 0;
+  }
+
+  /** Whether a change would be lost if the process ended now. */
+  get hasUnsavedChanges(): boolean {
+    return this.hasWriteFailure || this.deferredWrites.size > 0;
   }
 
   /** Creates a record and starts to load it. See `waitForReads`. */
@@ -63,6 +98,49 @@ export class RecordStorage {
     };
   }
 
+  /** Creates a record that is loaded on demand. */
+  createRecord<Value>(
+    name: string,
+    schema: z.ZodType<Value>,
+    defaultValue: NoInfer<Value>,
+  ): PersistedRecord<Value> {
+    const codec = new RecordCodec(this.namespace, name, schema);
+    const writeValue = (value: Value) =>
+      this.scheduleWrite(name, () => codec.prepareWrite(value));
+    return new PersistedRecord(defaultValue, {
+      writeValue,
+      deferWrite: () => this.deferredWrites.add(name),
+      readValue: ({ onRead, onFailure }) => {
+        const applyResult = action((result: ReadResult<Value>) => {
+          const { value = defaultValue, damagedTexts, isOldFormat } = result;
+          this.setFailedRead(name, null);
+          if (isOldFormat || damagedTexts.length > 0) {
+            writeValue(value);
+          }
+          this.copyDamagedTexts(name, damagedTexts);
+          onRead(value);
+        });
+        const read: RecordRead = {
+          attemptRead: async () => {
+            const result = await codec
+              .readValue(this.services.keyValueStorage)
+              .catch((error: unknown) => logError(`Reading ${name}`, error));
+            if (result) {
+              applyResult(result);
+            }
+            return Boolean(result);
+          },
+          discardStoredValue: action(() => {
+            this.setFailedRead(name, null);
+            writeValue(defaultValue);
+            onRead(defaultValue);
+          }),
+        };
+        return this.trackRead(this.startRead(name, read, onFailure));
+      },
+    });
+  }
+
   async waitForReads(): Promise<void> {
     while (this.pendingReads.size > 0) {
       await Promise.all(this.pendingReads);
@@ -75,27 +153,32 @@ export class RecordStorage {
     return this.lastFlush;
   }
 
+  /** Repeats the failed reads and writes. */
+  async retryFailures(): Promise<void> {
+    // A second read of one record could replace a newer value.
+    await this.waitForReads();
+    if (this.pendingReads.size === 0) {
+      for (const read of [...this.failedReads.values()]) {
+        void this.trackRead(read.attemptRead().then(() => {}));
+      }
+    }
+    await this.flush();
+  }
+
+  /** Replaces each record that cannot be read, so that it can be saved again. */
+  async discardUnreadRecords(): Promise<void> {
+    await this.retryFailures();
+    [...this.failedReads.values()].forEach((read) => read.discardStoredValue());
+  }
+
   /** Writes the pending changes and ignores later ones. */
   async close(): Promise<void> {
-    await this.waitForReads();
+    await this.retryFailures();
     this.isClosed = true;
     await this.flush();
     // A later retry of a failed write could undo "Delete my data".
     this.pendingWrites.clear();
-  }
-
-  /** Creates a record that is loaded on demand. */
-  createRecord<Value>(
-    name: string,
-    schema: z.ZodType<Value>,
-    defaultValue: NoInfer<Value>,
-  ): PersistedRecord<Value> {
-    return new PersistedRecord(defaultValue, {
-      readValue: (onRead) =>
-        this.trackRead(this.readValue(name, schema, defaultValue).then(onRead)),
-      writeValue: (value) =>
-        this.scheduleWrite(name, () => serializeRecord(value)),
-    });
+    this.retryTimer.cancel();
   }
 
   private trackRead(read: Promise<void>): Promise<void> {
@@ -103,46 +186,65 @@ export class RecordStorage {
     return read.finally(() => this.pendingReads.delete(read));
   }
 
-  private async readValue<Value>(
+  private async startRead(
     name: string,
-    schema: z.ZodType<Value>,
-    defaultValue: Value,
-  ): Promise<Value> {
-    const text = await this.readText(name);
-    if (text === null) {
-      return defaultValue;
+    read: RecordRead,
+    onFailure: () => void,
+  ): Promise<void> {
+    for (let count = 0; count < INITIAL_READ_ATTEMPT_COUNT; count += 1) {
+      if (await read.attemptRead()) {
+        return;
+      }
     }
-    try {
-      return parseRecord(text, schema);
-    } catch {
-      this.scheduleWrite(`unreadable/${name}/${createUuid()}`, () => text);
-      this.scheduleWrite(name, () => serializeRecord(defaultValue));
-      this.reportUnreadableRecord(name);
-      return defaultValue;
-    }
+    this.setFailedRead(name, read);
+    onFailure();
+    this.updateRetryTimer();
   }
 
-  private async readText(name: string): Promise<string | null> {
-    const key = getRecordKey(this.namespace, name);
-    try {
-      return await this.keyValueStorage.getItem(key);
-    } catch {
-      this.readOnlyKeys.add(key);
-      this.reportUnreadableRecord(name);
-      return null;
+  private setFailedRead(name: string, read: RecordRead | null): void {
+    if (read) {
+      this.failedReads.set(name, read);
+    } else {
+      this.failedReads.delete(name);
+      this.deferredWrites.delete(name);
     }
   }
 
-  private reportUnreadableRecord(name: string): void {
-    this.unreadableRecordNames.update((names) => [
-      ...new Set([...names, name]),
-    ]);
+  private setWriteFailure(hasWriteFailure: boolean): void {
+    this.hasWriteFailure = hasWriteFailure;
   }
 
-  private scheduleWrite(name: string, getText: () => string): void {
-    const key = getRecordKey(this.namespace, name);
-    if (!this.isClosed && !this.readOnlyKeys.has(key)) {
-      this.pendingWrites.set(key, getText);
+  private updateRetryTimer(): void {
+    if (this.isClosed || !(this.hasReadFailure || this.hasWriteFailure)) {
+      this.retryCount = 0;
+      this.retryTimer.cancel();
+    } else if (!this.retryTimer.isRunning) {
+      this.retryCount += 1;
+      this.retryTimer.start(
+        getBackoffDelay(BACKOFF_DELAYS_MS, this.retryCount),
+        () => this.retryFailures(),
+      );
+    }
+  }
+
+  private copyDamagedTexts(name: string, texts: readonly string[]): void {
+    for (const text of texts) {
+      const copyName = `unreadable/${name}/${createUuid()}`;
+      this.scheduleWrite(copyName, () => ({
+        entries: { [getRecordKey(this.namespace, copyName)]: text },
+        confirmWrite: () => {},
+      }));
+    }
+    if (texts.length > 0) {
+      this.unreadableRecordNames.update((names) => [
+        ...new Set([...names, name]),
+      ]);
+    }
+  }
+
+  private scheduleWrite(name: string, prepareWrite: () => PreparedWrite): void {
+    if (!this.isClosed) {
+      this.pendingWrites.set(name, prepareWrite);
       void this.flush();
     }
   }
@@ -151,23 +253,28 @@ export class RecordStorage {
     // An update of a record that is still loading belongs to this transaction.
     await this.waitForReads();
     const writes = [...this.pendingWrites];
-    if (writes.length === 0) {
-      return true;
-    }
     this.pendingWrites.clear();
-    const entries = writes.map(([key, getText]) => [key, getText()]);
-    const isStored = await this.keyValueStorage
-      .setMany(Object.fromEntries(entries))
-      .then(
-        () => true,
-        () => false,
+    if (writes.length > 0) {
+      const isStored = await this.storeEntries(
+        writes.map(([, prepareWrite]) => prepareWrite()),
       );
-    if (!isStored) {
-      this.pendingWrites = new Map([...writes, ...this.pendingWrites]);
+      if (!isStored) {
+        this.pendingWrites = new Map([...writes, ...this.pendingWrites]);
+      }
+      this.setWriteFailure(!isStored);
     }
-    runInAction(() => {
-      this.hasWriteFailure = !isStored;
-    });
-    return isStored;
+    this.updateRetryTimer();
+    return !this.hasUnsavedChanges;
+  }
+
+  private async storeEntries(writes: PreparedWrite[]): Promise<boolean> {
+    const entries = writes.flatMap((write) => Object.entries(write.entries));
+    try {
+      await this.services.keyValueStorage.setMany(Object.fromEntries(entries));
+    } catch {
+      return false;
+    }
+    writes.forEach((write) => write.confirmWrite());
+    return true;
   }
 }

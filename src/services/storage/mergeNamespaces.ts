@@ -1,19 +1,15 @@
 import { z } from 'zod';
-import { parseRecord, serializeRecord } from './recordFormat';
-import { getRecordKey } from './RecordStorage';
+import { getRecordKey, PAGE_SEPARATOR, RecordCodec } from './RecordCodec';
 import type { KeyValueStorage } from '../platform/storage';
 
-const listSchema = z.array(z.unknown());
-
-function mergeRecords(sourceText: string, targetText: string): string {
-  try {
-    return serializeRecord([
-      ...parseRecord(targetText, listSchema),
-      ...parseRecord(sourceText, listSchema),
-    ]);
-  } catch {
-    return targetText;
-  }
+async function readRecord(
+  storage: KeyValueStorage,
+  namespace: string,
+  name: string,
+) {
+  const codec = new RecordCodec(namespace, name, z.unknown());
+  const { value } = await codec.readValue(storage);
+  return { codec, value };
 }
 
 /**
@@ -27,17 +23,22 @@ export async function mergeNamespaces(
   targetNamespace: string,
 ): Promise<void> {
   const sourcePrefix = getRecordKey(sourceNamespace, '');
-  const allKeys = await storage.getAllKeys();
-  const sourceKeys = allKeys.filter((key) => key.startsWith(sourcePrefix));
+  const allKeys = new Set(await storage.getAllKeys());
+  const sourceKeys = [...allKeys].filter((key) => key.startsWith(sourcePrefix));
   const entries: Record<string, string> = {};
   for (const sourceKey of sourceKeys) {
-    const recordName = sourceKey.slice(sourcePrefix.length);
-    const targetKey = getRecordKey(targetNamespace, recordName);
-    const sourceText = await storage.getItem(sourceKey);
-    const targetText = await storage.getItem(targetKey);
-    if (sourceText !== null) {
-      entries[targetKey] =
-        targetText === null ? sourceText : mergeRecords(sourceText, targetText);
+    const relativeKey = sourceKey.slice(sourcePrefix.length);
+    const [name = relativeKey] = relativeKey.split(PAGE_SEPARATOR);
+    if (!allKeys.has(getRecordKey(targetNamespace, name))) {
+      entries[getRecordKey(targetNamespace, relativeKey)] =
+        (await storage.getItem(sourceKey)) ?? '';
+    } else if (name === relativeKey) {
+      const source = await readRecord(storage, sourceNamespace, name);
+      const target = await readRecord(storage, targetNamespace, name);
+      if (Array.isArray(source.value) && Array.isArray(target.value)) {
+        const items: unknown[] = [...target.value, ...source.value];
+        Object.assign(entries, target.codec.prepareWrite(items).entries);
+      }
     }
   }
   await storage.setMany(entries);

@@ -1,0 +1,19 @@
+import type { Envelope } from './recordFormat';
+
+/**
+ * Converts the data of a version 1 record to version 2. The key is the record's
+ * name without a server ID. A record that only gained fields with defaults
+ * needs no entry. The record's schema validates the result.
+ */
+export const VERSION_1_MIGRATIONS: Record<string, (data: unknown) => unknown> =
+  {};
+
+/** Returns the data of the record `name` in the current format. */
+export function migrateData(
+  name: string,
+  { formatVersion, data }: Envelope,
+): unknown {
+  const [baseName = name] = name.split('/');
+  const migrate = formatVersion === 1 && VERSION_1_MIGRATIONS[baseName];
+  return migrate ? migrate(data) : data;
+}
