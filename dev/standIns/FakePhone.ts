@@ -1,4 +1,5 @@
 import { makeAutoObservable, observable, observableRef, reaction } from 'mobx';
+import { FakeNotificationListener } from './FakeNotificationListener';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePushChannel } from './FakePushChannel';
 import { DEFAULT_PHONE_SETTINGS } from './phoneSettings';
@@ -32,11 +33,13 @@ export class FakePhone {
     clipboardText: '',
   };
   readonly notifier: FakeNotifier;
+  readonly notificationListener: FakeNotificationListener;
   readonly pushChannel = new FakePushChannel();
 
   constructor(settings: Partial<PhoneSettings> = {}) {
     this.settings = observable({ ...DEFAULT_PHONE_SETTINGS, ...settings });
     this.notifier = new FakeNotifier(this.settings);
+    this.notificationListener = new FakeNotificationListener(this.settings);
     makeAutoObservable(this, { output: observableRef });
   }
 
@@ -75,6 +78,10 @@ export class FakePhone {
       backgroundService: settings.isIphone
         ? null
         : this.createBackgroundService(),
+      notificationListener:
+        settings.declaresNotificationListener && !settings.isIphone
+          ? this.notificationListener
+          : null,
       system: this.createSystemFeatures(),
     } satisfies Partial<AppServices>;
   }

@@ -2,6 +2,12 @@
 export const DEFAULT_PHONE_SETTINGS = {
   /** Read once, when the app starts. */
   isIphone: false,
+  /** Read once. `false` is the APK that is installed from a file. */
+  declaresNotificationListener: true,
+  isCompanionAppInstalled: true,
+  allowsNotificationAccess: false,
+  /** Android disables the notification access switch. */
+  isAccessRestricted: false,
   isForeground: true,
   hasNetwork: true,
   allowsNotifications: true,

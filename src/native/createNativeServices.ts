@@ -5,6 +5,7 @@ import { runDetached } from '../utils/logError';
 import { getAlertPlatform } from './alertPlatform';
 import { createAndroidAlarmPlayer } from './androidAlarmPlayer';
 import { createAndroidBackgroundService } from './androidBackgroundService';
+import { createAndroidNotificationListener } from './androidNotificationListener';
 import { createAndroidNotifier } from './androidNotifier';
 import { createAndroidScheduler } from './androidScheduler';
 import { appLifecycle } from './appLifecycle';
@@ -32,6 +33,7 @@ function createAndroidServices() {
       runDetached('stopLoopingSounds', notifier.stopLoopingSounds()),
     ),
     backgroundService: createAndroidBackgroundService(platform),
+    notificationListener: createAndroidNotificationListener(),
     TimePicker: AndroidTimePicker,
   };
 }
@@ -42,6 +44,7 @@ function createIosServices() {
     notifier: createIosNotifier(),
     alarmPlayer: createIosAlarmPlayer(timerScheduler),
     backgroundService: null,
+    notificationListener: null,
     TimePicker: IosTimePicker,
   };
 }

@@ -18,6 +18,7 @@ export function openTarget(
       return navigation.navigate('Server', { serverId: target.serverId });
     case 'servers':
       return navigation.navigate('Tabs', { screen: 'Servers' }, { pop: true });
+    case 'notificationListener':
     case 'testAlert':
       return navigation.navigate('Tabs', { screen: 'Alerts' }, { pop: true });
     case 'account':

@@ -7,6 +7,7 @@ export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('raid'), raidId: z.string() }),
   z.object({ type: z.literal('server'), serverId: z.string() }),
   z.object({ type: z.enum(['servers', 'account', 'testAlert']) }),
+  z.object({ type: z.literal('notificationListener') }),
 ]);
 
 export const notificationActionIdSchema = z.enum([

@@ -42,3 +42,17 @@ it('allows no further attempt while the account is locked', async () => {
     screen.getByRole('button', { name: 'Continue to Steam' }),
   ).toBeDisabled();
 });
+
+it.each`
+  build               | phone                                      | expectedCount
+  ${'the Play build'} | ${{}}                                      | ${3}
+  ${'the APK'}        | ${{ declaresNotificationListener: false }} | ${2}
+  ${'an iPhone'}      | ${{ isIphone: true }}                      | ${2}
+`('offers $expectedCount choices in $build', async ({ phone, expectedCount }) => {
+  await renderApp(await createTestApp({ phone }), 'Sign in');
+
+  const choices = screen.getAllByRole('button', { name: /^(Use|Continue)/ });
+
+  expect(choices).toHaveLength(expectedCount);
+  expect(choices.at(-2)).toHaveTextContent(/support has mentioned bans/);
+});

@@ -3,7 +3,8 @@ import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppStore } from '../../hooks/useStores';
 import { LoginBrowser } from './components/LoginBrowser';
-import { SignInNotice } from './components/SignInNotice';
+import { SignInChoices } from './components/SignInChoices';
+import type { SignInChoice } from './components/SignInChoices';
 import type { GameLogin } from '../../types/user';
 
 export function SignInScreen() {
@@ -29,16 +30,30 @@ export function SignInScreen() {
     }
   }
 
+  async function openListenerSetup() {
+    if (app.needsAppAccount) {
+      await completeSignIn(null);
+    } else {
+      closeScreen();
+    }
+    app.ui.setNavigationTarget({ type: 'notificationListener' });
+  }
+
+  const choiceActions: Record<SignInChoice, () => Promise<void>> = {
+    notificationListener: openListenerSetup,
+    steam: openBrowser,
+    withoutSteam: () => completeSignIn(null),
+  };
+
   return isBrowserOpen ? (
     <LoginBrowser
       onLogin={(login) => runRequest(() => completeSignIn(login))}
     />
   ) : (
-    <SignInNotice
+    <SignInChoices
       isPending={isPending}
       errorMessage={errorMessage}
-      onContinue={() => runRequest(openBrowser)}
-      onSkip={() => runRequest(() => completeSignIn(null))}
+      onChoose={(choice) => runRequest(choiceActions[choice])}
     />
   );
 }

@@ -4,6 +4,7 @@ import type {
   CameraPermission,
   Torch,
 } from './alerting';
+import type { NotificationListener } from './NotificationListener';
 import type { Notifier } from './Notifier';
 import type { ImageCache, KeyValueStorage, SecureStorage } from './storage';
 import type {
@@ -55,6 +56,8 @@ export interface AppServices {
   cameraPermission: CameraPermission;
   /** `null` on iOS, which suspends the app in the background. */
   backgroundService: BackgroundService | null;
+  /** `null` on iOS, and in an Android build that does not declare it. */
+  notificationListener: NotificationListener | null;
   networkMonitor: NetworkMonitor;
   appLifecycle: AppLifecycle;
   system: SystemFeatures;
