@@ -14,12 +14,12 @@ export const SharedServerList = observer(function SharedServerList({
   isServerShared,
   onChange,
 }: SharedServerListProps) {
-  const { pairedServers } = useStores().servers;
+  const { listedServers } = useStores().servers;
   return (
-    pairedServers.length > 0 && (
+    listedServers.length > 0 && (
       <Section title="Share raids from">
         <ListCard>
-          {pairedServers.map((server) => (
+          {listedServers.map((server) => (
             <ToggleRow
               key={server.id}
               title={server.name}

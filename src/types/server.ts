@@ -20,9 +20,14 @@ export const credentialsSchema = pairingSchema.pick({
   playerToken: true,
 });
 
+/**
+ * A server with its own screens. One that is known only from the Rust+ app's
+ * notifications has no credentials, and so no connection.
+ */
 export const serverSchema = knownServerSchema.extend({
-  ...credentialsSchema.shape,
-  /** Time of the pairing that supplied the credentials and the address. */
+  platformId: credentialsSchema.shape.platformId.nullable(),
+  playerToken: credentialsSchema.shape.playerToken.nullable(),
+  /** Time of the pairing that supplied the credentials and address, or 0. */
   pairedAt: z.number(),
   mapSize: z.number().nullable(),
   wipeTime: z.number().nullable(),
@@ -35,3 +40,8 @@ export const serverSchema = knownServerSchema.extend({
 
 export type KnownServer = z.infer<typeof knownServerSchema>;
 export type Server = z.infer<typeof serverSchema>;
+export type PairedServer = Server & z.infer<typeof credentialsSchema>;
+
+export function hasCredentials(server: Server): server is PairedServer {
+  return server.playerToken !== null;
+}

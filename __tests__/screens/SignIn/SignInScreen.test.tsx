@@ -48,11 +48,14 @@ it.each`
   ${'the Play build'} | ${{}}                                      | ${3}
   ${'the APK'}        | ${{ declaresNotificationListener: false }} | ${2}
   ${'an iPhone'}      | ${{ isIphone: true }}                      | ${2}
-`('offers $expectedCount choices in $build', async ({ phone, expectedCount }) => {
-  await renderApp(await createTestApp({ phone }), 'Sign in');
+`(
+  'offers $expectedCount choices in $build',
+  async ({ phone, expectedCount }) => {
+    await renderApp(await createTestApp({ phone }), 'Sign in');
 
-  const choices = screen.getAllByRole('button', { name: /^(Use|Continue)/ });
+    const choices = screen.getAllByRole('button', { name: /^(Use|Continue)/ });
 
-  expect(choices).toHaveLength(expectedCount);
-  expect(choices.at(-2)).toHaveTextContent(/support has mentioned bans/);
-});
+    expect(choices).toHaveLength(expectedCount);
+    expect(choices.at(-2)).toHaveTextContent(/support has mentioned bans/);
+  },
+);

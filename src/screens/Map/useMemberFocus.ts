@@ -17,7 +17,7 @@ export function useMemberFocus(server: Server, camera: MapCamera) {
   const { focusedPlatformId } = useRoute<ScreenProps<'Map'>['route']>().params;
 
   const focusMember = useCallback(
-    (platformId: string) => {
+    (platformId: string | null) => {
       const member = teams.findMember(server.id, platformId);
       if (!member) {
         ui.showToast("The server hasn't sent that position yet.");

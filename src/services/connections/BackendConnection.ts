@@ -2,7 +2,7 @@ import { reaction } from 'mobx';
 import { MAX_ADDRESS_ATTEMPTS } from './connectionRoute';
 import type { LiveConnection, LiveConnectionListener } from './LiveConnection';
 import type { Device } from '../../types/device';
-import type { Server } from '../../types/server';
+import type { PairedServer } from '../../types/server';
 import type { ServerPayloads } from '../api/apiTypes';
 import type { BackendApi } from '../api/BackendApi';
 import type { BackendSocket } from '../api/BackendSocket';
@@ -31,7 +31,7 @@ export class BackendConnection implements LiveConnection {
   private disposeReaction: (() => void) | null = null;
 
   constructor(
-    private readonly server: Server,
+    private readonly server: PairedServer,
     private readonly listener: LiveConnectionListener,
     private readonly dependencies: Dependencies,
   ) {}

@@ -4,7 +4,7 @@ import { logError } from '../../utils/logError';
 import { getTokenRejectionReason } from '../companion/companionToken';
 import type { LiveConnection, LiveConnectionListener } from './LiveConnection';
 import type { Device } from '../../types/device';
-import type { Server } from '../../types/server';
+import type { PairedServer } from '../../types/server';
 import type { CompanionAccess } from '../companion/CompanionAccess';
 import type { AppServices } from '../platform/AppServices';
 import type {
@@ -27,7 +27,7 @@ export class CompanionConnection implements LiveConnection {
   private readonly session: GameSession;
 
   constructor(
-    private readonly server: Server,
+    private readonly server: PairedServer,
     listener: LiveConnectionListener,
     private readonly dependencies: Dependencies,
   ) {

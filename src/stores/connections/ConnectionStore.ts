@@ -17,7 +17,7 @@ import type {
 } from '../../services/connections/LiveConnection';
 import type { AppServices } from '../../services/platform/AppServices';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
-import type { Server } from '../../types/server';
+import type { PairedServer, Server } from '../../types/server';
 import type { DeviceStore } from '../devices/DeviceStore';
 import type { ServerStore } from '../servers/ServerStore';
 import type { CompanionStore } from '../session/CompanionStore';
@@ -199,7 +199,7 @@ export class ConnectionStore {
   }
 
   private createConnection(
-    server: Server,
+    server: PairedServer,
     route: ConnectionRoute,
     gameDataListener: GameDataListener,
   ): LiveConnection {

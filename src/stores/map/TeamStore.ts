@@ -65,7 +65,10 @@ export class TeamStore {
     return this.getRecord(serverId).value;
   }
 
-  findMember(serverId: string, platformId: string): StoredMember | undefined {
+  findMember(
+    serverId: string,
+    platformId: string | null,
+  ): StoredMember | undefined {
     return this.getTeam(serverId)?.members.find(
       (member) => member.platformId === platformId,
     );

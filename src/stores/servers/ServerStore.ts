@@ -7,12 +7,16 @@ import {
 import { makeAutoObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
-import { knownServerSchema, serverSchema } from '../../types/server';
+import {
+  hasCredentials,
+  knownServerSchema,
+  serverSchema,
+} from '../../types/server';
 import { removeById, updateById } from '../../utils/collections';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
 import type { PairingRequest } from '../../types/messages';
-import type { KnownServer, Server } from '../../types/server';
+import type { KnownServer, PairedServer, Server } from '../../types/server';
 import type { GameServer, RejectionReason } from '@breachbell/companion';
 
 /** Bounds what a sender can create through the alert link. */
@@ -25,18 +29,30 @@ const UNNAMED_SERVER: GameServer = {
   port: null,
 };
 
+const NEW_SERVER_FIELDS = {
+  platformId: null,
+  playerToken: null,
+  pairedAt: 0,
+  mapSize: null,
+  wipeTime: null,
+  hasWipeNotice: false,
+  isShared: false,
+  isConnectionEnabled: false,
+  rejectionReason: null,
+};
+
 interface Dependencies {
   storage: RecordStorage;
   syncQueue: SyncQueue;
 }
 
 export class ServerStore {
-  private readonly pairedRecord;
+  private readonly listedRecord;
   private readonly unpairedRecord;
 
   constructor(private readonly dependencies: Dependencies) {
     const { storage } = dependencies;
-    this.pairedRecord = storage.openRecord(
+    this.listedRecord = storage.openRecord(
       'servers',
       z.array(serverSchema),
       [],
@@ -49,8 +65,13 @@ export class ServerStore {
     makeAutoObservable(this);
   }
 
-  get pairedServers(): readonly Server[] {
-    return this.pairedRecord.value;
+  /** The paired servers, and those known only from the Rust+ app's alerts. */
+  get listedServers(): readonly Server[] {
+    return this.listedRecord.value;
+  }
+
+  get pairedServers(): readonly PairedServer[] {
+    return this.listedServers.filter(hasCredentials);
   }
 
   get unpairedServers(): readonly KnownServer[] {
@@ -58,12 +79,12 @@ export class ServerStore {
   }
 
   get knownServers(): readonly KnownServer[] {
-    return [...this.pairedServers, ...this.unpairedServers];
+    return [...this.listedServers, ...this.unpairedServers];
   }
 
-  /** The paired servers whose alarms are on. */
+  /** The listed servers whose alarms are on. */
   get monitoredServers(): Server[] {
-    return this.pairedServers.filter(({ alarmsEnabled }) => alarmsEnabled);
+    return this.listedServers.filter(({ alarmsEnabled }) => alarmsEnabled);
   }
 
   get lastAlarmAt(): number | null {
@@ -74,18 +95,18 @@ export class ServerStore {
   }
 
   get isFull(): boolean {
-    return this.pairedServers.length >= MAX_SERVERS_PER_ACCOUNT;
+    return this.listedServers.length >= MAX_SERVERS_PER_ACCOUNT;
   }
 
   findServer(serverId: string): Server | undefined {
-    return this.pairedServers.find(({ id }) => id === serverId);
+    return this.listedServers.find(({ id }) => id === serverId);
   }
 
   findKnownServer(serverId: string | null): KnownServer | undefined {
     return this.knownServers.find(({ id }) => id === serverId);
   }
 
-  findPairedServer(gameServer: GameServer): Server | undefined {
+  findPairedServer(gameServer: GameServer): PairedServer | undefined {
     return findServerByIdentity(this.pairedServers, gameServer);
   }
 
@@ -106,19 +127,16 @@ export class ServerStore {
   /** Adds the server, or updates it unless `request` is outdated. */
   applyPairing(request: PairingRequest): Server {
     const { gameServer, platformId, playerToken, pairedAt } = request;
-    const existingServer = this.findPairedServer(gameServer);
+    const existingServer = findServerByIdentity(this.listedServers, gameServer);
     if (existingServer && pairedAt < existingServer.pairedAt) {
       return existingServer;
     }
     const knownServer =
       existingServer ?? this.findOrAddUnpairedServer(gameServer);
     const server: Server = {
-      mapSize: null,
-      wipeTime: null,
-      hasWipeNotice: false,
-      isShared: false,
-      isConnectionEnabled: true,
+      ...NEW_SERVER_FIELDS,
       ...knownServer,
+      isConnectionEnabled: true,
       alarmsEnabled: existingServer?.alarmsEnabled ?? true,
       gameServerId: gameServer.gameServerId ?? knownServer.gameServerId,
       name: gameServer.name || knownServer.name,
@@ -130,19 +148,18 @@ export class ServerStore {
       pairedAt,
       rejectionReason: null,
     };
-    this.unpairedRecord.update((servers) => removeById(servers, server.id));
-    this.pairedRecord.update((servers) =>
-      existingServer
-        ? updateById(servers, server.id, server)
-        : [...servers, server],
-    );
-    this.uploadServer(server.id);
+    this.saveListedServer(server);
     return server;
+  }
+
+  /** Gives an unpaired server its own screens, without a connection. */
+  listServer(knownServer: KnownServer, isShared: boolean): void {
+    this.saveListedServer({ ...NEW_SERVER_FIELDS, ...knownServer, isShared });
   }
 
   /** Keeps the server's identity with its alarms off, and so its History. */
   unpairServer(server: Server): void {
-    this.pairedRecord.update((servers) => removeById(servers, server.id));
+    this.listedRecord.update((servers) => removeById(servers, server.id));
     this.unpairedRecord.update((servers) => [
       ...servers,
       {
@@ -182,7 +199,7 @@ export class ServerStore {
     this.updateKnownServer(server.id, { lastAlarmAt });
   }
 
-  /** Applies `changes` to a paired server, and sends it to the backend. */
+  /** Applies `changes` to a listed server, and sends it to the backend. */
   updateAndUploadServer(serverId: string, changes: Partial<Server>): void {
     this.updateServerLocally(serverId, changes);
     this.uploadServer(serverId);
@@ -196,11 +213,20 @@ export class ServerStore {
     }
   }
 
+  private saveListedServer(server: Server): void {
+    const isListed = this.findServer(server.id) !== undefined;
+    this.unpairedRecord.update((servers) => removeById(servers, server.id));
+    this.listedRecord.update((servers) =>
+      isListed ? updateById(servers, server.id, server) : [...servers, server],
+    );
+    this.uploadServer(server.id);
+  }
+
   private updateServerLocally(
     serverId: string,
     changes: Partial<Server>,
   ): void {
-    this.pairedRecord.update((servers) =>
+    this.listedRecord.update((servers) =>
       updateById(servers, serverId, changes),
     );
   }
@@ -216,10 +242,10 @@ export class ServerStore {
   }
 
   private findAlarmServer(gameServer: GameServer): KnownServer | undefined {
-    const { pairedServers, unpairedServers, knownServers } = this;
+    const { listedServers, unpairedServers, knownServers } = this;
     if (gameServer.name !== UNNAMED_SERVER.name) {
       return (
-        findServerForAlarm(pairedServers, gameServer) ??
+        findServerForAlarm(listedServers, gameServer) ??
         findServerForAlarm(unpairedServers, gameServer)
       );
     }

@@ -55,7 +55,7 @@ export const clearWipedData = action(
 export async function uploadMissingServers(stores: Dependencies) {
   const { api, servers, devices, markers } = stores;
   const { servers: uploadedServers } = await api.listServers();
-  const missingServers = servers.pairedServers.filter(
+  const missingServers = servers.listedServers.filter(
     (server) => !uploadedServers.some(({ id }) => id === server.id),
   );
   for (const { id } of missingServers) {

@@ -95,7 +95,7 @@ export class SquadStore {
 
   shareServersExcept(privateServerIds: readonly string[]): void {
     const { servers } = this.dependencies;
-    for (const { id } of servers.pairedServers) {
+    for (const { id } of servers.listedServers) {
       servers.updateAndUploadServer(id, {
         isShared: !privateServerIds.includes(id),
       });
