@@ -65,6 +65,14 @@ it.each([
     }),
   ],
   [
+    'quiet hours end when they start',
+    changeAlertSettings({
+      quietHoursEnabled: true,
+      quietStart: 22 * 60,
+      quietEnd: 22 * 60,
+    }),
+  ],
+  [
     'a timed mute has ended',
     changeDevice({ muted: true, mutedUntil: START_TIME }),
   ],

@@ -1,3 +1,5 @@
+import type { ReadinessCode } from '@breachbell/domain';
+
 /** The one action that resolves a check. */
 export type ReadinessFix = { label: string } & (
   | {
@@ -38,4 +40,6 @@ export interface ReadinessCheck {
   /** Unless the check passed, a sentence that can stand under the verdict. */
   detail: string;
   fix?: ReadinessFix;
+  /** What the squad is told. Set only if its alarms are affected too. */
+  code?: ReadinessCode;
 }

@@ -154,6 +154,7 @@ function checkOtherSources(stores: ReadinessSources): ReadinessCheck {
   if (servers.pairedServers.length > 0) {
     return {
       status: 'failed',
+      code: 'alarmsOff',
       title: 'Alarms are off',
       detail: 'Alarms are off on all your servers.',
       fix: { type: 'openServers', label: 'Open Servers' },

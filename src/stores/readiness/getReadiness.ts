@@ -4,6 +4,7 @@ import { CHECK_STATUSES } from './ReadinessCheck';
 import type { CheckStatus, ReadinessCheck } from './ReadinessCheck';
 import type { ReadinessSources } from './ReadinessSources';
 import type { Clock } from '../../utils/formatTime';
+import type { ReadinessCode } from '@breachbell/domain';
 
 export const VERDICTS: Record<CheckStatus, string> = {
   failed: 'You might miss a raid',
@@ -50,4 +51,18 @@ export function getReadiness(
     phoneChecks,
     gameChecks,
   };
+}
+
+/**
+ * Whether a squad's alarm would ring this phone, whatever the state of the
+ * player's own sources. `null` while the phone is being checked.
+ */
+export function getReadinessCode(
+  stores: ReadinessSources,
+  clock: Clock,
+): ReadinessCode | null {
+  const { phoneChecks, gameChecks } = getReadiness(stores, clock);
+  const checks = sortWorstFirst([...phoneChecks, ...gameChecks]);
+  const isPending = phoneChecks.some(({ status }) => status === 'pending');
+  return checks.find(({ code }) => code)?.code ?? (isPending ? null : 'ready');
 }

@@ -16,6 +16,7 @@ function checkNotifications({ phone }: ReadinessSources): ReadinessCheck {
   if (phone.areNotificationsOff) {
     return {
       status: 'failed',
+      code: 'notificationsOff',
       title: 'Notifications are off',
       detail:
         phone.notificationPermission === 'channelBlocked'
@@ -39,6 +40,7 @@ function checkSound({
   if (!alertSettings.settings.sound) {
     return {
       status: 'failed',
+      code: 'soundOff',
       title: 'Sound is off',
       detail: 'Sound is off in Alerts, so a raid stays silent.',
       fix: { type: 'enableSound', label: 'Turn sound on' },
@@ -47,6 +49,7 @@ function checkSound({
   if (backgroundDiagnostics?.areAlarmsSuppressed) {
     return {
       status: 'failed',
+      code: 'soundOff',
       title: 'Alarms are silenced',
       detail: 'Do Not Disturb is set to silence alarms.',
       fix: { type: 'openSoundSettings', label: 'Open sound settings' },
@@ -65,6 +68,7 @@ function checkSound({
   }
   return {
     status: alarmVolume === 0 ? 'failed' : 'warning',
+    code: 'volumeLow',
     title,
     detail: 'The volume is too low to wake you. Turn it up.',
     fix: canAlertInBackground
@@ -77,7 +81,11 @@ function checkQuietHours(
   { alertSettings: { settings } }: ReadinessSources,
   clock: Clock,
 ): ReadinessCheck[] {
-  if (!settings.quietHoursEnabled) {
+  // Quiet hours that end when they start cover no time.
+  if (
+    !settings.quietHoursEnabled ||
+    settings.quietStart === settings.quietEnd
+  ) {
     return [];
   }
   const title = 'Quiet hours are on';
@@ -89,6 +97,7 @@ function checkQuietHours(
   return [
     {
       status: 'warning',
+      code: 'quietHours',
       title,
       detail: `Raids make no sound from ${start} to ${end}.`,
       fix: { type: 'overrideQuietHours', label: 'Let raids ring anyway' },
@@ -101,6 +110,7 @@ function checkBackground({ phone }: ReadinessSources): ReadinessCheck {
   if (!phone.canAlertInBackground) {
     return {
       status: 'foregroundOnly',
+      code: 'foregroundOnly',
       title: 'Breachbell must stay open',
       detail: 'An iPhone only rings while Breachbell is on screen.',
       fix: { type: 'openKeepAwake', label: 'Start Bedside mode' },
@@ -116,6 +126,7 @@ function checkBackground({ phone }: ReadinessSources): ReadinessCheck {
   if (diagnostics.isBackgroundRestricted) {
     return {
       status: 'failed',
+      code: 'backgroundRestricted',
       title: 'Battery use is restricted',
       detail: 'Your phone stops Breachbell when you leave the app.',
       fix: { type: 'openAppSettings', label: 'Set battery to Unrestricted' },
@@ -124,6 +135,7 @@ function checkBackground({ phone }: ReadinessSources): ReadinessCheck {
   if (diagnostics.isBatteryOptimized) {
     return {
       status: 'warning',
+      code: 'backgroundRestricted',
       title: 'Battery saving is on',
       detail:
         'Battery saving can pause Breachbell while your phone is idle overnight.',
@@ -136,6 +148,7 @@ function checkBackground({ phone }: ReadinessSources): ReadinessCheck {
   if (!diagnostics.isServiceRunning) {
     return {
       status: 'failed',
+      code: 'backgroundRestricted',
       title: 'Not running in the background',
       detail: "Your phone stopped Breachbell's background connection.",
       fix: { type: 'startService', label: 'Start it again' },
