@@ -144,6 +144,7 @@ export function buildSquad({
     name,
     inviteCode: 'ABCD2345EFGH',
     inviteCodeExpiresAt: START_TIME + 7 * DAY_MS,
+    isWebhookShared: false,
     members: memberNames.map((displayName, index) => ({
       memberId: randomUUID(),
       displayName,

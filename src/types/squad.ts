@@ -13,6 +13,7 @@ export const squadSchema: z.ZodType<Squad> = z.object({
   name: z.string(),
   inviteCode: z.string(),
   inviteCodeExpiresAt: z.number(),
+  isWebhookShared: z.boolean().default(false),
   members: z.array(
     z.object({
       memberId: z.string(),

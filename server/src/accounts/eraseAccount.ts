@@ -15,7 +15,7 @@ export async function eraseAccount(
     async (transaction) => {
       const membership = await lockMembership(transaction, accountId);
       if (membership) {
-        await deleteMember(transaction, membership, membership.self.id);
+        await deleteMember(transaction, membership, membership.self);
       }
       await deleteAccount(transaction, accountId);
       await deleteRateLimits(transaction, rateLimiters, accountId);

@@ -8,6 +8,7 @@ import {
   joinSquad,
   removeMember,
   replaceInviteCode,
+  updateOwnMember,
 } from './queries';
 import * as routes from './routes';
 import type { Squad } from './schemas';
@@ -44,8 +45,19 @@ squadsRouter.openapi(routes.joinSquad, async (c) => {
   const { accountId, clientAddress } = c.var;
   await consumeRateLimit(services.rateLimiters.accountJoins, accountId);
   await consumeRateLimit(services.rateLimiters.addressJoins, clientAddress);
-  await joinSquad(services.db, accountId, c.req.valid('json'));
+  const formerMembers = await joinSquad(
+    services.db,
+    accountId,
+    c.req.valid('json'),
+  );
+  notifyMembers(services.io, formerMembers, 'members');
   return c.json(await publishSquad(services, accountId), 200);
+});
+
+squadsRouter.openapi(routes.updateOwnMember, async (c) => {
+  const { services } = c.env;
+  await updateOwnMember(services.db, c.var.accountId, c.req.valid('json'));
+  return c.json(await publishSquad(services, c.var.accountId), 200);
 });
 
 squadsRouter.openapi(routes.replaceInviteCode, async (c) => {

@@ -1,6 +1,7 @@
-import { eq, inArray } from 'drizzle-orm';
-import { squadMembers, squads } from '../db/schema';
+import { and, eq, inArray } from 'drizzle-orm';
+import { markers, squadMembers, squads } from '../db/schema';
 import { ApiError } from '../errors';
+import { renewInvitation } from './invitations';
 import type { Queryable } from '../db/database';
 
 export type Member = typeof squadMembers.$inferSelect;
@@ -12,7 +13,7 @@ export interface Membership {
   members: Member[];
 }
 
-function selectSquadId(db: Queryable, accountId: string) {
+export function selectSquadId(db: Queryable, accountId: string) {
   return db
     .select({ squadId: squadMembers.squadId })
     .from(squadMembers)
@@ -70,14 +71,31 @@ export async function requireLockedMembership(
   return membership;
 }
 
-/** Deletes a member of a locked squad, and the squad with its last member. */
+/** A marker is shared with one squad, and must not appear in the next. */
+export async function unshareMarkers(
+  db: Queryable,
+  accountId: string,
+): Promise<void> {
+  await db
+    .update(markers)
+    .set({ isShared: false })
+    .where(and(eq(markers.accountId, accountId), eq(markers.isShared, true)));
+}
+
+/**
+ * Deletes a member of a locked squad, and the squad with its last member.
+ * Otherwise it replaces the invite code, which the member still knows.
+ */
 export async function deleteMember(
   transaction: Queryable,
   { squadId, members }: Membership,
-  memberId: string,
+  member: Member,
 ): Promise<void> {
-  await transaction.delete(squadMembers).where(eq(squadMembers.id, memberId));
+  await transaction.delete(squadMembers).where(eq(squadMembers.id, member.id));
+  await unshareMarkers(transaction, member.accountId);
   if (members.length === 1) {
     await transaction.delete(squads).where(eq(squads.id, squadId));
+  } else {
+    await renewInvitation(transaction, squadId);
   }
 }

@@ -1,47 +1,49 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import {
-  INVITE_CODE_ALPHABET,
-  INVITE_CODE_LENGTH,
-  MAX_SQUAD_MEMBERS,
-} from '@breachbell/domain';
-import { and, eq, gt } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { isSameDisplayName, MAX_SQUAD_MEMBERS } from '@breachbell/domain';
+import { and, eq, gt, inArray, or } from 'drizzle-orm';
 import { runAccountTransaction } from '../accounts/queries';
 import { runTransaction, type Database, type Queryable } from '../db/database';
-import { getDatabaseTime, NOW } from '../db/expressions';
+import { NOW } from '../db/expressions';
 import { squadMembers, squads } from '../db/schema';
 import { ApiError } from '../errors';
+import { generateInvitation, renewInvitation } from './invitations';
 import {
   deleteMember,
   describeMember,
   findMembership,
   lockMembership,
   requireLockedMembership,
+  selectSquadId,
+  unshareMarkers,
   type Member,
 } from './membership';
-import type { MemberInput, Squad, SquadInput } from './schemas';
-
-const INVITE_CODE_LIFETIME_MS = 7 * 24 * 3_600_000;
-
-function generateInvitation() {
-  const symbols = Array.from(
-    { length: INVITE_CODE_LENGTH },
-    () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
-  );
-  return {
-    inviteCode: symbols.join(''),
-    inviteCodeExpiresAt: getDatabaseTime(INVITE_CODE_LIFETIME_MS),
-  };
-}
-
-async function renewInvitation(db: Queryable, squadId: string): Promise<void> {
-  await db
-    .update(squads)
-    .set(generateInvitation())
-    .where(eq(squads.id, squadId));
-}
+import type { MemberChanges, MemberInput, Squad, SquadInput } from './schemas';
 
 function createAlreadyInSquadError(): ApiError {
   return new ApiError('alreadyInSquad', 'The limit is 1 squad per account');
+}
+
+function assertNameAvailable(otherMembers: Member[], name: string): void {
+  if (
+    otherMembers.some(({ displayName }) => isSameDisplayName(displayName, name))
+  ) {
+    throw new ApiError(
+      'displayNameTaken',
+      'displayName: another member has this name',
+      { field: 'displayName' },
+    );
+  }
+}
+
+async function insertMember(
+  transaction: Queryable,
+  member: Pick<Member, 'squadId' | 'accountId' | 'displayName'>,
+): Promise<void> {
+  // A phone that was offline during its removal can upload a shared marker.
+  await unshareMarkers(transaction, member.accountId);
+  await transaction
+    .insert(squadMembers)
+    .values({ ...member, isConnected: true, lastContactAt: NOW });
 }
 
 export async function findSquad(
@@ -60,7 +62,8 @@ export async function findSquad(
     ...describeMember(member, membership.self),
     joinedAt: member.joinedAt,
   }));
-  return squad ? { ...squad, members } : null;
+  const { isWebhookShared } = membership.self;
+  return squad ? { ...squad, isWebhookShared, members } : null;
 }
 
 export function createSquad(
@@ -69,64 +72,107 @@ export function createSquad(
   { name, displayName }: SquadInput,
 ): Promise<void> {
   return runAccountTransaction(db, accountId, async (transaction) => {
-    if (await findMembership(transaction, accountId)) {
+    const currentSquad = await findSquad(transaction, accountId);
+    // The phone repeats the request when it does not receive the response.
+    if (currentSquad?.name === name && currentSquad.members[0]?.isSelf) {
+      return;
+    }
+    if (currentSquad) {
       throw createAlreadyInSquadError();
     }
     const squadId = randomUUID();
     await transaction
       .insert(squads)
       .values({ id: squadId, name, ...generateInvitation() });
-    await transaction
-      .insert(squadMembers)
-      .values({ squadId, accountId, displayName });
+    await insertMember(transaction, { squadId, accountId, displayName });
   });
 }
 
+/** Returns the ID of the squad with `inviteCode`. Also locks the account's. */
+async function lockInvitingSquad(
+  transaction: Queryable,
+  accountId: string,
+  inviteCode: string,
+): Promise<string> {
+  const isInviting = and(
+    eq(squads.inviteCode, inviteCode),
+    gt(squads.inviteCodeExpiresAt, NOW),
+  );
+  // Ordered, so that two players who swap squads cannot deadlock.
+  await transaction
+    .select({ id: squads.id })
+    .from(squads)
+    .where(
+      or(isInviting, inArray(squads.id, selectSquadId(transaction, accountId))),
+    )
+    .orderBy(squads.id)
+    .for('no key update');
+  const [squad] = await transaction
+    .select({ id: squads.id })
+    .from(squads)
+    .where(isInviting);
+  if (!squad) {
+    throw new ApiError(
+      'invalidInviteCode',
+      'inviteCode: is unknown or expired',
+      { field: 'inviteCode' },
+    );
+  }
+  return squad.id;
+}
+
+/** Returns the members of the squad that the account left, if it did. */
 export function joinSquad(
   db: Database,
   accountId: string,
-  { inviteCode, displayName }: MemberInput,
-): Promise<void> {
+  { inviteCode, displayName, shouldLeaveSquad }: MemberInput,
+): Promise<Member[]> {
   return runAccountTransaction(db, accountId, async (transaction) => {
-    const [squad] = await transaction
-      .select({ id: squads.id })
-      .from(squads)
-      .where(
-        and(
-          eq(squads.inviteCode, inviteCode),
-          gt(squads.inviteCodeExpiresAt, NOW),
-        ),
-      )
-      .for('no key update');
-    if (!squad) {
-      throw new ApiError(
-        'invalidInviteCode',
-        'inviteCode: is unknown or expired',
-        {
-          field: 'inviteCode',
-        },
-      );
-    }
+    const squadId = await lockInvitingSquad(transaction, accountId, inviteCode);
     const membership = await findMembership(transaction, accountId);
-    if (membership?.squadId === squad.id) {
-      return;
+    if (membership?.squadId === squadId) {
+      return [];
     }
-    if (membership) {
+    if (membership && !shouldLeaveSquad) {
       throw createAlreadyInSquadError();
     }
-    const memberCount = await transaction.$count(
-      squadMembers,
-      eq(squadMembers.squadId, squad.id),
-    );
-    if (memberCount >= MAX_SQUAD_MEMBERS) {
+    const members = await transaction
+      .select()
+      .from(squadMembers)
+      .where(eq(squadMembers.squadId, squadId));
+    if (members.length >= MAX_SQUAD_MEMBERS) {
       throw new ApiError(
         'squadFull',
         `The limit is ${MAX_SQUAD_MEMBERS} members per squad`,
       );
     }
+    assertNameAvailable(members, displayName);
+    if (membership) {
+      await deleteMember(transaction, membership, membership.self);
+    }
+    await insertMember(transaction, { squadId, accountId, displayName });
+    return membership?.members ?? [];
+  });
+}
+
+export function updateOwnMember(
+  db: Database,
+  accountId: string,
+  changes: MemberChanges,
+): Promise<void> {
+  return runTransaction(db, async (transaction) => {
+    const { self, members } = await requireLockedMembership(
+      transaction,
+      accountId,
+    );
+    if (changes.displayName !== undefined) {
+      const otherMembers = members.filter(({ id }) => id !== self.id);
+      assertNameAvailable(otherMembers, changes.displayName);
+    }
     await transaction
-      .insert(squadMembers)
-      .values({ squadId: squad.id, accountId, displayName });
+      .update(squadMembers)
+      .set(changes)
+      .where(eq(squadMembers.id, self.id));
   });
 }
 
@@ -148,13 +194,11 @@ export function removeMember(
 ): Promise<Member[]> {
   return runTransaction(db, async (transaction) => {
     const membership = await lockMembership(transaction, accountId);
-    if (!membership?.members.some(({ id }) => id === memberId)) {
+    const member = membership?.members.find(({ id }) => id === memberId);
+    if (!membership || !member) {
       return [];
     }
-    await deleteMember(transaction, membership, memberId);
-    if (memberId !== membership.self.id) {
-      await renewInvitation(transaction, membership.squadId);
-    }
+    await deleteMember(transaction, membership, member);
     return membership.members;
   });
 }

@@ -6,7 +6,12 @@ import {
   describeJsonResponse,
 } from '../http/openapi';
 import { idSchema } from '../schemas';
-import { memberInputSchema, squadInputSchema, squadSchema } from './schemas';
+import {
+  memberChangesSchema,
+  memberInputSchema,
+  squadInputSchema,
+  squadSchema,
+} from './schemas';
 
 export const getSquad = createRoute({
   operationId: 'getSquad',
@@ -35,6 +40,14 @@ export const joinSquad = createRoute({
   responses: describeJsonResponse(squadSchema, 'The joined squad'),
 });
 
+export const updateOwnMember = createRoute({
+  operationId: 'updateOwnMember',
+  method: 'patch',
+  path: '/squad/members/me',
+  request: { body: describeJsonBody(memberChangesSchema) },
+  responses: describeJsonResponse(squadSchema, 'The squad after the change'),
+});
+
 export const replaceInviteCode = createRoute({
   operationId: 'replaceInviteCode',
   method: 'post',
@@ -47,7 +60,7 @@ export const removeMember = createRoute({
   method: 'delete',
   path: '/squad/members/{memberId}',
   description:
-    "The caller's own ID leaves the squad. Removing another member replaces the invite code.",
+    "The caller's own ID leaves the squad. Any departure replaces the invite code and unshares the member's markers.",
   request: { params: z.object({ memberId: idSchema }) },
   responses: describeEmptyResponse("The member is not in the caller's squad"),
 });

@@ -11,8 +11,23 @@ export const squadInputSchema = z
   .meta({ id: 'SquadInput' });
 
 export const memberInputSchema = z
-  .object({ inviteCode: inviteCodeSchema, displayName: displayNameSchema })
+  .object({
+    inviteCode: inviteCodeSchema,
+    displayName: displayNameSchema,
+    shouldLeaveSquad: z
+      .boolean()
+      .optional()
+      .describe(
+        "Leaves the caller's current squad, but only if the join succeeds",
+      ),
+  })
   .meta({ id: 'MemberInput' });
+
+export const memberChangesSchema = z
+  .object({ displayName: displayNameSchema, isWebhookShared: z.boolean() })
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, 'must not be empty')
+  .meta({ id: 'MemberChanges' });
 
 export const memberSchema = z.object({
   memberId: idSchema,
@@ -26,10 +41,16 @@ export const squadSchema = z
     name: z.string(),
     inviteCode: z.string(),
     inviteCodeExpiresAt: timeSchema,
+    isWebhookShared: z
+      .boolean()
+      .describe(
+        "The caller shares the webhook alarms that name none of the caller's servers",
+      ),
     members: z.array(memberSchema.extend({ joinedAt: timeSchema })),
   })
   .meta({ id: 'Squad' });
 
 export type SquadInput = z.infer<typeof squadInputSchema>;
 export type MemberInput = z.infer<typeof memberInputSchema>;
+export type MemberChanges = z.infer<typeof memberChangesSchema>;
 export type Squad = z.infer<typeof squadSchema>;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { createTextSchema } from './text';
+import { createTextSchema, isSameText } from './text';
 
 export const MAX_SQUAD_NAME_LENGTH = 32;
 export const MAX_DISPLAY_NAME_LENGTH = 24;
+export const MAX_RAID_NOTE_LENGTH = 80;
 export const RESEND_ALERT_INTERVAL_MS = 60_000;
 
 /** Crockford's base 32, which omits I, L, O and U. */
@@ -11,6 +12,21 @@ export const INVITE_CODE_LENGTH = 12;
 
 export const squadNameSchema = createTextSchema(1, MAX_SQUAD_NAME_LENGTH);
 export const displayNameSchema = createTextSchema(1, MAX_DISPLAY_NAME_LENGTH);
+
+export const raidNoteSchema = createTextSchema(1, MAX_RAID_NOTE_LENGTH);
+
+/** Format characters, variation selectors and blank fillers draw nothing. */
+const INVISIBLE_CHARACTERS =
+  /\p{Cf}|\u034f|[\ufe00-\ufe0f]|[\u115f\u1160\u2800\u3164\uffa0]/gu;
+
+function getVisibleText(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFKC');
+}
+
+/** Ignores letter case, spacing and invisible characters. */
+export function isSameDisplayName(name: string, otherName: string): boolean {
+  return isSameText(getVisibleText(name), getVisibleText(otherName));
+}
 
 function normalizeInviteCode(text: string): string {
   return text
@@ -38,3 +54,16 @@ export const raidResponseSchema = z.enum([
 ]);
 
 export type RaidResponse = z.infer<typeof raidResponseSchema>;
+
+/**
+ * What a member's phone did with an alarm. `rang` follows `ringing` when the
+ * sound stops, `silent` is a notification without sound, and `hidden` is none.
+ */
+export const alertOutcomeSchema = z.enum([
+  'ringing',
+  'rang',
+  'silent',
+  'hidden',
+]);
+
+export type AlertOutcome = z.infer<typeof alertOutcomeSchema>;

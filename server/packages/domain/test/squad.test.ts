@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { inviteCodeSchema } from '../src';
+import { inviteCodeSchema, isSameDisplayName } from '../src';
 
 it.each([
   ['lower case and dashes', 'ab01-2345-efgh'],
@@ -18,3 +18,14 @@ it.each(['', 'AB012345EFG', 'AB012345EFGHJ', 'AB012345EFGU', 'AB012345EF🔥'])(
     ]);
   },
 );
+
+it.each([
+  ['Moss', ' moss ', true],
+  ['Moss', 'Mo\u200bss\u3164', true],
+  ['Zoë', 'Zoe\u0308', true],
+  ['Moss', 'Ｍｏｓｓ', true],
+  ['Moss', 'Moss 2', false],
+  ['🔥', '💣', false],
+])('compares the names %s and %s as %s', (name, otherName, expected) => {
+  expect(isSameDisplayName(name, otherName)).toBe(expected);
+});

@@ -129,6 +129,8 @@ export const connections = pgTable(
       .$type<ConnectionStatus>()
       .notNull()
       .default({ state: 'connecting' }),
+    /** As the game server last reported it, also while the phone is off. */
+    wipeTime: epochTime(),
     leaseId: uuid().references(() => leases.id, { onDelete: 'set null' }),
   },
   (table) => [

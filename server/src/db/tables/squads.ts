@@ -1,6 +1,8 @@
 import {
+  boolean,
   index,
   json,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -10,7 +12,8 @@ import { epochTime } from '../columns';
 import { NOW } from '../expressions';
 import { createAccountIdColumn } from './accounts';
 import type { AlarmContent } from '../../events/storedEvent';
-import type { RaidResponse } from '@breachbell/domain';
+import type { PhoneReport } from '../../squads/phoneReport';
+import type { AlertOutcome, RaidResponse } from '@breachbell/domain';
 
 export const squads = pgTable('squads', {
   id: uuid().primaryKey(),
@@ -29,6 +32,11 @@ export const squadMembers = pgTable(
     accountId: createAccountIdColumn().unique('squad_members_account_unique'),
     displayName: text().notNull(),
     joinedAt: epochTime().notNull().default(NOW),
+    /** Shares the webhook alarms that name none of the member's servers. */
+    isWebhookShared: boolean().notNull().default(false),
+    isConnected: boolean().notNull().default(false),
+    lastContactAt: epochTime(),
+    phoneReport: jsonb().$type<PhoneReport>(),
   },
   (table) => [index('squad_members_squad_index').on(table.squadId)],
 );
@@ -80,9 +88,40 @@ export const raidMembers = pgTable(
     reportedAt: epochTime().notNull().default(NOW),
     response: text().$type<RaidResponse>(),
     respondedAt: epochTime(),
+    alertOutcome: text().$type<AlertOutcome>(),
+    note: text(),
   },
   (table) => [
     primaryKey({ columns: [table.raidId, table.memberId] }),
     index('raid_members_member_index').on(table.memberId),
+  ],
+);
+
+/** A squad's latest drill. It is apart from `raids`, so it cannot join one. */
+export const drills = pgTable('drills', {
+  id: uuid().primaryKey(),
+  squadId: uuid()
+    .notNull()
+    .unique('drills_squad_unique')
+    .references(() => squads.id, { onDelete: 'cascade' }),
+  startedAt: epochTime().notNull(),
+});
+
+/** The members that a drill rang, which excludes its sender. */
+export const drillMembers = pgTable(
+  'drill_members',
+  {
+    drillId: uuid()
+      .notNull()
+      .references(() => drills.id, { onDelete: 'cascade' }),
+    memberId: uuid()
+      .notNull()
+      .references(() => squadMembers.id, { onDelete: 'cascade' }),
+    alertOutcome: text().$type<AlertOutcome>(),
+    respondedAt: epochTime(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.drillId, table.memberId] }),
+    index('drill_members_member_index').on(table.memberId),
   ],
 );
