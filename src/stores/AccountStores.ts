@@ -11,7 +11,7 @@ import { AlertSettingsStore } from './alarms/AlertSettingsStore';
 import { AlertStore } from './alarms/AlertStore';
 import { EventReporter } from './alarms/EventReporter';
 import { HistoryStore } from './alarms/HistoryStore';
-import { PushReceiver } from './alarms/PushReceiver';
+import { MessageReceiver } from './alarms/MessageReceiver';
 import { RaidAlerter } from './alarms/RaidAlerter';
 import { RaidStore } from './alarms/RaidStore';
 import { ConnectionStore } from './connections/ConnectionStore';
@@ -93,7 +93,7 @@ export class AccountStores {
   readonly companionChannel: CompanionPushChannel | null;
   private readonly outageMonitor: OutageMonitor;
   private readonly rejectionMonitor: RejectionMonitor;
-  private readonly pushReceiver: PushReceiver;
+  private readonly messageReceiver: MessageReceiver;
   private disposers: (() => void)[] = [];
 
   constructor({
@@ -247,7 +247,7 @@ export class AccountStores {
       connections: this.connections,
       alerts: this.alerts,
     });
-    this.pushReceiver = new PushReceiver({
+    this.messageReceiver = new MessageReceiver({
       storage,
       scheduler,
       alarmProcessor: this.alarmProcessor,
@@ -279,7 +279,9 @@ export class AccountStores {
     this.squad.start();
     this.alerts.resumePlayback();
     for (const channel of this.pushChannels) {
-      channel.onMessage((message) => this.pushReceiver.receiveMessage(message));
+      channel.onMessage((message) =>
+        this.messageReceiver.receiveMessage(message),
+      );
       channel.register();
     }
     this.disposers = [

@@ -7,6 +7,7 @@ import type { AlarmKind } from '@breachbell/domain';
 const messageOriginSchema = z.enum([
   'companionSocket',
   'companionHistory',
+  'notificationListener',
   'connection',
   'webhook',
   'squad',

@@ -9,7 +9,7 @@ import { TextButton } from '../../components/TextButton';
 import { useStores } from '../../hooks/useStores';
 import { FilterBar } from './components/FilterBar';
 import { HistoryList } from './components/HistoryList';
-import type { EventType } from '../../types/alarmEvent';
+import type { EventType } from '../../types/historyEvent';
 import type { Server } from '../../types/server';
 
 /** With a `server`, it is that server's History instead of the tab. */

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { AlarmEvent } from '../../types/alarmEvent';
+import type { HistoryEvent } from '../../types/historyEvent';
 import type { Raid } from '../../types/raid';
 
 /** Consecutive rows form one card, which a recycling list draws row by row. */
@@ -11,18 +11,18 @@ export interface CardEdges {
 export type HistoryRow = { key: string } & (
   | { type: 'day'; dayStart: number }
   | { type: 'raid'; raid: Raid }
-  | ({ type: 'event'; event: AlarmEvent } & CardEdges)
+  | ({ type: 'event'; event: HistoryEvent } & CardEdges)
 );
 
 interface EventCard {
   dayStart: number;
   raid: Raid | undefined;
-  events: AlarmEvent[];
+  events: HistoryEvent[];
 }
 
 /** A raid has one card, at the position of its newest event. */
 function groupIntoCards(
-  events: readonly AlarmEvent[],
+  events: readonly HistoryEvent[],
   raids: readonly Raid[],
 ): EventCard[] {
   const raidsById = new Map<string | null, Raid>(
@@ -55,7 +55,7 @@ function groupIntoCards(
 
 /** `events` must be sorted newest first. */
 export function buildHistoryRows(
-  events: readonly AlarmEvent[],
+  events: readonly HistoryEvent[],
   raids: readonly Raid[],
 ): HistoryRow[] {
   const rows: HistoryRow[] = [];

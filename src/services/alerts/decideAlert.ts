@@ -1,6 +1,6 @@
 import { isDuringQuietHours } from './quietHours';
-import type { EventType } from '../../types/alarmEvent';
 import type { AlertSettings } from '../../types/alertSettings';
+import type { EventType } from '../../types/historyEvent';
 import type { AlertPriority } from '@breachbell/domain';
 
 export interface AlertConditions {

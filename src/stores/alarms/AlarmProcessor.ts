@@ -25,7 +25,7 @@ import type {
 import type { AppServices } from '../../services/platform/AppServices';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
-import type { AlarmEvent } from '../../types/alarmEvent';
+import type { HistoryEvent } from '../../types/historyEvent';
 import type { Alarm } from '../../types/messages';
 import type { DeviceStore } from '../devices/DeviceStore';
 import type { ServerStore } from '../servers/ServerStore';
@@ -147,7 +147,7 @@ export class AlarmProcessor {
   /** Alerts, extends the raid and informs the squad. Returns the raid's ID. */
   private raiseAlarm(
     alarm: ResolvedAlarm,
-    event: AlarmEvent,
+    event: HistoryEvent,
     { isCounted = false } = {},
   ): string | null {
     const { raids, raidAlerter } = this.dependencies;

@@ -3,8 +3,8 @@ import { v4 as createUuid } from 'uuid';
 import { joinParts } from '../../utils/formatText';
 import type { AlertStore } from './AlertStore';
 import type { HistoryStore } from './HistoryStore';
-import type { AlarmEvent, EventType } from '../../types/alarmEvent';
 import type { Device } from '../../types/device';
+import type { HistoryEvent, EventType } from '../../types/historyEvent';
 import type { ServerStore } from '../servers/ServerStore';
 import type { Scheduler } from '@breachbell/companion';
 
@@ -61,7 +61,7 @@ export class EventReporter {
     return event.id;
   }
 
-  private createEvent({ device, ...details }: EventDetails): AlarmEvent {
+  private createEvent({ device, ...details }: EventDetails): HistoryEvent {
     const currentTime = this.dependencies.scheduler.getTime();
     return {
       ...details,

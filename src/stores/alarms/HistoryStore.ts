@@ -1,13 +1,13 @@
 import { makeAutoObservable } from 'mobx';
 import { z } from 'zod';
-import { alarmEventSchema } from '../../types/alarmEvent';
+import { historyEventSchema } from '../../types/historyEvent';
 import {
   removeById,
   sortNewestFirst,
   updateById,
 } from '../../utils/collections';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
-import type { AlarmEvent, EventType } from '../../types/alarmEvent';
+import type { HistoryEvent, EventType } from '../../types/historyEvent';
 import type { ServerStore } from '../servers/ServerStore';
 
 const MAX_EVENTS_PER_SERVER = 500;
@@ -33,7 +33,7 @@ export class HistoryStore {
   constructor(private readonly dependencies: Dependencies) {
     this.getRecord = dependencies.storage.openServerRecords(
       'history',
-      z.array(alarmEventSchema),
+      z.array(historyEventSchema),
       [],
     );
     makeAutoObservable(this);
@@ -52,7 +52,7 @@ export class HistoryStore {
     }
   }
 
-  getEvents({ serverId, type }: HistoryFilter): AlarmEvent[] {
+  getEvents({ serverId, type }: HistoryFilter): HistoryEvent[] {
     return sortNewestFirst(
       this.getRecords(serverId).flatMap(({ value }) =>
         type === null ? value : value.filter((event) => event.type === type),
@@ -71,19 +71,23 @@ export class HistoryStore {
     );
   }
 
-  addEvent(event: AlarmEvent): void {
+  addEvent(event: HistoryEvent): void {
     this.getRecord(event.serverId).update((events) =>
       sortNewestFirst([event, ...events]).slice(0, MAX_EVENTS_PER_SERVER),
     );
   }
 
-  updateEvent(serverId: string, eventId: string, changes: Partial<AlarmEvent>) {
+  updateEvent(
+    serverId: string,
+    eventId: string,
+    changes: Partial<HistoryEvent>,
+  ) {
     this.getRecord(serverId).update((events) =>
       updateById(events, eventId, changes),
     );
   }
 
-  deleteEvent({ serverId, id }: AlarmEvent): void {
+  deleteEvent({ serverId, id }: HistoryEvent): void {
     this.getRecord(serverId).update((events) => removeById(events, id));
   }
 

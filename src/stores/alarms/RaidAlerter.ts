@@ -5,7 +5,7 @@ import { joinParts } from '../../utils/formatText';
 import { formatShortTime } from '../../utils/formatTime';
 import type { AlertStore } from './AlertStore';
 import type { AppServices } from '../../services/platform/AppServices';
-import type { AlarmEvent } from '../../types/alarmEvent';
+import type { HistoryEvent } from '../../types/historyEvent';
 import type {
   AlertContent,
   NotificationActionId,
@@ -26,7 +26,7 @@ const SQUAD_ACTIONS = createActions('confirmed', 'unavailable', 'falseAlarm');
 const SOLO_ACTIONS = createActions('silence', 'confirmed', 'falseAlarm');
 
 interface RaidAlarm {
-  event: AlarmEvent;
+  event: HistoryEvent;
   server: KnownServer;
   raid: Raid;
   priority: AlertPriority;

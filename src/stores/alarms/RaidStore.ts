@@ -8,7 +8,7 @@ import { removeById, takeWhile, updateById } from '../../utils/collections';
 import type { AlertStore } from './AlertStore';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
-import type { AlarmEvent } from '../../types/alarmEvent';
+import type { HistoryEvent } from '../../types/historyEvent';
 import type { Raid } from '../../types/raid';
 import type { ServerStore } from '../servers/ServerStore';
 import type { SquadStore } from '../squad/SquadStore';
@@ -64,7 +64,7 @@ export class RaidStore {
    * Returns the raid that `event` starts or extends, without storing it.
    * `isCounted` means that another copy of the alarm has already joined it.
    */
-  getRaidWithAlarm(event: AlarmEvent, isCounted: boolean): Raid {
+  getRaidWithAlarm(event: HistoryEvent, isCounted: boolean): Raid {
     const { id, serverId, deviceId, title, message, occurredAt } = event;
     const alarm = { eventId: id, deviceId, title, message };
     const existingRaid = this.getRecentRaids(serverId, occurredAt).find(

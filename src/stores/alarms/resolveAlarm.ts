@@ -1,9 +1,9 @@
 import { findCandidateDevices, getAlarmPriority } from '@breachbell/domain';
-import { createAlarmEvent } from '../../services/alerts/createAlarmEvent';
+import { createHistoryEvent } from '../../services/alerts/createHistoryEvent';
 import { getOnlyItem } from '../../utils/collections';
 import type { ReceivedAlarm } from '../../services/alerts/alarmLog';
-import type { AlarmEvent } from '../../types/alarmEvent';
 import type { Device } from '../../types/device';
+import type { HistoryEvent } from '../../types/historyEvent';
 import type { Alarm } from '../../types/messages';
 import type { KnownServer } from '../../types/server';
 import type { DeviceStore } from '../devices/DeviceStore';
@@ -14,7 +14,7 @@ export interface ResolvedAlarm extends Alarm, ReceivedAlarm {
   server: KnownServer;
   serverAlarmDevices: Device[];
   /** The event that it becomes, unless it is a duplicate or merges. */
-  event: AlarmEvent;
+  event: HistoryEvent;
 }
 
 interface Dependencies {
@@ -39,7 +39,12 @@ export function resolveAlarm(
     serverAlarmDevices,
   );
   const device = getOnlyItem(candidates);
-  const event = createAlarmEvent(alarm, server.id, device, scheduler.getTime());
+  const event = createHistoryEvent(
+    alarm,
+    server.id,
+    device,
+    scheduler.getTime(),
+  );
   return {
     ...alarm,
     serverId: server.id,

@@ -26,7 +26,7 @@ export interface GameNotification {
 }
 
 interface PushAlarm {
-  kind: 'smartAlarm' | 'plugin';
+  kind: 'smartAlarm' | 'plugin' | 'death';
   gameServer: GameServer;
   title: string;
   message: string;
@@ -36,6 +36,8 @@ type ParsedNotification =
   { type: 'pairing'; pairing: Pairing } | { type: 'alarm'; alarm: PushAlarm };
 
 export const DEFAULT_ALARM_TITLE = 'Alarm';
+/** The game's title names the killer, so it cannot identify the alarm. */
+export const DEATH_ALARM_TITLE = 'Killed while asleep';
 
 const DEVICES_BY_ENTITY_TYPE = {
   1: { type: 'switch', name: 'Smart Switch' },
@@ -140,6 +142,17 @@ function parsePairing(body: NotificationBody): Pairing | null {
   return { gameServer, platformId, playerToken, device };
 }
 
+function parseDeath(body: NotificationBody, title: unknown): PushAlarm {
+  const gameTitle = parseText(title, MAX_ALARM_TITLE_LENGTH);
+  const killerName = parseText(body.targetName, MAX_ALARM_TITLE_LENGTH);
+  return {
+    kind: 'death',
+    gameServer: parseGameServer(body),
+    title: DEATH_ALARM_TITLE,
+    message: killerName ? `Killed by ${killerName}` : gameTitle,
+  };
+}
+
 /** Returns null for a notification to ignore. Never throws. */
 export function parseNotification(
   notification: GameNotification,
@@ -148,6 +161,9 @@ export function parseNotification(
   if (body && notification.channelId === 'pairing') {
     const pairing = parsePairing(body);
     return pairing && { type: 'pairing', pairing };
+  }
+  if (body?.type === 'death' && notification.channelId === 'player') {
+    return { type: 'alarm', alarm: parseDeath(body, notification.title) };
   }
   if (body && notification.channelId === 'alarm') {
     const title = parseText(notification.title, MAX_ALARM_TITLE_LENGTH);

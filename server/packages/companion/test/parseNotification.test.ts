@@ -37,6 +37,25 @@ function parseAlarm(body, overrides) {
   })?.alarm;
 }
 
+describe('deaths', () => {
+  it.each([
+    [{ targetName: 'Mallory' }, 'Killed by Mallory'],
+    [{}, 'You died'],
+  ])('with %j have one title and the message %s', (fields, message) => {
+    const alarm = parseAlarm(
+      { type: 'death', id: SERVER_ID, ...fields },
+      { channelId: 'player', title: 'You died' },
+    );
+
+    expect(alarm).toMatchObject({
+      kind: 'death',
+      gameServer: { gameServerId: SERVER_ID },
+      title: 'Killed while asleep',
+      message,
+    });
+  });
+});
+
 describe('pairings', () => {
   it('reads the server and the credentials', () => {
     expect(parsePairing(SERVER_BODY)).toEqual({

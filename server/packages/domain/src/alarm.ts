@@ -9,8 +9,16 @@ const STALE_ALARM_AGE_MS = 10 * 60_000;
  * `live` is an entity broadcast, which has an entity ID and no title.
  * `smartAlarm` is its push copy, which has a title and no entity ID.
  * `plugin` is a push without a corresponding broadcast.
+ * `death` is the push for the death of the player's character.
+ * `destroyed` is a Smart Alarm that the game server no longer finds.
  */
-export const alarmKindSchema = z.enum(['live', 'smartAlarm', 'plugin']);
+export const alarmKindSchema = z.enum([
+  'live',
+  'smartAlarm',
+  'plugin',
+  'death',
+  'destroyed',
+]);
 
 export type AlarmKind = z.infer<typeof alarmKindSchema>;
 

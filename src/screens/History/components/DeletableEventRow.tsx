@@ -9,7 +9,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import { SPACING } from '../../../theme';
 import { CardSegment } from './CardSegment';
 import { EventRow } from './EventRow';
-import type { AlarmEvent } from '../../../types/alarmEvent';
+import type { HistoryEvent } from '../../../types/historyEvent';
 import type { CardEdges } from '../buildHistoryRows';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -17,7 +17,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 export function DeletableEventRow({
   event,
   ...edges
-}: CardEdges & { event: AlarmEvent }) {
+}: CardEdges & { event: HistoryEvent }) {
   const { history } = useStores();
   const { colors } = useTheme();
   const [openEventId, setOpenEventId] = useState<string | null>(null);

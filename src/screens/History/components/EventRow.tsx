@@ -7,7 +7,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../../theme';
 import { joinParts } from '../../../utils/formatText';
 import { formatTimeOfDay } from '../../../utils/formatTime';
-import type { AlarmEvent } from '../../../types/alarmEvent';
+import type { HistoryEvent } from '../../../types/historyEvent';
 import type { ViewProps } from 'react-native';
 
 const EVENT_TILES = {
@@ -20,7 +20,7 @@ const EVENT_TILES = {
 const SILENT_ALARM_TILE = { icon: 'notifications-off-outline' } as const;
 
 interface EventRowProps extends ViewProps {
-  event: AlarmEvent;
+  event: HistoryEvent;
 }
 
 export const EventRow = observer(function EventRow({

@@ -9,7 +9,7 @@ import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { FilterChip } from './FilterChip';
 import type { HistoryFilter } from '../../../stores/alarms/HistoryStore';
-import type { EventType } from '../../../types/alarmEvent';
+import type { EventType } from '../../../types/historyEvent';
 
 const ALL_SERVERS = { id: null, name: 'All servers' };
 

@@ -1,16 +1,16 @@
 import { v4 as createUuid } from 'uuid';
-import type { AlarmEvent } from '../../types/alarmEvent';
 import type { Device } from '../../types/device';
+import type { HistoryEvent } from '../../types/historyEvent';
 import type { Alarm } from '../../types/messages';
 
 const DEFAULT_MESSAGE = 'Your alarm went off';
 
-export function createAlarmEvent(
+export function createHistoryEvent(
   alarm: Alarm,
   serverId: string,
   device: Device | undefined,
   receivedAt: number,
-): AlarmEvent {
+): HistoryEvent {
   const isLive = alarm.kind === 'live';
   return {
     id: createUuid(),

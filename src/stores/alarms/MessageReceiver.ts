@@ -20,7 +20,7 @@ interface Dependencies {
 }
 
 /** Processes each push message once, whichever channel repeats it. */
-export class PushReceiver {
+export class MessageReceiver {
   // Separate lists, so that backend traffic cannot evict the ID of an entry
   // that the notification history still contains.
   private readonly historyMessageIds;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const alarmEventSchema = z.object({
+export const historyEventSchema = z.object({
   id: z.string(),
   serverId: z.string(),
   deviceId: z.string().nullable(),
@@ -18,5 +18,5 @@ export const alarmEventSchema = z.object({
   read: z.boolean(),
 });
 
-export type AlarmEvent = z.infer<typeof alarmEventSchema>;
-export type EventType = AlarmEvent['type'];
+export type HistoryEvent = z.infer<typeof historyEventSchema>;
+export type EventType = HistoryEvent['type'];
