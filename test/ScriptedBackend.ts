@@ -38,6 +38,8 @@ export class ScriptedBackend extends ScriptedHttpServer {
     this.io = new Server(this.httpServer, {
       transports: ['websocket'],
       serveClient: false,
+      pingInterval: PING_INTERVAL_MS,
+      pingTimeout: 20 * SECOND_MS,
       allowRequest: (_, callback) => {
         this.handshakes.push({ receivedAt: scheduler.getTime() });
         callback(null, this.isReachable);

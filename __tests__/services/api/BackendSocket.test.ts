@@ -46,7 +46,7 @@ it.each([
     ({ phone }) => phone.updateSettings({ hasNetwork: false }),
     1,
   ],
-  ['after a refused token', ({ backend }) => backend.deleteAccount(), 2],
+  ['after a rejected token', ({ backend }) => backend.deleteAccount(), 2],
 ])('makes no further attempt %s', async (_, changeState, expectedCount) => {
   const testApp = await createSignedInApp();
 
@@ -72,6 +72,19 @@ describe('a half-open socket', () => {
 
     await advanceTime(1);
     expect(phone.output.playback).not.toBeNull();
+  });
+
+  it("is replaced after the handshake's ping interval and timeout", async () => {
+    const { backend, stores, advanceTime, waitUntilIdle } =
+      await createSignedInApp();
+    backend.io.engine.opts.pingInterval = 100 * SECOND_MS;
+    stores.backend.connect();
+    await waitUntilIdle();
+    backend.makeSocketsHalfOpen();
+
+    await advanceTime(120 * SECOND_MS);
+
+    expect(getIntervalSeconds(backend.handshakes)).toEqual([0, 120]);
   });
 
   it('is replaced at once when the default network changes', async () => {

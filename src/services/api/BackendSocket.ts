@@ -10,8 +10,6 @@ import type { BackendErrorCode } from './BackendError';
 import type { AppServices } from '../platform/AppServices';
 import type { Socket } from 'socket.io-client';
 
-/** The backend's ping interval of 45 s plus its ping timeout of 20 s. */
-const HEARTBEAT_TIMEOUT_MS = 65 * SECOND_MS;
 const OUTAGE_ATTEMPT_COUNT = 3;
 /** Each outage opens companion sockets, so brief recoveries must not end one. */
 const STABLE_CONNECTION_MS = 30 * SECOND_MS;
@@ -31,6 +29,8 @@ export class BackendSocket {
   /** Runs the connect timeout, the heartbeat timeout or the backoff. */
   private readonly timer;
   private readonly recoveryTimer;
+  /** Set by each handshake, which precedes the first ping. */
+  private heartbeatTimeoutMs = 0;
 
   constructor(
     private readonly services: Pick<AppServices, 'config' | 'scheduler'>,
@@ -77,6 +77,9 @@ export class BackendSocket {
     }
     this.timer.start(REQUEST_TIMEOUT_MS, () => this.scheduleRetry());
     this.socket.connect();
+    this.socket.io.engine.once('handshake', ({ pingInterval, pingTimeout }) => {
+      this.heartbeatTimeoutMs = pingInterval + pingTimeout;
+    });
   }
 
   disconnect(): void {
@@ -132,7 +135,7 @@ export class BackendSocket {
   }
 
   private expectHeartbeat(): void {
-    this.timer.start(HEARTBEAT_TIMEOUT_MS, () => this.connect());
+    this.timer.start(this.heartbeatTimeoutMs, () => this.connect());
   }
 
   private scheduleRetry(): void {
