@@ -15,10 +15,12 @@ const KOTLIN_TYPES: Record<string, string> = {
   'SoundId | null': 'String?',
 };
 
-const kotlinModule = readText(
-  `${PACKAGE_DIRECTORY}/alerts/AlertPlatformModule.kt`,
-);
-const typeScriptModule = readText('src/native/alertPlatform.ts');
+const LISTENER_MANIFEST_PATH = 'android/app/src/listener/AndroidManifest.xml';
+const TYPESCRIPT_PATHS_BY_MODULE = {
+  'alerts/AlertPlatformModule': 'src/native/alertPlatform.ts',
+  'listener/NotificationListenerModule':
+    'src/native/androidNotificationListener.ts',
+};
 
 /** Returns the resources that a file defines, each as `type/name`. */
 function getDefinedResources(path: string): string[] {
@@ -53,7 +55,11 @@ it('has a Kotlin class for each component in the manifest', () => {
     'activity',
     'service',
     'receiver',
-  ].flatMap((tagName) => getElementNames(MANIFEST_PATH, tagName));
+  ].flatMap((tagName) =>
+    [MANIFEST_PATH, LISTENER_MANIFEST_PATH].flatMap((path) =>
+      getElementNames(path, tagName),
+    ),
+  );
 
   for (const componentName of componentNames) {
     const path = PACKAGE_DIRECTORY + componentName.replaceAll('.', '/');
@@ -79,21 +85,35 @@ it('defines each Android resource that XML or Kotlin refers to', () => {
   assertIncludesAll(defined, referenced);
 });
 
-it('has the same module methods in TypeScript and Kotlin', () => {
-  const expected = [
-    ...typeScriptModule.matchAll(/^ {2}(\w+)\(([^)]*)\): (\w+)/gm),
-  ].map(convertToKotlinSignature);
+it('declares the notification listener outside the main manifest only', () => {
+  const permission = /BIND_NOTIFICATION_LISTENER_SERVICE/;
 
-  assert.notEqual(expected.length, 0);
-  assert.deepEqual(
-    findCaptures(kotlinModule, /@ReactMethod\s+fun (.+) \{$/gm),
-    expected,
-  );
+  assert.doesNotMatch(readText(MANIFEST_PATH), permission);
+  assert.match(readText(LISTENER_MANIFEST_PATH), permission);
 });
 
-it('has the same module and event names in TypeScript and Kotlin', () => {
-  assert.deepEqual(findCaptures(kotlinModule, /const val \w+ = "(.+)"/g), [
-    ...findCaptures(typeScriptModule, /NativeModules\.(\w+)/g),
-    ...findCaptures(typeScriptModule, /_EVENT = '(.+)'/g),
-  ]);
-});
+for (const [modulePath, typeScriptPath] of Object.entries(
+  TYPESCRIPT_PATHS_BY_MODULE,
+)) {
+  const kotlinModule = readText(`${PACKAGE_DIRECTORY}/${modulePath}.kt`);
+  const typeScriptModule = readText(typeScriptPath);
+
+  it(`has the same ${basename(modulePath)} methods in TypeScript and Kotlin`, () => {
+    const expected = [
+      ...typeScriptModule.matchAll(/^ {2}(\w+)\(([^)]*)\): (\w+)/gm),
+    ].map(convertToKotlinSignature);
+
+    assert.notEqual(expected.length, 0);
+    assert.deepEqual(
+      findCaptures(kotlinModule, /@ReactMethod\s+fun (.+) \{$/gm),
+      expected,
+    );
+  });
+
+  it(`has the same ${basename(modulePath)} and event names in TypeScript and Kotlin`, () => {
+    assert.deepEqual(findCaptures(kotlinModule, /const val \w+ = "(.+)"/g), [
+      ...findCaptures(typeScriptModule, /NativeModules\.(\w+)/g),
+      ...findCaptures(typeScriptModule, /_EVENT = '(.+)'/g),
+    ]);
+  });
+}
