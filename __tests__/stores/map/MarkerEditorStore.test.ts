@@ -68,8 +68,16 @@ it('stays open if a wipe has left its position outside the map', async () => {
   expect(screen.isEditing).toBe(true);
 });
 
-it('closes at once if nothing was typed', async () => {
+it('asks before it discards a change of colour', async () => {
   const { screen } = await openEditor({ colour: 5 });
+
+  screen.requestSheetClose();
+
+  expect(screen.sheet.editor.pendingConfirmation).toBe('discard');
+});
+
+it('closes at once if nothing was changed', async () => {
+  const { screen } = await openEditor({});
 
   screen.requestSheetClose();
 

@@ -10,6 +10,7 @@ import { LinkRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useClock } from '../../hooks/useClock';
+import { useSheetDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStores } from '../../hooks/useStores';
 import { removeDevice } from '../../stores/servers/serverActions';
 import { isBeforeWipe } from '../../utils/isBeforeWipe';
@@ -31,6 +32,10 @@ export const DeviceScreen = observer(function DeviceScreen({
   const [nameDraft, setNameDraft] = useState<string | null>(null);
   const closeSheet = () => setNameDraft(null);
   const device = stores.devices.findDevice(deviceId);
+  const { requestClose, discardConfirmation } = useSheetDiscardGuard(
+    nameDraft !== device?.name,
+    closeSheet,
+  );
   if (!device) {
     return null;
   }
@@ -71,15 +76,16 @@ export const DeviceScreen = observer(function DeviceScreen({
           />
         </ListCard>
       </Section>
-      <BottomSheet onClose={closeSheet}>
-        {nameDraft !== null && (
-          <RenameForm
-            device={device}
-            name={nameDraft}
-            onNameChange={setNameDraft}
-            onClose={closeSheet}
-          />
-        )}
+      <BottomSheet onClose={requestClose}>
+        {nameDraft !== null &&
+          (discardConfirmation ?? (
+            <RenameForm
+              device={device}
+              name={nameDraft}
+              onNameChange={setNameDraft}
+              onClose={closeSheet}
+            />
+          ))}
       </BottomSheet>
     </ScrollScreen>
   );

@@ -13,7 +13,7 @@ import { StackHeader } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
 import { SharedServerList } from '../../components/SharedServerList';
 import { TextField } from '../../components/TextField';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useScreenDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRequest } from '../../hooks/useRequest';
 import { useStores } from '../../hooks/useStores';
 import { getFieldError } from '../../utils/formatText';
@@ -22,7 +22,6 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
   const { squad } = useStores();
-  const closeScreen = useCloseScreen();
   const isJoining = route.params.mode === 'join';
   const [name, setName] = useState('');
   const [inviteCode, setInviteCode] = useState('');
@@ -30,6 +29,9 @@ export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
   const [privateServerIds, setPrivateServerIds] = useState<string[]>([]);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { runRequest, isPending, errorMessage } = useRequest();
+  const { discardSheet, closeSavedForm } = useScreenDiscardGuard(
+    name + inviteCode + displayName !== '' || privateServerIds.length > 0,
+  );
   const squadError = isJoining
     ? getFieldError(inviteCodeSchema, inviteCode, 'code')
     : getFieldError(squadNameSchema, name, 'squad name');
@@ -48,7 +50,7 @@ export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
     await (isJoining
       ? squad.joinSquad({ inviteCode, displayName })
       : squad.createSquad({ name, displayName }));
-    closeScreen();
+    closeSavedForm();
   }
 
   return (
@@ -107,6 +109,7 @@ export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
         isBusy={isPending}
         onPress={() => runRequest(submitForm)}
       />
+      {discardSheet}
     </ScrollScreen>
   );
 }

@@ -8,6 +8,8 @@ import type { Server } from '../../types/server';
 import type { Position } from '@breachbell/companion';
 import type { MarkerContent } from '@breachbell/domain';
 
+const CONTENT_FIELDS = markerContentSchema.keyof().options;
+
 type Confirmation = 'delete' | 'discard';
 
 export type TextFieldName = 'label' | 'note';
@@ -92,14 +94,14 @@ export class MarkerEditorStore {
     this.closeEditor();
   }
 
-  /** Cancels a confirmation, asks about typed text, or closes the editor. */
+  /** Cancels a confirmation, asks about changes, or closes the editor. */
   requestClose(): void {
-    const hasTypedText =
-      this.draft.label !== this.initialDraft.label ||
-      this.draft.note !== this.initialDraft.note;
+    const hasChanges = CONTENT_FIELDS.some(
+      (field) => this.draft[field] !== this.initialDraft[field],
+    );
     if (this.pendingConfirmation) {
       this.pendingConfirmation = null;
-    } else if (hasTypedText) {
+    } else if (hasChanges) {
       this.pendingConfirmation = 'discard';
     } else {
       this.closeEditor();

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { Confirmation } from '../../../components/Confirmation';
+import { DiscardConfirmation } from '../../../components/DiscardConfirmation';
 import { MarkerForm } from './MarkerForm';
 import type { MarkerFormProps } from './MarkerForm';
 
@@ -26,12 +27,8 @@ export const MarkerEditor = observer(function MarkerEditor(
       );
     case 'discard':
       return (
-        <Confirmation
-          title="Discard your changes?"
-          message="What you typed hasn't been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={() => editor.closeEditor()}
+        <DiscardConfirmation
+          onDiscard={() => editor.closeEditor()}
           onCancel={returnToForm}
         />
       );
