@@ -14,6 +14,15 @@ export function removeById<Item extends { id: string }>(
   return items.filter((item) => item.id !== id);
 }
 
+/** Returns `items` itself if none is removed, so that no write follows. */
+export function removeItems<Item>(
+  items: Item[],
+  isRemoved: (item: Item) => boolean,
+): Item[] {
+  const remainingItems = items.filter((item) => !isRemoved(item));
+  return remainingItems.length < items.length ? remainingItems : items;
+}
+
 /** Returns the items before the first one that fails `isIncluded`. */
 export function takeWhile<Item>(
   items: readonly Item[],

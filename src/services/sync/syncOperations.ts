@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { deviceInputSchema } from '../../types/device';
 import { markerInputSchema } from '../../types/marker';
 import { credentialsSchema, serverSchema } from '../../types/server';
+import { removeItems } from '../../utils/collections';
 
 function defineOperation<Type extends string, Shape extends z.ZodRawShape>(
   type: Type,
@@ -56,7 +57,7 @@ export const syncOperationSchema = z.discriminatedUnion('type', [
 export type SyncOperation = z.infer<typeof syncOperationSchema>;
 
 /** Of two operations with the same key, only the later one needs to be sent. */
-function getOperationKey(operation: SyncOperation): string {
+export function getOperationKey(operation: SyncOperation): string {
   switch (operation.type) {
     case 'saveServer':
     case 'deleteServer':
@@ -78,25 +79,41 @@ function getOperationKey(operation: SyncOperation): string {
   }
 }
 
-export function addOperations(
-  queue: readonly SyncOperation[],
+/** Returns `queue` without the operations that `newOperations` make obsolete. */
+export function dropObsoleteOperations(
+  queue: SyncOperation[],
   newOperations: readonly SyncOperation[],
 ): SyncOperation[] {
   const deletedServerIds = newOperations
     .filter(({ type }) => type === 'deleteServer')
     .map(({ serverId }) => serverId);
-  const operations = [
-    ...queue.filter(({ serverId }) => !deletedServerIds.includes(serverId)),
-    ...newOperations,
-  ];
+  return removeItems(queue, ({ serverId }) =>
+    deletedServerIds.includes(serverId),
+  );
+}
+
+export function addOperations(
+  queue: SyncOperation[],
+  newOperations: readonly SyncOperation[],
+): SyncOperation[] {
+  if (newOperations.length === 0) {
+    return queue;
+  }
   const operationsByKey = new Map(
-    operations.map((operation) => [getOperationKey(operation), operation]),
+    [...queue, ...newOperations].map((operation) => [
+      getOperationKey(operation),
+      operation,
+    ]),
   );
   return [...operationsByKey.values()];
 }
 
-// A server and its settings precede what depends on them. Markers are last, so
-// that a long marker backlog cannot delay an alarm.
+/** The squad is waiting for such an operation, so it has a lane of its own. */
+export function isUrgentOperation({ type }: SyncOperation): boolean {
+  return type === 'uploadAlarm' || type === 'saveRaidResponse';
+}
+
+// A server and its settings precede what depends on them.
 const SEND_ORDER: Record<SyncOperation['type'], number> = {
   deleteServer: 0,
   saveServer: 1,
@@ -110,10 +127,33 @@ const SEND_ORDER: Record<SyncOperation['type'], number> = {
   saveMarker: 7,
 };
 
+export function isSentEarlier(
+  operation: SyncOperation,
+  otherOperation: SyncOperation,
+): boolean {
+  return SEND_ORDER[operation.type] < SEND_ORDER[otherOperation.type];
+}
+
 export function findNextOperation(
   queue: readonly SyncOperation[],
 ): SyncOperation | undefined {
-  return [...queue].sort(
-    (first, second) => SEND_ORDER[first.type] - SEND_ORDER[second.type],
-  )[0];
+  return queue.reduce<SyncOperation | undefined>(
+    (next, operation) =>
+      !next || isSentEarlier(operation, next) ? operation : next,
+    undefined,
+  );
+}
+
+/** Finds the next unsent setting by which the backend decides what to share. */
+export function findNextSetting(
+  queue: readonly SyncOperation[],
+  serverId: string,
+): SyncOperation | undefined {
+  return findNextOperation(
+    queue.filter(
+      (operation) =>
+        operation.serverId === serverId &&
+        SEND_ORDER[operation.type] <= SEND_ORDER.saveDevice,
+    ),
+  );
 }
