@@ -16,7 +16,6 @@ const NATIVE_IMPORTS = {
     'react-native-localize',
     'react-native-notify-kit',
     'react-native-permissions',
-    'react-native-sound',
     'react-native-torch',
     'react-native-webview',
   ],

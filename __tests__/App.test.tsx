@@ -2,15 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../src/utils/durations';
 import { createPairedApp } from '../test/createTestApp';
 import { renderApp } from './screens/support/renderApp';
+import { createKeepAwakeApp } from './stores/keepAwake/support';
 
 describe('after a rendering error', () => {
   function TimePicker() {
     throw new Error('TimePicker failed to render');
   }
 
-  async function causeRenderError(phone) {
+  async function causeRenderError(pairedApp) {
     const testApp = await renderApp(
-      await createPairedApp({ phone, services: { TimePicker } }),
+      pairedApp ?? (await createPairedApp({ services: { TimePicker } })),
       'Alerts',
       'Quiet hours',
     );
@@ -39,8 +40,10 @@ describe('after a rendering error', () => {
     expect(phone.output.playback).not.toBeNull();
   });
 
-  it('keeps an iPhone awake', async () => {
-    const { phone } = await causeRenderError({ isIphone: true });
+  it('does not end Bedside mode on an iPhone', async () => {
+    const { phone } = await causeRenderError(
+      await createKeepAwakeApp(null, { services: { TimePicker } }),
+    );
 
     expect(phone.output.isKeptAwake).toBe(true);
   });

@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { WaveFile } from 'wavefile';
+import { AMBIENT_SIGNALS } from './ambientSignals';
 import type { SoundId } from '../src/types/sound';
 
 const SAMPLE_RATE_HZ = 24_000;
@@ -88,22 +89,32 @@ const SIGNALS: Record<SoundId, Signal> = {
   },
 };
 
-function renderSamples(signal: Signal): Int16Array {
-  const samples = Array.from(
-    { length: SAMPLE_RATE_HZ * DURATION_SECONDS },
-    (_, index) => signal(index / SAMPLE_RATE_HZ),
+function renderSamples(signal: Signal): number[] {
+  return Array.from({ length: SAMPLE_RATE_HZ * DURATION_SECONDS }, (_, index) =>
+    signal(index / SAMPLE_RATE_HZ),
   );
+}
+
+function writeWaveFile(path: string, samples: number[]): void {
   const peak = samples.reduce(
     (max, value) => Math.max(max, Math.abs(value)),
     0,
   );
-  return Int16Array.from(samples, (value) =>
+  const normalizedSamples = Int16Array.from(samples, (value) =>
     Math.round((value / peak) * PEAK_AMPLITUDE),
   );
+  const waveFile = new WaveFile();
+  waveFile.fromScratch(1, SAMPLE_RATE_HZ, '16', normalizedSamples);
+  writeFileSync(path, waveFile.toBuffer());
 }
 
 for (const [soundId, signal] of Object.entries(SIGNALS)) {
-  const waveFile = new WaveFile();
-  waveFile.fromScratch(1, SAMPLE_RATE_HZ, '16', renderSamples(signal));
-  writeFileSync(`assets/sounds/${soundId}.wav`, waveFile.toBuffer());
+  writeWaveFile(`assets/sounds/${soundId}.wav`, renderSamples(signal));
+}
+
+for (const [soundId, renderLoop] of Object.entries(AMBIENT_SIGNALS)) {
+  writeWaveFile(
+    `assets/sounds/ambient/${soundId}.wav`,
+    renderLoop(SAMPLE_RATE_HZ),
+  );
 }

@@ -1,5 +1,5 @@
 import { FakePhone } from '../dev/standIns/FakePhone';
-import { startApp } from '../src/stores/startApp';
+import { startAppOnPhone } from '../dev/standIns/startAppOnPhone';
 import { MINUTE_MS, SECOND_MS } from '../src/utils/durations';
 
 /** One run of the app. After `kill`, it reaches neither storage nor timers. */
@@ -12,7 +12,7 @@ export class AppProcess {
     const { backend, companion } = environment;
     environment.processes.push(this);
     this.phone = new FakePhone(phoneSettings);
-    this.app = startApp({
+    this.app = startAppOnPhone(this.phone, {
       ...this.phone.createServices(),
       config: {
         appVersion: '1.0.0',

@@ -1,5 +1,6 @@
 import './support/mockNativeLibraries';
 import { timerScheduler } from '@breachbell/companion';
+import { mkdir } from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
@@ -44,6 +45,14 @@ it('looks for looping notifications when the Android alarm stops', async () => {
   await waitFor(() =>
     expect(notifee.getDisplayedNotifications).toHaveBeenCalled(),
   );
+});
+
+it("excludes an iPhone's records from backups", () => {
+  createServices('ios');
+
+  expect(mkdir).toHaveBeenCalledWith('/Library/Application Support', {
+    NSURLIsExcludedFromBackupKey: true,
+  });
 });
 
 it('stores records in the database named breachbell', async () => {

@@ -57,6 +57,27 @@ it('plays the alarm sound only outside the foreground', async () => {
   });
 });
 
+it('plays the alarm sound in the foreground if the player failed', async () => {
+  const style = { type: 'alarm', soundId: 'bell', playsOwnSound: true };
+
+  expect((await displayNotification({ style })).ios).toMatchObject({
+    sound: 'bell.wav',
+    foregroundPresentationOptions: { sound: true },
+  });
+});
+
+it.each([
+  ['alarm', { type: 'raid', raidId: 'raid-1' }, 'timeSensitive'],
+  ['standard', { type: 'keepAwake' }, 'timeSensitive'],
+  ['standard', { type: 'servers' }, 'active'],
+])('gives the style %s for %j the level %s', async (type, target, expected) => {
+  const style = { type, soundId: null };
+
+  const { ios } = await displayNotification({ style, target });
+
+  expect(ios.interruptionLevel).toBe(expected);
+});
+
 it.each([
   [{ type: 'alarm', soundId: null }, undefined],
   [{ type: 'standard', sound: false, vibration: true }, undefined],

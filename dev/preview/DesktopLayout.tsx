@@ -11,6 +11,8 @@ const SETTING_LABELS = [
   ['isBatteryOptimized', 'Battery saving'],
   ['uses24HourClock', '24-hour clock'],
   ['isIphone', 'iPhone'],
+  ['hasHeadphones', 'iPhone headphones'],
+  ['isInCall', 'iPhone call'],
 ] as const;
 
 function PhoneControls() {

@@ -32,6 +32,30 @@ function connectAudio(phone: FakePhone): void {
   );
 }
 
+function connectAmbientAudio(phone: FakePhone): void {
+  const audio = new Audio();
+  audio.loop = true;
+  reaction(
+    () => phone.audio.loops.ambient?.gain ?? 0,
+    (gain) => {
+      audio.volume = gain * phone.settings.alarmVolume;
+    },
+  );
+  reaction(
+    () => phone.audio.loops.ambient?.soundId,
+    (soundId) => {
+      audio.pause();
+      if (soundId) {
+        audio.src = new URL(
+          `../../assets/sounds/ambient/${soundId}.wav`,
+          import.meta.url,
+        ).href;
+        audio.play().catch(ignoreRejection);
+      }
+    },
+  );
+}
+
 /** Creates a `FakePhone` that uses the browser's network, audio and clipboard. */
 export function createBrowserPhone(): FakePhone {
   const getSettings = () => {
@@ -39,6 +63,10 @@ export function createBrowserPhone(): FakePhone {
     return { ...settings, hasNetwork: settings.hasNetwork && navigator.onLine };
   };
   const phone = new FakePhone(getSettings());
+  if (phone.settings.isIphone) {
+    // iOS starts the app only in the foreground.
+    phone.updateSettings({ isForeground: true });
+  }
   const updateNetwork = () =>
     phone.updateSettings({ hasNetwork: getSettings().hasNetwork });
   window.addEventListener('online', updateNetwork);
@@ -57,8 +85,11 @@ export function createBrowserPhone(): FakePhone {
     (text) => navigator.clipboard.writeText(text).catch(ignoreRejection),
   );
   if (window.parent !== window) {
-    reaction(() => ({ ...phone.settings }), writePhoneSettings);
+    reaction(() => ({ ...phone.settings }), writePhoneSettings, {
+      fireImmediately: true,
+    });
   }
   connectAudio(phone);
+  connectAmbientAudio(phone);
   return phone;
 }

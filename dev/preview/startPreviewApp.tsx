@@ -1,6 +1,6 @@
 import { timerScheduler } from '@breachbell/companion';
 import App from '../../App';
-import { startApp } from '../../src/stores/startApp';
+import { startAppOnPhone } from '../standIns/startAppOnPhone';
 import {
   browserImageCache,
   browserKeyValueStorage,
@@ -43,7 +43,7 @@ function suppressLongPressClicks(): void {
 export function startPreviewApp() {
   suppressLongPressClicks();
   const phone = createBrowserPhone();
-  const app = startApp({
+  const app = startAppOnPhone(phone, {
     ...phone.createServices(),
     config: PREVIEW_CONFIG,
     scheduler: timerScheduler,

@@ -61,6 +61,17 @@ export class FakeNotifier implements Notifier {
     ];
   }
 
+  displayDueNotifications(currentTime: number): void {
+    const isDue = ({ timestamp }: AppNotification) => timestamp <= currentTime;
+    const dueNotifications = this.scheduledNotifications.filter(isDue);
+    this.scheduledNotifications = this.scheduledNotifications.filter(
+      (notification) => !isDue(notification),
+    );
+    if (this.settings.allowsNotifications) {
+      dueNotifications.forEach((item) => this.displayNotification(item));
+    }
+  }
+
   async cancelNotifications(notificationIds: string[]): Promise<void> {
     const isKept = ({ id }: AppNotification) => !notificationIds.includes(id);
     this.visibleNotifications = this.visibleNotifications.filter(isKept);

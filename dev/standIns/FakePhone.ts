@@ -1,4 +1,5 @@
 import { makeAutoObservable, observable, observableRef, reaction } from 'mobx';
+import { FakeAudioOutput } from './FakeAudioOutput';
 import { FakeNotificationListener } from './FakeNotificationListener';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePushChannel } from './FakePushChannel';
@@ -32,12 +33,15 @@ export class FakePhone {
     isKeptAwake: false,
     clipboardText: '',
   };
+  /** Only an iPhone plays through it. */
+  readonly audio: FakeAudioOutput;
   readonly notifier: FakeNotifier;
   readonly notificationListener: FakeNotificationListener;
   readonly pushChannel = new FakePushChannel();
 
   constructor(settings: Partial<PhoneSettings> = {}) {
     this.settings = observable({ ...DEFAULT_PHONE_SETTINGS, ...settings });
+    this.audio = new FakeAudioOutput(this.settings);
     this.notifier = new FakeNotifier(this.settings);
     this.notificationListener = new FakeNotificationListener(this.settings);
     makeAutoObservable(this, { output: observableRef });
@@ -57,6 +61,7 @@ export class FakePhone {
         stopAlarm: () => this.updateOutput({ playback: null }),
         getVolume: async () => settings.alarmVolume,
       },
+      ambientPlayer: null,
       torch: {
         isAvailable: async () => settings.hasTorch,
         setEnabled: async (isTorchLit) => this.updateOutput({ isTorchLit }),

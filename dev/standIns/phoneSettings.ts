@@ -13,6 +13,9 @@ export const DEFAULT_PHONE_SETTINGS = {
   allowsNotifications: true,
   allowsCamera: true,
   hasTorch: true,
+  /** These two affect only an iPhone. */
+  hasHeadphones: false,
+  isInCall: false,
   isBatteryOptimized: false,
   uses24HourClock: true,
   alarmVolume: 0.8,

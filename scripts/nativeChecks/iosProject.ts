@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import xcode from 'xcode';
 import { z } from 'zod';
 import { version } from '../../package.json';
-import { soundIdSchema } from '../../src/types/sound';
+import { ambientSoundIdSchema, soundIdSchema } from '../../src/types/sound';
 import { assertIncludesAll } from './assertions';
 import { findCaptures, findFiles, readText } from './files';
 
@@ -17,6 +17,7 @@ const PROJECT_PATH = 'ios/Breachbell.xcodeproj/project.pbxproj';
 const infoPlistSchema = z.object({
   NSCameraUsageDescription: z.string().min(1),
   UIAppFonts: z.array(z.string()),
+  UIBackgroundModes: z.tuple([z.literal('audio')]),
   UILaunchStoryboardName: z.string(),
   UIApplicationSceneManifest: z.object({
     UISceneConfigurations: z.object({
@@ -32,6 +33,8 @@ const infoPlist = infoPlistSchema.parse(
 );
 const { objects } = xcode.project(PROJECT_PATH).parseSync().hash.project;
 const fontPaths = findFiles('assets/fonts', /\.ttf$/);
+const swiftModule = readText(`${APP_DIRECTORY}/AudioPlatform.swift`);
+const typeScriptModule = readText('src/native/iosAudioOutput.ts');
 
 function getReferencedPath(fileReferenceId = ''): string {
   const path = objects.PBXFileReference?.[fileReferenceId]?.path ?? '';
@@ -63,10 +66,39 @@ it('has each file that the Xcode project refers to', () => {
   assert.deepEqual(missingPaths, []);
 });
 
-it('compiles each Swift file', () => {
+it('compiles each Swift and Objective-C file', () => {
   assertIncludesAll(
     getBuildPhasePaths('PBXSourcesBuildPhase'),
-    findFiles(APP_DIRECTORY, /\.swift$/),
+    findFiles(APP_DIRECTORY, /\.(m|swift)$/),
+  );
+});
+
+it('has the same audio methods in TypeScript, Objective-C and Swift', () => {
+  const exportedSelectors = findCaptures(
+    readText(`${APP_DIRECTORY}/AudioPlatform.m`),
+    /^RCT_EXTERN_METHOD\((.+)\)$/gm,
+  ).map((declaration) => findCaptures(declaration, /(\w+:)/g).join(''));
+
+  assert.deepEqual(
+    findCaptures(swiftModule, /@objc\(([\w:]+:)\)/g),
+    exportedSelectors,
+  );
+  assert.deepEqual(
+    findCaptures(typeScriptModule, /^ {2}(\w+)\(.*\): .+;$/gm),
+    exportedSelectors.map((selector) => selector.split(':')[0]),
+  );
+});
+
+it('has the same module and event names in TypeScript and Swift', () => {
+  assert.deepEqual(
+    [
+      ...findCaptures(swiftModule, /^@objc\((\w+)\)/gm),
+      ...findCaptures(swiftModule, /Event = "(.+)"/g),
+    ],
+    [
+      ...findCaptures(typeScriptModule, /NativeModules\.(\w+)/g),
+      ...findCaptures(typeScriptModule, /_EVENT = '(.+)'/g),
+    ],
   );
 });
 
@@ -74,6 +106,9 @@ it('copies the sounds, fonts and other resources into the iOS app', () => {
   assertIncludesAll(getBuildPhasePaths('PBXResourcesBuildPhase'), [
     ...soundIdSchema.options.map((soundId) =>
       join('assets/sounds', `${soundId}.wav`),
+    ),
+    ...ambientSoundIdSchema.options.map((soundId) =>
+      join('assets/sounds/ambient', `${soundId}.wav`),
     ),
     ...fontPaths,
     ...findFiles(APP_DIRECTORY, /\.(xcassets|xcprivacy)$/),

@@ -4,12 +4,15 @@ import { RADIUS, SIZE, SPACING } from '../theme';
 import { Card } from './Card';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import type { ReactNode } from 'react';
 
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
   onValueChange: (value: Value) => void;
+  /** A related control, below the segments. */
+  children?: ReactNode;
 }
 
 export function SegmentedControl<Value>({
@@ -17,6 +20,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onValueChange,
+  children,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
   return (
@@ -37,6 +41,7 @@ export function SegmentedControl<Value>({
             >
               <Typography
                 variant="bodyStrong"
+                align="center"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
               >
                 {option.label}
@@ -45,12 +50,13 @@ export function SegmentedControl<Value>({
           );
         })}
       </View>
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.xs },
+  card: { gap: SPACING.xs, padding: SPACING.xs },
   group: { flexDirection: 'row' },
   segment: {
     flex: 1,

@@ -1,6 +1,7 @@
 import { timerScheduler } from '@breachbell/companion';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { AudioSession } from '../services/audio/AudioSession';
 import { runDetached } from '../utils/logError';
 import { getAlertPlatform } from './alertPlatform';
 import { createAndroidAlarmPlayer } from './androidAlarmPlayer';
@@ -12,7 +13,8 @@ import { appLifecycle } from './appLifecycle';
 import { createCameraPermission } from './cameraPermission';
 import { createCompanionSocket } from './companionSocket';
 import { imageCache } from './imageCache';
-import { createIosAlarmPlayer } from './iosAlarmPlayer';
+import { createIosAudioOutput } from './iosAudioOutput';
+import { excludeRecordsFromBackup } from './iosBackup';
 import { createIosNotifier } from './iosNotifier';
 import { LoginView } from './LoginView';
 import { createNetworkMonitor } from './networkMonitor';
@@ -32,6 +34,7 @@ function createAndroidServices() {
     alarmPlayer: createAndroidAlarmPlayer(platform, scheduler, () =>
       runDetached('stopLoopingSounds', notifier.stopLoopingSounds()),
     ),
+    ambientPlayer: null,
     backgroundService: createAndroidBackgroundService(platform),
     notificationListener: createAndroidNotificationListener(),
     TimePicker: AndroidTimePicker,
@@ -39,10 +42,13 @@ function createAndroidServices() {
 }
 
 function createIosServices() {
+  runDetached('excludeRecordsFromBackup', excludeRecordsFromBackup());
+  const audioSession = new AudioSession(createIosAudioOutput(), timerScheduler);
   return {
     scheduler: timerScheduler,
     notifier: createIosNotifier(),
-    alarmPlayer: createIosAlarmPlayer(timerScheduler),
+    alarmPlayer: audioSession,
+    ambientPlayer: audioSession,
     backgroundService: null,
     notificationListener: null,
     TimePicker: IosTimePicker,

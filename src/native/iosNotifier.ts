@@ -15,11 +15,11 @@ function getSoundOptions(style: NotificationStyle): NotificationIOS {
   if (style.soundId === null) {
     return {};
   }
-  // The alarm player sounds in the foreground. This sound covers the seconds
-  // between leaving the foreground and suspension.
+  // In the background it always sounds: iOS may suspend the app before the
+  // alarm player has reported a failure.
   return {
     sound: `${style.soundId}.wav`,
-    foregroundPresentationOptions: { sound: false },
+    foregroundPresentationOptions: { sound: style.playsOwnSound ?? false },
   };
 }
 
@@ -51,6 +51,11 @@ export function createIosNotifier(): Notifier {
       ios: {
         categoryId: await registerCategory(notification),
         threadId: target.type === 'raid' ? target.raidId : target.type,
+        // A Focus, such as Sleep, holds back the other levels.
+        interruptionLevel:
+          style.type === 'alarm' || target.type === 'keepAwake'
+            ? 'timeSensitive'
+            : 'active',
         ...getSoundOptions(style),
       },
     };

@@ -21,6 +21,11 @@ export function openTarget(
     case 'notificationListener':
     case 'testAlert':
       return navigation.navigate('Tabs', { screen: 'Alerts' }, { pop: true });
+    case 'keepAwake':
+      // It must not cover a raid that is ringing.
+      return navigation.getCurrentRoute()?.name === 'Raid'
+        ? undefined
+        : navigation.navigate('KeepAwake', undefined, { pop: true });
     case 'account':
       return navigation.navigate('Tabs', { screen: 'Account' }, { pop: true });
   }

@@ -22,6 +22,8 @@ import { RejectionMonitor } from './connections/RejectionMonitor';
 import { DeviceMonitor } from './devices/DeviceMonitor';
 import { DeviceStore } from './devices/DeviceStore';
 import { SwitchStore } from './devices/SwitchStore';
+import { KeepAwakeStore } from './keepAwake/KeepAwakeStore';
+import { SuspensionMonitor } from './keepAwake/SuspensionMonitor';
 import { MapStore } from './map/MapStore';
 import { MarkerStore } from './map/MarkerStore';
 import { TeamStore } from './map/TeamStore';
@@ -88,9 +90,11 @@ export class AccountStores {
   readonly eventReporter: EventReporter;
   readonly alarmProcessor: AlarmProcessor;
   readonly deviceMonitor: DeviceMonitor;
+  readonly keepAwake: KeepAwakeStore;
   readonly backendChannel: BackendPushChannel;
   /** `null` without a game sign-in. */
   readonly companionChannel: CompanionPushChannel | null;
+  private readonly suspensionMonitor: SuspensionMonitor;
   private readonly outageMonitor: OutageMonitor;
   private readonly rejectionMonitor: RejectionMonitor;
   private readonly messageReceiver: MessageReceiver;
@@ -254,6 +258,12 @@ export class AccountStores {
       alerts: this.alerts,
       pairings: this.pairings,
     });
+    this.keepAwake = new KeepAwakeStore({ services, storage });
+    this.suspensionMonitor = new SuspensionMonitor({
+      services,
+      phone,
+      keepAwake: this.keepAwake,
+    });
     this.backendChannel = new BackendPushChannel({
       api,
       backend,
@@ -305,6 +315,8 @@ export class AccountStores {
       this.maps.start(),
       this.deviceMonitor.start(),
       this.outageMonitor.start(),
+      this.keepAwake.start(),
+      this.suspensionMonitor.start(),
       this.rejectionMonitor.start(),
     ];
     this.companion.scheduleReminders();

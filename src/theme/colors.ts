@@ -65,10 +65,12 @@ export const RAID_GRADIENT = ['#A31D14', '#4A0F0B', '#200A08'] as const;
 export const KEEP_AWAKE_COLORS: Palette = {
   ...DARK_COLORS,
   background: '#000000',
-  surfaceRaised: '#0D0B0A',
-  textPrimary: '#9A7B5C',
-  textSecondary: '#847669',
-  success: '#5E8A6F',
+  surface: '#12100E',
+  surfaceRaised: '#1E1A17',
+  border: '#211D19',
+  textPrimary: '#A38361',
+  textSecondary: '#8E7E6C',
+  success: '#5E9A78',
   warning: '#B08B35',
 };
 

@@ -6,7 +6,7 @@ import type { SoundId } from './sound';
 export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('raid'), raidId: z.string() }),
   z.object({ type: z.literal('server'), serverId: z.string() }),
-  z.object({ type: z.enum(['servers', 'account', 'testAlert']) }),
+  z.object({ type: z.enum(['servers', 'account', 'testAlert', 'keepAwake']) }),
   z.object({ type: z.literal('notificationListener') }),
 ]);
 
@@ -35,7 +35,12 @@ export type NotificationActionId = z.infer<typeof notificationActionIdSchema>;
 
 export type NotificationStyle =
   /** Accompanies the `AlarmPlayer`, which plays `soundId` and vibrates. */
-  | { type: 'alarm'; soundId: SoundId | null }
+  | {
+      type: 'alarm';
+      soundId: SoundId | null;
+      /** The player failed, so the notification plays `soundId` itself. */
+      playsOwnSound?: boolean;
+    }
   /** Uses the system's notification sound and vibration, once. */
   | { type: 'standard'; sound: boolean; vibration: boolean };
 

@@ -1,7 +1,11 @@
 // Import this module first. It mocks every library that needs a phone, in the
 // state of a fresh installation.
 jest.mock('@bacons/text-decoder/install', () => ({}));
-jest.mock('@dr.pogodin/react-native-fs', () => ({ exists: async () => false }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  LibraryDirectoryPath: '/Library',
+  exists: async () => false,
+  mkdir: jest.fn(async () => {}),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
@@ -26,5 +30,12 @@ jest.mock('react-native-notify-kit', () =>
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
-jest.mock('react-native-sound', () => ({}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+require('react-native').NativeModules.AudioPlatform = {
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  playLoop: jest.fn(async () => {}),
+  stopLoop: jest.fn(),
+  getStatus: jest.fn(async () => ({ volume: 0.5, hasExternalOutput: false })),
+};

@@ -8,16 +8,16 @@ async function openAlerts(phone) {
   return renderApp(await createSignedInApp({ phone }), 'Alerts');
 }
 
-it('tells an iPhone user that the app must stay open', async () => {
+it('tells an iPhone user to start Bedside mode', async () => {
   await openAlerts({ isIphone: true });
 
-  expect(screen.getByText('Keep Breachbell open')).toBeVisible();
+  expect(screen.getByText('Start Bedside mode')).toBeVisible();
 });
 
-it('does not tell an Android user to keep the app open', async () => {
+it('does not tell an Android user to start Bedside mode', async () => {
   await openAlerts({ isIphone: false });
 
-  expect(screen.queryByText('Keep Breachbell open')).toBeNull();
+  expect(screen.queryByText('Start Bedside mode')).toBeNull();
 });
 
 it('turns the light back off when the camera permission is refused', async () => {

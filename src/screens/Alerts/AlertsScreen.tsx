@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { Badge } from '../../components/Badge';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { TabHeader } from '../../components/Header';
 import { IconTile } from '../../components/IconTile';
+import { KeepAwakeCard } from '../../components/KeepAwakeCard';
 import { LinkRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { useReadiness } from '../../hooks/useReadiness';
@@ -30,14 +30,7 @@ export const AlertsScreen = observer(function AlertsScreen() {
         />
       }
     >
-      {!phone.canAlertInBackground && (
-        <Banner
-          tone="warning"
-          icon="phone-portrait-outline"
-          title="Keep Breachbell open"
-          message="An iPhone only rings while this app is on screen. Overnight, use Bedside mode on a charger."
-        />
-      )}
+      <KeepAwakeCard />
       <EffectSettings />
       <QuietHoursSettings />
       <ListCard>
@@ -51,12 +44,14 @@ export const AlertsScreen = observer(function AlertsScreen() {
           }
           onPress={() => navigation.navigate('Readiness')}
         />
-        <LinkRow
-          leading={<IconTile icon="bed-outline" />}
-          title="Bedside mode"
-          subtitle="A dim clock that stays on all night"
-          onPress={() => navigation.navigate('KeepAwake')}
-        />
+        {phone.canAlertInBackground && (
+          <LinkRow
+            leading={<IconTile icon="bed-outline" />}
+            title="Bedside mode"
+            subtitle="A dim clock that stays on all night"
+            onPress={() => navigation.navigate('KeepAwake')}
+          />
+        )}
         <LinkRow
           leading={<IconTile icon="link-outline" />}
           title="Alert link"

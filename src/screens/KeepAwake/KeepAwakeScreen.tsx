@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -13,23 +13,41 @@ import { SPACING, ThemeContext, THEMES } from '../../theme';
 import { SECOND_MS } from '../../utils/durations';
 import { formatTimeOfDay } from '../../utils/formatTime';
 import { STATUS_APPEARANCES } from '../Readiness/statusAppearances';
+import { AmbientSoundControls } from './components/AmbientSoundControls';
 import type { ScreenProps } from '../../navigation/routes';
+import type { PhoneStore } from '../../stores/session/PhoneStore';
+
+function getInstruction(phone: PhoneStore): string {
+  if (phone.canAlertInBackground) {
+    return 'Leave your phone on its charger. Raids also ring when it is locked.';
+  }
+  return phone.ambientStatus === 'playing'
+    ? 'You can lock your phone. Breachbell listens for as long as the sleep sound plays.'
+    : 'Leave your phone on its charger with this screen open. To lock it, play a sleep sound.';
+}
 
 export const KeepAwakeScreen = observer(function KeepAwakeScreen({
   navigation,
 }: ScreenProps<'KeepAwake'>) {
-  const { system } = useStores().services;
+  const { keepAwake, phone } = useStores();
   const clock = useClock(SECOND_MS);
-  const { readinessStatus, worstCheck } = useReadiness();
-  // This screen keeps the app in the foreground.
-  const status =
-    readinessStatus === 'foregroundOnly' ? 'passed' : readinessStatus;
+  const { readinessStatus: status, worstCheck } = useReadiness();
   const color = status === 'passed' ? 'success' : 'warning';
 
-  useEffect(() => {
-    system.setKeepAwake(true);
-    return () => system.setKeepAwake(false);
-  }, [system]);
+  useLayoutEffect(() => {
+    keepAwake.setActive(true);
+    // On an iPhone, only the Exit button ends it: alarms depend on it there.
+    return () => {
+      if (phone.canAlertInBackground) {
+        keepAwake.setActive(false);
+      }
+    };
+  }, [keepAwake, phone]);
+
+  function exitScreen(): void {
+    keepAwake.setActive(false);
+    navigation.goBack();
+  }
 
   return (
     <ThemeContext value={THEMES.keepAwake}>
@@ -56,14 +74,15 @@ export const KeepAwakeScreen = observer(function KeepAwakeScreen({
                 {worstCheck?.detail}
               </Typography>
             )}
+            <Typography variant="caption" color="textSecondary" align="center">
+              {getInstruction(phone)}
+            </Typography>
           </View>
-          <Typography variant="caption" color="textSecondary" align="center">
-            Leave your phone on its charger with this screen open.
-          </Typography>
+          {!phone.canAlertInBackground && <AmbientSoundControls />}
           <Button
             label="Exit Bedside mode"
             variant="secondary"
-            onPress={navigation.goBack}
+            onPress={exitScreen}
           />
         </ScrollContent>
       </Screen>
@@ -77,6 +96,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xl,
   },
   time: { fontSize: 64, lineHeight: 88 },
 });

@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -25,14 +24,8 @@ function RecoveryLayout({ children }: PropsWithChildren) {
 export const RenderErrorScreen = observer(function RenderErrorScreen({
   resetErrorBoundary,
 }: FallbackProps) {
-  const { account, phone, services } = useAppStore();
+  const { account } = useAppStore();
   const alerts = account?.alerts;
-
-  // This screen may have replaced Bedside mode, which an iPhone needs to alert.
-  useEffect(() => {
-    services.system.setKeepAwake(!phone.canAlertInBackground);
-    return () => services.system.setKeepAwake(false);
-  }, [services, phone]);
   return (
     <RecoveryLayout>
       <EmptyState

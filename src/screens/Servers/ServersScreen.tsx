@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useDeferredValue } from 'react';
 import { TabHeader } from '../../components/Header';
+import { KeepAwakeCard } from '../../components/KeepAwakeCard';
 import { PairingCheckButton } from '../../components/PairingCheckButton';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -31,6 +32,7 @@ export const ServersScreen = observer(function ServersScreen() {
     <ScrollScreen header={<TabHeader title="Servers" />}>
       <StatusBanners />
       {!isAwaitingFirstPairing && <ReadinessCard />}
+      <KeepAwakeCard />
       {hasServers && (
         <Section title="Paired servers">
           {servers.pairedServers.slice(0, cardCount).map((server) => (

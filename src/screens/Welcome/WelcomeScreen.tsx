@@ -17,10 +17,16 @@ const FEATURES = [
   { icon: 'lock-closed-outline', text: 'Your login never touches our servers' },
 ] as const;
 
+const IPHONE_FEATURES = [
+  ...FEATURES,
+  { icon: 'bed-outline', text: 'On an iPhone, start Bedside mode each night' },
+] as const;
+
 export const WelcomeScreen = observer(function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>) {
-  const { session } = useAppStore();
+  const { session, phone } = useAppStore();
+  const features = phone.canAlertInBackground ? FEATURES : IPHONE_FEATURES;
   const insets = useSafeAreaInsets();
   return (
     <ThemeContext value={THEMES.dark}>
@@ -35,7 +41,7 @@ export const WelcomeScreen = observer(function WelcomeScreen({
               {'Sleep through the night.\nWake up for the raid.'}
             </Typography>
             <View style={styles.features}>
-              {FEATURES.map(({ icon, text }) => (
+              {features.map(({ icon, text }) => (
                 <View key={icon} style={styles.feature}>
                   <Icon name={icon} color="accentText" />
                   <Typography color="textSecondary" style={styles.featureText}>

@@ -4,6 +4,7 @@ import type {
   CameraPermission,
   Torch,
 } from './alerting';
+import type { AmbientPlayer } from './audio';
 import type { NotificationListener } from './NotificationListener';
 import type { Notifier } from './Notifier';
 import type { ImageCache, KeyValueStorage, SecureStorage } from './storage';
@@ -52,6 +53,8 @@ export interface AppServices {
   imageCache: ImageCache;
   notifier: Notifier;
   alarmPlayer: AlarmPlayer;
+  /** `null` on Android, which needs no sleep sound to keep running. */
+  ambientPlayer: AmbientPlayer | null;
   torch: Torch;
   cameraPermission: CameraPermission;
   /** `null` on iOS, which suspends the app in the background. */

@@ -1,5 +1,8 @@
 import type { SoundId } from '../../types/sound';
 
+/** Exceeds the length of an alarm sound, so that notifications do not overlap. */
+export const SOUND_FAILURE_INTERVAL_MS = 5_000;
+
 export interface AlarmPlayback {
   /** `null` plays no sound. */
   soundId: SoundId | null;
@@ -10,8 +13,11 @@ export interface AlarmPlayback {
 
 /** Loops a sound and a vibration, also while the phone is in silent mode. */
 export interface AlarmPlayer {
-  /** Replaces the current playback, if any. */
-  startAlarm(playback: AlarmPlayback): void;
+  /**
+   * Replaces the current playback, if any. While the sound cannot play, the
+   * player retries and calls `onSoundFailure` every `SOUND_FAILURE_INTERVAL_MS`.
+   */
+  startAlarm(playback: AlarmPlayback, onSoundFailure?: () => void): void;
   stopAlarm(): void;
   /** Returns the playback volume from 0 to 1, or `null` if it is unknown. */
   getVolume(): Promise<number | null>;

@@ -57,7 +57,7 @@ export class OutageMonitor {
     const disposeReaction = reaction(
       () => ({
         serverIds: this.getRetryingServerIds(),
-        isSuspended: !phone.isForeground && !phone.canAlertInBackground,
+        isSuspended: phone.isSuspended,
       }),
       ({ serverIds, isSuspended }) => {
         this.endOutagesExcept(serverIds);

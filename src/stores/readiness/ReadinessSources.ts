@@ -4,6 +4,7 @@ import type { CompanionPushChannel } from '../../services/push/CompanionPushChan
 import type { AlertSettingsStore } from '../alarms/AlertSettingsStore';
 import type { ConnectionStore } from '../connections/ConnectionStore';
 import type { DeviceStore } from '../devices/DeviceStore';
+import type { KeepAwakeStore } from '../keepAwake/KeepAwakeStore';
 import type { ServerStore } from '../servers/ServerStore';
 import type { CompanionStore } from '../session/CompanionStore';
 import type { PhoneStore } from '../session/PhoneStore';
@@ -22,4 +23,5 @@ export interface ReadinessSources {
   connections: ConnectionStore;
   squad: SquadStore;
   alertSettings: AlertSettingsStore;
+  keepAwake: KeepAwakeStore;
 }

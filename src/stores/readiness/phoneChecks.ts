@@ -1,9 +1,8 @@
 import { formatMinuteOfDay } from '../../utils/formatTime';
+import { checkAudioOutput, checkKeepAwake } from './iphoneChecks';
 import type { ReadinessCheck } from './ReadinessCheck';
 import type { ReadinessSources } from './ReadinessSources';
 import type { Clock } from '../../utils/formatTime';
-
-const MIN_ALARM_VOLUME = 0.25;
 
 function checkNotifications({ phone }: ReadinessSources): ReadinessCheck {
   if (phone.notificationPermission === null) {
@@ -63,7 +62,7 @@ function checkSound({
     };
   }
   const title = `Alarm volume is ${Math.round(alarmVolume * 100)}%`;
-  if (alarmVolume >= MIN_ALARM_VOLUME) {
+  if (!phone.isVolumeLow) {
     return { status: 'passed', title, detail: 'Rings even on silent' };
   }
   return {
@@ -107,15 +106,6 @@ function checkQuietHours(
 
 function checkBackground({ phone }: ReadinessSources): ReadinessCheck {
   const diagnostics = phone.backgroundDiagnostics;
-  if (!phone.canAlertInBackground) {
-    return {
-      status: 'foregroundOnly',
-      code: 'foregroundOnly',
-      title: 'Breachbell must stay open',
-      detail: 'An iPhone only rings while Breachbell is on screen.',
-      fix: { type: 'openKeepAwake', label: 'Start Bedside mode' },
-    };
-  }
   if (!diagnostics) {
     return {
       status: 'pending',
@@ -207,7 +197,10 @@ export function getPhoneChecks(
     checkNotifications(stores),
     checkSound(stores),
     ...checkQuietHours(stores, clock),
-    checkBackground(stores),
+    ...checkAudioOutput(stores),
+    stores.phone.canAlertInBackground
+      ? checkBackground(stores)
+      : checkKeepAwake(stores),
     checkBackend(stores),
   ];
 }

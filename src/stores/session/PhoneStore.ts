@@ -1,8 +1,11 @@
-import { makeAutoObservable, runInAction } from 'mobx';
+import { makeAutoObservable, reaction, runInAction } from 'mobx';
 import { runDetached } from '../../utils/logError';
 import type { BackgroundDiagnostics } from '../../services/platform/alerting';
 import type { AppServices } from '../../services/platform/AppServices';
+import type { LoopStatus } from '../../services/platform/audio';
 import type { NotificationPermission } from '../../services/platform/Notifier';
+
+const LOW_VOLUME_THRESHOLD = 0.25;
 
 /** The state of the phone. `null` means that a value has not been checked. */
 export class PhoneStore {
@@ -12,6 +15,8 @@ export class PhoneStore {
   connectivityVersion = 0;
   notificationPermission: NotificationPermission | null = null;
   alarmVolume: number | null = null;
+  /** An iPhone plays through headphones or another device, not its speaker. */
+  hasExternalOutput = false;
   backgroundDiagnostics: BackgroundDiagnostics | null = null;
   private hasInitialNetworkState = false;
 
@@ -24,10 +29,32 @@ export class PhoneStore {
     const { networkMonitor, appLifecycle } = this.services;
     networkMonitor.onChange((value) => this.setHasNetwork(value));
     appLifecycle.onChange((value) => this.setIsForeground(value));
+    reaction(
+      () => this.isSuspended,
+      (isSuspended) => isSuspended || this.invalidateSockets(),
+    );
   }
 
+  /** Whether alarms arrive in the background without Bedside mode. */
   get canAlertInBackground(): boolean {
     return this.services.backgroundService !== null;
+  }
+
+  get ambientStatus(): LoopStatus {
+    return this.services.ambientPlayer?.ambientStatus ?? 'stopped';
+  }
+
+  /** iOS stops the app's timers and sockets, now or within seconds. */
+  get isSuspended(): boolean {
+    return (
+      !this.isForeground &&
+      !this.canAlertInBackground &&
+      this.ambientStatus !== 'playing'
+    );
+  }
+
+  get isVolumeLow(): boolean {
+    return this.alarmVolume !== null && this.alarmVolume < LOW_VOLUME_THRESHOLD;
   }
 
   get areNotificationsOff(): boolean {
@@ -55,15 +82,19 @@ export class PhoneStore {
   }
 
   private async readStatus(): Promise<void> {
-    const { notifier, alarmPlayer, backgroundService } = this.services;
-    const [permission, alarmVolume, diagnostics] = await Promise.all([
-      notifier.getPermission(),
-      alarmPlayer.getVolume(),
-      backgroundService?.getDiagnostics() ?? null,
-    ]);
+    const { notifier, alarmPlayer, ambientPlayer, backgroundService } =
+      this.services;
+    const [permission, alarmVolume, hasExternalOutput, diagnostics] =
+      await Promise.all([
+        notifier.getPermission(),
+        alarmPlayer.getVolume(),
+        ambientPlayer?.hasExternalOutput() ?? false,
+        backgroundService?.getDiagnostics() ?? null,
+      ]);
     runInAction(() => {
       this.notificationPermission = permission;
       this.alarmVolume = alarmVolume;
+      this.hasExternalOutput = hasExternalOutput;
       this.backgroundDiagnostics = diagnostics;
     });
   }
@@ -71,7 +102,7 @@ export class PhoneStore {
   private setHasNetwork(hasNetwork: boolean): void {
     this.hasNetwork = hasNetwork;
     if (this.hasInitialNetworkState || !hasNetwork) {
-      this.connectivityVersion += 1;
+      this.invalidateSockets();
     }
     this.hasInitialNetworkState = true;
   }
@@ -82,8 +113,9 @@ export class PhoneStore {
     if (isResuming) {
       this.refreshStatus();
     }
-    if (isResuming && !this.canAlertInBackground) {
-      this.connectivityVersion += 1;
-    }
+  }
+
+  private invalidateSockets(): void {
+    this.connectivityVersion += 1;
   }
 }
