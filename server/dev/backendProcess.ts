@@ -13,6 +13,8 @@ const NODE_FLAGS = ['--heap-growing-percent=50'];
 export interface ServerProcess {
   url: string;
   pid: number;
+  /** The JSON lines that follow `Listening`. */
+  log: Readable;
   /** Sends `signal`, and returns the exit code. */
   stop(signal: NodeJS.Signals): Promise<number | null>;
 }
@@ -40,7 +42,7 @@ export async function spawnServer(
   });
   const killChild = () => child.kill('SIGKILL');
   process.once('exit', killChild);
-  const exit = once(child, 'exit').finally(() =>
+  const exit = once(child, 'close').finally(() =>
     process.off('exit', killChild),
   );
   const { pid, port } = await readListeningEntry(child.stdout);
@@ -48,6 +50,7 @@ export async function spawnServer(
   return {
     url: `http://127.0.0.1:${port}`,
     pid,
+    log: child.stdout,
     async stop(signal) {
       child.kill(signal);
       await exit;

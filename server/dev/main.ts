@@ -15,7 +15,7 @@ try {
     isAddressAllowed: isLoopbackAddress,
     middleware: [allowBrowserPreview],
   });
-  stopOnSignal(backend.stop, logger);
+  stopOnSignal(backend, config, logger);
 } catch (error) {
   exitWithError(error);
 }

@@ -36,8 +36,10 @@ interface BackendOptions {
   scheduler?: Scheduler;
 }
 
-interface Backend {
+export interface Backend {
   port: number;
+  /** Counts the alarms and pairings that exist only in memory. */
+  countUnsavedEvents(): number;
   stop(): Promise<void>;
 }
 
@@ -99,5 +101,9 @@ export async function startBackend({
     await db.$client.end();
   }
 
-  return { port, stop };
+  return {
+    port,
+    stop,
+    countUnsavedEvents: () => services.eventWriter.countUnsavedEvents(),
+  };
 }

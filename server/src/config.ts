@@ -24,6 +24,7 @@ const configSchema = z.object({
     .default('info'),
   MAX_NEW_ACCOUNTS_PER_HOUR: createIntegerSchema(1, 1_000_000).default(100),
   LEASE_DURATION_MS: createIntegerSchema(1_000, 300_000).default(15_000),
+  SHUTDOWN_TIMEOUT_MS: createIntegerSchema(100, 3_600_000).default(10_000),
   PING_INTERVAL_MS: createIntegerSchema(100, 300_000).default(45_000),
   PING_TIMEOUT_MS: createIntegerSchema(100, 300_000).default(20_000),
 });

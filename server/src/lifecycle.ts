@@ -1,6 +1,6 @@
+import type { Backend } from './backend';
+import type { Config } from './config';
 import type { Logger } from 'pino';
-
-const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 /** Reports the failure of an entry point as one line, and exits. */
 export function exitWithError(error: unknown): never {
@@ -9,10 +9,22 @@ export function exitWithError(error: unknown): never {
 }
 
 export function stopOnSignal(
-  stopBackend: () => Promise<void>,
+  backend: Backend,
+  { SHUTDOWN_TIMEOUT_MS }: Config,
   logger: Logger,
 ): void {
   let isStopping = false;
+
+  function abortShutdown(error: unknown): void {
+    const unsavedEventCount = backend.countUnsavedEvents();
+    if (unsavedEventCount > 0) {
+      logger.error(
+        { unsavedEventCount },
+        'Exiting with alarms that are not stored',
+      );
+    }
+    exitWithError(error);
+  }
 
   function handleSignal(signal: NodeJS.Signals): void {
     // Ctrl-C arrives twice: from the terminal, and forwarded by npm.
@@ -22,10 +34,10 @@ export function stopOnSignal(
     isStopping = true;
     logger.info({ signal }, 'Stopping');
     setTimeout(
-      () => exitWithError(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`),
+      () => abortShutdown(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`),
       SHUTDOWN_TIMEOUT_MS,
     );
-    stopBackend().then(() => process.exit(0), exitWithError);
+    backend.stop().then(() => process.exit(0), abortShutdown);
   }
 
   process.on('SIGINT', handleSignal);

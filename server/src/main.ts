@@ -12,7 +12,7 @@ try {
     logger,
     isAddressAllowed: isPublicAddress,
   });
-  stopOnSignal(backend.stop, logger);
+  stopOnSignal(backend, config, logger);
 } catch (error) {
   exitWithError(error);
 }

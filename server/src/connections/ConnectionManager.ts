@@ -62,8 +62,8 @@ export class ConnectionManager {
     }
   }
 
-  reconcileAll(): Promise<void> {
-    return this.reconcileQueue.addItem(ALL_ACCOUNTS);
+  async reconcileAll(): Promise<void> {
+    await this.reconcileQueue.addItem(ALL_ACCOUNTS);
   }
 
   /** Makes every process read the account's `connections` rows again. */

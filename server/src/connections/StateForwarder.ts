@@ -103,7 +103,7 @@ export class StateForwarder {
   /** Withholds a device's state until `alarmDelivery`, which is more urgent. */
   async deferDevice(
     entityId: string,
-    alarmDelivery: Promise<void>,
+    alarmDelivery: Promise<unknown>,
   ): Promise<void> {
     this.deferredEntityIds.add(entityId);
     await alarmDelivery;

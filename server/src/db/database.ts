@@ -11,6 +11,8 @@ const QUERY_TIMEOUT_MS = 10_000;
 // Connection exception, insufficient resources and operator intervention.
 const OUTAGE_SQLSTATE = /^(08|53|57)/;
 
+class DatabaseConnectionError extends Error {}
+
 /** A database or a transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 export type Database = Queryable & { $client: pg.Pool };
@@ -52,7 +54,11 @@ export async function runTransaction<Result>(
   db: Database,
   runQueries: (transaction: Queryable) => Promise<Result>,
 ): Promise<Result> {
-  const client = await db.$client.connect();
+  const client = await db.$client.connect().catch((cause) => {
+    throw new DatabaseConnectionError('Cannot connect to the database', {
+      cause,
+    });
+  });
   try {
     const result = await createDatabase(client).transaction(runQueries);
     client.release();
@@ -66,7 +72,7 @@ export async function runTransaction<Result>(
 
 export function isDatabaseOutage(error: unknown): boolean {
   if (!(error instanceof DrizzleQueryError)) {
-    return false;
+    return error instanceof DatabaseConnectionError;
   }
   // A DatabaseError is the server's answer; any other cause is a network error.
   return (

@@ -35,8 +35,11 @@ export class EventWriter {
     );
   }
 
-  /** Resolves when `event` is stored, which can be after a database outage. */
-  writeEvent(event: StoredEvent): Promise<void> {
+  /**
+   * Resolves to true when `event` is stored, which can be after a database
+   * outage, or to false if the queue is full.
+   */
+  writeEvent(event: StoredEvent): Promise<boolean> {
     return this.queue.addItem(event);
   }
 
@@ -53,8 +56,12 @@ export class EventWriter {
     );
   }
 
-  flushWrites(): Promise<void> {
-    return this.queue.addItem(null);
+  countUnsavedEvents(): number {
+    return this.queue.listItems().filter((item) => item !== null).length;
+  }
+
+  async flushWrites(): Promise<void> {
+    await this.queue.addItem(null);
   }
 
   async close(): Promise<void> {

@@ -13,7 +13,7 @@ function convertBodyError({ status, message }: HTTPException): ApiError {
   return status === HTTP_STATUS_BY_ERROR_CODE.unsupportedMediaType
     ? new ApiError(
         'unsupportedMediaType',
-        'Content-Type: must be application/json, or form data for the webhook',
+        'Content-Type: must be application/json',
         { field: 'Content-Type' },
       )
     : createFieldError('body', message);

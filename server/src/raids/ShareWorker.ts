@@ -67,8 +67,8 @@ export class ShareWorker {
     );
   }
 
-  processOutbox(): Promise<void> {
-    return this.runQueue.addItem();
+  async processOutbox(): Promise<void> {
+    await this.runQueue.addItem();
   }
 
   waitUntilIdle(): Promise<void> {

@@ -10,7 +10,10 @@ const RETRY_DELAY_MS = 1_000;
  * batch form the next one. A failed batch is retried until it succeeds.
  */
 export class BatchQueue<Item> {
-  private readonly entries: { item: Item; resolve: () => void }[] = [];
+  private readonly entries: {
+    item: Item;
+    resolve: (isProcessed: boolean) => void;
+  }[] = [];
   private processing: Promise<void> | null = null;
 
   constructor(
@@ -19,16 +22,20 @@ export class BatchQueue<Item> {
     private readonly processBatch: (items: Item[]) => Promise<void>,
   ) {}
 
-  /** Resolves when `item` has been processed, or dropped by a full queue. */
-  addItem(item: Item): Promise<void> {
+  /** Resolves to true when `item` is processed, or false if the queue is full. */
+  addItem(item: Item): Promise<boolean> {
     if (this.entries.length >= MAX_QUEUE_LENGTH) {
       this.logger.error({ queue: this.name }, 'Queue is full; item dropped');
-      return Promise.resolve();
+      return Promise.resolve(false);
     }
     return new Promise((resolve) => {
       this.entries.push({ item, resolve });
       this.processing ??= this.processEntries();
     });
+  }
+
+  listItems(): Item[] {
+    return this.entries.map(({ item }) => item);
   }
 
   async waitUntilEmpty(): Promise<void> {
@@ -43,7 +50,7 @@ export class BatchQueue<Item> {
       try {
         await this.processBatch(batch.map(({ item }) => item));
         this.entries.splice(0, batch.length);
-        batch.forEach(({ resolve }) => resolve());
+        batch.forEach(({ resolve }) => resolve(true));
       } catch (error) {
         this.logger.error(
           { error, queue: this.name },

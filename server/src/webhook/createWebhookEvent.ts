@@ -5,6 +5,7 @@ import {
 } from '@breachbell/companion';
 import { createFieldError } from '../errors';
 import { createStoredAlarm, type StoredEvent } from '../events/storedEvent';
+import { composeAlarmText } from './composeAlarmText';
 import type { WebhookMessage } from './schemas';
 
 const BODY_REQUIREMENTS = {
@@ -28,12 +29,16 @@ function getBodyText(body: WebhookMessage['body']): string | undefined {
 function convertToNotification(
   webhookMessage: WebhookMessage,
 ): GameNotification {
-  const { channelId, title, message, serverName, body } = webhookMessage;
+  const { channelId, serverName, body } = webhookMessage;
+  const { title, message } = composeAlarmText(webhookMessage);
   if (channelId) {
     return { channelId, title, message, body: getBodyText(body) };
   }
-  if (!title?.trim()) {
-    throw createFieldError('title', 'is required');
+  if (!title) {
+    throw createFieldError(
+      'title',
+      'is required unless message, content, text, body or embeds has text',
+    );
   }
   return {
     channelId: 'alarm',

@@ -38,16 +38,18 @@ export const postWebhook = createRoute({
   operationId: 'postWebhook',
   method: 'post',
   path: '/push/{routeToken}',
-  description: 'The webhook, which the app calls the alert link.',
+  description:
+    'The webhook, which the app calls the alert link. Field names match in any letter case, and can also be query parameters. Any other method gets 405.',
   security: [],
   request: {
-    params: z.object({ routeToken: z.string().trim() }),
+    params: z.object({ routeToken: z.string() }),
     body: {
       required: true,
       content: {
         'application/json': { schema: webhookMessageSchema },
         'application/x-www-form-urlencoded': { schema: webhookMessageSchema },
         'multipart/form-data': { schema: webhookMessageSchema },
+        'text/plain': { schema: z.string() },
       },
     },
   },

@@ -5,25 +5,47 @@ const textSchema = z
   .union([z.string(), z.number()], 'must be text')
   .transform(String);
 
+const embedSchema = z.object({
+  title: textSchema.nullish(),
+  description: textSchema.nullish(),
+  fields: z
+    .array(
+      z.object({ name: textSchema.nullish(), value: textSchema.nullish() }),
+    )
+    .nullish(),
+  author: z.object({ name: textSchema.nullish() }).nullish(),
+  footer: z.object({ text: textSchema.nullish() }).nullish(),
+});
+
+export type Embed = z.infer<typeof embedSchema>;
+
 export const webhookMessageSchema = z
   .object({
-    title: textSchema.nullish().describe('Required without `channelId`'),
+    title: textSchema.nullish().describe('By default the first line of text'),
     message: textSchema.nullish(),
+    content: textSchema.nullish(),
+    text: textSchema.nullish(),
+    embeds: z.array(embedSchema).optional(),
     serverName: textSchema.nullish(),
     isTest: z
-      .union([z.boolean(), z.stringbool()], 'must be true or false')
-      .optional(),
+      .union(
+        [z.boolean(), textSchema.pipe(z.string().trim()).pipe(z.stringbool())],
+        'must be true or false',
+      )
+      .nullish(),
     channelId: z
       .enum(['alarm', 'pairing'])
       .optional()
       .describe("Selects the game's notification shape"),
     body: z
       .union(
-        [z.string(), z.record(z.string(), z.unknown())],
-        'must be a JSON object or its text',
+        [textSchema, z.record(z.string(), z.unknown())],
+        'must be text or a JSON object',
       )
       .optional()
-      .describe('Required with `channelId`'),
+      .describe(
+        'Text, or with `channelId` the JSON object of the notification',
+      ),
   })
   .meta({ id: 'WebhookMessage' });
 

@@ -1,4 +1,12 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { DEVELOPMENT_DATABASE_URL } from '../../dev/databases';
+import {
+  createDatabase,
+  createPool,
+  isDatabaseOutage,
+  runTransaction,
+} from '../../src/db/database';
+import { createLogger } from '../../src/logger';
 import { AdjustableScheduler } from '../support/AdjustableScheduler';
 import {
   createTestDatabase,
@@ -15,10 +23,10 @@ import { startTcpProxy } from '../support/tcpProxy';
 /**
  * Starts a process that holds a connection and reaches PostgreSQL by a proxy.
  */
-async function startProxiedBackend() {
+async function startProxiedBackend(environment) {
   const database = await createTestDatabase();
   const databaseProxy = await startTcpProxy(database.url);
-  const backend = await startBackendProcess(databaseProxy);
+  const backend = await startBackendProcess(databaseProxy, environment);
   return {
     database,
     databaseProxy,
@@ -105,6 +113,30 @@ describe('while database connections are cut', () => {
     await expect(connectPhone(backend, player)).rejects.toMatchObject({
       data: error,
     });
+  });
+
+  it('a transaction whose connection cannot be opened counts as an outage', async () => {
+    const databaseProxy = await startTcpProxy(DEVELOPMENT_DATABASE_URL);
+    databaseProxy.cutConnections();
+    const pool = createPool(databaseProxy.url, createLogger('silent'), {});
+
+    const transaction = runTransaction(createDatabase(pool), async () => {});
+
+    await expect(transaction).rejects.toSatisfy(isDatabaseOutage);
+  });
+
+  it('SIGTERM logs the number of alarms that it cannot store', async () => {
+    const { databaseProxy, backend, game, phone } = await startProxiedBackend({
+      SHUTDOWN_TIMEOUT_MS: '100',
+    });
+    let log = '';
+    backend.log.on('data', (chunk) => (log += chunk));
+    databaseProxy.cutConnections();
+    triggerAlarm(game);
+    await phone.waitForEvent('alarm');
+
+    expect(await backend.stop('SIGTERM')).toBe(1);
+    expect(log).toContain('"unsavedEventCount":1');
   });
 
   it('GET /health fails until the database is back', async () => {
