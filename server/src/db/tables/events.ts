@@ -18,6 +18,12 @@ export const events = pgTable(
     raidId: uuid().references(() => raids.id, { onDelete: 'set null' }),
     /** The recipient of a squad alarm, who loses it on leaving the squad. */
     memberId: uuid().references(() => squadMembers.id, { onDelete: 'cascade' }),
+    /** The member who shared a squad alarm. It outlasts that membership. */
+    senderId: uuid(),
+    /** For a live alarm, `<serverId>/<entityId>` of its device. */
+    deviceKey: text(),
+    /** For a live alarm, the lease of the process that observed it. */
+    leaseId: uuid(),
     createdAt: epochTime().notNull().default(NOW),
     acknowledgedAt: epochTime(),
   },
@@ -30,7 +36,7 @@ export const events = pgTable(
       .on(table.raidId)
       .where(sql`${table.raidId} is not null`),
     index('events_member_index')
-      .on(table.memberId)
+      .on(table.memberId, table.createdAt)
       .where(sql`${table.memberId} is not null`),
   ],
 );
