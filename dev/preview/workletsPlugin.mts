@@ -6,7 +6,11 @@ export const workletsPlugin = {
   name: 'worklets',
   transform: {
     filter: {
-      id: /\.[jt]sx?$/,
+      id: {
+        include: /\.[jt]sx?$/,
+        // On the web, only the callers of these two need compiled worklets.
+        exclude: /node_modules\/react-native-(reanimated|worklets)\//,
+      },
       code: /'worklet'|react-native-reanimated|react-native-gesture-handler/,
     },
     async handler(code, id) {
