@@ -5,6 +5,7 @@ test.use({
   viewport: { width: 1280, height: 800 },
   isMobile: false,
   hasTouch: false,
+  reusesPages: false,
 });
 
 function getControlPage(app) {
@@ -20,7 +21,7 @@ async function clickCurrentStep(app, name) {
 }
 
 test.beforeEach(async ({ app }) => {
-  await app.signIn();
+  await app.signInThroughLoginPage();
   await clickCurrentStep(app, 'Pair server');
   await app.acceptPairing();
   await clickCurrentStep(app, 'Pair alarm');

@@ -40,7 +40,7 @@ test('a restarted backend resumes its connection and keeps an alarm for the clos
   simulator,
 }) => {
   await app.setUpAlarm(BACKEND_HELD_SERVER);
-  await app.page.goto('about:blank');
+  await app.kill();
   await backend.stop();
   await simulator.expectAlarmSubscribers(BACKEND_HELD_SERVER, 0);
   await backend.start();

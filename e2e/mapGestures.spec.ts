@@ -11,6 +11,7 @@ import {
   addMarker,
   EMPTY_POINT,
   expectStoredMarkers,
+  openMap,
   setUpMap,
   tapMarker,
   waitForCamera,
@@ -77,6 +78,11 @@ for (const [gestureName, performZoom] of [
 }
 
 test('a pan stops at the edge of the image', async ({ app }) => {
+  // With reduced motion, a swipe has no momentum.
+  await app.page.emulateMedia({ reducedMotion: 'no-preference' });
+  await app.launch();
+  await openMap(app, BACKEND_HELD_SERVER);
+
   for (let index = 0; index < 4; index += 1) {
     await performSwipe(app.page, { x: 30, y: 200 }, { x: 330 });
   }

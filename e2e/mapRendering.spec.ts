@@ -67,6 +67,9 @@ async function visitZoomLevels(app, check) {
   }
 }
 
+// An init script would outlast its test.
+test.use({ reusesPages: false });
+
 test.describe(`with ${MARKER_COUNT} markers`, () => {
   test.beforeEach(async ({ app }) => {
     await setUpMap(app, BACKEND_HELD_SERVER);

@@ -5,6 +5,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: '../test-results',
   globalSetup: './support/servePreview.ts',
+  metadata: { previewMode: 'production' },
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
@@ -16,12 +17,17 @@ export default defineConfig({
     colorScheme: 'dark',
     hasTouch: true,
     isMobile: true,
+    reducedMotion: 'reduce',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      // No name resolves, so the browser cannot reach anything but loopback.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+      args: [
+        // No name resolves, so the browser cannot reach anything but loopback.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        // Software compositing is cheaper than an emulated GPU.
+        '--disable-gpu',
+      ],
     },
   },
 });

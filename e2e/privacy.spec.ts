@@ -49,7 +49,7 @@ test('no companion token reaches the backend during sign-in and pairing', async 
   const backendTraffic = await recordTraffic(app.page, backend.url);
   const companionTraffic = await recordTraffic(app.page, simulator.url);
 
-  await app.signIn();
+  await app.signInThroughLoginPage();
   for (const server of [PHONE_HELD_SERVER, BACKEND_HELD_SERVER]) {
     await app.pairServer(server);
     await app.pairDevice(server, server.alarmKey);

@@ -11,7 +11,7 @@ test('a fresh install shows only Welcome with the independence notice', async ({
 });
 
 test('a sign-in leads to Servers with the pairing hint', async ({ app }) => {
-  await app.signIn();
+  await app.signInThroughLoginPage();
 
   await expect(app.getHeading('No servers yet.')).toBeVisible();
   await expect(

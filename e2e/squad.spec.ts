@@ -51,7 +51,7 @@ test("a backend-held alarm alerts the squad while its owner's phone is off", asy
 }) => {
   const { rook, kestrel } = await setUpSquad(installApp, BACKEND_HELD_SERVER);
 
-  await rook.page.close();
+  await rook.kill();
 
   await kestrel.expectLiveAlarmToRing(BACKEND_HELD_SERVER);
   await expect(getMemberRow(kestrel, 'Rook')).toContainText(

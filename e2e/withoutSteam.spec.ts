@@ -30,7 +30,7 @@ test('signing in later keeps the squad, History and alert link', async ({
   await createSquad(app, 'Rook');
   await app.goBack();
 
-  await app.signIn();
+  await app.signInThroughLoginPage();
 
   await expect(app.getText('7656 •••• •••• 0042')).toBeVisible();
   await expect(app.getRow('Squad')).toContainText('Night Watch');

@@ -8,8 +8,9 @@ export const workletsPlugin = {
     filter: {
       id: {
         include: /\.[jt]sx?$/,
-        // On the web, only the callers of these two need compiled worklets.
-        exclude: /node_modules\/react-native-(reanimated|worklets)\//,
+        // On the web, only the hooks of these two libraries need their worklets.
+        exclude:
+          /node_modules\/react-native-(reanimated|worklets)\/(?!.*\/hook\/)/,
       },
       code: /'worklet'|react-native-reanimated|react-native-gesture-handler/,
     },

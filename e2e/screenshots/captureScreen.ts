@@ -1,9 +1,12 @@
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import { findInaccessibleControls, setTextScale } from './layoutChecks';
+import {
+  findInaccessibleControls,
+  setTextScale,
+  waitForStableLayout,
+} from './layoutChecks';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
-const ANIMATION_DURATION_MS = 1_000;
 
 const DEFAULT_VARIANT = {
   name: 'dark',
@@ -26,15 +29,30 @@ const VARIANTS = [
   DEFAULT_VARIANT,
 ];
 
-/** Saves the current screen in every variant, and checks its controls. */
+/** `VARIANTS=dark,small` in the environment selects some of the variants. */
+function selectVariants() {
+  const allNames = VARIANTS.map(({ name }) => name);
+  const names = process.env.VARIANTS?.split(',') ?? allNames;
+  expect(allNames, 'VARIANTS').toEqual(expect.arrayContaining(names));
+  return VARIANTS.filter(({ name }) => names.includes(name));
+}
+
+async function applyVariant(page, session, variant) {
+  const { colorScheme, viewport, insets, textScale } = variant;
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(setTextScale, textScale);
+  await page.evaluate(waitForStableLayout);
+}
+
+/** Saves the current screen in each variant, and checks its controls. */
 export async function captureScreen({ page }, screenName) {
   const session = await page.context().newCDPSession(page);
-  for (const { name, colorScheme, viewport, insets, textScale } of VARIANTS) {
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(setTextScale, textScale);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+  const variants = selectVariants();
+  for (const variant of variants) {
+    const { name } = variant;
+    await applyVariant(page, session, variant);
     await page.screenshot({
       path: join(OUTPUT_DIRECTORY, name, `${screenName}.png`),
     });
@@ -44,5 +62,8 @@ export async function captureScreen({ page }, screenName) {
         `${name}/${screenName}`,
       )
       .toEqual([]);
+  }
+  if (!variants.includes(DEFAULT_VARIANT)) {
+    await applyVariant(page, session, DEFAULT_VARIANT);
   }
 }

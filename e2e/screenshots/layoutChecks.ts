@@ -15,6 +15,31 @@ export function setTextScale(scale) {
   }
 }
 
+/** Resolves when fonts and images have loaded and no element moves any more. */
+export async function waitForStableLayout() {
+  const REQUIRED_FRAME_COUNT = 6;
+  // A spinner never stops.
+  const MAX_FRAME_COUNT = 60;
+  const serializeLayout = () =>
+    [...document.querySelectorAll('div')]
+      .map((element) => JSON.stringify(element.getBoundingClientRect()))
+      .join();
+
+  await document.fonts.ready;
+  await Promise.allSettled([...document.images].map((image) => image.decode()));
+  let previousLayout = null;
+  let stableFrameCount = 0;
+  for (let index = 0; index < MAX_FRAME_COUNT; index += 1) {
+    await new Promise(requestAnimationFrame);
+    const layout = serializeLayout();
+    stableFrameCount = layout === previousLayout ? stableFrameCount + 1 : 0;
+    if (stableFrameCount === REQUIRED_FRAME_COUNT) {
+      return;
+    }
+    previousLayout = layout;
+  }
+}
+
 /** Lists the controls that have no accessible name or are under 44 pt. */
 export function findInaccessibleControls() {
   const controls = document.querySelectorAll(

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { unloadApp } from './PagePool';
 
 /** Operates one app as its player would. */
 export class AppDriver {
@@ -26,8 +27,16 @@ export class AppDriver {
     // A wide window shows the app in a frame.
     const phoneElement = await this.page.$('[title="Phone"]');
     this.frame = (await phoneElement?.contentFrame()) ?? this.page.mainFrame();
+    await this.frame.waitForFunction(
+      () => window.preview?.app.loadStatus === 'loaded',
+    );
     // Tests read notifications from the fake phone, and this one covers buttons.
     await this.page.addStyleTag({ content: '.heads-up { display: none }' });
+  }
+
+  /** Ends the app's process. `launch` starts it again. */
+  async kill() {
+    await unloadApp(this.page);
   }
 
   getText(text, options) {
@@ -100,17 +109,31 @@ export class AppDriver {
     await this.submitLoginPage(`Sign in as ${playerName}`);
   }
 
-  async signIn(playerName = 'Rook') {
+  async signInThroughLoginPage(playerName = 'Rook') {
     await this.pressButton('Sign in');
     await this.completeSteamLogin(playerName);
-    await expect(
-      this.frame.getByRole('tab', { name: 'Servers' }),
-    ).toBeVisible();
+    await this.expectTabBar();
   }
 
+  /** Seeds the signed-in state, without the Sign-in screen. */
+  async signIn(playerName = 'Rook') {
+    await this.completeSignIn(await this.simulator.signIn(playerName));
+  }
+
+  /** Seeds the state after "Continue without Steam". */
   async continueWithoutSteam() {
-    await this.pressButton('Sign in');
-    await this.pressButton('Continue without Steam');
+    await this.completeSignIn(null);
+  }
+
+  async completeSignIn(gameLogin) {
+    await this.frame.evaluate(
+      (login) => window.preview.app.completeSignIn(login),
+      gameLogin,
+    );
+    await this.expectTabBar();
+  }
+
+  async expectTabBar() {
     await expect(
       this.frame.getByRole('tab', { name: 'Servers' }),
     ).toBeVisible();

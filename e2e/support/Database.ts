@@ -12,14 +12,24 @@ export class Database {
     return (await this.pool.query(`table ${tableName}`)).rows;
   }
 
+  async deleteAllRows() {
+    const tableNames = await this.listTableNames();
+    await this.pool.query(`truncate ${tableNames.join()}`);
+  }
+
+  async listTableNames() {
+    return (await this.readTable('pg_tables'))
+      .filter(({ schemaname }) => schemaname === 'public')
+      .map(({ tablename }) => tablename);
+  }
+
   /** Returns the rows of each table that has any, by table name. */
   async readNonEmptyTables() {
     const rowsByTable = {};
-    for (const { schemaname, tablename } of await this.readTable('pg_tables')) {
-      const rows =
-        schemaname === 'public' ? await this.readTable(tablename) : [];
+    for (const tableName of await this.listTableNames()) {
+      const rows = await this.readTable(tableName);
       if (rows.length > 0) {
-        rowsByTable[tablename] = rows;
+        rowsByTable[tableName] = rows;
       }
     }
     return rowsByTable;

@@ -43,6 +43,17 @@ export class Simulator {
     return (await fetch(`${this.url}/control/${path}`)).json();
   }
 
+  /** Returns what the login page would hand to the app. */
+  async signIn(playerName) {
+    const { steamId } = await this.getAccount(playerName);
+    const response = await fetch(`${this.url}/control/account/sign-in`, {
+      method: 'POST',
+      body: JSON.stringify({ steamId }),
+    });
+    const { token } = await response.json();
+    return { platformId: steamId, companionToken: token };
+  }
+
   controlServer(server, action, body) {
     return this.sendControl(`servers/${server.key}/${action}`, body);
   }

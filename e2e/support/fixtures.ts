@@ -8,24 +8,42 @@ import {
 import { AppDriver } from './AppDriver';
 import { Backend } from './Backend';
 import { Database } from './Database';
+import { PagePool } from './PagePool';
 import { Simulator } from './Simulator';
 
-/** react-native-web logs these for properties that libraries pass to it. */
-const LIBRARY_WARNINGS = /props\.pointerEvents is deprecated|"shadow\*" style/;
+/** Libraries cause the first two, and the `reducedMotion` option the third. */
+const LIBRARY_WARNINGS =
+  /props\.pointerEvents is deprecated|"shadow\*" style|Reduced motion setting is enabled/;
 
 export { expect };
 
 /**
- * Gives each test its own database, backend and simulator. The last two run in
- * the worker's process, so that their modules are loaded only once.
+ * Gives each test an empty database, a backend and a simulator. The last two run
+ * in the worker's process, so that their modules are loaded only once.
  */
 export const test = base.extend({
-  database: async ({}, provide) => {
-    const { url, drop } = await createTemporaryDatabase();
-    const database = new Database(url);
-    await provide(database);
-    await database.close();
-    await drop();
+  /** Set it to `false` where a test changes what `PagePool` does not reset. */
+  reusesPages: [true, { option: true }],
+
+  pagePool: [
+    ({ browser }, provide) => provide(new PagePool(browser)),
+    { scope: 'worker' },
+  ],
+
+  migratedDatabase: [
+    async ({}, provide) => {
+      const { url, drop } = await createTemporaryDatabase();
+      const database = new Database(url);
+      await provide(database);
+      await database.close();
+      await drop();
+    },
+    { scope: 'worker' },
+  ],
+
+  database: async ({ migratedDatabase }, provide) => {
+    await migratedDatabase.deleteAllRows();
+    await provide(migratedDatabase);
   },
 
   backend: async ({ database }, provide) => {
@@ -45,19 +63,23 @@ export const test = base.extend({
   },
 
   /** Installs and starts the app on another phone. */
-  installApp: async ({ browser, backend, simulator }, provide) => {
+  installApp: async (
+    { pagePool, reusesPages, backend, simulator },
+    provide,
+  ) => {
     const apps = [];
     await provide(async () => {
-      const context = await browser.newContext();
-      const app = new AppDriver(await context.newPage(), {
-        backend,
-        simulator,
-      });
+      const page = await (reusesPages
+        ? pagePool.acquirePage()
+        : pagePool.openPage());
+      const app = new AppDriver(page, { backend, simulator });
       apps.push(app);
       await app.launch();
       return app;
     });
-    await Promise.all(apps.map(({ page }) => page.context().close()));
+    for (const { page } of apps) {
+      await (reusesPages ? pagePool.releasePage(page) : page.context().close());
+    }
     const problems = apps.flatMap(({ consoleProblems }) => consoleProblems);
     expect(problems.filter((text) => !LIBRARY_WARNINGS.test(text))).toEqual([]);
   },

@@ -18,6 +18,7 @@ const handshakeSchema = z.object({
   url: z.string(),
   protocols: z.array(z.string()),
 });
+const signInSchema = z.strictObject({ steamId: z.string() });
 
 export function createControlRoutes(simulation: Simulation) {
   const { requestLog } = simulation;
@@ -43,6 +44,11 @@ export function createControlRoutes(simulation: Simulation) {
       const { url, protocols } = await parseBody(context.req, handshakeSchema);
       const { status } = evaluateHandshake(simulation, url, protocols);
       return context.json({ status });
+    })
+    .post('/account/sign-in', async (context) => {
+      const { steamId } = await parseBody(context.req, signInSchema);
+      const token = simulation.accountRegistry.signIn(steamId);
+      return context.json({ token });
     })
     .post(
       '/account/expire-token',
