@@ -7,7 +7,7 @@ export function getElementNames(
   manifestPath: string,
   tagName: string,
 ): string[] {
-  return [...readXml(manifestPath).getElementsByTagName(tagName)].map(
-    (element) => element.getAttribute('android:name') ?? '',
+  return [...readXml(manifestPath).getElementsByTagName(tagName)].flatMap(
+    (element) => element.getAttribute('android:name') || [],
   );
 }
