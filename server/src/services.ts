@@ -5,6 +5,7 @@ import { WatchRegistry } from './connections/WatchRegistry';
 import { EventDelivery } from './events/EventDelivery';
 import { EventWriter } from './events/EventWriter';
 import { ShareWorker } from './raids/ShareWorker';
+import { SquadStatusPublisher } from './squads/SquadStatusPublisher';
 import type { CoreServices } from './coreServices';
 
 /** What request and socket handlers work with. One set exists per process. */
@@ -15,6 +16,7 @@ export interface Services extends CoreServices {
   heldConnections: ConnectionIndex;
   watches: WatchRegistry;
   gameRequests: GameRequestRouter;
+  squadStatus: SquadStatusPublisher;
   connectionManager: ConnectionManager;
 }
 
@@ -24,8 +26,10 @@ export function createServices(core: CoreServices): Services {
   const eventWriter = new EventWriter({ ...core, eventDelivery, shareWorker });
   const heldConnections = new ConnectionIndex();
   const watches = new WatchRegistry({ ...core, heldConnections });
+  const squadStatus = new SquadStatusPublisher(core);
   return {
     ...core,
+    squadStatus,
     eventDelivery,
     shareWorker,
     eventWriter,
@@ -37,6 +41,7 @@ export function createServices(core: CoreServices): Services {
       eventWriter,
       heldConnections,
       watches,
+      squadStatus,
     }),
   };
 }

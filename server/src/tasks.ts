@@ -44,6 +44,7 @@ function listTasks(services: Services): PeriodicTask[] {
       intervalMs: FAST_RESEND_INTERVAL_MS,
       run: () => shareWorker.processOutbox(),
     },
+    ...services.squadStatus.tasks,
     {
       name: 'applyRetention',
       intervalMs: RETENTION_INTERVAL_MS,

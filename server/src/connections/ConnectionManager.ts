@@ -13,6 +13,7 @@ import type { WatchRegistry } from './WatchRegistry';
 import type { CoreServices } from '../coreServices';
 import type { EventWriter } from '../events/EventWriter';
 import type { ServerKey } from '../servers/schemas';
+import type { SquadStatusPublisher } from '../squads/SquadStatusPublisher';
 
 // Several processes share a takeover when each claims a part at a time.
 const CLAIM_BATCH_SIZE = 250;
@@ -22,6 +23,7 @@ interface Dependencies extends Omit<CoreServices, 'rateLimiters'> {
   eventWriter: EventWriter;
   heldConnections: ConnectionIndex;
   watches: WatchRegistry;
+  squadStatus: SquadStatusPublisher;
 }
 
 /**
@@ -36,9 +38,11 @@ export class ConnectionManager {
   private isStopped = false;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { db, io, logger } = dependencies;
-    this.statusQueue = new BatchQueue('statuses', logger, (changes) =>
-      leaseQueries.saveStatuses(db, this.leaseId, changes),
+    const { db, io, logger, squadStatus } = dependencies;
+    this.statusQueue = new BatchQueue('statuses', logger, async (changes) => {
+      const accountIds = await leaseQueries.saveStatuses(db, this.leaseId, changes);
+      accountIds.forEach((accountId) => squadStatus.announceChange(accountId));
+    }
     );
     this.reconcileQueue = new BatchQueue('connections', logger, (accountIds) =>
       accountIds.includes(ALL_ACCOUNTS)
@@ -69,6 +73,7 @@ export class ConnectionManager {
   /** Makes every process read the account's `connections` rows again. */
   announceChange(accountId: string): void {
     this.dependencies.io.serverSideEmit('connectionsChanged', accountId);
+    this.dependencies.squadStatus.announceChange(accountId);
     void this.reconcileQueue.addItem(accountId);
   }
 
@@ -77,7 +82,8 @@ export class ConnectionManager {
     accountId,
     serverId,
   }: ServerKey): Promise<void> {
-    const { io } = this.dependencies;
+    const { io, squadStatus } = this.dependencies;
+    squadStatus.announceChange(accountId);
     io.serverSideEmit('connectionsChanged', accountId);
     await this.reconcileQueue.addItem(accountId);
     selectPhone(io, accountId).emit('state', {
@@ -88,6 +94,7 @@ export class ConnectionManager {
 
   /** Makes the connection's owner read the server and its devices again. */
   async reloadSettings(key: ServerKey): Promise<void> {
+    this.dependencies.squadStatus.announceChange(key.accountId);
     if (await incrementVersion(this.dependencies.db, key)) {
       this.announceChange(key.accountId);
     }

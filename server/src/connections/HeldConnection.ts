@@ -1,7 +1,6 @@
 import {
   GameSession,
   TokenBucket,
-  type ConnectionStatus,
   type DeviceState,
   type LiveAlarm,
   type PollingTopic,
@@ -40,6 +39,7 @@ export class HeldConnection {
   readonly session: GameSession;
   readonly forwarder: StateForwarder;
   private readonly alarmBuckets = new Map<string, TokenBucket>();
+  private storedState: StatusChange;
 
   constructor(
     private readonly dependencies: HeldConnectionDependencies,
@@ -47,6 +47,8 @@ export class HeldConnection {
     playerToken: number,
   ) {
     const { io, logger, scheduler, isAddressAllowed } = dependencies;
+    const { id, status: initialStatus, wipeTime } = this.row;
+    this.storedState = { id, status: initialStatus, wipeTime };
     this.session = new GameSession({
       transport: 'direct',
       scheduler,
@@ -62,7 +64,8 @@ export class HeldConnection {
     this.session
       .on('alarm', (alarm) => this.storeAlarm(alarm))
       .on('device', (state) => this.storeValue(state))
-      .on('state', (status) => this.storeStatus(status))
+      .on('state', (status) => this.storeState({ status }))
+      .on('info', (info) => this.storeWipeTime(info.wipeTime))
       .on('listenerError', (error) =>
         logger.error({ error }, 'Session listener failed'),
       );
@@ -130,7 +133,14 @@ export class HeldConnection {
     }
   }
 
-  private storeStatus(status: ConnectionStatus): void {
-    void this.dependencies.statusQueue.addItem({ id: this.row.id, status });
+  private storeWipeTime(wipeTime: number): void {
+    if (wipeTime !== this.storedState.wipeTime) {
+      this.storeState({ wipeTime });
+    }
+  }
+
+  private storeState(changes: Partial<StatusChange>): void {
+    this.storedState = { ...this.storedState, ...changes };
+    void this.dependencies.statusQueue.addItem(this.storedState);
   }
 }

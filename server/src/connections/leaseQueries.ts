@@ -27,6 +27,7 @@ export interface ConnectionSettings {
 export interface StatusChange {
   id: string;
   status: ConnectionStatus;
+  wipeTime: number | null;
 }
 
 const IS_REJECTED = sql`${connections.status} ->> 'state' = 'rejected'`;
@@ -185,16 +186,23 @@ export async function loadSettings(
   return [...settingsById.values()];
 }
 
+/** Returns the accounts whose connection went live, went down or saw a wipe. */
 export async function saveStatuses(
   db: Queryable,
   leaseId: string,
   changes: StatusChange[],
-): Promise<void> {
+): Promise<string[]> {
   const latestChanges = new Map(changes.map((change) => [change.id, change]));
-  await db.execute(sql`
-    update connections set status = change.status
+  const { rows } = await db.execute<{ accountId: string; isChanged: boolean }>(sql`
+    update connections
+    set status = change.status, wipe_time = to_timestamp(change."wipeTime" / 1000)
     from json_to_recordset(${JSON.stringify([...latestChanges.values()])})
-      as change(id uuid, status jsonb)
+      as change(id uuid, status jsonb, "wipeTime" numeric)
+    join connections as previous using (id)
     where connections.id = change.id and connections.lease_id = ${leaseId}
+    returning connections.account_id as "accountId",
+      (previous.status ->> 'state' = 'live', previous.wipe_time) is distinct from
+      (change.status ->> 'state' = 'live', connections.wipe_time) as "isChanged"
   `);
+  return rows.filter((row) => row.isChanged).map((row) => row.accountId);
 }

@@ -46,7 +46,7 @@ export const serverEventsSchema = z
     }),
     alarm: alarmPayloadSchema,
     pairing: pairingPayloadSchema,
-    squad: z.object({ change: z.enum(['members', 'raids', 'markers']) }),
+    squad: z.object({ change: z.enum(['members', 'raids', 'markers', 'status']) }),
   })
   .meta({ id: 'ServerEvents' });
 

@@ -41,7 +41,7 @@ export function getGameServer({
   ip,
   port,
   name,
-}: ServerRow): GameServer {
+}: GameServer): GameServer {
   return { gameServerId, ip, port, name };
 }
 

@@ -11,6 +11,7 @@ import {
   updateOwnMember,
 } from './queries';
 import * as routes from './routes';
+import { getSquadStatus, savePhoneReport } from './status';
 import type { Squad } from './schemas';
 import type { Services } from '../services';
 
@@ -71,5 +72,17 @@ squadsRouter.openapi(routes.removeMember, async (c) => {
   const { memberId } = c.req.valid('param');
   const members = await removeMember(db, c.var.accountId, memberId);
   notifyMembers(io, members, 'members');
+  return c.body(null, 204);
+});
+
+squadsRouter.openapi(routes.getSquadStatus, async (c) => {
+  return c.json(await getSquadStatus(c.env.services.db, c.var.accountId), 200);
+});
+
+squadsRouter.openapi(routes.savePhoneReport, async (c) => {
+  const { db, squadStatus } = c.env.services;
+  if (await savePhoneReport(db, c.var.accountId, c.req.valid('json'))) {
+    squadStatus.announceChange(c.var.accountId);
+  }
   return c.body(null, 204);
 });

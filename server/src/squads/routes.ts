@@ -6,11 +6,13 @@ import {
   describeJsonResponse,
 } from '../http/openapi';
 import { idSchema } from '../schemas';
+import { phoneReportSchema } from './phoneReport';
 import {
   memberChangesSchema,
   memberInputSchema,
   squadInputSchema,
   squadSchema,
+  squadStatusSchema,
 } from './schemas';
 
 export const getSquad = createRoute({
@@ -63,4 +65,22 @@ export const removeMember = createRoute({
     "The caller's own ID leaves the squad. Any departure replaces the invite code and unshares the member's markers.",
   request: { params: z.object({ memberId: idSchema }) },
   responses: describeEmptyResponse("The member is not in the caller's squad"),
+});
+
+export const getSquadStatus = createRoute({
+  operationId: 'getSquadStatus',
+  method: 'get',
+  path: '/squad/status',
+  responses: describeJsonResponse(
+    squadStatusSchema,
+    'Whose phone would ring, and who watches each shared server. Empty without a squad',
+  ),
+});
+
+export const savePhoneReport = createRoute({
+  operationId: 'savePhoneReport',
+  method: 'put',
+  path: '/squad/members/me/report',
+  request: { body: describeJsonBody(phoneReportSchema) },
+  responses: describeEmptyResponse('The report is stored if the account is in a squad'),
 });

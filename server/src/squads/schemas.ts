@@ -1,9 +1,12 @@
+import { entityIdSchema } from '@breachbell/companion';
 import {
   displayNameSchema,
   inviteCodeSchema,
+ readinessCodeSchema,
   squadNameSchema,
 } from '@breachbell/domain';
 import { z } from 'zod';
+import { alarmPayloadSchema } from '../events/schemas';
 import { idSchema, timeSchema } from '../schemas';
 
 export const squadInputSchema = z
@@ -50,6 +53,36 @@ export const squadSchema = z
   })
   .meta({ id: 'Squad' });
 
+const alarmSourceSchema = z
+  .object({
+    gameServer: alarmPayloadSchema.shape.gameServer,
+    alarmCount: z.int().describe('Unmuted alarms of the priority `high` that exist in this wipe'),
+    members: z
+      .array(
+        memberSchema.extend({
+          watchedBy: z.enum(['service', 'phone']).nullable(),
+          alarmEntityIds: z.array(entityIdSchema),
+        }),
+      )
+      .describe('The members who share this game server'),
+  })
+  .meta({ id: 'AlarmSource' });
+
+export const squadStatusSchema = z
+  .object({
+    members: z.array(
+      memberSchema.extend({
+        isConnected: z.boolean(),
+        lastContactAt: timeSchema.nullable(),
+        readinessCode: readinessCodeSchema.nullable().describe('Null until the phone has reported'),
+      }),
+    ),
+    alarmSources: z.array(alarmSourceSchema),
+  })
+  .meta({ id: 'SquadStatus' });
+
+export type AlarmSource = z.infer<typeof alarmSourceSchema>;
+export type SquadStatus = z.infer<typeof squadStatusSchema>;
 export type SquadInput = z.infer<typeof squadInputSchema>;
 export type MemberInput = z.infer<typeof memberInputSchema>;
 export type MemberChanges = z.infer<typeof memberChangesSchema>;

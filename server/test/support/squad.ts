@@ -90,3 +90,23 @@ export async function listRaids(player) {
 export async function listSquadMarkers(player) {
   return (await player.sendRequest('GET', '/squad/markers')).markers;
 }
+
+export function getSquadStatus(player) {
+  return player.sendRequest('GET', '/squad/status');
+}
+
+/** Reports that the phone is ready and, if `server` is given, watches it. */
+export function reportPhone(player, server, { readinessCode = 'ready', ...serverFields } = {}) {
+  const serverReport = {
+    serverId: server?.id,
+    isWatching: true,
+    wipeTime: null,
+    missingEntityIds: [],
+    titleAlarmCount: 0,
+    ...serverFields,
+  };
+  return player.sendRequest('PUT', '/squad/members/me/report', {
+    readinessCode,
+    servers: server ? [serverReport] : [],
+  });
+}

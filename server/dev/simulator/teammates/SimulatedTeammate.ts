@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { getGameServerKey, raidResponseSchema } from '@breachbell/domain';
 import { z } from 'zod';
+import { idSchema } from '../../../src/schemas';
 import { ISLAND_MAP_SIZE } from '../game/messages';
 import { scheduleAction } from '../scheduleAction';
 import type { BackendClient } from './BackendClient';
@@ -8,6 +9,7 @@ import type { AlarmPayload } from '../../../src/events/schemas';
 import type { MarkerInput } from '../../../src/markers/schemas';
 import type { AlarmInput, RaidResponseInput } from '../../../src/raids/schemas';
 import type { ServerInput } from '../../../src/servers/schemas';
+import type { PhoneReport } from '../../../src/squads/phoneReport';
 import type { SampleServer } from '../SampleServer';
 import type { Socket } from 'socket.io-client';
 
@@ -60,6 +62,16 @@ export class SimulatedTeammate {
       inviteCode,
       displayName: this.name,
     });
+    await client.sendRequest('PUT', '/squad/members/me/report', {
+      readinessCode: 'ready',
+      servers: servers.map(({ identity }) => ({
+        serverId: idSchema.parse(identity.gameServerId),
+        isWatching: true,
+        wipeTime: null,
+        missingEntityIds: [],
+        titleAlarmCount: 1,
+      })),
+    } satisfies PhoneReport);
   }
 
   async deleteAccount(): Promise<void> {

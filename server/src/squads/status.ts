@@ -1,0 +1,38 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { squadMembers } from '../db/schema';
+import { listAlarmSources } from './alarmSources';
+import { describeMember, findMembership } from './membership';
+import type { PhoneReport } from './phoneReport';
+import type { SquadStatus } from './schemas';
+import type { Queryable } from '../db/database';
+
+export async function getSquadStatus(db: Queryable, accountId: string): Promise<SquadStatus> {
+  const membership = await findMembership(db, accountId);
+  if (!membership) {
+    return { members: [], alarmSources: [] };
+  }
+  return {
+    members: membership.members.map((member) => ({
+      ...describeMember(member, membership.self),
+      isConnected: member.isConnected,
+      lastContactAt: member.lastContactAt,
+      readinessCode: member.phoneReport?.readinessCode ?? null,
+    })),
+    alarmSources: await listAlarmSources(db, membership),
+  };
+}
+
+/** Returns whether `phoneReport` differs from the stored one. */
+export async function savePhoneReport(db: Queryable, accountId: string, phoneReport: PhoneReport): Promise<boolean> {
+  const rows = await db
+    .update(squadMembers)
+    .set({ phoneReport })
+    .where(
+      and(
+        eq(squadMembers.accountId, accountId),
+        sql`${squadMembers.phoneReport} is distinct from ${JSON.stringify(phoneReport)}::jsonb`,
+      ),
+    )
+    .returning({ id: squadMembers.id });
+  return rows.length > 0;
+}
