@@ -4,6 +4,9 @@ import type { ApiSchemas } from '../services/api/apiTypes';
 
 export type Squad = ApiSchemas['Squad'];
 export type SquadMember = Squad['members'][number];
+export type SquadStatus = ApiSchemas['SquadStatus'];
+export type MemberStatus = SquadStatus['members'][number];
+export type AlarmSource = ApiSchemas['AlarmSource'];
 export type SquadMarker = ApiSchemas['SquadMarker'];
 export type SquadRaid = ApiSchemas['SquadRaid'];
 export type SquadRaidMember = SquadRaid['members'][number];

@@ -40,10 +40,13 @@ export class ConnectionManager {
   constructor(private readonly dependencies: Dependencies) {
     const { db, io, logger, squadStatus } = dependencies;
     this.statusQueue = new BatchQueue('statuses', logger, async (changes) => {
-      const accountIds = await leaseQueries.saveStatuses(db, this.leaseId, changes);
+      const accountIds = await leaseQueries.saveStatuses(
+        db,
+        this.leaseId,
+        changes,
+      );
       accountIds.forEach((accountId) => squadStatus.announceChange(accountId));
-    }
-    );
+    });
     this.reconcileQueue = new BatchQueue('connections', logger, (accountIds) =>
       accountIds.includes(ALL_ACCOUNTS)
         ? this.claimAndReconcile()

@@ -193,7 +193,10 @@ export async function saveStatuses(
   changes: StatusChange[],
 ): Promise<string[]> {
   const latestChanges = new Map(changes.map((change) => [change.id, change]));
-  const { rows } = await db.execute<{ accountId: string; isChanged: boolean }>(sql`
+  const { rows } = await db.execute<{
+    accountId: string;
+    isChanged: boolean;
+  }>(sql`
     update connections
     set status = change.status, wipe_time = to_timestamp(change."wipeTime" / 1000)
     from json_to_recordset(${JSON.stringify([...latestChanges.values()])})

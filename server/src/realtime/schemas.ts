@@ -46,7 +46,9 @@ export const serverEventsSchema = z
     }),
     alarm: alarmPayloadSchema,
     pairing: pairingPayloadSchema,
-    squad: z.object({ change: z.enum(['members', 'raids', 'markers', 'status']) }),
+    squad: z.object({
+      change: z.enum(['members', 'raids', 'markers', 'status']),
+    }),
   })
   .meta({ id: 'ServerEvents' });
 

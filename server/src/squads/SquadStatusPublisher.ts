@@ -32,8 +32,16 @@ export class SquadStatusPublisher {
 
   get tasks(): PeriodicTask[] {
     return [
-      { name: 'publishSquadStatus', intervalMs: PUBLISH_INTERVAL_MS, run: () => this.publishChanges() },
-      { name: 'renewMemberContacts', intervalMs: CONTACT_INTERVAL_MS, run: () => this.renewContacts() },
+      {
+        name: 'publishSquadStatus',
+        intervalMs: PUBLISH_INTERVAL_MS,
+        run: () => this.publishChanges(),
+      },
+      {
+        name: 'renewMemberContacts',
+        intervalMs: CONTACT_INTERVAL_MS,
+        run: () => this.renewContacts(),
+      },
     ];
   }
 
@@ -46,7 +54,10 @@ export class SquadStatusPublisher {
     const { accountId } = socket.data;
     this.unsavedStates.set(accountId, true);
     socket.on('disconnect', () => {
-      if (!socket.data.isSuperseded && !isPhoneLocal(this.dependencies.io, accountId)) {
+      if (
+        !socket.data.isSuperseded &&
+        !isPhoneLocal(this.dependencies.io, accountId)
+      ) {
         this.unsavedStates.set(accountId, false);
       }
     });
@@ -57,13 +68,18 @@ export class SquadStatusPublisher {
     const states = [...this.unsavedStates];
     this.unsavedStates.clear();
     for (const isConnected of [true, false]) {
-      const accountIds = states.filter(([, state]) => state === isConnected).map(([accountId]) => accountId);
+      const accountIds = states
+        .filter(([, state]) => state === isConnected)
+        .map(([accountId]) => accountId);
       await this.saveContacts(accountIds, isConnected);
     }
     await this.notifySquads();
   }
 
-  private async saveContacts(accountIds: string[], isConnected: boolean): Promise<void> {
+  private async saveContacts(
+    accountIds: string[],
+    isConnected: boolean,
+  ): Promise<void> {
     if (accountIds.length === 0) {
       return;
     }
@@ -75,11 +91,22 @@ export class SquadStatusPublisher {
 
   private async renewContacts(): Promise<void> {
     const { io } = this.dependencies;
-    await this.saveContacts(listLocalAccountIds(io).filter((accountId) => isPhoneLocal(io, accountId)), true);
-    await this.setConnected(lt(squadMembers.lastContactAt, getDatabaseTime(-CONTACT_TIMEOUT_MS)), false);
+    await this.saveContacts(
+      listLocalAccountIds(io).filter((accountId) =>
+        isPhoneLocal(io, accountId),
+      ),
+      true,
+    );
+    await this.setConnected(
+      lt(squadMembers.lastContactAt, getDatabaseTime(-CONTACT_TIMEOUT_MS)),
+      false,
+    );
   }
 
-  private async setConnected(condition: SQL, isConnected: boolean): Promise<void> {
+  private async setConnected(
+    condition: SQL,
+    isConnected: boolean,
+  ): Promise<void> {
     const changedMembers = await this.dependencies.db
       .update(squadMembers)
       .set({ isConnected })
@@ -102,7 +129,12 @@ export class SquadStatusPublisher {
     const members = await db
       .select({ accountId: squadMembers.accountId })
       .from(squadMembers)
-      .where(and(inArray(squadMembers.squadId, squadIds), eq(squadMembers.isConnected, true)));
+      .where(
+        and(
+          inArray(squadMembers.squadId, squadIds),
+          eq(squadMembers.isConnected, true),
+        ),
+      );
     notifyMembers(io, members, 'status');
   }
 }

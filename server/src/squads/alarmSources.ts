@@ -2,7 +2,11 @@ import { findServerByIdentity, isDeviceMuted } from '@breachbell/domain';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../db/expressions';
 import { connections, devices, servers } from '../db/schema';
-import { CONNECTION_JOIN_CONDITION, getGameServer, matchServerKey } from '../servers/queries';
+import {
+  CONNECTION_JOIN_CONDITION,
+  getGameServer,
+  matchServerKey,
+} from '../servers/queries';
 import { describeMember, type Member, type Membership } from './membership';
 import type { AlarmSource } from './schemas';
 import type { Queryable } from '../db/database';
@@ -20,20 +24,40 @@ interface SharedServer extends GameServer {
 
 function matchSharedServers(members: Member[]) {
   const accountIds = members.map(({ accountId }) => accountId);
-  return and(isAnyOf(servers.accountId, accountIds), eq(servers.isShared, true));
+  return and(
+    isAnyOf(servers.accountId, accountIds),
+    eq(servers.isShared, true),
+  );
 }
 
 async function listSharedAlarms(db: Queryable, members: Member[]) {
   const rows = await db
     .select({ device: devices })
     .from(servers)
-    .innerJoin(devices, matchServerKey(devices, { accountId: servers.accountId, serverId: servers.id }))
-    .where(and(matchSharedServers(members), eq(devices.type, 'alarm'), eq(devices.alertPriority, 'high')));
+    .innerJoin(
+      devices,
+      matchServerKey(devices, {
+        accountId: servers.accountId,
+        serverId: servers.id,
+      }),
+    )
+    .where(
+      and(
+        matchSharedServers(members),
+        eq(devices.type, 'alarm'),
+        eq(devices.alertPriority, 'high'),
+      ),
+    );
   const currentTime = Date.now();
-  return rows.map(({ device }) => device).filter((device) => !isDeviceMuted(device, currentTime));
+  return rows
+    .map(({ device }) => device)
+    .filter((device) => !isDeviceMuted(device, currentTime));
 }
 
-async function listSharedServers(db: Queryable, members: Member[]): Promise<SharedServer[]> {
+async function listSharedServers(
+  db: Queryable,
+  members: Member[],
+): Promise<SharedServer[]> {
   const { status, isRequested, wipeTime } = connections;
   const rows = await db
     .select({ server: servers, status, isRequested, wipeTime })
@@ -46,9 +70,13 @@ async function listSharedServers(db: Queryable, members: Member[]): Promise<Shar
     rows
       .filter(({ server }) => server.accountId === member.accountId)
       .map(({ server, ...connection }) => {
-        const report = member.phoneReport?.servers.find(({ serverId }) => serverId === server.id);
-        const isLive = connection.isRequested && connection.status?.state === 'live';
-        const phoneWatcher = member.isConnected && report?.isWatching ? 'phone' : null;
+        const report = member.phoneReport?.servers.find(
+          ({ serverId }) => serverId === server.id,
+        );
+        const isLive =
+          connection.isRequested && connection.status?.state === 'live';
+        const phoneWatcher =
+          member.isConnected && report?.isWatching ? 'phone' : null;
         return {
           ...getGameServer(server),
           member,
@@ -61,7 +89,8 @@ async function listSharedServers(db: Queryable, members: Member[]): Promise<Shar
               !report?.missingEntityIds.includes(entityId),
           ),
           // Only the phone receives these alarms, so they stop when it does.
-          titleAlarmCount: phoneWatcher || !isLive ? (report?.titleAlarmCount ?? 0) : 0,
+          titleAlarmCount:
+            phoneWatcher || !isLive ? (report?.titleAlarmCount ?? 0) : 0,
         };
       }),
   );
@@ -80,11 +109,17 @@ function groupByGameServer(sharedServers: SharedServer[]) {
   return groups;
 }
 
-function describeAlarmSource(gameServer: GameServer, pairings: SharedServer[], self: Member): AlarmSource {
+function describeAlarmSource(
+  gameServer: GameServer,
+  pairings: SharedServer[],
+  self: Member,
+): AlarmSource {
   // A member whose phone is off has not seen a wipe that another member has.
   const wipeTime = Math.max(...pairings.map((pairing) => pairing.wipeTime));
   const listEntityIds = ({ alarms }: SharedServer) =>
-    alarms.filter(({ pairedAt }) => pairedAt >= wipeTime).map(({ entityId }) => entityId);
+    alarms
+      .filter(({ pairedAt }) => pairedAt >= wipeTime)
+      .map(({ entityId }) => entityId);
   // While anyone watches, the other members' alarms would not be noticed.
   const watchers = pairings.filter(({ watchedBy }) => watchedBy !== null);
   const countedPairings = watchers.length > 0 ? watchers : pairings;
@@ -93,7 +128,9 @@ function describeAlarmSource(gameServer: GameServer, pairings: SharedServer[], s
     // One member's title can belong to another's device, so they are not added.
     alarmCount: Math.max(
       new Set(countedPairings.flatMap(listEntityIds)).size,
-      ...countedPairings.map((pairing) => listEntityIds(pairing).length + pairing.titleAlarmCount),
+      ...countedPairings.map(
+        (pairing) => listEntityIds(pairing).length + pairing.titleAlarmCount,
+      ),
     ),
     members: pairings.map((pairing) => ({
       ...describeMember(pairing.member, self),
@@ -104,8 +141,12 @@ function describeAlarmSource(gameServer: GameServer, pairings: SharedServer[], s
 }
 
 /** Lists each game server that a member shares, and who is watching it. */
-export async function listAlarmSources(db: Queryable, { members, self }: Membership): Promise<AlarmSource[]> {
-  return groupByGameServer(await listSharedServers(db, members)).map(({ pairings, ...gameServer }) =>
-    describeAlarmSource(gameServer, pairings, self),
+export async function listAlarmSources(
+  db: Queryable,
+  { members, self }: Membership,
+): Promise<AlarmSource[]> {
+  return groupByGameServer(await listSharedServers(db, members)).map(
+    ({ pairings, ...gameServer }) =>
+      describeAlarmSource(gameServer, pairings, self),
   );
 }

@@ -1,5 +1,9 @@
 import { entityIdSchema } from '@breachbell/companion';
-import { MAX_DEVICES_PER_ACCOUNT, MAX_SERVERS_PER_ACCOUNT, readinessCodeSchema } from '@breachbell/domain';
+import {
+  MAX_DEVICES_PER_ACCOUNT,
+  MAX_SERVERS_PER_ACCOUNT,
+  readinessCodeSchema,
+} from '@breachbell/domain';
 import { z } from 'zod';
 import { idSchema, timeSchema } from '../schemas';
 
@@ -15,7 +19,11 @@ export const phoneReportSchema = z
             .describe("The phone receives this server's alarms by itself"),
           wipeTime: timeSchema.nullable(),
           missingEntityIds: z.array(entityIdSchema),
-          titleAlarmCount: z.int().min(0).max(MAX_DEVICES_PER_ACCOUNT).describe('Alarms of the priority `high` that have no entity ID'),
+          titleAlarmCount: z
+            .int()
+            .min(0)
+            .max(MAX_DEVICES_PER_ACCOUNT)
+            .describe('Alarms of the priority `high` that have no entity ID'),
         }),
       )
       .max(MAX_SERVERS_PER_ACCOUNT)

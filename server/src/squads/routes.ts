@@ -82,5 +82,7 @@ export const savePhoneReport = createRoute({
   method: 'put',
   path: '/squad/members/me/report',
   request: { body: describeJsonBody(phoneReportSchema) },
-  responses: describeEmptyResponse('The report is stored if the account is in a squad'),
+  responses: describeEmptyResponse(
+    'The report is stored if the account is in a squad',
+  ),
 });

@@ -2,7 +2,7 @@ import { entityIdSchema } from '@breachbell/companion';
 import {
   displayNameSchema,
   inviteCodeSchema,
- readinessCodeSchema,
+  readinessCodeSchema,
   squadNameSchema,
 } from '@breachbell/domain';
 import { z } from 'zod';
@@ -56,7 +56,11 @@ export const squadSchema = z
 const alarmSourceSchema = z
   .object({
     gameServer: alarmPayloadSchema.shape.gameServer,
-    alarmCount: z.int().describe('Unmuted alarms of the priority `high` that exist in this wipe'),
+    alarmCount: z
+      .int()
+      .describe(
+        'Unmuted alarms of the priority `high` that exist in this wipe',
+      ),
     members: z
       .array(
         memberSchema.extend({
@@ -74,7 +78,9 @@ export const squadStatusSchema = z
       memberSchema.extend({
         isConnected: z.boolean(),
         lastContactAt: timeSchema.nullable(),
-        readinessCode: readinessCodeSchema.nullable().describe('Null until the phone has reported'),
+        readinessCode: readinessCodeSchema
+          .nullable()
+          .describe('Null until the phone has reported'),
       }),
     ),
     alarmSources: z.array(alarmSourceSchema),

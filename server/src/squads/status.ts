@@ -6,7 +6,10 @@ import type { PhoneReport } from './phoneReport';
 import type { SquadStatus } from './schemas';
 import type { Queryable } from '../db/database';
 
-export async function getSquadStatus(db: Queryable, accountId: string): Promise<SquadStatus> {
+export async function getSquadStatus(
+  db: Queryable,
+  accountId: string,
+): Promise<SquadStatus> {
   const membership = await findMembership(db, accountId);
   if (!membership) {
     return { members: [], alarmSources: [] };
@@ -23,7 +26,11 @@ export async function getSquadStatus(db: Queryable, accountId: string): Promise<
 }
 
 /** Returns whether `phoneReport` differs from the stored one. */
-export async function savePhoneReport(db: Queryable, accountId: string, phoneReport: PhoneReport): Promise<boolean> {
+export async function savePhoneReport(
+  db: Queryable,
+  accountId: string,
+  phoneReport: PhoneReport,
+): Promise<boolean> {
   const rows = await db
     .update(squadMembers)
     .set({ phoneReport })

@@ -3,7 +3,13 @@ import { setUpBackend, startInProcessBackend } from '../support/backend';
 import { ALARM_ID, createLivePlayer } from '../support/game';
 import { connectPhone } from '../support/phone';
 import { createPlayer, saveDevice, saveServer } from '../support/player';
-import { addMember, createSquad, createSquadOfTwo, getSquadStatus, reportPhone } from '../support/squad';
+import {
+  addMember,
+  createSquad,
+  createSquadOfTwo,
+  getSquadStatus,
+  reportPhone,
+} from '../support/squad';
 
 const backend = setUpBackend();
 
@@ -16,11 +22,15 @@ async function getAlarmSource(player) {
 }
 
 async function getWatchers(player) {
-  return (await getAlarmSource(player)).members.map(({ watchedBy }) => watchedBy);
+  return (await getAlarmSource(player)).members.map(
+    ({ watchedBy }) => watchedBy,
+  );
 }
 
 async function expectStatusAnnounced({ phone }) {
-  await expect.poll(() => phone.received.squad).toContainEqual({ change: 'status' });
+  await expect
+    .poll(() => phone.received.squad)
+    .toContainEqual({ change: 'status' });
 }
 
 describe('a member', () => {
@@ -30,7 +40,10 @@ describe('a member', () => {
     await reportPhone(owner, null, { readinessCode: 'notificationsOff' });
 
     await expectStatusAnnounced(teammate);
-    expect(await getOwnerStatus(teammate)).toMatchObject({ isConnected: true, readinessCode: 'notificationsOff' });
+    expect(await getOwnerStatus(teammate)).toMatchObject({
+      isConnected: true,
+      readinessCode: 'notificationsOff',
+    });
   });
 
   it('is disconnected, with a last contact, when the socket closes', async () => {
@@ -39,7 +52,10 @@ describe('a member', () => {
     owner.phone.socket.close();
 
     await expectStatusAnnounced(teammate);
-    expect(await getOwnerStatus(teammate)).toMatchObject({ isConnected: false, lastContactAt: expect.any(Number) });
+    expect(await getOwnerStatus(teammate)).toMatchObject({
+      isConnected: false,
+      lastContactAt: expect.any(Number),
+    });
   });
 
   it('stays connected when an older socket closes', async () => {
@@ -95,12 +111,18 @@ describe('a shared server', () => {
 
     await saveDevice(player, server, { entityId: '7', pairedAt: 1 });
 
-    await expect.poll(async () => (await getAlarmSource(player)).members[0].alarmEntityIds).toEqual([ALARM_ID]);
+    await expect
+      .poll(
+        async () => (await getAlarmSource(player)).members[0].alarmEntityIds,
+      )
+      .toEqual([ALARM_ID]);
   });
 
   it('is listed once, with the distinct alarms of all its watchers', async () => {
     const { owner, teammate, server } = await createSquadOfTwo(backend);
-    const copy = await saveServer(teammate, { gameServerId: server.gameServerId });
+    const copy = await saveServer(teammate, {
+      gameServerId: server.gameServerId,
+    });
     for (const [player, ownServer, entityIds] of [
       [owner, server, ['1', '2']],
       [teammate, copy, ['2', '3']],
@@ -111,7 +133,9 @@ describe('a shared server', () => {
       }
     }
 
-    expect((await getSquadStatus(owner)).alarmSources).toMatchObject([{ alarmCount: 3 }]);
+    expect((await getSquadStatus(owner)).alarmSources).toMatchObject([
+      { alarmCount: 3 },
+    ]);
   });
 
   it.each([

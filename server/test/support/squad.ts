@@ -96,7 +96,11 @@ export function getSquadStatus(player) {
 }
 
 /** Reports that the phone is ready and, if `server` is given, watches it. */
-export function reportPhone(player, server, { readinessCode = 'ready', ...serverFields } = {}) {
+export function reportPhone(
+  player,
+  server,
+  { readinessCode = 'ready', ...serverFields } = {},
+) {
   const serverReport = {
     serverId: server?.id,
     isWatching: true,

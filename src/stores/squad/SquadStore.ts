@@ -1,11 +1,9 @@
 import { getGameServerKey, RAID_GAP_MS } from '@breachbell/domain';
 import { makeAutoObservable, observableRef } from 'mobx';
 import { z } from 'zod';
-import { Timer } from '../../services/time/Timer';
 import { squadMarkerSchema, squadSchema } from '../../types/squad';
-import { coalesceCalls } from '../../utils/coalesceCalls';
-import { SECOND_MS } from '../../utils/durations';
-import type { ApiSchemas, ServerPayloads } from '../../services/api/apiTypes';
+import { SquadTask } from './SquadTask';
+import type { ApiSchemas } from '../../services/api/apiTypes';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { BackendSocket } from '../../services/api/BackendSocket';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
@@ -14,10 +12,6 @@ import type { Server } from '../../types/server';
 import type { Squad, SquadMarker, SquadRaid } from '../../types/squad';
 import type { ServerStore } from '../servers/ServerStore';
 import type { Scheduler } from '@breachbell/companion';
-
-const RETRY_DELAY_MS = 10 * SECOND_MS;
-
-type SquadChange = ServerPayloads['squad']['change'];
 
 interface Dependencies {
   storage: RecordStorage;
@@ -31,16 +25,18 @@ interface Dependencies {
 export class SquadStore {
   private raids: SquadRaid[] = [];
   private readonly squadRecord;
+  private readonly removalRecord;
   private readonly markerRecord;
-  private readonly retryTimer;
-  private readonly fetchers: Record<SquadChange, () => Promise<void>> = {
-    members: coalesceCalls(() => this.fetchSquad()),
-    raids: coalesceCalls(() => this.fetchRaids()),
-    markers: coalesceCalls(() => this.fetchMarkers()),
-  };
+  private readonly squadTask;
+  private readonly raidsTask;
+  private readonly markersTask;
+  /** Counts the player's own changes, which outdate a fetch in progress. */
+  private changeCount = 0;
+  /** The squad that the player is leaving, which is not a removal. */
+  private leftSquadId: string | undefined;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { storage, scheduler } = dependencies;
+    const { storage } = dependencies;
     this.squadRecord = storage.openRecord(
       'squad',
       squadSchema.nullable(),
@@ -51,22 +47,38 @@ export class SquadStore {
       z.array(squadMarkerSchema),
       [],
     );
-    this.retryTimer = new Timer(scheduler);
-    makeAutoObservable<this, 'raids' | 'fetchers'>(this, {
+    this.removalRecord = storage.openRecord(
+      'removedSquadName',
+      z.string().nullable(),
+      null,
+    );
+    this.squadTask = new SquadTask(dependencies, () => this.fetchSquad());
+    this.raidsTask = new SquadTask(dependencies, () => this.fetchRaids());
+    this.markersTask = new SquadTask(dependencies, () => this.fetchMarkers());
+    makeAutoObservable<this, 'raids' | 'changeCount' | 'leftSquadId'>(this, {
       raids: observableRef,
-      fetchers: false,
+      changeCount: false,
+      leftSquadId: false,
     });
   }
 
   start(): void {
-    const { backend } = this.dependencies;
-    backend.socket.on('connect', () => this.refreshData('members'));
-    backend.socket.on('disconnect', () => this.retryTimer.cancel());
-    backend.socket.on('squad', ({ change }) => this.refreshData(change));
+    this.squadTask.start('members');
+    this.raidsTask.start('members', 'raids');
+    this.markersTask.start('members', 'markers');
   }
 
   get squad(): Squad | null {
     return this.squadRecord.value;
+  }
+
+  /** The squad that removed the player, until the notice is dismissed. */
+  get removedSquadName(): string | null {
+    return this.removalRecord.value;
+  }
+
+  dismissRemoval(): void {
+    this.removalRecord.set(null);
   }
 
   loadMarkers(): Promise<void> {
@@ -103,55 +115,76 @@ export class SquadStore {
   }
 
   async createSquad(input: ApiSchemas['SquadInput']): Promise<void> {
-    this.squadRecord.set(await this.dependencies.api.createSquad(input));
+    this.applyOwnChange(await this.dependencies.api.createSquad(input));
   }
 
   async joinSquad(input: ApiSchemas['MemberInput']): Promise<void> {
-    this.squadRecord.set(await this.dependencies.api.joinSquad(input));
-    await this.refreshData('members');
+    this.applyOwnChange(await this.dependencies.api.joinSquad(input));
   }
 
   async leaveSquad(): Promise<void> {
     const ownMember = this.squad?.members.find(({ isSelf }) => isSelf);
-    if (ownMember) {
-      await this.removeMember(ownMember.memberId);
+    if (!ownMember) {
+      return;
+    }
+    this.leftSquadId = this.squad?.id;
+    try {
+      await this.dependencies.api.removeMember(ownMember.memberId);
+      this.forgetSquad();
+    } finally {
+      this.leftSquadId = undefined;
     }
   }
 
-  /** The backend also replaces the invite code, unless the member left. */
+  /** Drops the cached squad without a removal notice. */
+  forgetSquad(): void {
+    this.applyOwnChange(null);
+  }
+
+  /** The backend also replaces the invite code. */
   async removeMember(memberId: string): Promise<void> {
     await this.dependencies.api.removeMember(memberId);
-    await this.refreshData('members');
+    await this.squadTask.run();
   }
 
   async replaceInviteCode(): Promise<Squad> {
     const squad = await this.dependencies.api.replaceInviteCode();
-    this.squadRecord.set(squad);
+    this.applyOwnChange(squad);
     return squad;
   }
 
   async resendAlert(squadRaid: SquadRaid): Promise<void> {
     await this.dependencies.api.resendAlert(squadRaid.id);
-    await this.refreshData('raids');
+    await this.raidsTask.run();
   }
 
-  /** Never rejects: the cache stays in use, and the fetch is retried. */
-  private async refreshData(change: SquadChange): Promise<void> {
-    try {
-      await this.fetchers[change]();
-    } catch {
-      if (this.dependencies.backend.status === 'connected') {
-        this.retryTimer.start(RETRY_DELAY_MS, () =>
-          this.refreshData('members'),
-        );
-      }
+  private applyOwnChange(squad: Squad | null): void {
+    this.changeCount += 1;
+    this.setSquad(squad);
+  }
+
+  private setSquad(squad: Squad | null): void {
+    const isOtherSquad = squad?.id !== this.squad?.id;
+    this.squadRecord.set(squad);
+    if (isOtherSquad && squad) {
+      this.dismissRemoval();
+    }
+    if (isOtherSquad) {
+      void this.raidsTask.run();
+      void this.markersTask.run();
     }
   }
 
   private async fetchSquad(): Promise<void> {
+    const { changeCount } = this;
     const { squad } = await this.dependencies.api.getSquad();
-    this.squadRecord.set(squad);
-    await Promise.all([this.fetchers.raids(), this.fetchers.markers()]);
+    if (changeCount !== this.changeCount) {
+      return this.fetchSquad();
+    }
+    if (!squad && this.squad && this.squad.id !== this.leftSquadId) {
+      this.removalRecord.set(this.squad.name);
+    }
+    this.setSquad(squad);
   }
 
   private async fetchMarkers(): Promise<void> {
