@@ -12,8 +12,9 @@ if (!existsSync('server/node_modules')) {
   );
 }
 
-const { DEVELOPMENT_CONFIG, PREVIEW_URL } = await import('./config');
-const { backendUrl, companionUrl } = DEVELOPMENT_CONFIG;
+const { BACKEND_URL, DEVELOPMENT_CONFIG, PREVIEW_URL } =
+  await import('./config');
+const { companionUrl } = DEVELOPMENT_CONFIG;
 
 // Done first, so that a failure is not buried in the other processes' output.
 const databases = await import('../server/dev/databases');
@@ -24,7 +25,7 @@ await databases
 console.log(`
   Preview    ${PREVIEW_URL}  (open this one)
   Simulator  ${companionUrl}
-  Backend    ${backendUrl}
+  Backend    ${BACKEND_URL}
   Metro      http://127.0.0.1:8081
 
   Ctrl-C stops them all.
@@ -36,7 +37,7 @@ const { result } = concurrently(
       name: 'backend',
       command: 'node --import tsx server/dev/main.ts',
       env: {
-        PORT: new URL(backendUrl).port,
+        PORT: new URL(BACKEND_URL).port,
         LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
       },
     },
@@ -45,7 +46,7 @@ const { result } = concurrently(
       command: 'node --import tsx server/dev/simulator/main.ts',
       env: {
         SIMULATOR_PORT: new URL(companionUrl).port,
-        BACKEND_URL: backendUrl,
+        BACKEND_URL,
       },
     },
     {

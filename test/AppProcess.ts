@@ -9,14 +9,15 @@ export class AppProcess {
   pendingTimers = new Set();
 
   constructor(environment, phoneSettings, serviceOverrides) {
-    const { backend, companion } = environment;
+    const { companion } = environment;
     environment.processes.push(this);
     this.phone = new FakePhone(phoneSettings);
     this.app = startAppOnPhone(this.phone, {
       ...this.phone.createServices(),
       config: {
         appVersion: '1.0.0',
-        backendUrl: backend.url,
+        defaultBackendUrl: environment.defaultBackendUrl,
+        isHttpAllowed: true,
         companionUrl: companion.url,
         loginOrigin: companion.url,
         loginRedirectOrigins: [],

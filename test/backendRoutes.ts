@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { API_VERSION, SERVICE_NAME } from '@breachbell/domain';
 import { buildSquad } from './factories';
 
 /** The REST routes of `ScriptedBackend`. An empty handler only records. */
@@ -14,12 +15,20 @@ export function createBackendRoutes(backend) {
   }
 
   return {
-    'GET /health': () => ({ status: 'ok' }),
+    'GET /health': () => ({
+      status: 'ok',
+      service: SERVICE_NAME,
+      apiVersion: API_VERSION,
+    }),
     'POST /auth/session': () => {
       const { appAccountId, sessionToken } = backend.createAccount();
       return { appAccountId, sessionToken };
     },
     'DELETE /account': ({ account }) => backend.deleteAccount(account),
+    'POST /account/merge': ({ account }) => {
+      backend.deleteAccount(account);
+      return { leftSquadName: null };
+    },
     'GET /servers': ({ account }) => ({
       servers: [...account.servers].map(([id, { input }]) => ({
         id,

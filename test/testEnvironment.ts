@@ -49,6 +49,7 @@ export async function createTestEnvironment() {
   };
   await environment.backend.listen();
   await environment.companion.listen();
+  environment.defaultBackendUrl = environment.backend.url;
   environments.push(environment);
   return environment;
 }

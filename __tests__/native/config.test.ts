@@ -1,22 +1,17 @@
 import { createReleaseConfig } from '../../src/native/config';
 
 it.each([
-  ['https://backend.test', 'https://backend.test'],
-  ['https://backend.test:8443/', 'https://backend.test:8443'],
-  [' HTTPS://Backend.test ', 'https://backend.test'],
-])('normalizes the backend URL %j to %j', (backendUrl, expected) => {
-  expect(createReleaseConfig(backendUrl).backendUrl).toBe(expected);
+  [' HTTPS://Raids.Example.com/ ', 'https://raids.example.com'],
+  ['', null],
+])('turns the backendUrl %j into the default %j', (backendUrl, expected) => {
+  expect(createReleaseConfig(backendUrl).defaultBackendUrl).toBe(expected);
 });
 
-it.each([
-  '',
-  'backend.test',
-  'https://',
-  'http://backend.test',
-  'https://backend.test/api',
-  'https://user@backend.test',
-])('rejects the backend URL %j and names the setting', (backendUrl) => {
-  expect(() => createReleaseConfig(backendUrl)).toThrow(
-    'backendUrl in app.json',
-  );
-});
+it.each(['http://raids.example.com', 'https://', 'https://a.com@b.com'])(
+  'rejects the backendUrl %j and names the setting',
+  (backendUrl) => {
+    expect(() => createReleaseConfig(backendUrl)).toThrow(
+      'backendUrl in app.json',
+    );
+  },
+);

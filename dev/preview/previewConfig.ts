@@ -1,4 +1,4 @@
-import { DEVELOPMENT_CONFIG } from '../config';
+import { BACKEND_URL, DEVELOPMENT_CONFIG } from '../config';
 import type { AppConfig } from '../../src/services/platform/AppServices';
 
 // End-to-end tests run their servers on free ports.
@@ -8,7 +8,8 @@ const simulatorUrl = query.get('companionUrl');
 
 export const PREVIEW_CONFIG: AppConfig = {
   ...DEVELOPMENT_CONFIG,
-  backendUrl: query.get('backendUrl') ?? DEVELOPMENT_CONFIG.backendUrl,
+  // An empty `backendUrl` previews a build without a default.
+  defaultBackendUrl: (query.get('backendUrl') ?? BACKEND_URL) || null,
   companionUrl: simulatorUrl ?? DEVELOPMENT_CONFIG.companionUrl,
   loginOrigin: simulatorUrl ?? DEVELOPMENT_CONFIG.loginOrigin,
 };

@@ -1,3 +1,4 @@
+import { INVITE_PATH } from '@breachbell/domain';
 import { except } from 'hono/combine';
 import { accountsRouter } from './accounts/handlers';
 import { connectionsRouter } from './connections/handlers';
@@ -12,6 +13,7 @@ import {
   requireSession,
 } from './http/middleware';
 import { createRouter } from './http/router';
+import { invitationsRouter } from './invitations/handlers';
 import { markersRouter } from './markers/handlers';
 import { raidsRouter } from './raids/handlers';
 import { serversRouter } from './servers/handlers';
@@ -19,7 +21,7 @@ import { squadsRouter } from './squads/handlers';
 import { webhookRouter } from './webhook/handlers';
 import type { MiddlewareHandler } from 'hono';
 
-const PUBLIC_PATHS = ['/health', '/auth/session', '/push/*'];
+const PUBLIC_PATHS = ['/health', '/auth/session', '/push/*', INVITE_PATH];
 
 export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
   const app = createRouter();
@@ -40,6 +42,7 @@ export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
   app.route('/', markersRouter);
   app.route('/', squadsRouter);
   app.route('/', raidsRouter);
+  app.route('/', invitationsRouter);
 
   app.onError(handleError);
   app.notFound((c) =>

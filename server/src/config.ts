@@ -1,4 +1,7 @@
+import { MAX_SIGNUP_KEY_LENGTH } from '@breachbell/domain';
 import { z } from 'zod';
+
+const MIN_SIGNUP_KEY_LENGTH = 12;
 
 function createIntegerSchema(min: number, max: number) {
   const message = `must be an integer from ${min} to ${max}`;
@@ -16,6 +19,17 @@ const configSchema = z.object({
   TOKEN_ENCRYPTION_KEY: z
     .string('is required')
     .regex(/^[\da-f]{64}$/i, 'must be 64 hexadecimal digits'),
+  SIGNUP_KEY: z
+    .string()
+    .min(
+      MIN_SIGNUP_KEY_LENGTH,
+      `must have at least ${MIN_SIGNUP_KEY_LENGTH} characters`,
+    )
+    .max(
+      MAX_SIGNUP_KEY_LENGTH,
+      `must have at most ${MAX_SIGNUP_KEY_LENGTH} characters`,
+    )
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65_535).default(3000),
   TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 const errorCodeSchema = z.enum([
   'validationFailed',
   'unauthorized',
+  'signupKeyRequired',
   'notFound',
   'invalidInviteCode',
   'methodNotAllowed',
@@ -27,6 +28,7 @@ type ErrorCode = z.infer<typeof errorCodeSchema>;
 export const HTTP_STATUS_BY_ERROR_CODE = {
   validationFailed: 400,
   unauthorized: 401,
+  signupKeyRequired: 403,
   notFound: 404,
   invalidInviteCode: 404,
   methodNotAllowed: 405,

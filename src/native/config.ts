@@ -1,23 +1,24 @@
 import { version } from '../../package.json';
+import { parseBackendUrl } from '../services/api/backendUrl';
 import type { AppConfig } from '../services/platform/AppServices';
 
-// React Native's `URL` class accepts almost any text, so it cannot validate.
-const HTTPS_ORIGIN_PATTERN = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)*(:\d{1,5})?$/;
-
-function parseBackendUrl(backendUrl: string): string {
-  const origin = backendUrl.trim().toLowerCase().replace(/\/$/, '');
-  if (!HTTPS_ORIGIN_PATTERN.test(origin)) {
+function parseDefaultBackendUrl(text: string): string | null {
+  const { backendUrl, problem } = parseBackendUrl(text, {
+    isHttpAllowed: false,
+  });
+  if (problem && problem !== 'empty') {
     throw new Error(
-      `backendUrl in app.json must have the form https://host[:port], received "${backendUrl}"`,
+      `backendUrl in app.json must be empty or have the form https://host[:port], received "${text}"`,
     );
   }
-  return origin;
+  return backendUrl ?? null;
 }
 
 export function createReleaseConfig(backendUrl: string): AppConfig {
   return {
     appVersion: version,
-    backendUrl: parseBackendUrl(backendUrl),
+    defaultBackendUrl: parseDefaultBackendUrl(backendUrl),
+    isHttpAllowed: false,
     companionUrl: 'https://companion-rust.facepunch.com',
     loginOrigin: 'https://companion-rust.facepunch.com',
     loginRedirectOrigins: [

@@ -6,6 +6,7 @@ import { BackendPushChannel } from '../services/push/BackendPushChannel';
 import { CompanionPushChannel } from '../services/push/CompanionPushChannel';
 import { RecordStorage } from '../services/storage/RecordStorage';
 import { SyncQueue } from '../services/sync/SyncQueue';
+import { UNKNOWN_BACKEND_URL } from '../types/user';
 import { AlarmProcessor } from './alarms/AlarmProcessor';
 import { AlertSettingsStore } from './alarms/AlertSettingsStore';
 import { AlertStore } from './alarms/AlertStore';
@@ -110,8 +111,8 @@ export class AccountStores {
   }: Dependencies) {
     const { config, scheduler } = services;
     const storage = new RecordStorage(services, getUserNamespace(user));
-    const api = new BackendApi(services, user.sessionToken);
-    const backend = new BackendSocket(services, user.sessionToken);
+    const api = new BackendApi(services, user);
+    const backend = new BackendSocket(services, user);
     const syncQueue = new SyncQueue({ api, backend, scheduler, storage });
     this.userId = user.id;
     this.userCreatedAt = user.createdAt;
@@ -284,6 +285,9 @@ export class AccountStores {
   async start(): Promise<void> {
     const { phone, backend, services } = this;
     await this.storage.waitForReads();
+    if (this.api.backendUrl === UNKNOWN_BACKEND_URL) {
+      backend.markRejected();
+    }
     this.syncQueue.start(() => uploadMissingServers(this));
     this.markers.start();
     this.squad.start();
@@ -342,6 +346,21 @@ export class AccountStores {
   async close(): Promise<void> {
     this.stopActivity();
     await this.storage.close();
+  }
+
+  /** Stops this instance, and drops what belongs to its backend account. */
+  async leaveBackend(): Promise<void> {
+    this.stopActivity();
+    this.backendChannel.forgetWebhook();
+    await this.storage.close();
+  }
+
+  /** The image cache has no namespaces, so each user deletes its own files. */
+  async deleteMapImages(): Promise<void> {
+    const { servers, maps } = this;
+    await Promise.all(
+      servers.pairedServers.map(({ id }) => maps.removeMap(id)),
+    );
   }
 
   /** Stops this instance, and all delivery for its user. */

@@ -1,19 +1,25 @@
 import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { z } from 'zod';
+import { BackendApi } from '../services/api/BackendApi';
 import { mergeNamespaces } from '../services/storage/mergeNamespaces';
 import { getRecordKey } from '../services/storage/RecordCodec';
 import { RecordStorage } from '../services/storage/RecordStorage';
 import { Timer } from '../services/time/Timer';
 import { logError, runDetached } from '../utils/logError';
 import { AccountStores, getUserNamespace } from './AccountStores';
+import { CleanupWorker } from './session/CleanupWorker';
 import {
   CompanionLockStore,
   LOCK_RECORD_NAME,
 } from './session/CompanionLockStore';
+import { eraseAllRecords, eraseNamespace } from './session/eraseRecords';
+import { PendingAccount } from './session/PendingAccount';
 import { PhoneStore } from './session/PhoneStore';
 import { SessionStore } from './session/SessionStore';
+import { SignInStore } from './session/SignInStore';
 import { UiStore } from './session/UiStore';
+import type { Invitation } from '../services/api/inviteLinks';
 import type { AppServices } from '../services/platform/AppServices';
 import type { GameLogin, User } from '../types/user';
 
@@ -28,18 +34,41 @@ export class AppStore {
   readonly ui = new UiStore();
   readonly phone;
   readonly session;
+  readonly pendingAccount;
+  readonly signIn;
   readonly companionLock;
   readonly themePreference;
   private readonly storage;
+  private readonly cleanupWorker;
   private readonly retryTimer;
 
   constructor(readonly services: AppServices) {
     const { scheduler } = services;
-    this.storage = new RecordStorage(services, PHONE_NAMESPACE);
+    const storage = new RecordStorage(services, PHONE_NAMESPACE);
+    const session = new SessionStore(services);
+    const cleanupWorker = new CleanupWorker({
+      scheduler,
+      session,
+      ui: this.ui,
+    });
+    const pendingAccount = new PendingAccount({
+      scheduler,
+      session,
+      cleanupWorker,
+    });
+    this.storage = storage;
     this.phone = new PhoneStore(services);
-    this.session = new SessionStore(services);
-    this.companionLock = new CompanionLockStore(this.storage, scheduler);
-    this.themePreference = this.storage.openRecord(
+    this.session = session;
+    this.cleanupWorker = cleanupWorker;
+    this.pendingAccount = pendingAccount;
+    this.signIn = new SignInStore({
+      services,
+      storage,
+      session,
+      pendingAccount,
+    });
+    this.companionLock = new CompanionLockStore(storage, scheduler);
+    this.themePreference = storage.openRecord(
       'themePreference',
       themePreferenceSchema,
       'system',
@@ -52,7 +81,7 @@ export class AppStore {
     this.phone.start();
     reaction(
       () => this.phone.connectivityVersion,
-      () => this.session.startCleanup(),
+      () => this.cleanupWorker.startRequests(),
     );
     runDetached('load', this.load());
   }
@@ -82,6 +111,7 @@ export class AppStore {
       return;
     }
     this.companionLock.scheduleUnlock();
+    this.cleanupWorker.startRequests();
     await this.openAccount();
     this.setLoadStatus('loaded');
   }
@@ -89,20 +119,23 @@ export class AppStore {
   /** Creates the app account, unless the active user has a working one. */
   async prepareSignIn(): Promise<void> {
     if (this.needsAppAccount) {
-      await this.session.prepareAccount();
+      await this.signIn.prepareAccount();
     }
   }
 
   /** `login` is `null` for "Continue without Steam". */
   async completeSignIn(login: GameLogin | null): Promise<void> {
-    const user = await this.resolveUser(login);
+    const user = await this.signIn.resolveUser(login, {
+      isSessionRejected: this.needsAppAccount,
+    });
+    this.pendingAccount.discardAccount();
     await this.replaceAccount(async () => {
       if (this.session.user?.id !== user.id) {
         await this.deactivateUser();
       }
       await this.account?.close();
-      await this.mergeSignedOutUser(user, login);
-      await this.session.activateUser(user, login);
+      await this.mergeSignedOutUser(user);
+      await this.activateUser(user);
     });
     this.account?.retryRejectedRequests();
     runDetached(
@@ -111,21 +144,60 @@ export class AppStore {
     );
   }
 
+  /** The active user keeps the phone's records, and gets a new app account. */
+  async changeBackend(backendUrl: string): Promise<void> {
+    const { account, session } = this;
+    if (!account) {
+      return this.signIn.selectBackend(backendUrl);
+    }
+    const appAccount = await this.pendingAccount.takeAccount(backendUrl);
+    await this.replaceAccount(async () => {
+      await account.leaveBackend();
+      if (session.user) {
+        await this.activateUser({ ...session.user, ...appAccount });
+      }
+    });
+  }
+
+  /**
+   * Joins with a new app account, and only then switches to it, so that a failed
+   * join changes nothing.
+   */
+  async joinWithNewAccount(
+    { backendUrl, inviteCode }: Invitation,
+    displayName: string,
+  ): Promise<void> {
+    const { pendingAccount, services } = this;
+    const account = await pendingAccount.prepareAccount(backendUrl, inviteCode);
+    await new BackendApi(services, account).joinSquad({
+      inviteCode,
+      displayName,
+    });
+    // `takeAccount` would create another account after a cancellation.
+    if (!pendingAccount.isPreparedFor(backendUrl)) {
+      throw new Error(`The invitation to ${backendUrl} was cancelled`);
+    }
+    await this.changeBackend(backendUrl);
+    if (!this.account) {
+      await this.completeSignIn(null);
+    }
+  }
+
   signOut(): Promise<void> {
     return this.replaceAccount(() => this.deactivateUser());
   }
 
+  /** Erases the active user. Players who have signed out keep their data. */
   deleteAllData(): Promise<void> {
-    const { keyValueStorage, imageCache } = this.services;
+    const { user, signedOutUsers } = this.session;
     return this.replaceAccount(async () => {
-      await this.endAlerts();
-      await imageCache.deleteAllImages();
-      this.themePreference.set('system');
-      await this.storage.flush();
-      // This removes the installation key. If the process ends here, the next
-      // start therefore deletes the users, as it does after a reinstall.
-      await keyValueStorage.removeMany(await this.getErasableKeys());
-      await this.session.deleteAllUsers();
+      if (user) {
+        await (signedOutUsers.length > 0
+          ? this.eraseUserRecords(user)
+          : this.erasePhone());
+        await this.session.deleteUser(user);
+        await this.cleanupWorker.sendRequests();
+      }
     });
   }
 
@@ -138,12 +210,17 @@ export class AppStore {
     }
   }
 
-  /** A deletion must not become a way around Facepunch's lock. */
-  private async getErasableKeys(): Promise<string[]> {
-    const keys = await this.services.keyValueStorage.getAllKeys();
-    const lockKey = getRecordKey(PHONE_NAMESPACE, LOCK_RECORD_NAME);
-    const isLocked = this.companionLock.lockedUntil !== null;
-    return isLocked ? keys.filter((key) => key !== lockKey) : keys;
+  private async activateUser(user: User): Promise<void> {
+    const hadCleanupRequest = this.session.dueCleanupRequests.some(
+      ({ sessionToken }) => sessionToken === user.sessionToken,
+    );
+    await this.session.activateUser(user);
+    // A webhook deletion in flight would stop the connections that start next.
+    if (hadCleanupRequest) {
+      await this.cleanupWorker.sendRequests();
+    } else {
+      this.cleanupWorker.startRequests();
+    }
   }
 
   private async deactivateUser(): Promise<void> {
@@ -151,37 +228,44 @@ export class AppStore {
     if (user) {
       await this.endAlerts();
       await this.session.deactivateUser(user);
+      this.signIn.selectBackend(user.backendUrl);
+      this.cleanupWorker.startRequests();
     }
-  }
-
-  private async resolveUser(login: GameLogin | null): Promise<User> {
-    const { user } = this.session;
-    const isSamePlayer =
-      user !== null &&
-      (user.platformId === null ||
-        login === null ||
-        user.platformId === login.platformId);
-    if (isSamePlayer) {
-      return this.needsAppAccount
-        ? { ...user, ...(await this.session.takeAccount()) }
-        : user;
-    }
-    const knownUser = login && this.session.findUser(login.platformId);
-    return knownUser ?? this.session.createUser();
   }
 
   // A player who signed out, continued without Steam and then signed in has two
-  // users. The newer one keeps its squad and takes the older one's records.
-  private async mergeSignedOutUser(user: User, login: GameLogin | null) {
-    const previousUser = login && this.session.findUser(login.platformId);
+  // users. The newer one takes the older one's records and squad membership.
+  private async mergeSignedOutUser(user: User): Promise<void> {
+    const previousUser =
+      user.platformId && this.session.findSignedOutUser(user.platformId);
     if (previousUser && previousUser.id !== user.id) {
       await mergeNamespaces(
         this.services.keyValueStorage,
         getUserNamespace(previousUser),
         getUserNamespace(user),
       );
-      await this.session.deleteUser(previousUser);
+      await this.session.mergeUser(previousUser, user);
     }
+  }
+
+  private async eraseUserRecords(user: User): Promise<void> {
+    await this.account?.deleteMapImages();
+    await this.endAlerts();
+    await eraseNamespace(this.services.keyValueStorage, getUserNamespace(user));
+  }
+
+  private async erasePhone(): Promise<void> {
+    await this.endAlerts();
+    await this.services.imageCache.deleteAllImages();
+    this.themePreference.set('system');
+    this.signIn.selectBackend(null);
+    await this.storage.flush();
+    // A deletion must not become a way around Facepunch's lock.
+    const lockKey = getRecordKey(PHONE_NAMESPACE, LOCK_RECORD_NAME);
+    await eraseAllRecords(
+      this.services.keyValueStorage,
+      this.companionLock.lockedUntil === null ? [] : [lockKey],
+    );
   }
 
   private async openAccount(): Promise<void> {
@@ -196,6 +280,7 @@ export class AppStore {
       // Android restarts the service after a reboot even if the keychain has
       // lost the user. It would show "Listening for alarms" without an account.
       services.backgroundService?.stopService();
+      services.notificationListener?.stopListening();
     }
     this.setAccount(account);
   }

@@ -15,11 +15,11 @@ function getStoredData({ storage, keychain, imageCache, notifier }) {
   ];
 }
 
-function buildPendingDeletion({ sessionToken }) {
+function buildPendingDeletion({ url: backendUrl, account: { sessionToken } }) {
   return {
     users: [],
     activeUserId: null,
-    cleanupRequests: [{ operation: 'deleteAccount', sessionToken }],
+    cleanupRequests: [{ operation: 'deleteAccount', backendUrl, sessionToken }],
   };
 }
 
@@ -52,15 +52,47 @@ it('leaves nothing that could alert', async () => {
   ]).toEqual([]);
 });
 
-it('also erases a player who signed out earlier', async () => {
-  const testApp = await createPairedApp();
-  await testApp.app.completeSignIn(
-    buildLogin({ platformId: '76561198000000043' }),
-  );
+describe('with another player who has signed out on the phone', () => {
+  async function deleteSecondPlayer() {
+    const testApp = await createPairedApp();
+    await testApp.pushChannel.deliverMessage(buildAlarmMessage());
+    await testApp.app.signOut();
+    await testApp.waitUntilIdle();
+    const previousKeys = [
+      ...testApp.storage.items.keys(),
+      ...testApp.imageCache.files.keys(),
+    ];
+    await testApp.app.completeSignIn(
+      buildLogin({ platformId: '76561198000000043' }),
+    );
+    await testApp.pairServer(GAME_SERVERS.other);
+    await testApp.app.deleteAllData();
+    return Object.assign(testApp, { previousKeys });
+  }
 
-  await testApp.app.deleteAllData();
+  it("erases only the active player's records and images", async () => {
+    const { storage, imageCache, previousKeys } = await deleteSecondPlayer();
 
-  expect([...getStoredData(testApp), ...testApp.backend.accounts]).toEqual([]);
+    expect([...storage.items.keys(), ...imageCache.files.keys()]).toEqual(
+      previousKeys,
+    );
+  });
+
+  it("erases only the active player's account", async () => {
+    const { app, backend } = await deleteSecondPlayer();
+
+    expect(backend.accounts).toMatchObject([
+      { appAccountId: app.session.signedOutUsers[0].appAccountId },
+    ]);
+  });
+
+  it('gives that player their History back', async () => {
+    const { app, getEvents } = await (await deleteSecondPlayer()).restartApp();
+
+    await app.completeSignIn(buildLogin());
+
+    expect(await getEvents()).toHaveLength(1);
+  });
 });
 
 it('leaves no file of a map that was being written', async () => {
@@ -92,7 +124,7 @@ describe('while the backend is unreachable', () => {
     const testApp = await deleteOffline();
 
     expect(getStoredData(testApp)).toEqual([
-      buildPendingDeletion(testApp.backend.account),
+      buildPendingDeletion(testApp.backend),
     ]);
     expect(testApp.app.session.isDeletionPending).toBe(true);
   });
@@ -163,7 +195,7 @@ describe('a reinstall that keeps the keychain item', () => {
     const testApp = await reinstallApp(false);
 
     expect(getStoredData(testApp)).toEqual([
-      buildPendingDeletion(testApp.backend.account),
+      buildPendingDeletion(testApp.backend),
     ]);
   });
 });

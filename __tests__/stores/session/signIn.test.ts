@@ -40,10 +40,45 @@ describe('a fresh installation', () => {
     const { app, backend, waitUntilIdle } = await createTestApp();
     await app.prepareSignIn();
 
-    app.session.discardPendingAccount();
+    app.pendingAccount.discardAccount();
     await waitUntilIdle();
 
     expect(backend.accounts).toEqual([]);
+  });
+
+  it('stays signed out and leaves no account after a cancellation in flight', async () => {
+    const { app, backend, waitUntilIdle } = await createTestApp();
+    const releaseRequests = backend.holdRoute('POST /auth/session');
+    const signIn = app.completeSignIn(null);
+    await waitUntilIdle();
+
+    app.pendingAccount.discardAccount();
+    releaseRequests();
+    await expect(signIn).rejects.toThrow('cancelled');
+    await waitUntilIdle();
+
+    expect([app.account, ...backend.accounts]).toEqual([null]);
+  });
+
+  it('deletes the prepared account after the app was killed', async () => {
+    const { app, backend, waitUntilIdle, restartApp } = await createTestApp();
+    await app.prepareSignIn();
+    await waitUntilIdle();
+
+    await restartApp();
+
+    expect(backend.accounts).toEqual([]);
+  });
+
+  it('keeps the prepared account when the network changes', async () => {
+    const { app, backend, phone, waitUntilIdle } = await createTestApp();
+    await app.prepareSignIn();
+
+    phone.updateSettings({ hasNetwork: false });
+    phone.updateSettings({ hasNetwork: true });
+    await waitUntilIdle();
+
+    expect(backend.accounts).toHaveLength(1);
   });
 
   it('stays signed out if the keychain cannot be written', async () => {
@@ -132,7 +167,7 @@ describe('a signed-out player who continues without Steam and then signs in', ()
     expect(testApp.getStatus().state).toBe('live');
   });
 
-  it('keeps only the newer account, which may be in a squad', async () => {
+  it('keeps only the newer account, whose alert link is in use', async () => {
     const testApp = await createPairedApp();
 
     const { appAccountId } = await signInAfterGuestAlarm(
@@ -141,6 +176,28 @@ describe('a signed-out player who continues without Steam and then signs in', ()
     );
 
     expect(testApp.backend.accounts).toMatchObject([{ appAccountId }]);
+  });
+
+  it('has the backend move the squad membership to the newer account', async () => {
+    const testApp = await createPairedApp();
+
+    const guest = await signInAfterGuestAlarm(testApp, GAME_SERVERS.other);
+
+    expect(testApp.backend.getRequests('POST /account/merge')).toMatchObject([
+      { body: { targetSessionToken: guest.sessionToken } },
+    ]);
+  });
+
+  it('is told of a squad that it could not keep', async () => {
+    const testApp = await createPairedApp();
+    testApp.backend.overrideRoute('POST /account/merge', {
+      status: 200,
+      body: { leftSquadName: 'Night Shift' },
+    });
+
+    await signInAfterGuestAlarm(testApp, GAME_SERVERS.other);
+
+    expect(testApp.app.ui.toast.message).toContain('left Night Shift');
   });
 
   it('is still alerted for a server that was removed before the sign-out', async () => {
@@ -191,7 +248,7 @@ describe('when the backend refuses the session', () => {
     await app.prepareSignIn();
     jest
       .spyOn(stores.storage, 'close')
-      .mockImplementation(async () => app.session.discardPendingAccount());
+      .mockImplementation(async () => app.pendingAccount.discardAccount());
 
     await app.completeSignIn(buildLogin());
     await waitUntilIdle();

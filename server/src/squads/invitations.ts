@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@breachbell/domain';
-import { eq } from 'drizzle-orm';
-import { getDatabaseTime } from '../db/expressions';
+import { and, eq, gt } from 'drizzle-orm';
+import { getDatabaseTime, NOW } from '../db/expressions';
 import { squads } from '../db/schema';
 import type { Queryable } from '../db/database';
 
@@ -26,4 +26,12 @@ export async function renewInvitation(
     .update(squads)
     .set(generateInvitation())
     .where(eq(squads.id, squadId));
+}
+
+/** Builds the condition that a squad has `inviteCode`, and it has not expired. */
+export function matchInviteCode(inviteCode: string) {
+  return and(
+    eq(squads.inviteCode, inviteCode),
+    gt(squads.inviteCodeExpiresAt, NOW),
+  );
 }

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { isSameDisplayName, MAX_SQUAD_MEMBERS } from '@breachbell/domain';
-import { and, eq, gt, inArray, or } from 'drizzle-orm';
+import { eq, inArray, or } from 'drizzle-orm';
 import { runAccountTransaction } from '../accounts/queries';
 import { runTransaction, type Database, type Queryable } from '../db/database';
 import { NOW } from '../db/expressions';
 import { squadMembers, squads } from '../db/schema';
 import { ApiError } from '../errors';
-import { generateInvitation, renewInvitation } from './invitations';
+import {
+  generateInvitation,
+  matchInviteCode,
+  renewInvitation,
+} from './invitations';
 import {
   deleteMember,
   describeMember,
@@ -94,10 +98,7 @@ async function lockInvitingSquad(
   accountId: string,
   inviteCode: string,
 ): Promise<string> {
-  const isInviting = and(
-    eq(squads.inviteCode, inviteCode),
-    gt(squads.inviteCodeExpiresAt, NOW),
-  );
+  const isInviting = matchInviteCode(inviteCode);
   // Ordered, so that two players who swap squads cannot deadlock.
   await transaction
     .select({ id: squads.id })

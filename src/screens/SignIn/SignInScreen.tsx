@@ -13,7 +13,7 @@ export function SignInScreen() {
   const [isBrowserOpen, setIsBrowserOpen] = useState(false);
   const { runRequest, isPending, errorMessage } = useRequest();
 
-  useEffect(() => () => app.session.discardPendingAccount(), [app]);
+  useEffect(() => () => app.pendingAccount.discardAccount(), [app]);
 
   async function openBrowser() {
     await app.prepareSignIn();

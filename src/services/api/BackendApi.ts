@@ -1,22 +1,27 @@
 import { SECOND_MS } from '../../utils/durations';
 import { HttpClient } from '../http/HttpClient';
 import type { ApiSchemas, ResponseBody } from './apiTypes';
-import type { AppServices } from '../platform/AppServices';
+import type { AppAccount, BackendSession } from '../../types/user';
 import type { RemoteClock } from '../time/RemoteClock';
+import type { Scheduler } from '@breachbell/companion';
 
 /** The response contains the map image, which can be several megabytes. */
 const MAP_TIMEOUT_MS = 45 * SECOND_MS;
 
-type Services = Pick<AppServices, 'config' | 'scheduler'>;
-
-export function createSession({
-  config,
-  scheduler,
-}: Services): Promise<ResponseBody<'createSession'>> {
-  return new HttpClient(config.backendUrl, scheduler).sendRequest({
+export async function createSession(
+  backendUrl: string,
+  scheduler: Scheduler,
+  signupKey?: string,
+): Promise<AppAccount> {
+  const { appAccountId, sessionToken } = await new HttpClient(
+    backendUrl,
+    scheduler,
+  ).sendRequest<ResponseBody<'createSession'>>({
     method: 'POST',
     url: '/auth/session',
+    data: { signupKey },
   });
+  return { backendUrl, appAccountId, sessionToken };
 }
 
 export function getWebhookPath(token: string): string {
@@ -25,11 +30,16 @@ export function getWebhookPath(token: string): string {
 
 /** The backend's REST routes, for one account. */
 export class BackendApi {
+  readonly backendUrl: string;
   readonly clock: RemoteClock;
   private readonly http: HttpClient;
 
-  constructor({ config, scheduler }: Services, sessionToken: string) {
-    this.http = new HttpClient(config.backendUrl, scheduler, {
+  constructor(
+    { scheduler }: { scheduler: Scheduler },
+    { backendUrl, sessionToken }: BackendSession,
+  ) {
+    this.backendUrl = backendUrl;
+    this.http = new HttpClient(backendUrl, scheduler, {
       Authorization: `Bearer ${sessionToken}`,
     });
     this.clock = this.http.clock;
@@ -41,6 +51,12 @@ export class BackendApi {
 
   deleteAccount(): Promise<void> {
     return this.sendRequest('DELETE', '/account');
+  }
+
+  mergeAccount(
+    targetSessionToken: string,
+  ): Promise<ResponseBody<'mergeAccount'>> {
+    return this.sendRequest('POST', '/account/merge', { targetSessionToken });
   }
 
   listServers(): Promise<ResponseBody<'listServers'>> {

@@ -3,7 +3,13 @@ import { HttpError } from '../http/HttpClient';
 import type { ApiErrorCode } from './apiTypes';
 
 /** `unreachable` also covers a response from a proxy instead of the backend. */
-export type BackendErrorCode = ApiErrorCode | 'unreachable';
+export type BackendErrorCode =
+  | ApiErrorCode
+  | 'unreachable'
+  | 'badCertificate'
+  | 'notBreachbell'
+  | 'appOutdated'
+  | 'backendOutdated';
 
 const TRANSIENT_CODES: readonly BackendErrorCode[] = [
   'unreachable',

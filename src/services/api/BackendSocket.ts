@@ -7,6 +7,7 @@ import { Timer } from '../time/Timer';
 import { BackendError } from './BackendError';
 import type { ClientEvents, ServerEvents } from './apiTypes';
 import type { BackendErrorCode } from './BackendError';
+import type { BackendSession } from '../../types/user';
 import type { AppServices } from '../platform/AppServices';
 import type { Socket } from 'socket.io-client';
 
@@ -33,8 +34,8 @@ export class BackendSocket {
   private heartbeatTimeoutMs = 0;
 
   constructor(
-    private readonly services: Pick<AppServices, 'config' | 'scheduler'>,
-    sessionToken: string,
+    private readonly services: Pick<AppServices, 'scheduler'>,
+    { backendUrl, sessionToken }: BackendSession,
   ) {
     makeObservable<this, 'setStatus' | 'endOutage'>(this, {
       status: observableRef,
@@ -45,7 +46,7 @@ export class BackendSocket {
     });
     this.timer = new Timer(services.scheduler);
     this.recoveryTimer = new Timer(services.scheduler);
-    this.socket = io(services.config.backendUrl, {
+    this.socket = io(backendUrl, {
       auth: { token: sessionToken },
       transports: ['websocket'],
       autoConnect: false,

@@ -7,6 +7,17 @@ export const OUTSIDE_MAP_MESSAGE = 'That spot is outside the map.';
 
 const ERROR_MESSAGES: Partial<Record<BackendErrorCode, string>> = {
   unreachable: "Can't reach Breachbell. Check your connection and try again.",
+  badCertificate:
+    "That service's security certificate isn't valid. Check the address, or tell whoever runs it.",
+  notBreachbell:
+    'Something answers at that address, but not as Breachbell. Check the address, or ask whoever runs it to update it.',
+  appOutdated: 'That service is newer than this app. Update the app first.',
+  backendOutdated:
+    'That service is older than this app. Ask whoever runs it to update it.',
+  signupKeyRequired:
+    "That isn't this service's key, or the invite has expired.",
+  databaseUnavailable:
+    "Breachbell's service is having trouble. Try again in a moment.",
   unauthorized: 'Breachbell no longer knows this phone. Sign in again.',
   invalidInviteCode:
     'That code is wrong or has expired. Ask your teammate for a new one.',

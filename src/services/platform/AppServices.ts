@@ -21,8 +21,10 @@ import type { ComponentType } from 'react';
 
 export interface AppConfig {
   appVersion: string;
-  /** Origin of the backend, without a trailing slash. */
-  backendUrl: string;
+  /** Origin of the backend that Sign-in offers. With `null`, it asks for one. */
+  defaultBackendUrl: string | null;
+  /** Accepts a backend address that starts with `http://`. */
+  isHttpAllowed: boolean;
   /**
    * Base URL of the companion service's REST endpoints and socket. It can have
    * a path, and has no trailing slash.

@@ -19,7 +19,7 @@ const EXPECTED_EVENT_AGE_MS = 5 * SECOND_MS;
 interface Dependencies {
   api: BackendApi;
   backend: BackendSocket;
-  services: Pick<AppServices, 'config' | 'scheduler' | 'backgroundService'>;
+  services: Pick<AppServices, 'scheduler' | 'backgroundService'>;
   storage: RecordStorage;
 }
 
@@ -53,7 +53,7 @@ export class BackendPushChannel implements PushChannel {
 
   /** `null` until the backend has created the webhook. */
   get webhookUrl(): string | null {
-    const { backendUrl } = this.dependencies.services.config;
+    const { backendUrl } = this.dependencies.api;
     const token = this.webhookToken.value;
     return token && backendUrl + getWebhookPath(token);
   }
@@ -84,11 +84,15 @@ export class BackendPushChannel implements PushChannel {
     this.retryTimer.cancel();
   }
 
-  /** `SessionStore` deletes the webhook, as that request can outlast a channel. */
+  /** `CleanupWorker` deletes the webhook, as that request can outlast a channel. */
   async unregister(): Promise<void> {
     this.close();
-    this.webhookToken.set(null);
+    this.forgetWebhook();
     this.dependencies.services.backgroundService?.stopService();
+  }
+
+  forgetWebhook(): void {
+    this.webhookToken.set(null);
   }
 
   async replaceWebhookUrl(): Promise<void> {

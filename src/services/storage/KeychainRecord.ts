@@ -1,7 +1,12 @@
 import { z } from 'zod';
-import { userSchema } from '../../types/user';
-import { logError } from '../../utils/logError';
+import {
+  cleanupRequestSchema,
+  UNKNOWN_BACKEND_URL,
+  userSchema,
+} from '../../types/user';
+import { logError, runDetached } from '../../utils/logError';
 import { parseRecord, serializeRecord } from './recordFormat';
+import type { BackendSession, CleanupRequest } from '../../types/user';
 import type { AppServices } from '../platform/AppServices';
 
 // iOS keeps keychain items after an uninstall, but not this key.
@@ -10,17 +15,10 @@ const INSTALLATION_KEY = 'installation';
 const keychainDataSchema = z.object({
   users: z.array(userSchema),
   activeUserId: z.string().nullable(),
-  /** Backend requests that must complete after a sign-out or a deletion. */
-  cleanupRequests: z.array(
-    z.object({
-      operation: z.enum(['deleteAccount', 'deletePushRoute']),
-      sessionToken: z.string(),
-    }),
-  ),
+  cleanupRequests: z.array(cleanupRequestSchema),
 });
 
 export type KeychainData = z.infer<typeof keychainDataSchema>;
-export type CleanupRequest = KeychainData['cleanupRequests'][number];
 
 export const EMPTY_KEYCHAIN_DATA: KeychainData = {
   users: [],
@@ -45,13 +43,13 @@ export class KeychainRecord {
   constructor(
     private readonly services: Pick<
       AppServices,
-      'secureStorage' | 'keyValueStorage'
+      'config' | 'secureStorage' | 'keyValueStorage'
     >,
   ) {}
 
   /** Rejects while the keychain is locked. */
   async readData(): Promise<KeychainData> {
-    const { secureStorage, keyValueStorage } = this.services;
+    const { config, secureStorage, keyValueStorage } = this.services;
     const [secret, installation] = await Promise.all([
       secureStorage.readSecret(),
       keyValueStorage.getItem(INSTALLATION_KEY),
@@ -59,13 +57,17 @@ export class KeychainRecord {
     if (secret === null) {
       return EMPTY_KEYCHAIN_DATA;
     }
-    const data = parseSecret(secret);
-    if (installation !== null) {
-      return data;
+    const storedData = parseSecret(secret);
+    const data = assignBackendUrl(storedData, config.defaultBackendUrl);
+    if (installation === null) {
+      const remainingData = removeAllUsers(data);
+      await this.writeData(remainingData);
+      return remainingData;
     }
-    const remainingData = removeAllUsers(data);
-    await this.writeData(remainingData);
-    return remainingData;
+    if (data !== storedData) {
+      runDetached('writeData', this.writeData(data));
+    }
+    return data;
   }
 
   /** Writes in call order. */
@@ -93,16 +95,39 @@ export class KeychainRecord {
   }
 }
 
+/** Format version 1 stored no origin: its tokens came from the build's backend. */
+function assignBackendUrl(
+  data: KeychainData,
+  backendUrl: string | null,
+): KeychainData {
+  const { users, cleanupRequests } = data;
+  const lacksOrigin = (session: BackendSession) =>
+    session.backendUrl === UNKNOWN_BACKEND_URL;
+  if (!backendUrl || ![...users, ...cleanupRequests].some(lacksOrigin)) {
+    return data;
+  }
+  const addOrigin = <Session extends BackendSession>(session: Session) =>
+    lacksOrigin(session) ? { ...session, backendUrl } : session;
+  return {
+    ...data,
+    users: users.map(addOrigin),
+    cleanupRequests: cleanupRequests.map(addOrigin),
+  };
+}
+
 /** Keeps only what is needed to delete the users' backend accounts. */
-export function removeAllUsers(data: KeychainData): KeychainData {
-  const deletions = data.users.map(({ sessionToken }): CleanupRequest => ({
-    operation: 'deleteAccount',
-    sessionToken,
-  }));
+function removeAllUsers(data: KeychainData): KeychainData {
+  const deletions = data.users.map(
+    ({ backendUrl, sessionToken }): CleanupRequest => ({
+      operation: 'deleteAccount',
+      backendUrl,
+      sessionToken,
+    }),
+  );
   return {
     ...EMPTY_KEYCHAIN_DATA,
     cleanupRequests: [...deletions, ...data.cleanupRequests].filter(
-      ({ operation }) => operation === 'deleteAccount',
+      ({ operation }) => operation !== 'deletePushRoute',
     ),
   };
 }

@@ -1,42 +1,34 @@
 import { makeAutoObservable, observableRef } from 'mobx';
-import { v4 as createUuid } from 'uuid';
-import { BackendApi, createSession } from '../../services/api/BackendApi';
-import { convertToBackendError } from '../../services/api/BackendError';
 import {
   EMPTY_KEYCHAIN_DATA,
   KeychainRecord,
-  removeAllUsers,
 } from '../../services/storage/KeychainRecord';
-import { Timer } from '../../services/time/Timer';
-import { coalesceCalls } from '../../utils/coalesceCalls';
+import { backendSessionSchema } from '../../types/user';
 import { removeById, updateById } from '../../utils/collections';
-import { SECOND_MS } from '../../utils/durations';
 import { runDetached } from '../../utils/logError';
 import type { AppServices } from '../../services/platform/AppServices';
-import type {
-  CleanupRequest,
-  KeychainData,
-} from '../../services/storage/KeychainRecord';
-import type { AppAccount, GameLogin, User } from '../../types/user';
+import type { KeychainData } from '../../services/storage/KeychainRecord';
+import type { BackendSession, CleanupRequest, User } from '../../types/user';
 
-const CLEANUP_RETRY_DELAY_MS = 30 * SECOND_MS;
+function createCleanupRequest(
+  operation: Exclude<CleanupRequest['operation'], 'mergeAccount'>,
+  session: BackendSession,
+): CleanupRequest {
+  return { operation, ...backendSessionSchema.parse(session) };
+}
 
-/** The users of this phone and their tokens. */
+/** The users of this phone, their tokens, and the requests owed to backends. */
 export class SessionStore {
   private data = EMPTY_KEYCHAIN_DATA;
-  /** Created for a sign-in that has not completed. */
-  private pendingAccount: AppAccount | null = null;
+  /** Not stored, so the next process deletes the accounts of these tokens. */
+  private readonly reservedTokens = new Set<string>();
   private readonly keychain;
-  private readonly cleanupTimer;
-  private readonly runCleanup = coalesceCalls(() => this.sendCleanupRequests());
 
-  constructor(private readonly services: AppServices) {
+  constructor(
+    services: Pick<AppServices, 'config' | 'secureStorage' | 'keyValueStorage'>,
+  ) {
     this.keychain = new KeychainRecord(services);
-    this.cleanupTimer = new Timer(services.scheduler);
-    makeAutoObservable<this, 'services' | 'data'>(this, {
-      services: false,
-      data: observableRef,
-    });
+    makeAutoObservable<this, 'data'>(this, { data: observableRef });
   }
 
   get user(): User | null {
@@ -44,72 +36,65 @@ export class SessionStore {
     return users.find(({ id }) => id === activeUserId) ?? null;
   }
 
-  /** The phone is erased, and the backend has not confirmed its part. */
-  get isDeletionPending(): boolean {
-    const { users, cleanupRequests } = this.data;
-    return users.length === 0 && cleanupRequests.length > 0;
+  get signedOutUsers(): User[] {
+    return this.data.users.filter((user) => user !== this.user);
   }
 
-  findUser(platformId: string): User | undefined {
-    return this.data.users.find((user) => user.platformId === platformId);
+  get dueCleanupRequests(): CleanupRequest[] {
+    return this.data.cleanupRequests.filter(
+      ({ sessionToken }) => !this.reservedTokens.has(sessionToken),
+    );
+  }
+
+  /** A player's data is erased here, and the backend has not confirmed its part. */
+  get isDeletionPending(): boolean {
+    return this.data.cleanupRequests.some(
+      ({ operation }) => operation === 'deleteAccount',
+    );
+  }
+
+  findSignedOutUser(platformId: string): User | undefined {
+    return this.signedOutUsers.find((user) => user.platformId === platformId);
   }
 
   async loadUsers(): Promise<void> {
     this.setData(await this.keychain.readData());
-    this.startCleanup();
   }
 
-  /** Creates the app account for the next `takeAccount`, once. */
-  async prepareAccount(): Promise<AppAccount> {
-    const account = this.pendingAccount ?? (await createSession(this.services));
-    this.setPendingAccount(account);
-    return account;
+  /** `account` is deleted after `releaseAccount` or a restart, unless activated. */
+  reserveAccount(account: BackendSession): void {
+    this.reservedTokens.add(account.sessionToken);
+    const cleanupRequests = [
+      ...this.data.cleanupRequests,
+      createCleanupRequest('discardAccount', account),
+    ];
+    runDetached('reserveAccount', this.saveData({ cleanupRequests }));
   }
 
-  /** Returns a new app account, which leaving Sign-in no longer discards. */
-  async takeAccount(): Promise<AppAccount> {
-    const account = await this.prepareAccount();
-    this.setPendingAccount(null);
-    return account;
+  releaseAccount({ sessionToken }: BackendSession): void {
+    this.reservedTokens.delete(sessionToken);
   }
 
-  discardPendingAccount(): void {
-    if (this.pendingAccount) {
-      const api = new BackendApi(
-        this.services,
-        this.pendingAccount.sessionToken,
-      );
-      // The account is empty, so the backend's retention suffices on a failure.
-      runDetached('deleteAccount', api.deleteAccount());
-      this.pendingAccount = null;
-    }
-  }
-
-  async createUser(): Promise<User> {
-    return {
-      ...(await this.takeAccount()),
-      id: createUuid(),
-      platformId: null,
-      companionToken: null,
-      createdAt: this.services.scheduler.getTime(),
-    };
-  }
-
-  async activateUser(user: User, login: GameLogin | null): Promise<void> {
+  /** If `user` has a new app account, the previous one is deleted. */
+  activateUser(user: User): Promise<void> {
     const { users, cleanupRequests } = this.data;
-    const otherRequests = cleanupRequests.filter(
-      ({ sessionToken }) => sessionToken !== user.sessionToken,
+    const replacedAccounts = users.filter(
+      ({ id, sessionToken }) =>
+        id === user.id && sessionToken !== user.sessionToken,
     );
-    this.discardPendingAccount();
-    await this.saveDataOrRevert({
-      users: [...removeById(users, user.id), { ...user, ...login }],
+    this.releaseAccount(user);
+    return this.saveDataOrRevert({
+      users: [...removeById(users, user.id), user],
       activeUserId: user.id,
-      cleanupRequests: otherRequests,
+      cleanupRequests: [
+        ...cleanupRequests.filter(
+          ({ sessionToken }) => sessionToken !== user.sessionToken,
+        ),
+        ...replacedAccounts.map((account) =>
+          createCleanupRequest('discardAccount', account),
+        ),
+      ],
     });
-    // A route deletion in flight would stop the connections that start next.
-    if (otherRequests.length < cleanupRequests.length) {
-      await this.runCleanup();
-    }
   }
 
   setCompanionToken(userId: string, companionToken: string): Promise<void> {
@@ -117,71 +102,49 @@ export class SessionStore {
     return this.saveData({ users });
   }
 
-  // One write, so that a crash cannot leave an active user without a route.
-  async deactivateUser({ id, sessionToken }: User): Promise<void> {
+  // One write, so that a crash cannot leave an active user without a webhook.
+  deactivateUser(user: User): Promise<void> {
     const { users, cleanupRequests } = this.data;
-    await this.saveDataOrRevert({
-      users: updateById(users, id, { companionToken: null }),
+    return this.saveDataOrRevert({
+      users: updateById(users, user.id, { companionToken: null }),
       activeUserId: null,
       cleanupRequests: [
         ...cleanupRequests,
-        { operation: 'deletePushRoute', sessionToken },
+        createCleanupRequest('deletePushRoute', user),
       ],
     });
-    this.startCleanup();
   }
 
-  async deleteUser({ id, sessionToken }: User): Promise<void> {
-    const { users, cleanupRequests } = this.data;
-    await this.saveData({
-      users: removeById(users, id),
-      cleanupRequests: [
-        ...cleanupRequests,
-        { operation: 'deleteAccount', sessionToken },
-      ],
-    });
-    this.startCleanup();
-  }
-
-  async deleteAllUsers(): Promise<void> {
-    try {
-      await this.saveData(removeAllUsers(this.data));
-    } finally {
-      await this.runCleanup();
-    }
-  }
-
-  startCleanup(): void {
-    runDetached('runCleanup', this.runCleanup());
-  }
-
-  /** Attempts each request, and schedules a retry of those that fail. */
-  private async sendCleanupRequests(): Promise<void> {
-    this.cleanupTimer.cancel();
-    await Promise.all(
-      this.data.cleanupRequests.map((request) => this.sendCleanup(request)),
+  /** `target` takes over the squad membership, if both use one backend. */
+  mergeUser(source: User, target: User): Promise<void> {
+    const deletion = createCleanupRequest('discardAccount', source);
+    const targetSessionToken = target.sessionToken;
+    return this.removeUser(
+      source,
+      source.backendUrl === target.backendUrl
+        ? { ...deletion, operation: 'mergeAccount', targetSessionToken }
+        : deletion,
     );
   }
 
-  private async sendCleanup(request: CleanupRequest): Promise<void> {
-    const api = new BackendApi(this.services, request.sessionToken);
-    try {
-      await (request.operation === 'deleteAccount'
-        ? api.deleteAccount()
-        : api.deleteWebhook());
-    } catch (error) {
-      // `unauthorized` means that the account no longer exists.
-      if (convertToBackendError(error).code !== 'unauthorized') {
-        this.cleanupTimer.start(CLEANUP_RETRY_DELAY_MS, () =>
-          this.startCleanup(),
-        );
-        return;
-      }
-    }
-    await this.saveData({
+  deleteUser(user: User): Promise<void> {
+    return this.removeUser(user, createCleanupRequest('deleteAccount', user));
+  }
+
+  removeCleanupRequest(request: CleanupRequest): Promise<void> {
+    return this.saveData({
       cleanupRequests: this.data.cleanupRequests.filter(
-        (item) => item !== request,
+        (other) => other !== request,
       ),
+    });
+  }
+
+  private removeUser({ id }: User, request: CleanupRequest): Promise<void> {
+    const { users, activeUserId, cleanupRequests } = this.data;
+    return this.saveData({
+      users: removeById(users, id),
+      activeUserId: activeUserId === id ? null : activeUserId,
+      cleanupRequests: [...cleanupRequests, request],
     });
   }
 
@@ -202,9 +165,5 @@ export class SessionStore {
 
   private setData(data: KeychainData): void {
     this.data = data;
-  }
-
-  private setPendingAccount(account: AppAccount | null): void {
-    this.pendingAccount = account;
   }
 }

@@ -6,3 +6,4 @@ export * from './marker';
 export * from './readiness';
 export * from './squad';
 export * from './text';
+export * from './service';
