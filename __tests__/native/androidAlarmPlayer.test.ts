@@ -4,7 +4,7 @@ import { createAlertPlatformMock } from './support/alertPlatformMock';
 
 jest.useFakeTimers();
 
-const playback = { soundId: 'bell', vibration: true, maxDurationMs: 300_000 };
+const playback = { soundId: 'bell', vibration: true, maxDurationMs: 300_000, minVolume: 0.6 };
 
 function startPlayer() {
   const platform = createAlertPlatformMock();
@@ -17,7 +17,7 @@ function startPlayer() {
 it('passes the playback to the native player', () => {
   const { platform } = startPlayer();
 
-  expect(platform.startAlarm).toHaveBeenCalledWith('bell', true, 300_000);
+  expect(platform.startAlarm).toHaveBeenCalledWith('bell', true, 300_000, 0.6);
 });
 
 it('stops the native player', () => {
@@ -53,6 +53,36 @@ it('counts the maximum duration from the latest start', () => {
   jest.advanceTimersByTime(200_000);
 
   expect(onStop).not.toHaveBeenCalled();
+});
+
+describe('a sound that fails to play', () => {
+  function startFailingPlayer() {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const platform = createAlertPlatformMock();
+    platform.startAlarm.mockRejectedValueOnce(new Error('prepare failed'));
+    const onSoundFailure = jest.fn();
+    const player = createAndroidAlarmPlayer(platform, timerScheduler, () => {});
+    player.startAlarm(playback, onSoundFailure);
+    return { platform, player, onSoundFailure };
+  }
+
+  it('is reported and retried until it plays', async () => {
+    const { platform, onSoundFailure } = startFailingPlayer();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(onSoundFailure).toHaveBeenCalledTimes(1);
+    expect(platform.startAlarm).toHaveBeenCalledTimes(2);
+  });
+
+  it('is not retried after a stop', async () => {
+    const { platform, player } = startFailingPlayer();
+
+    player.stopAlarm();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(platform.startAlarm).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('reads the alarm volume', async () => {

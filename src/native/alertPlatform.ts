@@ -13,11 +13,13 @@ export interface AlertPlatform {
   scheduleTimer(timerId: number, delayMs: number): void;
   cancelTimer(timerId: number): void;
   acquireWakeLock(timeoutMs: number): void;
+  /** Rejects if the sound cannot play. The vibration then continues. */
   startAlarm(
     soundId: SoundId | null,
     vibration: boolean,
     maxDurationMs: number,
-  ): void;
+    minVolume: number,
+  ): Promise<void>;
   stopAlarm(): void;
   getAlarmVolume(): Promise<number>;
   createAlarmChannel(

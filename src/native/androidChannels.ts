@@ -51,7 +51,7 @@ function selectChannel(style: NotificationStyle): AndroidChannel {
  */
 export function getLoopingSoundId(style: NotificationStyle): SoundId | null {
   return style.type === 'alarm' &&
-    Number(Platform.Version) >= ANDROID_17_API_LEVEL
+    (style.playsOwnSound || Number(Platform.Version) >= ANDROID_17_API_LEVEL)
     ? style.soundId
     : null;
 }

@@ -6,7 +6,7 @@ export function createAlertPlatformMock() {
     scheduleTimer: jest.fn(),
     cancelTimer: jest.fn(),
     acquireWakeLock: jest.fn(),
-    startAlarm: jest.fn(),
+    startAlarm: jest.fn(async () => {}),
     stopAlarm: jest.fn(),
     getAlarmVolume: jest.fn(async () => 0.5),
     createAlarmChannel: jest.fn(async () => {}),

@@ -9,6 +9,8 @@ export interface AlarmPlayback {
   vibration: boolean;
   /** The player stops by itself after this time. */
   maxDurationMs: number;
+  /** Android raises a lower alarm volume to it until playback stops. */
+  minVolume?: number;
 }
 
 /** Loops a sound and a vibration, also while the phone is in silent mode. */
