@@ -19,6 +19,8 @@ const infoPlistSchema = z.object({
   UIAppFonts: z.array(z.string()),
   UIBackgroundModes: z.tuple([z.literal('audio')]),
   UILaunchStoryboardName: z.string(),
+  // The native stack's `statusBarStyle` requires it.
+  UIViewControllerBasedStatusBarAppearance: z.literal(true),
   UIApplicationSceneManifest: z.object({
     UISceneConfigurations: z.object({
       UIWindowSceneSessionRoleApplication: z.tuple([

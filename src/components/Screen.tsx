@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
-  StatusBar,
   StyleSheet,
   View,
 } from 'react-native';
@@ -19,14 +19,16 @@ interface ScreenProps extends PropsWithChildren {
 /** The background and status bar of a screen. Content runs edge to edge. */
 export function Screen({ hasGradient = true, children }: ScreenProps) {
   const { colors, colorScheme } = useTheme();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    // Only the native stack applies this option, and it is a tab's parent.
+    (navigation.getParent() ?? navigation).setOptions({
+      statusBarStyle: colorScheme === 'dark' ? 'light' : 'dark',
+    });
+  }, [navigation, colorScheme]);
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      {isFocused && (
-        <StatusBar
-          barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
-        />
-      )}
       {hasGradient && (
         <GradientFill
           stops={[
