@@ -32,6 +32,19 @@ it.each([
   },
 );
 
+it('says why a link on the login page does not open', async () => {
+  const { performAction } = await renderApp(
+    await createTestApp({ services: { LoginView } }),
+    'Sign in',
+    'Continue to Steam',
+  );
+  const { shouldLoadUrl } = screen.getByTestId('login-view').props;
+
+  await performAction(() => shouldLoadUrl('https://store.example.com/'));
+
+  expect(screen.getByText(/^Not opened/)).toBeVisible();
+});
+
 it('allows no further attempt while the account is locked', async () => {
   const { pressText } = await failLoginPage(423);
   expect(screen.queryByText('Try again')).toBeNull();

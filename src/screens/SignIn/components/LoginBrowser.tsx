@@ -33,7 +33,7 @@ const FAILURE_MESSAGES = {
 type LoginFailure = keyof typeof FAILURE_MESSAGES;
 
 export function LoginBrowser({ onLogin }: { onLogin(login: GameLogin): void }) {
-  const { services, companionLock } = useAppStore();
+  const { services, companionLock, ui } = useAppStore();
   const { config, system, LoginView } = services;
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -52,6 +52,8 @@ export function LoginBrowser({ onLogin }: { onLogin(login: GameLogin): void }) {
       onLogin(result.login);
     } else if (result.type === 'failed') {
       setFailure('incomplete');
+    } else if (result.type === 'blocked') {
+      ui.showToast("Not opened: only Steam's and Facepunch's sign-in pages load here");
     }
     return result.type === 'allowed';
   }
