@@ -4,7 +4,12 @@ import { createAlertPlatformMock } from './support/alertPlatformMock';
 
 jest.useFakeTimers();
 
-const playback = { soundId: 'bell', vibration: true, maxDurationMs: 300_000, minVolume: 0.6 };
+const playback = {
+  soundId: 'bell',
+  vibration: true,
+  maxDurationMs: 300_000,
+  minVolume: 0.6,
+};
 
 function startPlayer() {
   const platform = createAlertPlatformMock();

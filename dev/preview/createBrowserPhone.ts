@@ -63,10 +63,6 @@ export function createBrowserPhone(): FakePhone {
     return { ...settings, hasNetwork: settings.hasNetwork && navigator.onLine };
   };
   const phone = new FakePhone(getSettings());
-  if (phone.settings.isIphone) {
-    // iOS starts the app only in the foreground.
-    phone.updateSettings({ isForeground: true });
-  }
   const updateNetwork = () =>
     phone.updateSettings({ hasNetwork: getSettings().hasNetwork });
   window.addEventListener('online', updateNetwork);
@@ -85,9 +81,7 @@ export function createBrowserPhone(): FakePhone {
     (text) => navigator.clipboard.writeText(text).catch(ignoreRejection),
   );
   if (window.parent !== window) {
-    reaction(() => ({ ...phone.settings }), writePhoneSettings, {
-      fireImmediately: true,
-    });
+    reaction(() => ({ ...phone.settings }), writePhoneSettings);
   }
   connectAudio(phone);
   connectAmbientAudio(phone);

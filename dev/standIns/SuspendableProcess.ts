@@ -6,25 +6,24 @@ import type { CompanionSocketFactory } from '../../src/services/platform/system'
 import type { PushChannel } from '../../src/services/push/PushChannel';
 import type { Scheduler } from '@breachbell/companion';
 
-/** The time for which the native module keeps running after a session event. */
+/** The time that iOS grants after a session event or a background launch. */
 const BACKGROUND_TASK_MS = 25 * SECOND_MS;
 
 /** An iPhone's process: in the background, it runs only while audio plays. */
 export class SuspendableProcess {
   private hasBackgroundTask = false;
+  private readonly taskTimer;
 
   constructor(
     private readonly phone: FakePhone,
     private readonly systemScheduler: Scheduler,
   ) {
+    this.taskTimer = new Timer(systemScheduler);
     makeAutoObservable(this);
-    const taskTimer = new Timer(systemScheduler);
-    phone.audio.onSessionChange(() => {
-      this.setHasBackgroundTask(true);
-      taskTimer.start(BACKGROUND_TASK_MS, () =>
-        this.setHasBackgroundTask(false),
-      );
-    });
+    phone.audio.onSessionChange(() => this.beginBackgroundTask());
+    if (!phone.settings.isForeground) {
+      this.beginBackgroundTask();
+    }
   }
 
   get isSuspended(): boolean {
@@ -106,7 +105,12 @@ export class SuspendableProcess {
     return when(() => !this.isSuspended, callback);
   }
 
-  private setHasBackgroundTask(hasBackgroundTask: boolean): void {
-    this.hasBackgroundTask = hasBackgroundTask;
+  private beginBackgroundTask(): void {
+    this.hasBackgroundTask = true;
+    this.taskTimer.start(BACKGROUND_TASK_MS, () => this.endBackgroundTask());
+  }
+
+  private endBackgroundTask(): void {
+    this.hasBackgroundTask = false;
   }
 }

@@ -31,6 +31,20 @@ it('turns the light back off when the camera permission is refused', async () =>
   expect(screen.getByText(/needs camera permission/)).toBeVisible();
 });
 
+it('removes the camera note once the permission is granted', async () => {
+  const { phone, pressText, performAction } = await openAlerts({
+    allowsCamera: false,
+  });
+  await pressText('Flashing light');
+
+  await performAction(() => phone.updateSettings({ isForeground: false }));
+  await performAction(() =>
+    phone.updateSettings({ allowsCamera: true, isForeground: true }),
+  );
+
+  expect(screen.queryByText(/needs camera permission/)).toBeNull();
+});
+
 it('flashes the screen on a phone without a torch', async () => {
   const { pressText, performAction, advanceTime } = await openAlerts({
     hasTorch: false,

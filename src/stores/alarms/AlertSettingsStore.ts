@@ -50,6 +50,14 @@ export class AlertSettingsStore {
     }
   }
 
+  /** The player can grant the permission in the system settings at any time. */
+  async refreshCameraDenial(): Promise<void> {
+    const { cameraPermission } = this.dependencies.services;
+    if (this.wasCameraDenied && (await cameraPermission.isGranted())) {
+      this.cameraDenial.set(false);
+    }
+  }
+
   handleCameraDenial(): void {
     this.updateSettings({ flashLight: false });
     this.cameraDenial.set(true);

@@ -8,6 +8,7 @@ export function checkKeepAwake({
   if (!keepAwake.isActive) {
     return {
       status: 'foregroundOnly',
+      code: 'foregroundOnly',
       title: 'Bedside mode is off',
       detail: "Without Bedside mode, a locked iPhone won't ring.",
       fix: { type: 'openKeepAwake', label: 'Start Bedside mode' },
@@ -16,6 +17,7 @@ export function checkKeepAwake({
   if (phone.ambientStatus === 'interrupted') {
     return {
       status: 'warning',
+      code: 'foregroundOnly',
       title: "The sleep sound can't play",
       detail:
         'A call or another app has taken over the sound. Keep Breachbell on screen until it plays again.',
@@ -40,6 +42,7 @@ export function checkAudioOutput({
   return [
     {
       status: 'warning',
+      code: 'volumeLow',
       title: 'Headphones are connected',
       detail:
         'A raid would ring only in your headphones or wireless speaker. Disconnect them.',

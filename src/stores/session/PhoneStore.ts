@@ -66,6 +66,14 @@ export class PhoneStore {
     runDetached('readStatus', this.readStatus());
   }
 
+  /** Shows the system's dialogs for whatever alarms still lack, in turn. */
+  async requestAlertPermissions(): Promise<void> {
+    await this.requestNotificationPermission();
+    if (this.backgroundDiagnostics?.isBatteryOptimized) {
+      this.services.backgroundService?.requestBatteryExemption();
+    }
+  }
+
   /** Shows the system dialog if it has not been answered yet. */
   async requestNotificationPermission(): Promise<void> {
     const { notifier } = this.services;

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { ListCard } from '../../../components/Card';
@@ -15,10 +15,18 @@ import { runDetached } from '../../../utils/logError';
 import { SOUND_DESCRIPTIONS, SoundPicker } from './SoundPicker';
 
 export const EffectSettings = observer(function EffectSettings() {
-  const { alertSettings, services } = useStores();
+  const { alertSettings, phone, services } = useStores();
   const { settings } = alertSettings;
   const { colors } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { isForeground } = phone;
+
+  useEffect(() => {
+    if (isForeground) {
+      runDetached('refreshCameraDenial', alertSettings.refreshCameraDenial());
+    }
+  }, [alertSettings, isForeground]);
+
   return (
     <>
       <ListCard>

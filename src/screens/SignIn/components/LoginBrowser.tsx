@@ -53,7 +53,9 @@ export function LoginBrowser({ onLogin }: { onLogin(login: GameLogin): void }) {
     } else if (result.type === 'failed') {
       setFailure('incomplete');
     } else if (result.type === 'blocked') {
-      ui.showToast("Not opened: only Steam's and Facepunch's sign-in pages load here");
+      ui.showToast(
+        "Not opened: only Steam's and Facepunch's sign-in pages load here",
+      );
     }
     return result.type === 'allowed';
   }
