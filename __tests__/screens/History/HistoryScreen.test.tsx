@@ -63,3 +63,55 @@ it("keeps other servers' events when one server's History is cleared", async () 
     { serverId: otherServer.id },
   ]);
 });
+
+it('clears only the events that the filter shows, and says so', async () => {
+  const { pressText, getEvents } = await renderApp(
+    await createAppWithAlarms(),
+    'History',
+    'Raids',
+    'Clear all',
+  );
+  expect(screen.getByText(/what is shown: 2 raid events/)).toBeOnTheScreen();
+
+  await pressText('Clear');
+
+  expect(await getEvents('raid')).toEqual([]);
+  expect(await getEvents('pairing')).not.toEqual([]);
+});
+
+it.each([
+  ['Pairing', 2],
+  ['Raids', 0],
+])(
+  'after a visit with the filter %s, has %d unread alarms',
+  async (filterLabel, expectedCount) => {
+    const { stores } = await renderApp(
+      await createAppWithAlarms(),
+      'History',
+      filterLabel,
+      'Servers',
+    );
+
+    expect(stores.history.getUnreadCount(null)).toBe(expectedCount);
+  },
+);
+
+it('opens an event with its day and its whole title', async () => {
+  await renderApp(await createAppWithAlarms(), 'History', 'Roof');
+
+  expect(
+    screen.getByRole('heading', { name: 'Roof' }).props.numberOfLines,
+  ).toBeUndefined();
+  expect(screen.getByText('Today, 04:00')).toBeOnTheScreen();
+});
+
+it('deletes an opened event', async () => {
+  const { getEvents } = await renderApp(
+    await createAppWithAlarms(),
+    'History',
+    'Roof',
+    'Delete event',
+  );
+
+  expect(await getEvents()).toMatchObject([{ title: 'Gate' }]);
+});

@@ -66,6 +66,18 @@ it('keeps a raid across midnight in one card', () => {
   expect(describeRows(events)).toEqual(['day', 'raid', 'b', 'a]']);
 });
 
+it("marks a raid's event from before midnight, so that it shows its day", () => {
+  const events = [
+    buildEvent('b', '2027-01-09T00:02', 'raid'),
+    buildEvent('a', '2027-01-08T23:58', 'raid'),
+  ];
+
+  expect(buildHistoryRows(events, RAIDS).slice(-2)).toMatchObject([
+    { isFromEarlierDay: false },
+    { isFromEarlierDay: true },
+  ]);
+});
+
 it('lists an event whose raid is no longer stored', () => {
   const events = [buildEvent('a', '2027-01-09T04:00', 'removedRaid')];
 

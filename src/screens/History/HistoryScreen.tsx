@@ -1,15 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Confirmation } from '../../components/Confirmation';
 import { StackHeader, TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { useStores } from '../../hooks/useStores';
+import { EventDetails } from './components/EventDetails';
 import { FilterBar } from './components/FilterBar';
 import { HistoryList } from './components/HistoryList';
-import type { EventType } from '../../types/historyEvent';
+import { describeClearing } from './describeEvent';
+import type { EventType, HistoryEvent } from '../../types/historyEvent';
 import type { Server } from '../../types/server';
 
 /** With a `server`, it is that server's History instead of the tab. */
@@ -22,17 +24,27 @@ export const HistoryScreen = observer(function HistoryScreen({
   const [serverId, setServerId] = useState(server?.id ?? null);
   const [type, setType] = useState<EventType | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [openEvent, setOpenEvent] = useState<HistoryEvent | null>(null);
+  const closeEvent = () => setOpenEvent(null);
   const serverName = servers.findKnownServer(serverId)?.name;
+  const eventCount = history.countEvents({ serverId, type });
 
-  // Events keep their unread dot until the player leaves them.
+  // Events keep their unread dot until the player leaves the screen.
+  const shownFilter = useRef({ serverId, type });
+  useEffect(() => {
+    shownFilter.current = { serverId, type };
+  });
   useFocusEffect(
     useCallback(
-      () => () => history.markEventsRead(serverId),
-      [history, serverId],
+      () => () => {
+        const filter = shownFilter.current;
+        history.markEventsRead(filter.serverId, filter.type);
+      },
+      [history],
     ),
   );
 
-  const clearButton = history.hasEvents(serverId) && (
+  const clearButton = eventCount > 0 && (
     <TextButton label="Clear all" onPress={() => setIsConfirming(true)} />
   );
   return (
@@ -55,16 +67,20 @@ export const HistoryScreen = observer(function HistoryScreen({
         key={`${serverId}/${type}`}
         serverId={serverId}
         type={type}
+        onOpenEvent={setOpenEvent}
       />
+      <BottomSheet onClose={closeEvent}>
+        {openEvent && <EventDetails event={openEvent} onClose={closeEvent} />}
+      </BottomSheet>
       <BottomSheet onClose={() => setIsConfirming(false)}>
         {isConfirming && (
           <Confirmation
             title="Clear History?"
-            message={`This deletes every event of ${serverName ?? 'all servers'}. It can't be undone.`}
+            message={describeClearing(eventCount, type, serverName)}
             confirmLabel="Clear"
             onCancel={() => setIsConfirming(false)}
             onConfirm={() => {
-              history.clearEvents(serverId);
+              history.clearEvents(serverId, type);
               setIsConfirming(false);
             }}
           />

@@ -8,10 +8,16 @@ export interface CardEdges {
   isCardEnd: boolean;
 }
 
+export interface EventRowData extends CardEdges {
+  event: HistoryEvent;
+  /** A raid that crosses midnight is listed under its last day. */
+  isFromEarlierDay: boolean;
+}
+
 export type HistoryRow = { key: string } & (
   | { type: 'day'; dayStart: number }
   | { type: 'raid'; raid: Raid }
-  | ({ type: 'event'; event: HistoryEvent } & CardEdges)
+  | ({ type: 'event' } & EventRowData)
 );
 
 interface EventCard {
@@ -74,6 +80,7 @@ export function buildHistoryRows(
         type: 'event',
         key: event.id,
         event,
+        isFromEarlierDay: event.occurredAt < dayStart,
         isCardStart: index === 0 && !raid,
         isCardEnd: index === card.events.length - 1,
       }),

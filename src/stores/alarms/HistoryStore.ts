@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { historyEventSchema } from '../../types/historyEvent';
 import {
   removeById,
+  removeItems,
   sortNewestFirst,
   updateById,
 } from '../../utils/collections';
@@ -23,8 +24,12 @@ interface Dependencies {
   servers: ServerStore;
 }
 
+function matchesType(event: HistoryEvent, type: EventType | null): boolean {
+  return type === null || event.type === type;
+}
+
 /**
- * Each server's events are one record that loads on demand, so the size of
+ * Each server's events are one record, which loads on demand, so the size of
  * History affects neither the app's start nor the time to alert.
  */
 export class HistoryStore {
@@ -52,12 +57,12 @@ export class HistoryStore {
     }
   }
 
-  getEvents({ serverId, type }: HistoryFilter): HistoryEvent[] {
-    return sortNewestFirst(
-      this.getRecords(serverId).flatMap(({ value }) =>
-        type === null ? value : value.filter((event) => event.type === type),
-      ),
-    );
+  getEvents(filter: HistoryFilter): HistoryEvent[] {
+    return sortNewestFirst(this.selectEvents(filter));
+  }
+
+  countEvents(filter: HistoryFilter): number {
+    return this.selectEvents(filter).length;
   }
 
   hasEvents(serverId: string | null): boolean {
@@ -91,16 +96,32 @@ export class HistoryStore {
     this.getRecord(serverId).update((events) => removeById(events, id));
   }
 
-  clearEvents(serverId: string | null): void {
-    this.getRecords(serverId).forEach((record) => record.set([]));
+  clearEvents(serverId: string | null, type: EventType | null = null): void {
+    for (const record of this.getRecords(serverId)) {
+      record.update((events) =>
+        removeItems(events, (event) => matchesType(event, type)),
+      );
+    }
   }
 
-  markEventsRead(serverId: string | null): void {
+  markEventsRead(serverId: string | null, type: EventType | null = null): void {
+    const isAffected = (event: HistoryEvent) =>
+      !event.read && matchesType(event, type);
     for (const record of this.getRecords(serverId)) {
-      if (record.value.some(({ read }) => !read)) {
-        record.set(record.value.map((event) => ({ ...event, read: true })));
+      if (record.value.some(isAffected)) {
+        record.update((events) =>
+          events.map((event) =>
+            isAffected(event) ? { ...event, read: true } : event,
+          ),
+        );
       }
     }
+  }
+
+  private selectEvents({ serverId, type }: HistoryFilter): HistoryEvent[] {
+    return this.getRecords(serverId).flatMap(({ value }) =>
+      value.filter((event) => matchesType(event, type)),
+    );
   }
 
   private getRecords(serverId: string | null) {

@@ -10,21 +10,24 @@ import { SPACING } from '../../../theme';
 import { CardSegment } from './CardSegment';
 import { EventRow } from './EventRow';
 import type { HistoryEvent } from '../../../types/historyEvent';
-import type { CardEdges } from '../buildHistoryRows';
+import type { EventRowData } from '../buildHistoryRows';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-export function DeletableEventRow({
-  event,
-  ...edges
-}: CardEdges & { event: HistoryEvent }) {
+interface DeletableEventRowProps {
+  row: EventRowData;
+  onOpen: (event: HistoryEvent) => void;
+}
+
+export function DeletableEventRow({ row, onOpen }: DeletableEventRowProps) {
+  const { event, isFromEarlierDay, isCardStart, isCardEnd } = row;
   const { history } = useStores();
   const { colors } = useTheme();
-  const [openEventId, setOpenEventId] = useState<string | null>(null);
+  const [swipedEventId, setSwipedEventId] = useState<string | null>(null);
   const deleteEvent = () => history.deleteEvent(event);
   const renderDeleteButton = () => (
     <Touchable
-      aria-hidden={openEventId !== event.id}
+      aria-hidden={swipedEventId !== event.id}
       onPress={deleteEvent}
       style={[styles.button, { backgroundColor: colors.destructive }]}
     >
@@ -35,17 +38,20 @@ export function DeletableEventRow({
     </Touchable>
   );
   return (
-    <CardSegment {...edges}>
+    <CardSegment isCardStart={isCardStart} isCardEnd={isCardEnd}>
       {/* The key stops a recycled row from inheriting the swipe offset. */}
       <ReanimatedSwipeable
         key={event.id}
         overshootRight={false}
-        onSwipeableWillOpen={() => setOpenEventId(event.id)}
-        onSwipeableWillClose={() => setOpenEventId(null)}
+        onSwipeableOpenStartDrag={() => setSwipedEventId(event.id)}
+        onSwipeableWillClose={() => setSwipedEventId(null)}
         renderRightActions={renderDeleteButton}
       >
         <EventRow
           event={event}
+          showsDay={isFromEarlierDay}
+          // A swipe can also end as a press.
+          onPress={() => swipedEventId !== event.id && onOpen(event)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={deleteEvent}
         />

@@ -1,36 +1,32 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../../components/IconTile';
+import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../../theme';
 import { joinParts } from '../../../utils/formatText';
-import { formatTimeOfDay } from '../../../utils/formatTime';
+import { formatDayAndTime, formatTimeOfDay } from '../../../utils/formatTime';
+import { getEventTile } from '../describeEvent';
 import type { HistoryEvent } from '../../../types/historyEvent';
-import type { ViewProps } from 'react-native';
+import type { PressableProps } from 'react-native';
 
-const EVENT_TILES = {
-  raid: { icon: 'flame-outline', tone: 'danger' },
-  device: { icon: 'cube-outline', tone: 'warning' },
-  pairing: { icon: 'link-outline', tone: 'success' },
-  connection: { icon: 'cloud-offline-outline', tone: 'neutral' },
-} as const;
-
-const SILENT_ALARM_TILE = { icon: 'notifications-off-outline' } as const;
-
-interface EventRowProps extends ViewProps {
+interface EventRowProps extends Omit<PressableProps, 'style' | 'children'> {
   event: HistoryEvent;
+  showsDay: boolean;
 }
 
 export const EventRow = observer(function EventRow({
   event,
-  ...viewProps
+  showsDay,
+  ...pressableProps
 }: EventRowProps) {
   const { servers, services } = useStores();
   const { colors } = useTheme();
-  const isSilentAlarm = event.type === 'raid' && event.raidId === null;
-  const time = formatTimeOfDay(event.occurredAt, {
+  const formatTime = showsDay ? formatDayAndTime : formatTimeOfDay;
+  const time = formatTime(event.occurredAt, {
+    currentTime: services.scheduler.getTime(),
     uses24HourClock: services.system.uses24HourClock(),
   });
   const origin = joinParts(
@@ -39,8 +35,8 @@ export const EventRow = observer(function EventRow({
     event.senderName && `from ${event.senderName}`,
   );
   return (
-    <View
-      accessible
+    <Touchable
+      accessibilityHint="Opens the whole event"
       role="listitem"
       aria-label={joinParts(
         !event.read && 'Unread',
@@ -50,26 +46,26 @@ export const EventRow = observer(function EventRow({
         time,
       )}
       style={[styles.row, { backgroundColor: colors.surface }]}
-      {...viewProps}
+      {...pressableProps}
     >
-      <IconTile
-        {...(isSilentAlarm ? SILENT_ALARM_TILE : EVENT_TILES[event.type])}
-      />
+      <IconTile {...getEventTile(event)} />
       <View style={styles.details}>
         <View style={styles.titleLine}>
           <Typography
             variant="bodyStrong"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}
           >
             {event.title}
           </Typography>
-          <Typography variant="caption" color="textSecondary">
-            {time}
-          </Typography>
-          {!event.read && (
-            <View style={[styles.dot, { backgroundColor: colors.accent }]} />
-          )}
+          <View style={styles.time}>
+            <Typography variant="caption" color="textSecondary">
+              {time}
+            </Typography>
+            {!event.read && (
+              <View style={[styles.dot, { backgroundColor: colors.accent }]} />
+            )}
+          </View>
         </View>
         <Typography numberOfLines={3} style={styles.message}>
           {event.message}
@@ -78,7 +74,7 @@ export const EventRow = observer(function EventRow({
           {origin}
         </Typography>
       </View>
-    </View>
+    </Touchable>
   );
 });
 
@@ -90,7 +86,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   details: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  time: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 2 },
   title: { flex: 1 },
   message: { fontSize: 14 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.full },

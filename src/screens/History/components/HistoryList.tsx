@@ -13,32 +13,32 @@ import { buildHistoryRows } from '../buildHistoryRows';
 import { DeletableEventRow } from './DeletableEventRow';
 import { RaidHeaderRow } from './RaidHeaderRow';
 import type { HistoryFilter } from '../../../stores/alarms/HistoryStore';
+import type { HistoryEvent } from '../../../types/historyEvent';
 import type { HistoryRow } from '../buildHistoryRows';
 
 function DayTitle({ dayStart }: { dayStart: number }) {
   return <SectionTitle title={formatDay(dayStart, useClock())} />;
 }
 
-function renderRow({ item: row }: { item: HistoryRow }) {
+function renderRow(row: HistoryRow, openEvent: (event: HistoryEvent) => void) {
   switch (row.type) {
     case 'day':
       return <DayTitle dayStart={row.dayStart} />;
     case 'raid':
       return <RaidHeaderRow raid={row.raid} />;
     case 'event':
-      return (
-        <DeletableEventRow
-          event={row.event}
-          isCardStart={row.isCardStart}
-          isCardEnd={row.isCardEnd}
-        />
-      );
+      return <DeletableEventRow row={row} onOpen={openEvent} />;
   }
 }
 
-export const HistoryList = observer(function HistoryList(
-  filter: HistoryFilter,
-) {
+interface HistoryListProps extends HistoryFilter {
+  onOpenEvent: (event: HistoryEvent) => void;
+}
+
+export const HistoryList = observer(function HistoryList({
+  onOpenEvent,
+  ...filter
+}: HistoryListProps) {
   const { history, raids } = useStores();
   const bottomInset = useBottomInset();
   if (!history.isLoaded) {
@@ -70,7 +70,7 @@ export const HistoryList = observer(function HistoryList(
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
-      renderItem={renderRow}
+      renderItem={({ item }) => renderRow(item, onOpenEvent)}
       // A new event is inserted at the top, and must not stay out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../../components/Card';
 import { LinkRow } from '../../../components/ListRow';
+import { SheetHeader } from '../../../components/SheetHeader';
 import { TextButton } from '../../../components/TextButton';
 import { useMemberContext } from '../../Team/useMemberContext';
 import { describeMapItem } from '../describeMapItem';
 import { ItemSymbol } from './MarkerSymbol';
-import { SheetHeader } from './SheetHeader';
 import type { MapItem } from '../../../stores/map/mapItems';
 import type { MapScreenStore } from '../../../stores/map/MapScreenStore';
 

@@ -3,12 +3,12 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Hint } from '../../../components/Hint';
 import { MemberBadge } from '../../../components/MemberBadge';
+import { SheetHeader } from '../../../components/SheetHeader';
 import { Typography } from '../../../components/Typography';
 import { STATUS_LABELS } from '../../../stores/map/mapItems';
 import { useMemberContext } from '../../Team/useMemberContext';
 import { describeMapItem } from '../describeMapItem';
 import { ItemSymbol } from './MarkerSymbol';
-import { SheetHeader } from './SheetHeader';
 import type { MapItem } from '../../../stores/map/mapItems';
 import type { MapScreenStore } from '../../../stores/map/MapScreenStore';
 

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { ListCard } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { SheetHeader } from '../../../components/SheetHeader';
 import { ToggleRow } from '../../../components/Toggle';
 import { useStores } from '../../../hooks/useStores';
-import { SheetHeader } from './SheetHeader';
 import type { IconName } from '../../../components/Icon';
 import type { MapLayer } from '../../../stores/map/mapLayers';
 

@@ -5,12 +5,12 @@ import { Badge } from '../../../components/Badge';
 import { SHEET_FRAME_HEIGHT } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
+import { SheetHeader } from '../../../components/SheetHeader';
 import { getPositionError } from '../../../stores/map/MarkerEditorStore';
 import { SPACING } from '../../../theme';
 import { getLocationLabel } from '../../Team/describeMember';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 import { MarkerFields } from './MarkerFields';
-import { SheetHeader } from './SheetHeader';
 import type { ServerProps } from '../../../navigation/withServer';
 import type { MarkerEditorStore } from '../../../stores/map/MarkerEditorStore';
 

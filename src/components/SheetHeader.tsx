@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { Typography } from '../../../components/Typography';
-import { SPACING } from '../../../theme';
+import { SPACING } from '../theme';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
 import type { ReactNode } from 'react';
 
 interface SheetHeaderProps {
