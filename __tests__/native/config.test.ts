@@ -1,4 +1,5 @@
 import { createReleaseConfig } from '../../src/native/config';
+import { classifyLoginNavigation } from '../../src/services/companion/login';
 
 it.each([
   [' HTTPS://Raids.Example.com/ ', 'https://raids.example.com'],
@@ -15,3 +16,12 @@ it.each(['http://raids.example.com', 'https://', 'https://a.com@b.com'])(
     );
   },
 );
+
+it("lets the login page visit Steam's login host", () => {
+  expect(
+    classifyLoginNavigation(
+      'https://login.steampowered.com/jwt/refresh',
+      createReleaseConfig(''),
+    ),
+  ).toEqual({ type: 'allowed' });
+});

@@ -23,6 +23,7 @@ export function createReleaseConfig(backendUrl: string): AppConfig {
     loginOrigin: 'https://companion-rust.facepunch.com',
     loginRedirectOrigins: [
       'https://steamcommunity.com',
+      'https://login.steampowered.com',
       'https://api.facepunch.com',
       'https://rust.facepunch.com',
     ],

@@ -139,8 +139,8 @@ export class AppStore {
     });
     this.account?.retryRejectedRequests();
     runDetached(
-      'requestNotificationPermission',
-      this.phone.requestNotificationPermission(),
+      'requestAlertPermissions',
+      this.phone.requestAlertPermissions(),
     );
   }
 

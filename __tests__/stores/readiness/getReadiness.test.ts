@@ -199,7 +199,7 @@ it.each([
 it('puts a failure before a warning', async () => {
   const testApp = await createReadyApp({
     muted: true,
-    phone: { isBatteryOptimized: true },
+    phone: { hasHeadphones: true, isIphone: true },
   });
 
   expect(readReadiness(testApp)).toMatchObject({
