@@ -58,6 +58,8 @@ export function createBackendRoutes(backend) {
       const { session } = account.servers.get(serverId);
       return session.setSwitchValue(entityId, body.value);
     },
+    'PUT /servers/:serverId/alarm-tests/:testId': () => {},
+    'DELETE /servers/:serverId/alarm-tests/:testId': () => {},
     'PUT /push-route': ({ account }) =>
       setRouteToken(account, account.routeToken ?? randomUUID()),
     'POST /push-route/token': ({ account }) =>

@@ -1,6 +1,7 @@
 import { INVITE_PATH } from '@breachbell/domain';
 import { except } from 'hono/combine';
 import { accountsRouter } from './accounts/handlers';
+import { alarmTestsRouter } from './alarmTests/handlers';
 import { connectionsRouter } from './connections/handlers';
 import { devicesRouter } from './devices/handlers';
 import { ApiError } from './errors';
@@ -38,6 +39,7 @@ export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
   app.route('/', serversRouter);
   app.route('/', connectionsRouter);
   app.route('/', devicesRouter);
+  app.route('/', alarmTestsRouter);
   app.route('/', webhookRouter);
   app.route('/', markersRouter);
   app.route('/', squadsRouter);

@@ -102,6 +102,16 @@ export class BackendApi {
     return this.sendRequest('PUT', path, { value });
   }
 
+  saveAlarmTest(serverId: string, testId: string, alarmKeys: string[]) {
+    const path = `/servers/${serverId}/alarm-tests/${testId}`;
+    return this.sendRequest('PUT', path, { alarmKeys });
+  }
+
+  endAlarmTest(serverId: string, testId: string) {
+    const path = `/servers/${serverId}/alarm-tests/${testId}`;
+    return this.sendRequest('DELETE', path);
+  }
+
   createWebhook(): Promise<ResponseBody<'createWebhook'>> {
     return this.sendRequest('PUT', '/push-route');
   }

@@ -1,5 +1,6 @@
 export * from './alarm';
 export * from './alarmDevice';
+export * from './alarmTest';
 export * from './gameServer';
 export * from './limits';
 export * from './marker';

@@ -72,6 +72,23 @@ export const devices = pgTable(
   ],
 );
 
+/** A private test of a server's alarms, whose first trips are not raids. */
+export const alarmTests = pgTable(
+  'alarm_tests',
+  {
+    ...serverKeyColumns,
+    testId: uuid().notNull(),
+    alarmKeys: text().array().notNull(),
+    trippedAlarmKeys: text().array().notNull().default([]),
+    startedAt: epochTime().notNull(),
+    expiresAt: epochTime().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.serverId] }),
+    createServerForeignKey('alarm_tests_server_fk', table),
+  ],
+);
+
 export const markers = pgTable(
   'markers',
   {
