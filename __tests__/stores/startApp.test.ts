@@ -32,9 +32,7 @@ describe('a raid notification', () => {
     await notifier.sendInteraction(notification, 'confirmed');
 
     const { stores } = await restartApp();
-    expect(stores.raids.allRaids).toMatchObject([
-      { answer: { response: 'confirmed' } },
-    ]);
+    expect(stores.raids.allRaids).toMatchObject([{ response: 'confirmed' }]);
   });
 
   it('does not resume the sound when its Silence starts the app', async () => {

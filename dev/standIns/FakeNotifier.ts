@@ -1,5 +1,5 @@
 import { makeAutoObservable, observableRef } from 'mobx';
-import { removeById } from '../../src/utils/collections';
+import { removeById, updateById } from '../../src/utils/collections';
 import type { PhoneSettings } from './phoneSettings';
 import type {
   NotificationPermission,
@@ -13,7 +13,7 @@ import type {
 type InteractionHandler = Parameters<Notifier['onInteraction']>[0];
 
 export class FakeNotifier implements Notifier {
-  /** Every notification that was ever displayed, oldest first. */
+  /** Every notification that was ever displayed, without its updates. */
   displayedNotifications: AppNotification[] = [];
   /** Those that have not been cancelled, pressed or dismissed. */
   visibleNotifications: AppNotification[] = [];
@@ -43,6 +43,14 @@ export class FakeNotifier implements Notifier {
   async displayNotification(notification: AppNotification): Promise<void> {
     if (!this.settings.allowsNotifications) {
       throw new Error('The notification permission is denied');
+    }
+    if (notification.isUpdate) {
+      this.visibleNotifications = updateById(
+        this.visibleNotifications,
+        notification.id,
+        notification,
+      );
+      return;
     }
     this.displayedNotifications = [
       ...this.displayedNotifications,

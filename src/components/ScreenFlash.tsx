@@ -5,7 +5,7 @@ import { RAID_COLORS } from '../theme';
 
 /** Replaces the torch on a phone that has none. */
 export const ScreenFlash = observer(function ScreenFlash() {
-  const { isScreenLit } = useStores().alerts.flashingLight;
+  const { isScreenLit } = useStores().playback.flashingLight;
   return isScreenLit && <View testID="screen-flash" style={styles.flash} />;
 });
 

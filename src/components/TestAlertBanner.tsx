@@ -11,10 +11,10 @@ import { ListRow } from './ListRow';
 
 /** Floats over every screen, because the alert link can start a test too. */
 export const TestAlertBanner = observer(function TestAlertBanner() {
-  const { alerts, alertSettings, phone } = useStores();
+  const { playback, alertSettings, phone } = useStores();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { testAlert } = alerts;
+  const { testAlert } = playback;
   if (!testAlert) {
     return null;
   }
@@ -34,7 +34,7 @@ export const TestAlertBanner = observer(function TestAlertBanner() {
           isTitleTruncated
           subtitle={testAlert.sound ? playbackStatus : silenceReason}
           trailing={
-            <Button label="Stop" onPress={() => alerts.closeTestAlert()} />
+            <Button label="Stop" onPress={() => playback.closeTestAlert()} />
           }
         />
       </ListCard>

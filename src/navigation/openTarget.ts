@@ -19,6 +19,8 @@ export function openTarget(
     case 'servers':
       return navigation.navigate('Tabs', { screen: 'Servers' }, { pop: true });
     case 'notificationListener':
+    case 'history':
+      return navigation.navigate('Tabs', { screen: 'History' }, { pop: true });
     case 'testAlert':
       return navigation.navigate('Tabs', { screen: 'Alerts' }, { pop: true });
     case 'keepAwake':

@@ -7,12 +7,16 @@ import { CompanionPushChannel } from '../services/push/CompanionPushChannel';
 import { RecordStorage } from '../services/storage/RecordStorage';
 import { SyncQueue } from '../services/sync/SyncQueue';
 import { UNKNOWN_BACKEND_URL } from '../types/user';
+import { AlarmAttributor } from './alarms/AlarmAttributor';
+import { AlarmDispatcher } from './alarms/AlarmDispatcher';
 import { AlarmProcessor } from './alarms/AlarmProcessor';
+import { AlarmUploader } from './alarms/AlarmUploader';
 import { AlertSettingsStore } from './alarms/AlertSettingsStore';
 import { AlertStore } from './alarms/AlertStore';
 import { EventReporter } from './alarms/EventReporter';
 import { HistoryStore } from './alarms/HistoryStore';
 import { MessageReceiver } from './alarms/MessageReceiver';
+import { PlaybackStore } from './alarms/PlaybackStore';
 import { RaidAlerter } from './alarms/RaidAlerter';
 import { RaidStore } from './alarms/RaidStore';
 import { ConnectionStore } from './connections/ConnectionStore';
@@ -23,6 +27,7 @@ import { RejectionMonitor } from './connections/RejectionMonitor';
 import { DeviceMonitor } from './devices/DeviceMonitor';
 import { DeviceStore } from './devices/DeviceStore';
 import { SwitchStore } from './devices/SwitchStore';
+import { TitleAlarmStore } from './devices/TitleAlarmStore';
 import { KeepAwakeStore } from './keepAwake/KeepAwakeStore';
 import { SuspensionMonitor } from './keepAwake/SuspensionMonitor';
 import { MapStore } from './map/MapStore';
@@ -76,6 +81,7 @@ export class AccountStores {
   readonly servers: ServerStore;
   readonly serverInfo: ServerInfoStore;
   readonly devices: DeviceStore;
+  readonly titleAlarms: TitleAlarmStore;
   readonly switches: SwitchStore;
   readonly connections: ConnectionStore;
   readonly teams: TeamStore;
@@ -87,9 +93,9 @@ export class AccountStores {
   readonly pairings: PairingStore;
   readonly alertSettings: AlertSettingsStore;
   readonly alerts: AlertStore;
-  readonly raidAlerter: RaidAlerter;
+  readonly playback: PlaybackStore;
+  readonly messageReceiver: MessageReceiver;
   readonly eventReporter: EventReporter;
-  readonly alarmProcessor: AlarmProcessor;
   readonly deviceMonitor: DeviceMonitor;
   readonly keepAwake: KeepAwakeStore;
   readonly backendChannel: BackendPushChannel;
@@ -98,7 +104,9 @@ export class AccountStores {
   private readonly suspensionMonitor: SuspensionMonitor;
   private readonly outageMonitor: OutageMonitor;
   private readonly rejectionMonitor: RejectionMonitor;
-  private readonly messageReceiver: MessageReceiver;
+  private readonly raidAlerter: RaidAlerter;
+  private readonly alarmAttributor: AlarmAttributor;
+  private readonly alarmProcessor: AlarmProcessor;
   private disposers: (() => void)[] = [];
 
   constructor({
@@ -138,12 +146,10 @@ export class AccountStores {
       syncQueue,
       servers: this.servers,
     });
+    this.titleAlarms = new TitleAlarmStore({ storage });
     this.alertSettings = new AlertSettingsStore({ storage, services });
     this.alerts = new AlertStore({
       services,
-      storage,
-      ui,
-      phone,
       alertSettings: this.alertSettings,
     });
     this.history = new HistoryStore({ storage, servers: this.servers });
@@ -209,23 +215,54 @@ export class AccountStores {
       alerts: this.alerts,
       eventReporter: this.eventReporter,
     });
+    this.playback = new PlaybackStore({
+      services,
+      phone,
+      alertSettings: this.alertSettings,
+      alerts: this.alerts,
+      raids: this.raids,
+    });
     this.raidAlerter = new RaidAlerter({
       services,
+      servers: this.servers,
+      raids: this.raids,
       alerts: this.alerts,
       squad: this.squad,
       ui,
     });
-    this.alarmProcessor = new AlarmProcessor({
-      services,
+    this.alarmAttributor = new AlarmAttributor({
       scheduler,
-      storage,
-      syncQueue,
       servers: this.servers,
       devices: this.devices,
+      titleAlarms: this.titleAlarms,
+      connections: this.connections,
+    });
+    const uploader = new AlarmUploader({
+      scheduler,
+      syncQueue,
+      servers: this.servers,
+      squad: this.squad,
+    });
+    const dispatcher = new AlarmDispatcher({
+      scheduler,
       history: this.history,
       raids: this.raids,
-      squad: this.squad,
       raidAlerter: this.raidAlerter,
+      uploader,
+    });
+    this.alarmProcessor = new AlarmProcessor({
+      scheduler,
+      storage,
+      raids: this.raids,
+      attributor: this.alarmAttributor,
+      dispatcher,
+    });
+    this.messageReceiver = new MessageReceiver({
+      services,
+      storage,
+      alarmProcessor: this.alarmProcessor,
+      playback: this.playback,
+      pairings: this.pairings,
     });
     this.deviceMonitor = new DeviceMonitor({
       scheduler,
@@ -251,13 +288,6 @@ export class AccountStores {
       servers: this.servers,
       connections: this.connections,
       alerts: this.alerts,
-    });
-    this.messageReceiver = new MessageReceiver({
-      storage,
-      scheduler,
-      alarmProcessor: this.alarmProcessor,
-      alerts: this.alerts,
-      pairings: this.pairings,
     });
     this.keepAwake = new KeepAwakeStore({ services, storage });
     this.suspensionMonitor = new SuspensionMonitor({
@@ -291,7 +321,13 @@ export class AccountStores {
     this.syncQueue.start(() => uploadMissingServers(this));
     this.markers.start();
     this.squad.start();
-    this.alerts.resumePlayback();
+    this.disposers.push(
+      this.raids.start(),
+      this.playback.start(),
+      this.raidAlerter.start(),
+      this.alarmAttributor.start(),
+      this.alarmProcessor.start(),
+    );
     for (const channel of this.pushChannels) {
       channel.onMessage((message) =>
         this.messageReceiver.receiveMessage(message),
@@ -299,6 +335,7 @@ export class AccountStores {
       channel.register();
     }
     this.disposers = [
+      ...this.disposers,
       reaction(
         () => phone.connectivityVersion,
         () => (phone.hasNetwork ? backend.connect() : backend.disconnect()),
@@ -365,6 +402,7 @@ export class AccountStores {
 
   /** Stops this instance, and all delivery for its user. */
   async unregister(): Promise<void> {
+    this.playback.stopAllPlayback();
     this.stopActivity();
     await Promise.all(this.pushChannels.map((item) => item.unregister()));
     await this.storage.close();
@@ -388,6 +426,5 @@ export class AccountStores {
     this.disposers.splice(0).forEach((dispose) => dispose());
     this.pushChannels.forEach((channel) => channel.close());
     this.backend.disconnect();
-    this.alerts.stopPlayback();
   }
 }

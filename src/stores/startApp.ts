@@ -7,24 +7,24 @@ import type { NotificationInteraction } from '../types/notification';
 
 function handleInteraction(
   { action, target }: NotificationInteraction,
-  { alerts, raids }: AccountStores,
+  { playback, raids }: AccountStores,
   ui: UiStore,
 ): void {
   if (action === 'press') {
     ui.setNavigationTarget(target);
   }
   if (target.type === 'testAlert') {
-    alerts.closeTestAlert();
+    playback.closeTestAlert();
   }
   if (target.type !== 'raid') {
     return;
   }
   if (action === 'press' || action === 'dismiss') {
-    raids.stopAlert(target.raidId);
+    raids.stopRinging(target.raidId);
   } else if (action === 'silence') {
     raids.silenceRaid(target.raidId);
   } else {
-    raids.answerRaid(target.raidId, action);
+    raids.respondToRaid(target.raidId, action);
   }
 }
 

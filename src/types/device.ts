@@ -24,6 +24,34 @@ export const deviceSchema = deviceInputSchema.extend({
   storage: deviceStateSchema.shape.storage,
   isLowUpkeepReported: z.boolean(),
   lastAlarmAt: z.number().nullable(),
+  /**
+   * A removed or declined alarm is hidden and muted, and stays subscribed: only
+   * its broadcast distinguishes its push from that of another alarm.
+   */
+  isRemoved: z.boolean().default(false),
 });
 
 export type Device = z.infer<typeof deviceSchema>;
+
+/** An alarm without a paired device, which is known only by its title. */
+export const titleAlarmSchema = deviceSchema
+  .pick({
+    id: true,
+    serverId: true,
+    name: true,
+    alertPriority: true,
+    muted: true,
+    mutedUntil: true,
+  })
+  .extend({
+    alarmTitle: z.string(),
+    firstAlarmAt: z.number(),
+    lastAlarmAt: z.number(),
+  });
+
+export type TitleAlarm = z.infer<typeof titleAlarmSchema>;
+export type AlarmSource = Device | TitleAlarm;
+
+export function isDevice(source: AlarmSource): source is Device {
+  return 'entityId' in source;
+}

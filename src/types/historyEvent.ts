@@ -1,3 +1,4 @@
+import { alarmKindSchema } from '@breachbell/domain';
 import { z } from 'zod';
 
 export const historyEventSchema = z.object({
@@ -10,6 +11,8 @@ export const historyEventSchema = z.object({
   senderName: z.string().nullable(),
   raidId: z.string().nullable(),
   type: z.enum(['raid', 'device', 'pairing', 'connection']),
+  /** Absent from other types than `raid`, and in records of format 1. */
+  alarmKind: alarmKindSchema.optional(),
   title: z.string(),
   message: z.string(),
   occurredAt: z.number(),

@@ -1,10 +1,9 @@
-import { pairingSchema } from '@breachbell/companion';
+import { gameServerSchema, pairingSchema } from '@breachbell/companion';
+import { alarmKindSchema } from '@breachbell/domain';
 import { z } from 'zod';
-import type { GameServer } from '@breachbell/companion';
-import type { AlarmKind } from '@breachbell/domain';
 
 /** `connection`, `webhook` and `squad` arrive through the backend. */
-const messageOriginSchema = z.enum([
+export const messageOriginSchema = z.enum([
   'companionSocket',
   'companionHistory',
   'notificationListener',
@@ -13,20 +12,27 @@ const messageOriginSchema = z.enum([
   'squad',
 ]);
 
-type MessageOrigin = z.infer<typeof messageOriginSchema>;
+export type MessageOrigin = z.infer<typeof messageOriginSchema>;
 
-export interface Alarm {
-  origin: MessageOrigin;
-  kind: AlarmKind;
-  gameServer: GameServer;
-  entityId: string | null;
+export const alarmSchema = z.object({
+  origin: messageOriginSchema,
+  kind: alarmKindSchema,
+  gameServer: gameServerSchema,
+  /** A push has one only if a teammate's phone has identified its device. */
+  entityId: z.string().nullable(),
   /** For the kind `live`, the device's name. */
-  title: string;
-  message: string;
+  title: z.string(),
+  message: z.string(),
   /** On the phone's clock. */
-  occurredAt: number;
-  senderName: string | null;
-}
+  occurredAt: z.number(),
+  senderName: z.string().nullable(),
+  /** The sender's name for the device. */
+  deviceName: z.string().nullish(),
+  /** A read found the alarm on, so it tripped at an unknown earlier time. */
+  isPolled: z.boolean().optional(),
+});
+
+export type Alarm = z.infer<typeof alarmSchema>;
 
 export const pairingRequestSchema = pairingSchema.extend({
   origin: messageOriginSchema,
@@ -39,7 +45,8 @@ export const pairingRequestSchema = pairingSchema.extend({
 export type PairingRequest = z.infer<typeof pairingRequestSchema>;
 
 export type PushMessage = {
-  upstreamId: string;
+  /** `null` for a message that its source never repeats. */
+  upstreamId: string | null;
   /** The message predates the first sign-in and must not notify. */
   isBacklog: boolean;
 } & (

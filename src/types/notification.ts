@@ -6,7 +6,9 @@ import type { SoundId } from './sound';
 export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('raid'), raidId: z.string() }),
   z.object({ type: z.literal('server'), serverId: z.string() }),
-  z.object({ type: z.enum(['servers', 'account', 'testAlert', 'keepAwake']) }),
+  z.object({
+    type: z.enum(['servers', 'history', 'account', 'testAlert', 'keepAwake']),
+  }),
   z.object({ type: z.literal('notificationListener') }),
 ]);
 
@@ -46,6 +48,8 @@ export type NotificationStyle =
 
 export interface AppNotification extends AlertContent {
   style: NotificationStyle;
+  /** Silently replaces the text, if the notification is still displayed. */
+  isUpdate?: boolean;
 }
 
 export interface NotificationInteraction {

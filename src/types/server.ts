@@ -12,6 +12,10 @@ import { z } from 'zod';
 export const knownServerSchema = gameServerSchema.extend({
   id: z.string(),
   alarmsEnabled: z.boolean(),
+  /** The end of Snooze. */
+  mutedUntil: z.number().nullable().default(null),
+  /** `mutedUntil` is extended for as long as the player is in the game. */
+  isSnoozedUntilLogoff: z.boolean().default(false),
   lastAlarmAt: z.number().nullable(),
 });
 

@@ -23,15 +23,6 @@ export function removeItems<Item>(
   return remainingItems.length < items.length ? remainingItems : items;
 }
 
-/** Returns the items before the first one that fails `isIncluded`. */
-export function takeWhile<Item>(
-  items: readonly Item[],
-  isIncluded: (item: Item) => boolean,
-): readonly Item[] {
-  const endIndex = items.findIndex((item) => !isIncluded(item));
-  return endIndex === -1 ? items : items.slice(0, endIndex);
-}
-
 export function sortNewestFirst<Item extends { occurredAt: number }>(
   items: Item[],
 ): Item[] {

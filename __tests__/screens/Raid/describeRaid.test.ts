@@ -4,7 +4,13 @@ import {
 } from '../../../src/screens/Raid/describeRaid';
 import { MINUTE_MS } from '../../../src/utils/durations';
 
-const RAID = { startedAt: 0, lastAlarmAt: 0, alarmCount: 1, answer: null };
+const RAID = {
+  startedAt: 0,
+  lastAlarmAt: 0,
+  alarmCount: 1,
+  response: null,
+  ringingSince: null,
+};
 
 describe('describeRaidSize', () => {
   it('omits the duration of a single alarm', () => {
@@ -30,7 +36,7 @@ describe('getRaidBadge', () => {
     (response, elapsedMinutes, expectedLabel) => {
       const raid = {
         ...RAID,
-        answer: response && { response, respondedAt: 0 },
+        response,
       };
       const clock = { currentTime: elapsedMinutes * MINUTE_MS };
 

@@ -91,6 +91,7 @@ describe('duplicates', () => {
   it('recognizes a copy that arrives after a restart', async () => {
     const firstRun = await createPairedApp();
     await firstRun.pushChannel.deliverMessage(buildLiveAlarmMessage());
+    firstRun.stores.playback.stopAllPlayback();
     await firstRun.advanceTime(5 * MINUTE_MS);
     const { pushChannel, notifier, getEvents } = await firstRun.restartApp();
 
@@ -147,12 +148,15 @@ describe('a live alarm and a push', () => {
   });
 
   it.each([
-    ['is a plugin alarm', { kind: 'plugin' }],
+    ['is a plugin alarm', { kind: 'plugin', title: 'Raid' }],
     ['is over 10 s older', { occurredAt: START_TIME - 10_001 }],
     ['is from another server', { gameServer: GAME_SERVERS.other }],
     ["has another device's title", { title: 'Gate' }],
   ])('stay separate if the push %s', async (_, overrides) => {
-    const { pushChannel, notifier, pairDevice } = await createPairedApp();
+    const { pushChannel, notifier, pairDevice } = await createPairedApp({
+      alarmTitle: 'Roof',
+      phone: { hasNetwork: false },
+    });
     await pairDevice({ entityId: '42', alarmTitle: 'Gate' });
 
     await deliverMessages(pushChannel, [
@@ -173,20 +177,6 @@ describe('a live alarm and a push', () => {
     ]);
 
     expect(notifier.displayedNotifications).toHaveLength(1);
-  });
-
-  it('alert if the live alarm is muted and has another title', async () => {
-    const { pushChannel, notifier } = await createPairedApp({
-      muted: true,
-      alarmTitle: 'G',
-    });
-
-    await deliverMessages(pushChannel, [
-      buildLiveAlarmMessage(),
-      buildAlarmMessage(),
-    ]);
-
-    expect(notifier.displayedNotifications).toMatchObject([{ title: 'Roof' }]);
   });
 
   it('give the device its title', async () => {
@@ -222,13 +212,17 @@ describe('a live alarm and a push', () => {
   describe.each([
     ['is muted', { muted: true }],
     ['only notifies', { alertPriority: 'normal' }],
-  ])('when the push was assigned to a device that %s', (_, fields) => {
+  ])('when the push was assigned to an alarm that %s', (_, fields) => {
     async function deliverPushThenBroadcast() {
       const testApp = await createPairedApp();
-      await testApp.pairDevice({ entityId: '42', name: 'Roof', ...fields });
-      await deliverMessages(testApp.pushChannel, [
-        buildAlarmMessage(),
-        buildLiveAlarmMessage(),
+      const { stores, server, pushChannel } = testApp;
+      const alarm = stores.titleAlarms.recordTrip(server.id, 'Roof', 0);
+      stores.titleAlarms.updateAlarm(alarm, fields);
+      await testApp.advanceTime(MINUTE_MS);
+      const occurredAt = START_TIME + MINUTE_MS;
+      await deliverMessages(pushChannel, [
+        buildAlarmMessage({ occurredAt }),
+        buildLiveAlarmMessage({ occurredAt }),
       ]);
       return testApp;
     }

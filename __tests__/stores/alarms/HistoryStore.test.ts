@@ -12,7 +12,11 @@ import {
 
 /** Has the unread alarms "Roof" on `server` and "Gate" on another server. */
 async function createAppWithHistory() {
-  const testApp = await createPairedApp({ muted: true });
+  const testApp = await createPairedApp({
+    muted: true,
+    alarmTitle: 'Roof',
+    phone: { hasNetwork: false },
+  });
   const { stores, pushChannel } = testApp;
   await pushChannel.deliverMessage(buildAlarmMessage({ title: 'Roof' }));
   await pushChannel.deliverMessage(

@@ -143,7 +143,7 @@ describe('responses', () => {
       await startSquadRaid();
     phone.updateSettings({ hasNetwork: false });
     for (const response of ['unavailable', 'confirmed']) {
-      raids.answerRaid(raid.id, response);
+      raids.respondToRaid(raid.id, response);
       await advanceTime(MINUTE_MS);
     }
 
@@ -213,7 +213,7 @@ describe('resendAlert', () => {
     async (response) => {
       const { phone, backend, raids, raid, advanceTime, waitUntilIdle } =
         await startSquadRaid();
-      raids.answerRaid(raid.id, response);
+      raids.respondToRaid(raid.id, response);
       await advanceTime(MINUTE_MS);
 
       backend.emitAlarm(RESEND);

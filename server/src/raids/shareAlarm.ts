@@ -1,5 +1,5 @@
 import {
-  findCandidateDevices,
+  findAlarmSources,
   getAlarmPriority,
   getGameServerKey,
   isStaleAlarm,
@@ -35,7 +35,7 @@ async function isShareable(
     accountId: server.accountId,
     serverId: server.id,
   });
-  const candidates = findCandidateDevices(alarm, devices);
+  const candidates = findAlarmSources(alarm, devices, []);
   return getAlarmPriority(candidates, alarm.occurredAt) === 'high';
 }
 

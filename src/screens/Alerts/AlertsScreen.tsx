@@ -14,11 +14,11 @@ import { EffectSettings } from './components/EffectSettings';
 import { QuietHoursSettings } from './components/QuietHoursSettings';
 
 export const AlertsScreen = observer(function AlertsScreen() {
-  const { alerts, phone } = useStores();
+  const { playback, phone } = useStores();
   const navigation = useNavigation();
   const { problemCount } = useReadiness();
   const showTestAlert = () =>
-    alerts.showTestAlert('Test alert', 'This is how a raid wakes you.');
+    playback.showTestAlert('Test alert', 'This is how a raid wakes you.');
   return (
     <ScrollScreen
       header={<TabHeader title="Alerts" />}

@@ -32,7 +32,8 @@ export const RaidScreen = observer(function RaidScreen({
 
   // Not on unmount: Android can destroy the activity while the alarm plays.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => raids.stopAlert(raidId)),
+    () =>
+      navigation.addListener('beforeRemove', () => raids.stopRinging(raidId)),
     [navigation, raids, raidId],
   );
 

@@ -14,7 +14,7 @@ export function describeRaidSize(raid: Raid): string {
 }
 
 export function getRaidBadge(raid: Raid, clock: Clock): BadgeProps | null {
-  const response = raid.answer?.response;
+  const response = raid.response;
   if (response === 'confirmed') {
     return { label: 'Confirmed', tone: 'danger' };
   }

@@ -52,9 +52,7 @@ export const RaidTimeline = observer(function RaidTimeline({
           }}
         />
       )}
-      {raid.answer?.response === 'falseAlarm' && (
-        <FalseAlarmBanner raid={raid} />
-      )}
+      {raid.response === 'falseAlarm' && <FalseAlarmBanner raid={raid} />}
       <Card>
         <StatisticsRow
           statistics={[

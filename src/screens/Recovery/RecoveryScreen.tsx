@@ -25,7 +25,7 @@ export const RenderErrorScreen = observer(function RenderErrorScreen({
   resetErrorBoundary,
 }: FallbackProps) {
   const { account } = useAppStore();
-  const alerts = account?.alerts;
+  const playback = account?.playback;
   return (
     <RecoveryLayout>
       <EmptyState
@@ -34,12 +34,12 @@ export const RenderErrorScreen = observer(function RenderErrorScreen({
         message="Your alerts still work and nothing was lost."
       />
       <Button label="Reload" onPress={resetErrorBoundary} />
-      {alerts?.playingAlert && (
+      {playback?.isPlaying && (
         <Button
           label="Silence"
           variant="secondary"
           icon="volume-mute-outline"
-          onPress={() => alerts.stopPlayback()}
+          onPress={() => playback.stopAllPlayback()}
         />
       )}
     </RecoveryLayout>

@@ -165,7 +165,9 @@ export class BackendPushChannel implements PushChannel {
     });
   }
 
-  private async deliverMessage(message: PushMessage): Promise<void> {
+  private async deliverMessage(
+    message: PushMessage & { upstreamId: string },
+  ): Promise<void> {
     const isStored = await this.handler?.(message);
     if (isStored) {
       const { socket } = this.dependencies.backend;

@@ -1,4 +1,9 @@
+import { z } from 'zod';
 import type { Envelope } from './recordFormat';
+
+const version1RaidsSchema = z.array(
+  z.looseObject({ answer: z.looseObject({}).nullable() }),
+);
 
 /**
  * Converts the data of a version 1 record to version 2. The key is the record's
@@ -6,7 +11,12 @@ import type { Envelope } from './recordFormat';
  * needs no entry. The record's schema validates the result.
  */
 export const VERSION_1_MIGRATIONS: Record<string, (data: unknown) => unknown> =
-  {};
+  {
+    raids: (data) =>
+      version1RaidsSchema
+        .parse(data)
+        .map(({ answer, ...raid }) => ({ ...raid, ...answer })),
+  };
 
 /** Returns the data of the record `name` in the current format. */
 export function migrateData(

@@ -1,4 +1,8 @@
-import { alarmKindSchema, raidResponseSchema } from '@breachbell/domain';
+import {
+  alarmKindSchema,
+  alertPrioritySchema,
+  raidResponseSchema,
+} from '@breachbell/domain';
 import { z } from 'zod';
 import { deviceInputSchema } from '../../types/device';
 import { markerInputSchema } from '../../types/marker';
@@ -42,6 +46,8 @@ export const syncOperationSchema = z.discriminatedUnion('type', [
       entityId: z.string().nullable(),
       title: z.string(),
       message: z.string(),
+      isPolled: z.boolean().optional(),
+      alertPriority: alertPrioritySchema.optional(),
       occurredAt: z.number(),
     }),
   }),

@@ -1,224 +1,216 @@
-import { isStaleAlarm } from '@breachbell/domain';
+import {
+  DUPLICATE_WINDOW_MS,
+  getAlarmPriority,
+  isHigherPriority,
+  isStaleAlarm,
+} from '@breachbell/domain';
 import { action, makeObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
 import {
-  alarmLogEntrySchema,
-  findConcurrentEntries,
-  findOtherCopy,
-  inferAlarmTitle,
-  isDuplicateAlarm,
-  MAX_ALARM_LOG_ENTRIES,
-} from '../../services/alerts/alarmLog';
-import { getNameForAlarmTitle } from '../../services/devices/deviceRules';
-import { removeById, sortNewestFirst } from '../../utils/collections';
-import { SECOND_MS } from '../../utils/durations';
-import { resolveAlarm } from './resolveAlarm';
-import type { HistoryStore } from './HistoryStore';
-import type { RaidAlerter } from './RaidAlerter';
+  findCopy,
+  findCounterpart,
+  findRepeatedEntries,
+  getCounterpart,
+  inferTitleChanges,
+} from '../../services/alerts/alarmMatching';
+import { isDevice } from '../../types/device';
+import { AlarmLog } from './AlarmLog';
+import { HeldAlarmQueue } from './HeldAlarmQueue';
+import type { AlarmAttributor, AttributedAlarm } from './AlarmAttributor';
+import type { AlarmDispatcher } from './AlarmDispatcher';
 import type { RaidStore } from './RaidStore';
-import type { ResolvedAlarm } from './resolveAlarm';
-import type {
-  AlarmLogEntry,
-  ReceivedAlarm,
-} from '../../services/alerts/alarmLog';
-import type { AppServices } from '../../services/platform/AppServices';
+import type { LogEntry } from '../../services/alerts/alarmMatching';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
-import type { SyncQueue } from '../../services/sync/SyncQueue';
-import type { HistoryEvent } from '../../types/historyEvent';
 import type { Alarm } from '../../types/messages';
-import type { DeviceStore } from '../devices/DeviceStore';
-import type { ServerStore } from '../servers/ServerStore';
-import type { SquadStore } from '../squad/SquadStore';
 import type { Scheduler } from '@breachbell/companion';
 
-/** Covers the notification, the write and the acknowledgement. */
-const WAKE_LOCK_TIMEOUT_MS = 15 * SECOND_MS;
-const PRIORITY_RANKS = { muted: 0, normal: 1, high: 2 };
-
 interface Dependencies {
-  services: Pick<AppServices, 'backgroundService'>;
   scheduler: Scheduler;
   storage: RecordStorage;
-  syncQueue: SyncQueue;
-  servers: ServerStore;
-  devices: DeviceStore;
-  history: HistoryStore;
   raids: RaidStore;
-  squad: SquadStore;
-  raidAlerter: RaidAlerter;
+  attributor: AlarmAttributor;
+  dispatcher: AlarmDispatcher;
 }
 
-/** Turns the copies of one alarm, from any sources, into one event and alert. */
+function createLogEntry(alarm: AttributedAlarm): LogEntry {
+  const { kind, origin, source } = alarm;
+  const storedTitle = source && isDevice(source) ? source.alarmTitle : null;
+  return {
+    serverId: alarm.server.id,
+    kind,
+    entityId: alarm.entityId,
+    title: kind === 'live' ? (storedTitle ?? '') : alarm.title,
+    occurredAt: alarm.occurredAt,
+    priority: alarm.priority,
+    eventId: createUuid(),
+    // Both are the player's one connection, whether phone or backend holds it.
+    origins: [origin === 'companionSocket' ? 'connection' : origin],
+    isPolled: alarm.isPolled ?? false,
+    isRepeat: false,
+    isShareable: alarm.isShareable,
+  };
+}
+
+/** Alarms can share a title, so a second push can be another alarm's. */
+function isRepeat(
+  { sources, title, priority }: AttributedAlarm,
+  entry: LogEntry,
+  log: readonly LogEntry[],
+): boolean {
+  return findRepeatedEntries(entry, log).some((other) => {
+    const broadcast = entry.kind !== 'live' && getCounterpart(other, log);
+    if (!broadcast) {
+      return true;
+    }
+    const isLouder = isHigherPriority(priority, broadcast.priority);
+    return sources.every(
+      (source) =>
+        (isDevice(source) && source.entityId === broadcast.entityId) ||
+        (source.alarmTitle !== title && !isLouder),
+    );
+  });
+}
+
+/** Turns the broadcasts and pushes of one trip into one event. */
 export class AlarmProcessor {
-  /** Separate from History, so that a deleted event cannot alert again. */
   private readonly log;
+  private readonly heldAlarms;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.log = dependencies.storage.openRecord(
-      'alarmLog',
-      z.array(alarmLogEntrySchema),
-      [],
+    this.log = new AlarmLog(dependencies.storage);
+    this.heldAlarms = new HeldAlarmQueue(dependencies, (alarm) =>
+      this.applyAlarm(dependencies.attributor.attributeAlarm(alarm)),
     );
-    makeObservable(this, { processAlarm: action, processResend: action });
+    makeObservable<this, 'applyAlarm'>(this, { applyAlarm: action });
+  }
+
+  /** Returns the function that stops the processor. */
+  start(): () => void {
+    return this.heldAlarms.start();
   }
 
   processAlarm(message: Alarm, { isBacklog = false } = {}): void {
-    this.acquireWakeLock();
-    const alarm = resolveAlarm(this.dependencies, message, { isBacklog });
-    const log = this.log.value;
-    const concurrentEntries = findConcurrentEntries(alarm, log);
-    if (isDuplicateAlarm(alarm, concurrentEntries)) {
+    const { attributor } = this.dependencies;
+    const alarm = attributor.attributeAlarm(message, isBacklog);
+    if (this.shouldWaitForBroadcast(alarm)) {
+      this.heldAlarms.holdAlarm(message);
       return;
     }
-    const otherCopy = findOtherCopy(
-      alarm,
-      concurrentEntries,
-      log,
-      alarm.serverAlarmDevices,
-    );
-    if (otherCopy) {
-      this.mergeIntoEvent(alarm, otherCopy);
-    } else {
-      this.addEvent(alarm);
+    this.applyAlarm(alarm);
+    if (alarm.kind === 'live') {
+      this.heldAlarms.releaseAlarms(
+        (push) => !this.shouldWaitForBroadcast(attributor.attributeAlarm(push)),
+      );
     }
-    this.appendToLog(alarm, otherCopy?.eventId ?? alarm.event.id);
-    this.updateAlarmTitle(alarm, concurrentEntries, otherCopy !== undefined);
-    this.recordAlarmTime(alarm);
   }
 
   processResend(message: Alarm): void {
-    const { raids, raidAlerter } = this.dependencies;
-    this.acquireWakeLock();
-    const { server, event, priority } = resolveAlarm(
-      this.dependencies,
-      message,
-    );
+    const { attributor, dispatcher, raids, scheduler } = this.dependencies;
+    const alarm = attributor.attributeAlarm(message);
     if (
-      priority === 'muted' ||
-      isStaleAlarm(event.occurredAt, event.receivedAt)
+      alarm.priority === 'muted' ||
+      isStaleAlarm(alarm.occurredAt, scheduler.getTime())
     ) {
       return;
     }
-    const [raid] = raids.getRecentRaids(server.id, event.occurredAt);
+    const raid = raids.findLatestRaid(alarm.server.id, alarm.occurredAt);
     if (raid) {
-      raidAlerter.alertForResend({ event, server, raid, priority });
+      dispatcher.dispatchResend(alarm, raid);
     } else {
       // The player joined the squad after the alarm, or the raid has ended.
       this.processAlarm(message);
     }
   }
 
-  private acquireWakeLock(): void {
-    const { backgroundService } = this.dependencies.services;
-    backgroundService?.acquireWakeLock(WAKE_LOCK_TIMEOUT_MS);
-  }
-
-  private addEvent(alarm: ResolvedAlarm): void {
-    const raidId = this.raiseAlarm(alarm, alarm.event);
-    this.dependencies.history.addEvent({ ...alarm.event, raidId });
-  }
-
-  private mergeIntoEvent(alarm: ResolvedAlarm, otherCopy: AlarmLogEntry): void {
-    const { history, raids } = this.dependencies;
-    const { serverId, event } = alarm;
-    const { eventId } = otherCopy;
-    const changes =
-      alarm.kind === 'live'
-        ? { deviceId: event.deviceId, deviceName: event.deviceName }
-        : { title: event.title, message: event.message };
-    history.updateEvent(serverId, eventId, changes);
-    raids.updateLastAlarm(eventId, changes);
-
-    // The push came first and was assigned to a device with a lower priority.
-    const isEscalation =
-      alarm.kind === 'live' &&
-      PRIORITY_RANKS[alarm.priority] > PRIORITY_RANKS[otherCopy.priority];
-    if (isEscalation) {
-      const raidId = this.raiseAlarm(
-        alarm,
-        { ...event, id: eventId, title: otherCopy.title },
-        { isCounted: otherCopy.priority !== 'muted' },
-      );
-      history.updateEvent(serverId, eventId, { raidId, read: false });
-    }
-  }
-
-  /** Alerts, extends the raid and informs the squad. Returns the raid's ID. */
-  private raiseAlarm(
-    alarm: ResolvedAlarm,
-    event: HistoryEvent,
-    { isCounted = false } = {},
-  ): string | null {
-    const { raids, raidAlerter } = this.dependencies;
-    const { server, priority } = alarm;
-    if (priority === 'muted') {
-      return null;
-    }
-    const raid = raids.getRaidWithAlarm(event, isCounted);
-    raidAlerter.alertForAlarm({ event, server, raid, priority });
-    raids.saveRaid(raid);
-    this.uploadAlarm(alarm);
-    return raid.id;
-  }
-
-  /** Uploads only alarms that bypassed the backend, which decides on sharing. */
-  private uploadAlarm(alarm: ResolvedAlarm): void {
-    const { servers, squad, syncQueue } = this.dependencies;
-    const { origin, serverId, event } = alarm;
+  /** A push waits only if its broadcast can arrive and change the outcome. */
+  private shouldWaitForBroadcast(alarm: AttributedAlarm): boolean {
+    const { attributor, raids, scheduler } = this.dependencies;
+    const { server, title, occurredAt } = alarm;
+    const currentTime = scheduler.getTime();
     if (
-      (origin === 'companionSocket' || origin === 'companionHistory') &&
-      squad.squad &&
-      servers.findServer(serverId) &&
-      !isStaleAlarm(event.occurredAt, event.receivedAt)
+      alarm.kind !== 'smartAlarm' ||
+      alarm.entityId !== null ||
+      alarm.isBacklog ||
+      currentTime - occurredAt > DUPLICATE_WINDOW_MS
     ) {
-      syncQueue.enqueue({
-        type: 'uploadAlarm',
-        serverId,
-        alarm: { ...alarm, id: createUuid() },
-      });
+      return false;
     }
-  }
-
-  private appendToLog(alarm: ReceivedAlarm, eventId: string): void {
-    const entry = alarmLogEntrySchema.parse({ ...alarm, eventId });
-    this.log.update((log) =>
-      sortNewestFirst([entry, ...log]).slice(0, MAX_ALARM_LOG_ENTRIES),
+    const liveAlarms = attributor.getLiveAlarms(server.id);
+    const entry = createLogEntry(alarm);
+    const broadcast = this.findCounterpart(entry);
+    if (broadcast) {
+      // The device that is known by this title may be about to broadcast too.
+      return (
+        broadcast.title !== title &&
+        liveAlarms.some(({ alarmTitle }) => alarmTitle === title)
+      );
+    }
+    // An alarm that a response covers is as silent as a muted one.
+    const raid = raids.findRaidForAlarm(server.id, occurredAt);
+    const isCovered = Boolean(raid?.respondedAt ?? raid?.silencedAt);
+    return liveAlarms.some(
+      (device) =>
+        isCovered || getAlarmPriority([device], occurredAt) !== 'high',
     );
   }
 
-  // A push does not merge if another device has its title. A device without an
-  // `alarmTitle` stores that title anyway, because several alarms can share one.
-  private updateAlarmTitle(
-    alarm: ResolvedAlarm,
-    concurrentEntries: readonly AlarmLogEntry[],
-    isMerged: boolean,
-  ): void {
-    const { devices } = this.dependencies;
-    const match = inferAlarmTitle([...concurrentEntries, alarm]);
-    const device =
-      match && devices.findActiveDevice(alarm.serverId, match.entityId);
-    if (
-      device &&
-      device.alarmTitle !== match.alarmTitle &&
-      (isMerged || device.alarmTitle === null)
-    ) {
-      const { alarmTitle } = match;
-      const otherDevices = removeById(
-        devices.getActiveDevices(alarm.serverId),
-        device.id,
-      );
-      const name = getNameForAlarmTitle(device, alarmTitle, otherDevices);
-      devices.updateAndUploadDevice(device.id, { alarmTitle, name });
+  private applyAlarm(alarm: AttributedAlarm): void {
+    const newEntry = createLogEntry(alarm);
+    const log = this.log.getRelatedEntries(newEntry);
+    const copy = findCopy(newEntry, log);
+    if (copy) {
+      this.log.addCopy(copy, newEntry);
+      return;
+    }
+    const counterpart = this.findCounterpart(newEntry);
+    const entry = {
+      ...newEntry,
+      eventId: counterpart?.eventId ?? newEntry.eventId,
+      isRepeat:
+        counterpart?.isRepeat === false
+          ? false
+          : isRepeat(alarm, newEntry, log) ||
+            (alarm.kind !== 'live' && counterpart !== undefined),
+    };
+    this.log.addEntry(entry);
+    this.updateAlarmTitles(entry, [entry, ...log]);
+    if (!entry.isRepeat) {
+      this.dispatchAlarm(alarm, entry, counterpart);
     }
   }
 
-  private recordAlarmTime({ server, event, occurredAt }: ResolvedAlarm): void {
-    const { servers, devices } = this.dependencies;
-    servers.recordAlarmTime(server, occurredAt);
-    const device = devices.findDevice(event.deviceId);
-    if (device && occurredAt > (device.lastAlarmAt ?? 0)) {
-      devices.updateDeviceLocally(device.id, { lastAlarmAt: occurredAt });
+  private dispatchAlarm(
+    alarm: AttributedAlarm,
+    { eventId }: LogEntry,
+    counterpart: LogEntry | undefined,
+  ): void {
+    const { attributor, dispatcher } = this.dependencies;
+    if (!counterpart || counterpart.isRepeat) {
+      const source = attributor.recordTrip(alarm);
+      dispatcher.dispatchAlarm({ ...alarm, source }, eventId, counterpart);
+    } else if (alarm.kind === 'live') {
+      attributor.forgetTitleOfPush(counterpart);
+      const source = attributor.recordTrip(alarm);
+      dispatcher.dispatchLateBroadcast({ ...alarm, source }, counterpart);
+    } else {
+      const { entityId } = counterpart;
+      dispatcher.dispatchLateText(
+        attributor.attributeAlarm({ ...alarm, entityId }),
+        counterpart,
+      );
+    }
+  }
+
+  private findCounterpart(entry: LogEntry): LogEntry | undefined {
+    return findCounterpart(entry, this.log.getRelatedEntries(entry), (push) =>
+      this.dependencies.attributor.getPushContext(push),
+    );
+  }
+
+  private updateAlarmTitles(entry: LogEntry, log: readonly LogEntry[]): void {
+    const { attributor } = this.dependencies;
+    for (const { entityId, alarmTitle } of inferTitleChanges(entry, log)) {
+      attributor.updateAlarmTitle(entry.serverId, entityId, alarmTitle);
     }
   }
 }

@@ -1,93 +1,46 @@
-import { makeAutoObservable } from 'mobx';
-import { z } from 'zod';
 import { decideAlert } from '../../services/alerts/decideAlert';
-import { FlashingLight } from '../../services/alerts/FlashingLight';
-import { Timer } from '../../services/time/Timer';
-import { alertContentSchema } from '../../types/notification';
-import { removeById } from '../../utils/collections';
-import { MINUTE_MS, SECOND_MS } from '../../utils/durations';
+import { removeById, updateById } from '../../utils/collections';
 import { logError, runDetached } from '../../utils/logError';
 import type { AlertSettingsStore } from './AlertSettingsStore';
 import type {
   AlertConditions,
   AlertEffects,
 } from '../../services/alerts/decideAlert';
-import type { AlarmPlayback } from '../../services/platform/alerting';
 import type { AppServices } from '../../services/platform/AppServices';
-import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { AlertContent, AppNotification } from '../../types/notification';
-import type { SoundId } from '../../types/sound';
-import type { PhoneStore } from '../session/PhoneStore';
-import type { UiStore } from '../session/UiStore';
+import type { RaidAlertLevel } from '@breachbell/domain';
 
-const MAX_PLAYBACK_DURATION_MS = 5 * MINUTE_MS;
-const PREVIEW_DURATION_MS = 4 * SECOND_MS;
 /** Android discards an app's new notifications beyond as few as 24. */
 const MAX_DISPLAYED_NOTIFICATIONS = 16;
-const TEST_NOTIFICATION_ID = 'test-alert';
-
-const RAID_CONDITIONS: AlertConditions = {
-  eventType: 'raid',
-  priority: 'high',
-  alarmsEnabled: true,
-};
-
-const playbackSchema = z
-  .object({ content: alertContentSchema, endsAt: z.number() })
-  .nullable();
 
 interface Dependencies {
-  services: AppServices;
-  storage: RecordStorage;
-  ui: UiStore;
-  phone: PhoneStore;
+  services: Pick<AppServices, 'notifier' | 'scheduler'>;
   alertSettings: AlertSettingsStore;
 }
 
-/** Produces the notification, sound, vibration and light of every alert. */
+function getRaidId({ target }: AlertContent): string | null {
+  return target.type === 'raid' ? target.raidId : null;
+}
+
+export function getAlarmConditions(level: RaidAlertLevel): AlertConditions {
+  return {
+    eventType: 'raid',
+    priority: level === 'ringing' ? 'high' : 'normal',
+    alarmsEnabled: true,
+    isAcknowledged: level === 'silent',
+  };
+}
+
+/** Displays every notification. `PlaybackStore` plays the looping sound. */
 export class AlertStore {
-  /** The effects of a test alert that the player has not closed yet. */
-  testAlert: (AlertEffects & { title: string }) | null = null;
-  readonly flashingLight;
-  private displayedAlerts: AlertContent[] = [];
-  private readonly playback;
-  private readonly playbackTimer;
+  private displayedAlerts: AppNotification[] = [];
 
-  constructor(private readonly dependencies: Dependencies) {
-    const { services, storage, alertSettings } = dependencies;
-    this.playback = storage.openRecord('playback', playbackSchema, null);
-    this.flashingLight = new FlashingLight(services, () =>
-      alertSettings.handleCameraDenial(),
-    );
-    this.playbackTimer = new Timer(services.scheduler);
-    makeAutoObservable<this, 'displayedAlerts'>(this, {
-      displayedAlerts: false,
-    });
-  }
+  constructor(private readonly dependencies: Dependencies) {}
 
-  /** The alert whose sound or vibration is looping. */
-  get playingAlert(): AlertContent | null {
-    return this.playback.value?.content ?? null;
-  }
-
-  /** Continues a raid alert that the end of the last process interrupted. */
-  resumePlayback(): void {
-    const { services, ui } = this.dependencies;
-    const playback = this.playback.value;
-    const remainingMs = (playback?.endsAt ?? 0) - services.scheduler.getTime();
-    this.playback.set(null);
-    if (playback?.content.target.type === 'raid' && remainingMs > 0) {
-      const maxDurationMs = Math.min(remainingMs, MAX_PLAYBACK_DURATION_MS);
-      this.showAlert(playback.content, RAID_CONDITIONS, maxDurationMs);
-      ui.setNavigationTarget(playback.content.target);
-    }
-  }
-
-  /** Returns the effects that were applied, or `null` for no notification. */
+  /** Returns the effects that apply, or `null` for no notification. */
   showAlert(
     content: AlertContent,
     conditions: AlertConditions,
-    maxDurationMs = MAX_PLAYBACK_DURATION_MS,
   ): AlertEffects | null {
     const { services, alertSettings } = this.dependencies;
     const { settings } = alertSettings;
@@ -97,83 +50,39 @@ export class AlertStore {
       return null;
     }
     const { isLooping, sound, vibration } = effects;
-    const soundId = sound ? settings.soundId : null;
-    const display = this.displayNotification({
+    const notification: AppNotification = {
       ...content,
       style: isLooping
-        ? { type: 'alarm', soundId }
+        ? { type: 'alarm', soundId: sound ? settings.soundId : null }
         : { type: 'standard', sound, vibration },
-    });
-    const startPlayback = () =>
-      this.startPlayback(
-        content,
-        { soundId, vibration, maxDurationMs },
-        effects.flashLight,
-      );
-    if (isLooping && this.canPlayerStopPlayback) {
-      startPlayback();
-    } else if (isLooping) {
-      // The permission may have been granted since it was last read.
-      void display.then((isDisplayed) => isDisplayed && startPlayback());
-    }
+    };
+    void this.displayNotification(notification);
+    this.trackNotification(notification);
     return effects;
   }
 
-  showTestAlert(title: string, body: string): void {
-    const effects = this.showAlert(
-      {
-        id: TEST_NOTIFICATION_ID,
-        title,
-        body,
-        timestamp: this.dependencies.services.scheduler.getTime(),
-        target: { type: 'testAlert' },
-        actions: [{ id: 'silence', label: 'Stop' }],
-      },
-      RAID_CONDITIONS,
-    );
-    this.testAlert = effects && { ...effects, title };
+  showAlarm(content: AlertContent, level: RaidAlertLevel) {
+    return this.showAlert(content, getAlarmConditions(level));
   }
 
-  closeTestAlert(): void {
-    this.testAlert = null;
-    this.cancelNotifications([TEST_NOTIFICATION_ID]);
-    if (this.playingAlert?.id === TEST_NOTIFICATION_ID) {
-      this.stopPlayback();
+  /** Does nothing if the notification has been cancelled. */
+  updateText({ id, title, body, subtitle }: AlertContent): void {
+    this.displayedAlerts = updateById(this.displayedAlerts, id, {
+      title,
+      body,
+      subtitle,
+    });
+    const notification = this.displayedAlerts.find((item) => item.id === id);
+    if (notification) {
+      void this.displayNotification({ ...notification, isUpdate: true });
     }
   }
 
-  stopPlayback(): void {
-    this.playback.set(null);
-    this.playbackTimer.cancel();
-    this.flashingLight.stop();
-    this.dependencies.services.alarmPlayer.stopAlarm();
-  }
-
-  startSoundPreview(soundId: SoundId): void {
-    if (!this.playingAlert) {
-      this.dependencies.services.alarmPlayer.startAlarm({
-        soundId,
-        vibration: false,
-        maxDurationMs: PREVIEW_DURATION_MS,
-      });
-    }
-  }
-
-  stopSoundPreview(): void {
-    if (!this.playingAlert) {
-      this.dependencies.services.alarmPlayer.stopAlarm();
-    }
-  }
-
-  /** The playback of another raid continues. */
-  stopRaidAlerts(raidId: string): void {
-    const isForRaid = ({ target }: AlertContent) =>
-      target.type === 'raid' && target.raidId === raidId;
-    if (this.playingAlert && isForRaid(this.playingAlert)) {
-      this.stopPlayback();
-    }
+  cancelRaidNotifications(raidId: string): void {
     this.cancelNotifications(
-      this.displayedAlerts.filter(isForRaid).map(({ id }) => id),
+      this.displayedAlerts
+        .filter((notification) => getRaidId(notification) === raidId)
+        .map(({ id }) => id),
     );
   }
 
@@ -187,28 +96,12 @@ export class AlertStore {
     );
   }
 
-  /** In the background, only the notification has a control that stops it. */
-  private get canPlayerStopPlayback(): boolean {
-    const { phone } = this.dependencies;
-    const permission = phone.notificationPermission;
-    return (
-      phone.isForeground ||
-      permission === 'granted' ||
-      permission === 'channelBlocked'
-    );
-  }
-
-  /** Resolves to whether `notification` is displayed, and not yet cancelled. */
   private async displayNotification(notification: AppNotification) {
     const { notifier } = this.dependencies.services;
     try {
-      const display = notifier.displayNotification(notification);
-      this.trackNotification(notification);
-      await display;
-      return this.displayedAlerts.includes(notification);
+      await notifier.displayNotification(notification);
     } catch (error) {
       logError('displayNotification', error);
-      return false;
     }
   }
 
@@ -217,28 +110,18 @@ export class AlertStore {
       ...removeById(this.displayedAlerts, notification.id),
       notification,
     ];
-    // The playing alert's notification has the control that stops its sound.
+    // The last of a raid's alarm notifications has the buttons that stop it.
+    const keptAlerts = new Map(
+      this.displayedAlerts
+        .filter(({ style }) => style.type === 'alarm')
+        .map((item) => [getRaidId(item), item]),
+    );
     const excessIds = this.displayedAlerts
       .slice(0, -MAX_DISPLAYED_NOTIFICATIONS)
-      .map(({ id }) => id)
-      .filter((id) => id !== this.playingAlert?.id);
+      .filter((item) => keptAlerts.get(getRaidId(item)) !== item)
+      .map(({ id }) => id);
     if (excessIds.length > 0) {
       this.cancelNotifications(excessIds);
-    }
-  }
-
-  private startPlayback(
-    content: AlertContent,
-    playback: AlarmPlayback,
-    flashLight: boolean,
-  ): void {
-    const { alarmPlayer, scheduler } = this.dependencies.services;
-    const { maxDurationMs } = playback;
-    alarmPlayer.startAlarm(playback);
-    this.playback.set({ content, endsAt: scheduler.getTime() + maxDurationMs });
-    this.playbackTimer.start(maxDurationMs, () => this.stopPlayback());
-    if (flashLight) {
-      runDetached('flashingLight.start', this.flashingLight.start());
     }
   }
 }

@@ -1,5 +1,6 @@
 import { isDeviceMuted } from '@breachbell/domain';
 import { v4 as createUuid } from 'uuid';
+import { isServerSilenced } from '../../services/alerts/snooze';
 import { joinParts } from '../../utils/formatText';
 import type { AlertStore } from './AlertStore';
 import type { HistoryStore } from './HistoryStore';
@@ -54,7 +55,7 @@ export class EventReporter {
       {
         eventType: event.type,
         priority: isMuted ? 'muted' : 'normal',
-        alarmsEnabled: server?.alarmsEnabled ?? true,
+        alarmsEnabled: !server || !isServerSilenced(server, event.occurredAt),
       },
     );
     history.addEvent(event);

@@ -2,24 +2,28 @@ import { isStaleAlarm } from '@breachbell/domain';
 import { action, makeObservable } from 'mobx';
 import { z } from 'zod';
 import { MAX_PROCESSED_MESSAGE_IDS } from '../../services/push/PushChannel';
+import { SECOND_MS } from '../../utils/durations';
 import type { AlarmProcessor } from './AlarmProcessor';
-import type { AlertStore } from './AlertStore';
+import type { PlaybackStore } from './PlaybackStore';
+import type { AppServices } from '../../services/platform/AppServices';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Alarm, PushMessage } from '../../types/messages';
 import type { PairingStore } from '../servers/PairingStore';
-import type { Scheduler } from '@breachbell/companion';
+
+/** Covers a held push, the notification, the write and the acknowledgement. */
+const WAKE_LOCK_TIMEOUT_MS = 15 * SECOND_MS;
 
 const messageIdsSchema = z.array(z.string());
 
 interface Dependencies {
   storage: RecordStorage;
-  scheduler: Scheduler;
+  services: Pick<AppServices, 'scheduler' | 'backgroundService'>;
   alarmProcessor: AlarmProcessor;
-  alerts: AlertStore;
+  playback: PlaybackStore;
   pairings: PairingStore;
 }
 
-/** Processes each push message once, whichever channel repeats it. */
+/** The one entry point of alarms and pairings. It drops a repeated message. */
 export class MessageReceiver {
   // Separate lists, so that backend traffic cannot evict the ID of an entry
   // that the notification history still contains.
@@ -43,15 +47,20 @@ export class MessageReceiver {
 
   /** Resolves to whether the message's effects are stored. */
   receiveMessage(message: PushMessage): Promise<boolean> {
+    const { backgroundService } = this.dependencies.services;
+    const { upstreamId, payload } = message;
     const processedIds =
-      message.payload.origin === 'companionHistory'
+      payload.origin === 'companionHistory'
         ? this.historyMessageIds
         : this.backendMessageIds;
-    if (!processedIds.value.includes(message.upstreamId)) {
+    if (upstreamId === null || !processedIds.value.includes(upstreamId)) {
+      backgroundService?.acquireWakeLock(WAKE_LOCK_TIMEOUT_MS);
       this.processMessage(message);
-      processedIds.update((ids) =>
-        [...ids, message.upstreamId].slice(-MAX_PROCESSED_MESSAGE_IDS),
-      );
+      if (upstreamId !== null) {
+        processedIds.update((ids) =>
+          [...ids, upstreamId].slice(-MAX_PROCESSED_MESSAGE_IDS),
+        );
+      }
     }
     return this.dependencies.storage.flush();
   }
@@ -71,9 +80,9 @@ export class MessageReceiver {
   }
 
   private processTestAlarm({ title, message, occurredAt }: Alarm): void {
-    const { alerts, scheduler } = this.dependencies;
-    if (!isStaleAlarm(occurredAt, scheduler.getTime())) {
-      alerts.showTestAlert(title, message);
+    const { playback, services } = this.dependencies;
+    if (!isStaleAlarm(occurredAt, services.scheduler.getTime())) {
+      playback.showTestAlert(title, message);
     }
   }
 }

@@ -1,21 +1,23 @@
-import { isStaleAlarm } from '@breachbell/domain';
+import { reaction } from 'mobx';
 import { RAID_RESPONSE_LABELS } from '../../services/alerts/raidResponseLabels';
-import { isRaidAcknowledged } from '../../services/alerts/raidRules';
 import { joinParts } from '../../utils/formatText';
-import { formatShortTime } from '../../utils/formatTime';
+import { MissedAlarmNotifier } from './MissedAlarmNotifier';
 import type { AlertStore } from './AlertStore';
+import type { RaidAlert, RaidStore } from './RaidStore';
+import type { RaidAlarm } from '../../services/alerts/raidRules';
 import type { AppServices } from '../../services/platform/AppServices';
-import type { HistoryEvent } from '../../types/historyEvent';
 import type {
   AlertContent,
   NotificationActionId,
 } from '../../types/notification';
-import type { Raid } from '../../types/raid';
-import type { KnownServer } from '../../types/server';
+import type { AlarmSummary, Raid } from '../../types/raid';
+import type { ServerStore } from '../servers/ServerStore';
 import type { UiStore } from '../session/UiStore';
 import type { SquadStore } from '../squad/SquadStore';
-import type { AlertPriority } from '@breachbell/domain';
+import type { RaidAlertLevel } from '@breachbell/domain';
 
+/** More than `AlertStore` keeps displayed. */
+const MAX_UPDATABLE_ALARMS = 32;
 const ACTION_LABELS = { ...RAID_RESPONSE_LABELS, silence: 'Silence' };
 
 function createActions(...actionIds: NotificationActionId[]) {
@@ -25,81 +27,125 @@ function createActions(...actionIds: NotificationActionId[]) {
 const SQUAD_ACTIONS = createActions('confirmed', 'unavailable', 'falseAlarm');
 const SOLO_ACTIONS = createActions('silence', 'confirmed', 'falseAlarm');
 
-interface RaidAlarm {
-  event: HistoryEvent;
-  server: KnownServer;
-  raid: Raid;
-  priority: AlertPriority;
-}
+type NotifiedAlarm = Omit<RaidAlarm, 'alarmKey'>;
 
 interface Dependencies {
-  services: AppServices;
+  services: Pick<AppServices, 'scheduler' | 'system'>;
+  servers: ServerStore;
+  raids: RaidStore;
   alerts: AlertStore;
   squad: SquadStore;
   ui: UiStore;
 }
 
-/** Builds a raid's notifications. A looping alert also opens the Raid screen. */
+function getLastAlarm(raid: Raid): NotifiedAlarm {
+  const { serverId, lastAlarmAt, lastAlarm } = raid;
+  return { serverId, occurredAt: lastAlarmAt, summary: lastAlarm };
+}
+
+/** Builds the notifications of alarms, and opens the raid that rings. */
 export class RaidAlerter {
-  constructor(private readonly dependencies: Dependencies) {}
+  private notifiedAlarms: NotifiedAlarm[] = [];
+  private readonly missedAlarms;
 
-  alertForAlarm(alarm: RaidAlarm): void {
-    const { event, raid } = alarm;
-    if (isStaleAlarm(event.occurredAt, event.receivedAt)) {
-      this.alertForStaleAlarm(alarm);
-    } else {
-      this.showAlert(alarm, isRaidAcknowledged(raid, event.receivedAt));
+  constructor(private readonly dependencies: Dependencies) {
+    this.missedAlarms = new MissedAlarmNotifier(dependencies);
+  }
+
+  /** Returns the function that stops the alerter. */
+  start(): () => void {
+    const { raids, ui } = this.dependencies;
+    // These raids were ringing when the last process ended.
+    for (const raid of raids.ringingRaids) {
+      this.showRaidAlert(getLastAlarm(raid), raid, 'ringing');
     }
-  }
-
-  /** "Ring again" overrides a silenced raid, but not an answered one. */
-  alertForResend(alarm: RaidAlarm): void {
-    if (alarm.raid.answer === null) {
-      this.showAlert(alarm, false, {
-        body: `${alarm.event.senderName} is waiting for your answer`,
-        subtitle: alarm.server.name,
-      });
-    }
-  }
-
-  private alertForStaleAlarm(alarm: RaidAlarm): void {
-    const { event } = alarm;
-    const time = formatShortTime(event.occurredAt, {
-      currentTime: event.receivedAt,
-      uses24HourClock: this.dependencies.services.system.uses24HourClock(),
-    });
-    this.showAlert({ ...alarm, priority: 'normal' }, false, {
-      title: 'Missed raid',
-      body: joinParts(time, event.title, event.message),
-      actions: [],
-    });
-  }
-
-  private showAlert(
-    { event, server, raid, priority }: RaidAlarm,
-    isAcknowledged: boolean,
-    contentOverrides?: Partial<AlertContent>,
-  ): void {
-    const { alerts, squad, ui } = this.dependencies;
-    const { senderName } = event;
-    const content: AlertContent = {
-      id: event.id,
-      title: event.title,
-      body: event.message,
-      subtitle: joinParts(server.name, senderName && `from ${senderName}`),
-      timestamp: event.occurredAt,
-      target: { type: 'raid', raidId: raid.id },
-      actions: squad.squad ? SQUAD_ACTIONS : SOLO_ACTIONS,
-      ...contentOverrides,
+    const disposeReaction = reaction(
+      () => raids.ringingRaids[0]?.id,
+      (raidId) => raidId && ui.setNavigationTarget({ type: 'raid', raidId }),
+      { fireImmediately: true },
+    );
+    return () => {
+      disposeReaction();
+      this.missedAlarms.stop();
     };
-    const effects = alerts.showAlert(content, {
-      eventType: 'raid',
-      priority,
-      alarmsEnabled: server.alarmsEnabled,
-      isAcknowledged,
-    });
-    if (effects?.isLooping) {
-      ui.setNavigationTarget(content.target);
+  }
+
+  alertForAlarm(alarm: RaidAlarm, { raid, level }: RaidAlert): void {
+    if (level !== 'missed') {
+      this.showRaidAlert(alarm, raid, level);
+    } else if (raid.alarmCount === 1) {
+      this.missedAlarms.notifyOfRaid(this.createContent(alarm), raid.id);
     }
+  }
+
+  alertForResend(raid: Raid, senderName: string | null): void {
+    const alarm = getLastAlarm(raid);
+    const message = `${senderName} is waiting for your answer`;
+    const summary = { ...alarm.summary, senderName: null, message };
+    this.showRaidAlert({ ...alarm, summary }, raid, 'ringing');
+  }
+
+  /** Shows the ordinary notification of a "Notifies me" alarm. */
+  notifyOfAlarm(alarm: RaidAlarm, { isStale }: { isStale: boolean }): void {
+    const content = this.createContent(alarm);
+    if (isStale) {
+      this.missedAlarms.notifyOfAlarm(content);
+    } else {
+      this.rememberAlarm(alarm);
+      this.dependencies.alerts.showAlarm(content, 'audible');
+    }
+  }
+
+  updateAlert(eventId: string, changes: Partial<AlarmSummary>): void {
+    const oldAlarm = this.notifiedAlarms.find(
+      ({ summary }) => summary.eventId === eventId,
+    );
+    if (oldAlarm) {
+      const summary = { ...oldAlarm.summary, ...changes };
+      const alarm = { ...oldAlarm, summary };
+      this.rememberAlarm(alarm);
+      this.dependencies.alerts.updateText(this.createContent(alarm));
+    }
+  }
+
+  private showRaidAlert(
+    alarm: NotifiedAlarm,
+    raid: Raid,
+    level: RaidAlertLevel,
+  ): void {
+    const { alerts, squad } = this.dependencies;
+    this.rememberAlarm(alarm);
+    alerts.showAlarm(
+      {
+        ...this.createContent(alarm),
+        target: { type: 'raid', raidId: raid.id },
+        actions: squad.squad ? SQUAD_ACTIONS : SOLO_ACTIONS,
+      },
+      level,
+    );
+  }
+
+  private createContent(alarm: NotifiedAlarm): AlertContent {
+    const { eventId, deviceName, senderName, title, message } = alarm.summary;
+    const server = this.dependencies.servers.findKnownServer(alarm.serverId);
+    return {
+      id: eventId,
+      title,
+      body: message,
+      subtitle: joinParts(
+        deviceName !== title && deviceName,
+        server?.name,
+        senderName && `from ${senderName}`,
+      ),
+      timestamp: alarm.occurredAt,
+      target: { type: 'history' },
+    };
+  }
+
+  private rememberAlarm(alarm: NotifiedAlarm): void {
+    this.notifiedAlarms = [alarm, ...this.notifiedAlarms].slice(
+      0,
+      MAX_UPDATABLE_ALARMS,
+    );
   }
 }

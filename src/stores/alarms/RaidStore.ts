@@ -1,22 +1,42 @@
-import { getGameServerKey, RAID_GAP_MS } from '@breachbell/domain';
-import { makeAutoObservable } from 'mobx';
+import {
+  findRaidForAlarm,
+  getClosingTime,
+  getGameServerKey,
+  isResponseValid,
+  RAID_GAP_MS,
+} from '@breachbell/domain';
+import { makeAutoObservable, reaction } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
-import { isPartOfRaid, isRaidActive } from '../../services/alerts/raidRules';
+import {
+  applyAlarm,
+  applyAlert,
+  applySource,
+  getRaidAlertLevel,
+  getRingingEndTime,
+  isRaidActive,
+  RINGING_DURATION_MS,
+} from '../../services/alerts/raidRules';
+import { Timer } from '../../services/time/Timer';
 import { raidSchema } from '../../types/raid';
-import { removeById, takeWhile, updateById } from '../../utils/collections';
+import { removeById, updateById } from '../../utils/collections';
 import type { AlertStore } from './AlertStore';
+import type { RaidAlarm } from '../../services/alerts/raidRules';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
-import type { HistoryEvent } from '../../types/historyEvent';
-import type { Raid } from '../../types/raid';
+import type { AlarmSummary, Raid } from '../../types/raid';
 import type { ServerStore } from '../servers/ServerStore';
 import type { SquadStore } from '../squad/SquadStore';
 import type { Scheduler } from '@breachbell/companion';
-import type { RaidResponse } from '@breachbell/domain';
+import type { RaidAlertLevel, RaidResponse } from '@breachbell/domain';
 
 /** The events of an older raid stay in History, without their grouping. */
 export const MAX_RAIDS = 300;
+
+export interface RaidAlert {
+  raid: Raid;
+  level: RaidAlertLevel | 'missed';
+}
 
 interface Dependencies {
   storage: RecordStorage;
@@ -27,16 +47,40 @@ interface Dependencies {
   squad: SquadStore;
 }
 
+function createEmptyRaid({ serverId, occurredAt, summary }: RaidAlarm): Raid {
+  return raidSchema.parse({
+    id: createUuid(),
+    serverId,
+    startedAt: occurredAt,
+    lastAlarmAt: occurredAt,
+    alarmCount: 0,
+    lastAlarm: summary,
+  });
+}
+
+/** The raids, and whether each of them rings. */
 export class RaidStore {
   private readonly record;
+  private readonly ringingTimer;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.record = dependencies.storage.openRecord(
-      'raids',
-      z.array(raidSchema),
-      [],
-    );
+    const { storage, scheduler } = dependencies;
+    this.record = storage.openRecord('raids', z.array(raidSchema), []);
+    this.ringingTimer = new Timer(scheduler);
     makeAutoObservable(this);
+  }
+
+  /** Returns the function that stops the store's timer. */
+  start(): () => void {
+    const disposeReaction = reaction(
+      () => this.ringingRaids,
+      () => this.scheduleRingingEnd(),
+      { fireImmediately: true },
+    );
+    return () => {
+      disposeReaction();
+      this.ringingTimer.cancel();
+    };
   }
 
   /** Sorted by `lastAlarmAt`, newest first. */
@@ -44,60 +88,82 @@ export class RaidStore {
     return this.record.value;
   }
 
+  /** Sorted by `lastAlertAt`, newest first. */
+  get ringingRaids(): Raid[] {
+    return this.allRaids
+      .filter(({ ringingSince }) => ringingSince !== null)
+      .sort(
+        (raid, other) => (other.lastAlertAt ?? 0) - (raid.lastAlertAt ?? 0),
+      );
+  }
+
   findRaid(raidId: string): Raid | undefined {
     return this.allRaids.find(({ id }) => id === raidId);
   }
 
-  /** Returns the raids with an alarm after `time`, or shortly before it. */
-  getRecentRaids(serverId: string, time: number): Raid[] {
-    return takeWhile(
-      this.allRaids,
-      ({ lastAlarmAt }) => time < lastAlarmAt + RAID_GAP_MS,
-    ).filter((raid) => raid.serverId === serverId);
+  findRaidForAlarm(serverId: string, occurredAt: number): Raid | undefined {
+    const raids = this.allRaids.filter((raid) => raid.serverId === serverId);
+    return findRaidForAlarm(raids, occurredAt, getClosingTime);
+  }
+
+  /** Unlike `findRaidForAlarm`, it also finds a closed raid. */
+  findLatestRaid(serverId: string, time: number): Raid | undefined {
+    return this.allRaids.find(
+      (raid) =>
+        raid.serverId === serverId && time < raid.lastAlarmAt + RAID_GAP_MS,
+    );
   }
 
   getActiveRaids(currentTime: number): Raid[] {
     return this.allRaids.filter((raid) => isRaidActive(raid, currentTime));
   }
 
+  /** Starts or extends a raid with a "Wakes me" alarm. */
+  addAlarm(alarm: RaidAlarm, { isStale }: { isStale: boolean }): RaidAlert {
+    const time = this.dependencies.scheduler.getTime();
+    const raid = applyAlarm(
+      this.findRaidForAlarm(alarm.serverId, alarm.occurredAt) ??
+        createEmptyRaid(alarm),
+      alarm,
+    );
+    if (isStale) {
+      return { raid: this.saveRaid(raid), level: 'missed' };
+    }
+    const level = getRaidAlertLevel(raid, alarm.alarmKey, time);
+    return { raid: this.saveRaid(applyAlert(raid, level, time)), level };
+  }
+
   /**
-   * Returns the raid that `event` starts or extends, without storing it.
-   * `isCounted` means that another copy of the alarm has already joined it.
+   * Assigns an added alarm to its real device. Returns an alert if a response
+   * or Silence covered the alarm, but does not cover that device.
    */
-  getRaidWithAlarm(event: HistoryEvent, isCounted: boolean): Raid {
-    const { id, serverId, deviceId, title, message, occurredAt } = event;
-    const alarm = { eventId: id, deviceId, title, message };
-    const existingRaid = this.getRecentRaids(serverId, occurredAt).find(
-      (other) => isPartOfRaid(occurredAt, other),
-    );
-    const raid = existingRaid ?? {
-      id: createUuid(),
-      serverId,
-      startedAt: occurredAt,
-      lastAlarmAt: occurredAt,
-      alarmCount: 0,
-      lastAlarm: alarm,
-      answer: null,
-      silencedAt: null,
-    };
-    return {
-      ...raid,
-      startedAt: Math.min(raid.startedAt, occurredAt),
-      lastAlarmAt: Math.max(raid.lastAlarmAt, occurredAt),
-      alarmCount: raid.alarmCount + (existingRaid && isCounted ? 0 : 1),
-      lastAlarm: occurredAt < raid.lastAlarmAt ? raid.lastAlarm : alarm,
-    };
+  correctAlarm(alarm: RaidAlarm): RaidAlert | null {
+    const time = this.dependencies.scheduler.getTime();
+    const oldRaid = this.findRaidForAlarm(alarm.serverId, alarm.occurredAt);
+    if (!oldRaid) {
+      return null;
+    }
+    const raid = this.saveRaid(applySource(oldRaid, alarm));
+    const level = getRaidAlertLevel(raid, alarm.alarmKey, time);
+    const isNewSource = raid.sources.length > oldRaid.sources.length;
+    const wasCovered = (raid.respondedAt ?? raid.silencedAt) !== null;
+    return isNewSource && wasCovered && isRaidActive(raid, time)
+      ? { raid: this.saveRaid(applyAlert(raid, level, time)), level }
+      : null;
   }
 
-  saveRaid(raid: Raid): void {
-    this.record.update((raids) =>
-      [raid, ...removeById(raids, raid.id)]
-        .sort((first, second) => second.lastAlarmAt - first.lastAlarmAt)
-        .slice(0, MAX_RAIDS),
-    );
+  /** Removes a raid that consists of `alarm` alone. Returns whether it did. */
+  removeRaidOf({ serverId, occurredAt, summary }: RaidAlarm): boolean {
+    const raid = this.findRaidForAlarm(serverId, occurredAt);
+    if (raid?.alarmCount !== 1 || raid.lastAlarm.eventId !== summary.eventId) {
+      return false;
+    }
+    this.stopRinging(raid.id);
+    this.record.update((raids) => removeById(raids, raid.id));
+    return true;
   }
 
-  updateLastAlarm(eventId: string, changes: Partial<Raid['lastAlarm']>): void {
+  updateLastAlarm(eventId: string, changes: Partial<AlarmSummary>): void {
     const raid = this.allRaids.find(
       ({ lastAlarm }) => lastAlarm.eventId === eventId,
     );
@@ -107,38 +173,85 @@ export class RaidStore {
     }
   }
 
-  /** Ends the raid's current alert. Its next alarm starts another. */
-  stopAlert(raidId: string): void {
-    this.dependencies.alerts.stopRaidAlerts(raidId);
+  /** Overrides Silence, but not a valid response. Returns whether it rings. */
+  ringAgain(raid: Raid): boolean {
+    const time = this.dependencies.scheduler.getTime();
+    if (isResponseValid(raid, time)) {
+      return false;
+    }
+    this.saveRaid(applyAlert(raid, 'ringing', time));
+    return true;
   }
 
-  /** Unlike `stopAlert`, it also stops the playback of another raid. */
+  /** Ends the raid's sound and notifications. Its next alarm rings again. */
+  stopRinging(raidId: string): void {
+    this.dependencies.alerts.cancelRaidNotifications(raidId);
+    this.updateRaid(raidId, { ringingSince: null });
+  }
+
   silenceRaid(raidId: string): void {
-    this.dependencies.alerts.stopPlayback();
-    this.stopAlert(raidId);
-    const silencedAt = this.dependencies.scheduler.getTime();
-    this.updateRaid(raidId, { silencedAt });
+    this.stopRinging(raidId);
+    this.updateRaid(raidId, {
+      silencedAt: this.dependencies.scheduler.getTime(),
+      silencedSourceCount: this.findRaid(raidId)?.sources.length ?? 0,
+    });
   }
 
-  answerRaid(raidId: string, response: RaidResponse): void {
+  respondToRaid(raidId: string, response: RaidResponse): void {
     const { scheduler, servers, squad, syncQueue } = this.dependencies;
-    const answer = { response, respondedAt: scheduler.getTime() };
-    this.stopAlert(raidId);
-    this.updateRaid(raidId, { answer });
-
     const raid = this.findRaid(raidId);
-    const server = raid && servers.findKnownServer(raid.serverId);
+    this.stopRinging(raidId);
+    if (!raid) {
+      return;
+    }
+    const respondedAt = scheduler.getTime();
+    const respondedSourceCount = raid.sources.length;
+    this.updateRaid(raidId, { response, respondedAt, respondedSourceCount });
+
+    const server = servers.findKnownServer(raid.serverId);
     const gameServerKey = server && getGameServerKey(server);
-    if (squad.squad && raid && gameServerKey) {
+    if (squad.squad && gameServerKey) {
       syncQueue.enqueue({
         type: 'saveRaidResponse',
         serverId: raid.serverId,
         raidId,
         gameServerKey,
         alarmOccurredAt: raid.lastAlarmAt,
-        ...answer,
+        response,
+        respondedAt,
       });
     }
+  }
+
+  private scheduleRingingEnd(): void {
+    const [raid] = [...this.ringingRaids].sort(
+      (first, second) => getRingingEndTime(first) - getRingingEndTime(second),
+    );
+    this.ringingTimer.cancel();
+    if (!raid) {
+      return;
+    }
+    const endRinging = () => this.updateRaid(raid.id, { ringingSince: null });
+    const delayMs =
+      getRingingEndTime(raid) - this.dependencies.scheduler.getTime();
+    if (delayMs > 0) {
+      // The delay is longer only after the phone's clock was set back.
+      this.ringingTimer.start(
+        Math.min(delayMs, RINGING_DURATION_MS),
+        endRinging,
+      );
+    } else {
+      endRinging();
+    }
+  }
+
+  private saveRaid(raid: Raid): Raid {
+    this.record.update((raids) =>
+      [raid, ...removeById(raids, raid.id)]
+        .sort((first, second) => second.lastAlarmAt - first.lastAlarmAt)
+        .slice(0, MAX_RAIDS),
+    );
+    return raid;
   }
 
   private updateRaid(raidId: string, changes: Partial<Raid>): void {

@@ -190,7 +190,7 @@ export class ConnectionStore {
         serverId: server.id,
         connectivityVersion: phone.connectivityVersion,
         configurationKey: [route, address, platformId, playerToken].join(),
-        devices: devices.getActiveDevices(server.id),
+        devices: devices.getSubscribedDevices(server.id),
         topics: this.getTopics(server),
         createConnection: () =>
           this.createConnection(server, route, createListener(server.id)),

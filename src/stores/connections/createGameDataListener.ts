@@ -1,5 +1,5 @@
 import type { GameDataListener } from '../../services/connections/LiveConnection';
-import type { AlarmProcessor } from '../alarms/AlarmProcessor';
+import type { MessageReceiver } from '../alarms/MessageReceiver';
 import type { DeviceMonitor } from '../devices/DeviceMonitor';
 import type { DeviceStore } from '../devices/DeviceStore';
 import type { MapStore } from '../map/MapStore';
@@ -14,7 +14,7 @@ interface Dependencies {
   maps: MapStore;
   devices: DeviceStore;
   deviceMonitor: DeviceMonitor;
-  alarmProcessor: AlarmProcessor;
+  messageReceiver: MessageReceiver;
 }
 
 /** Routes one server's live data to the stores. */
@@ -34,17 +34,22 @@ export function createGameDataListener(
     onDevice: (state) => stores.deviceMonitor.applyState(serverId, state),
     onAlarm: ({ entityId, occurredAt }) => {
       const server = stores.servers.findServer(serverId);
-      const device = stores.devices.findActiveDevice(serverId, entityId);
+      const device = stores.devices.findSubscribedDevice(serverId, entityId);
       if (server && device) {
-        stores.alarmProcessor.processAlarm({
-          origin: 'companionSocket',
-          kind: 'live',
-          gameServer: server,
-          entityId,
-          title: device.name,
-          message: '',
-          occurredAt,
-          senderName: null,
+        void stores.messageReceiver.receiveMessage({
+          type: 'alarm',
+          upstreamId: null,
+          isBacklog: false,
+          payload: {
+            origin: 'companionSocket',
+            kind: 'live',
+            gameServer: server,
+            entityId,
+            title: device.name,
+            message: '',
+            occurredAt,
+            senderName: null,
+          },
         });
       }
     },

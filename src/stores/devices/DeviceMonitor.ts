@@ -50,7 +50,7 @@ export class DeviceMonitor {
   applyState(serverId: string, state: DeviceState): void {
     const { devices } = this.dependencies;
     const { entityId, availability, value, storage } = state;
-    const device = devices.findActiveDevice(serverId, entityId);
+    const device = devices.findSubscribedDevice(serverId, entityId);
     if (!device) {
       return;
     }
@@ -58,7 +58,9 @@ export class DeviceMonitor {
     devices.updateDeviceLocally(device.id, changes);
     if (availability === 'available') {
       this.checkUpkeep({ ...device, ...changes });
-    } else if (availability !== device.availability) {
+    } else if (device.isRemoved && availability === 'missing') {
+      devices.removeDevices([device]);
+    } else if (!device.isRemoved && availability !== device.availability) {
       this.reportProblem(device, UNAVAILABILITY_DESCRIPTIONS[availability]);
     }
   }

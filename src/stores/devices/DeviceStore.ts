@@ -38,11 +38,11 @@ export class DeviceStore {
   }
 
   get allDevices(): readonly Device[] {
-    return this.record.value;
+    return this.record.value.filter(({ isRemoved }) => !isRemoved);
   }
 
   get isFull(): boolean {
-    return this.allDevices.length >= MAX_DEVICES_PER_ACCOUNT;
+    return this.record.value.length >= MAX_DEVICES_PER_ACCOUNT;
   }
 
   findDevice(deviceId: string | null): Device | undefined {
@@ -55,15 +55,36 @@ export class DeviceStore {
     );
   }
 
+  findSubscribedDevice(serverId: string, entityId: string | null) {
+    return this.getSubscribedDevices(serverId).find(
+      (device) => device.entityId === entityId,
+    );
+  }
+
+  /** Includes the removed alarms and the devices of earlier wipes. */
   getDevices(serverId: string): readonly Device[] {
     return this.devicesByServerId.get(serverId) ?? [];
   }
 
-  /** Returns the devices that were paired during the current wipe. */
-  getActiveDevices(serverId: string): Device[] {
+  /** Returns the devices of the current wipe, including removed alarms. */
+  getSubscribedDevices(serverId: string): Device[] {
     const server = this.dependencies.servers.findServer(serverId);
     return this.getDevices(serverId).filter(
       ({ pairedAt }) => !isBeforeWipe(pairedAt, server),
+    );
+  }
+
+  /** Returns the devices of the current wipe that the player sees. */
+  getActiveDevices(serverId: string): Device[] {
+    return this.getSubscribedDevices(serverId).filter(
+      ({ isRemoved }) => !isRemoved,
+    );
+  }
+
+  /** Returns the active alarms that are not missing from the game. */
+  getWorkingAlarms(serverId: string): Device[] {
+    return this.getActiveAlarms(serverId).filter(
+      ({ availability }) => availability !== 'missing',
     );
   }
 
@@ -76,7 +97,7 @@ export class DeviceStore {
   getWipedDevices(serverId: string): Device[] {
     const activeDevices = this.getActiveDevices(serverId);
     return this.getDevices(serverId).filter(
-      (device) => !activeDevices.includes(device),
+      (device) => !device.isRemoved && !activeDevices.includes(device),
     );
   }
 
@@ -98,6 +119,7 @@ export class DeviceStore {
       storage: null,
       isLowUpkeepReported: false,
       lastAlarmAt: null,
+      isRemoved: false,
     };
     this.record.update((devices) => [...devices, device]);
     this.uploadDevice(device);
@@ -112,7 +134,7 @@ export class DeviceStore {
   /** Applies `changes` and sends the device to the backend. */
   updateAndUploadDevice(deviceId: string, changes: Partial<Device>): void {
     this.updateDeviceLocally(deviceId, changes);
-    const device = this.findDevice(deviceId);
+    const device = this.record.value.find(({ id }) => id === deviceId);
     if (device) {
       this.uploadDevice(device);
     }
@@ -129,6 +151,19 @@ export class DeviceStore {
     this.updateAndUploadDevice(deviceId, { muted: false, mutedUntil: null });
   }
 
+  /** An alarm that can still trip is only hidden, so that it stays silent. */
+  dismissDevice(device: Device): void {
+    const canTrip = this.getWorkingAlarms(device.serverId).some(
+      ({ id }) => id === device.id,
+    );
+    if (canTrip && !this.isFull) {
+      this.muteDevice(device.id, null);
+      this.updateDeviceLocally(device.id, { isRemoved: true });
+    } else {
+      this.removeDevices([device]);
+    }
+  }
+
   removeDevices(removedDevices: readonly Device[]): void {
     for (const device of removedDevices) {
       this.record.update((devices) => removeById(devices, device.id));
@@ -141,6 +176,12 @@ export class DeviceStore {
     for (const device of this.getWipedDevices(serverId)) {
       this.deleteFromBackend(device);
     }
+    const subscribedDevices = this.getSubscribedDevices(serverId);
+    this.removeDevices(
+      this.getDevices(serverId).filter(
+        (device) => device.isRemoved && !subscribedDevices.includes(device),
+      ),
+    );
   }
 
   uploadDevice(device: Device): void {
@@ -156,7 +197,7 @@ export class DeviceStore {
 
   private get devicesByServerId(): Map<string, Device[]> {
     const devicesByServerId = new Map<string, Device[]>();
-    for (const device of this.allDevices) {
+    for (const device of this.record.value) {
       const devices = devicesByServerId.get(device.serverId) ?? [];
       devices.push(device);
       devicesByServerId.set(device.serverId, devices);

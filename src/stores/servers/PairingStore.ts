@@ -7,7 +7,11 @@ import { makeAutoObservable } from 'mobx';
 import { z } from 'zod';
 import { pairingRequestSchema } from '../../types/messages';
 import { isBeforeWipe } from '../../utils/isBeforeWipe';
-import { applyDevicePairing, findPairedDevice } from './devicePairing';
+import {
+  applyDeviceDecline,
+  applyDevicePairing,
+  findPairedDevice,
+} from './devicePairing';
 import type { ServerStore } from './ServerStore';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { PairingRequest } from '../../types/messages';
@@ -147,6 +151,7 @@ export class PairingStore {
     this.removeRequest(request);
     if (device) {
       this.dismissPairings(gameServer, device.entityId);
+      applyDeviceDecline(this.dependencies, request);
     } else if (!servers.findPairedServer(gameServer)) {
       this.dismissPairings(gameServer, null);
       servers.declineServer(gameServer);

@@ -272,6 +272,8 @@ export class ServerStore {
       name: gameServer.name || UNNAMED_SERVER.name,
       id: createUuid(),
       alarmsEnabled: true,
+      mutedUntil: null,
+      isSnoozedUntilLogoff: false,
       lastAlarmAt: null,
     };
     this.unpairedRecord.update((servers) => [...servers, server]);

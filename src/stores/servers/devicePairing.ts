@@ -58,3 +58,18 @@ export function applyDevicePairing(
     devices.updateAndUploadDevice(pairedDevice.id, { pairedAt });
   }
 }
+
+/** The game still pushes a declined alarm, so it is kept as a removed one. */
+export function applyDeviceDecline(
+  { servers, devices }: Dependencies,
+  { gameServer, device, pairedAt }: PairingRequest,
+): void {
+  const serverId = servers.findPairedServer(gameServer)?.id;
+  if (
+    serverId &&
+    device?.type === 'alarm' &&
+    !devices.findSubscribedDevice(serverId, device.entityId)
+  ) {
+    devices.dismissDevice(devices.addDevice({ ...device, serverId, pairedAt }));
+  }
+}

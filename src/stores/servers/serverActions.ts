@@ -38,7 +38,7 @@ export const removeServer = action((stores: Dependencies, server: Server) => {
 export const removeDevice = action(
   (stores: Dependencies, server: Server, device: Device) => {
     stores.pairings.dismissPairings(server, device.entityId);
-    stores.devices.removeDevices([device]);
+    stores.devices.dismissDevice(device);
   },
 );
 
@@ -61,7 +61,9 @@ export async function uploadMissingServers(stores: Dependencies) {
   for (const { id } of missingServers) {
     await markers.loadMarkers(id);
     servers.uploadServer(id);
-    devices.getActiveDevices(id).forEach((item) => devices.uploadDevice(item));
+    devices
+      .getSubscribedDevices(id)
+      .forEach((item) => devices.uploadDevice(item));
     markers.uploadMarkers(markers.getMarkers(id));
   }
 }

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
 export const DUPLICATE_WINDOW_MS = 10_000;
-/** Alarms of one server that are less than this far apart form one raid. */
-export const RAID_GAP_MS = 10 * 60_000;
 const STALE_ALARM_AGE_MS = 10 * 60_000;
 
 /**
@@ -24,4 +22,14 @@ export type AlarmKind = z.infer<typeof alarmKindSchema>;
 
 export function isStaleAlarm(occurredAt: number, currentTime: number): boolean {
   return currentTime - occurredAt > STALE_ALARM_AGE_MS;
+}
+
+/** Identifies an alarm by its device, or by its title if it has none. */
+export function getAlarmKey(alarm: {
+  entityId: string | null;
+  title: string;
+}): string {
+  return alarm.entityId === null
+    ? `title:${alarm.title}`
+    : `entity:${alarm.entityId}`;
 }

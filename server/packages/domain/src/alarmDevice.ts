@@ -9,9 +9,12 @@ export const alertPrioritySchema = z.enum(['high', 'normal']);
 
 export type AlertPriority = z.infer<typeof alertPrioritySchema>;
 
-export interface AlarmDevice {
-  entityId: string;
-  name: string;
+/** The priority of an alarm at one time, which a mute overrides. */
+export const alarmPrioritySchema = z.enum(['muted', 'normal', 'high']);
+
+export type AlarmPriority = z.infer<typeof alarmPrioritySchema>;
+
+export interface AlarmSettings {
   alarmTitle: string | null;
   alertPriority: AlertPriority;
   muted: boolean;
@@ -19,50 +22,74 @@ export interface AlarmDevice {
   mutedUntil: number | null;
 }
 
-export function isDeviceMuted(device: AlarmDevice, time: number): boolean {
+export interface AlarmDevice extends AlarmSettings {
+  entityId: string;
+  name: string;
+}
+
+export function isDeviceMuted(device: AlarmSettings, time: number): boolean {
   return (
     device.muted && (device.mutedUntil === null || time < device.mutedUntil)
   );
 }
 
-/** Returns the members of `alarmDevices` that may have raised `alarm`. */
-export function findCandidateDevices<Device extends AlarmDevice>(
-  alarm: { kind: AlarmKind; entityId: string | null; title: string },
-  alarmDevices: readonly Device[],
-): Device[] {
-  if (alarm.kind === 'live') {
-    return alarmDevices.filter(({ entityId }) => entityId === alarm.entityId);
-  }
-  const titleMatches = alarmDevices.filter(
-    ({ alarmTitle }) => alarmTitle === alarm.title,
-  );
-  if (titleMatches.length > 0) {
-    return titleMatches;
-  }
-  const nameMatches = alarmDevices.filter(({ name }) =>
-    isSameText(name, alarm.title),
-  );
-  if (nameMatches.length > 0 || alarm.kind === 'plugin') {
-    return nameMatches;
-  }
-  return alarmDevices.filter(({ alarmTitle }) => alarmTitle === null);
+export function isHigherPriority(
+  priority: AlarmPriority,
+  otherPriority: AlarmPriority,
+): boolean {
+  const { options } = alarmPrioritySchema;
+  return options.indexOf(priority) > options.indexOf(otherPriority);
 }
 
-/** Returns the highest priority among `candidates`, or `high` without any. */
+/**
+ * Returns the paired `devices` and the `titleAlarms`, which are known only by
+ * their title, that could have sent `alarm`.
+ */
+export function findAlarmSources<
+  Device extends AlarmDevice,
+  TitleAlarm extends AlarmSettings,
+>(
+  alarm: { kind: AlarmKind; entityId: string | null; title: string },
+  devices: readonly Device[],
+  titleAlarms: readonly TitleAlarm[],
+): (Device | TitleAlarm)[] {
+  const hasTitle = ({ alarmTitle }: AlarmSettings) =>
+    alarmTitle === alarm.title;
+  if (alarm.entityId !== null) {
+    const device = devices.find(({ entityId }) => entityId === alarm.entityId);
+    return device ? [device] : titleAlarms.filter(hasTitle);
+  }
+  const titleMatches = [...devices, ...titleAlarms].filter(hasTitle);
+  if (alarm.kind !== 'smartAlarm') {
+    return titleMatches.length > 0
+      ? titleMatches
+      : devices.filter(({ name }) => isSameText(name, alarm.title));
+  }
+  const untitledDevices = devices.filter(
+    ({ alarmTitle }) => alarmTitle === null,
+  );
+  if (titleMatches.length > 0) {
+    return [...titleMatches, ...untitledDevices];
+  }
+  // The title is new: an untitled device has it, or another one was retitled.
+  return untitledDevices.length > 0 ? [...devices] : [];
+}
+
+/** Returns the highest priority among `sources`, or `high` without any. */
 export function getAlarmPriority(
-  candidates: readonly AlarmDevice[],
+  sources: readonly AlarmSettings[],
   time: number,
-): AlertPriority | 'muted' {
-  if (candidates.length === 0) {
+): AlarmPriority {
+  if (sources.length === 0) {
     return 'high';
   }
-  const unmutedCandidates = candidates.filter(
-    (device) => !isDeviceMuted(device, time),
+  const unmutedSources = sources.filter(
+    (source) => !isDeviceMuted(source, time),
   );
-  if (unmutedCandidates.length === 0) {
+  if (unmutedSources.length === 0) {
     return 'muted';
   }
-  return unmutedCandidates.some(({ alertPriority }) => alertPriority === 'high')
+  return unmutedSources.some(({ alertPriority }) => alertPriority === 'high')
     ? 'high'
     : 'normal';
 }

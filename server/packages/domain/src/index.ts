@@ -5,6 +5,7 @@ export * from './gameServer';
 export * from './limits';
 export * from './marker';
 export * from './readiness';
+export * from './raid';
 export * from './squad';
 export * from './text';
 export * from './service';

@@ -47,14 +47,6 @@ export const inviteCodeSchema = z
   )
   .describe('Letter case, spaces and dashes are ignored');
 
-export const raidResponseSchema = z.enum([
-  'confirmed',
-  'unavailable',
-  'falseAlarm',
-]);
-
-export type RaidResponse = z.infer<typeof raidResponseSchema>;
-
 /**
  * What a member's phone did with an alarm. `rang` follows `ringing` when the
  * sound stops, `silent` is a notification without sound, and `hidden` is none.

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { findCandidateDevices, getAlarmPriority } from '../src';
+import { findAlarmSources, getAlarmPriority } from '../src';
 
-describe('findCandidateDevices', () => {
+describe('findAlarmSources', () => {
   const devices = [
     { entityId: '1', name: 'Front', alarmTitle: 'Gate' },
     { entityId: '2', name: 'Back', alarmTitle: 'Gate' },
@@ -21,23 +21,32 @@ describe('findCandidateDevices', () => {
       [],
     ],
     [
-      'a push by title before name',
+      'a push to the alarms with its title or none',
       { kind: 'smartAlarm', title: 'Gate' },
+      ['1', '2', '3', '4'],
+    ],
+    [
+      'a push with a new title to every alarm',
+      { kind: 'smartAlarm', title: 'Roof' },
+      ['1', '2', '3', '4'],
+    ],
+    [
+      'a plugin alarm by title before name',
+      { kind: 'plugin', title: 'Gate' },
       ['1', '2'],
     ],
     [
-      'a push by name, ignoring case and spaces',
-      { kind: 'smartAlarm', title: ' LOOT  room' },
+      'a plugin alarm by name, ignoring case and spaces',
+      { kind: 'plugin', title: ' LOOT  room' },
       ['4'],
-    ],
-    [
-      'another push to every alarm without a title',
-      { kind: 'smartAlarm', title: 'Roof' },
-      ['3', '4'],
     ],
     ['another plugin alarm to nothing', { kind: 'plugin', title: 'Roof' }, []],
   ])('assigns %s', (_, alarm, expectedEntityIds) => {
-    const candidates = findCandidateDevices(alarm, devices);
+    const candidates = findAlarmSources(
+      { entityId: null, ...alarm },
+      devices,
+      [],
+    );
 
     expect(candidates.map(({ entityId }) => entityId)).toEqual(
       expectedEntityIds,

@@ -24,9 +24,9 @@ export const SoundPicker = observer(function SoundPicker({
 }: {
   onClose: () => void;
 }) {
-  const { alertSettings, alerts } = useStores();
+  const { alertSettings, playback } = useStores();
 
-  useEffect(() => () => alerts.stopSoundPreview(), [alerts]);
+  useEffect(() => () => playback.stopSoundPreview(), [playback]);
 
   return (
     <>
@@ -45,7 +45,7 @@ export const SoundPicker = observer(function SoundPicker({
             isSelected={soundId === alertSettings.settings.soundId}
             onPress={() => {
               alertSettings.updateSettings({ soundId });
-              alerts.startSoundPreview(soundId);
+              playback.startSoundPreview(soundId);
             }}
           />
         ))}

@@ -13,14 +13,14 @@ import type { RaidResponse } from '@breachbell/domain';
 function ResponseButton(props: { raid: Raid; response: RaidResponse }) {
   const { raid, response } = props;
   const { raids } = useStores();
-  const chosenResponse = raid.answer?.response;
+  const chosenResponse = raid.response;
   const isPrimary = response === (chosenResponse ?? 'confirmed');
   return (
     <Button
       label={RAID_RESPONSE_LABELS[response]}
       variant={isPrimary ? 'primary' : 'secondary'}
       icon={response === chosenResponse ? 'checkmark-circle' : undefined}
-      onPress={() => raids.answerRaid(raid.id, response)}
+      onPress={() => raids.respondToRaid(raid.id, response)}
       style={response === 'confirmed' && styles.largeButton}
     />
   );
@@ -31,12 +31,12 @@ export const RaidActions = observer(function RaidActions({
 }: {
   raid: Raid;
 }) {
-  const { raids, alerts, servers } = useStores();
+  const { raids, servers } = useStores();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { serverId } = raid;
-  const canSilence = alerts.playingAlert !== null || raid.answer === null;
-  const isSilenced = raid.silencedAt !== null && alerts.playingAlert === null;
+  const canSilence = raid.ringingSince !== null || raid.response === null;
+  const isSilenced = raid.silencedAt !== null && raid.ringingSince === null;
   return (
     <View style={[styles.actions, { marginBottom: insets.bottom }]}>
       <ResponseButton raid={raid} response="confirmed" />

@@ -19,12 +19,12 @@ export const RaidSummary = observer(function RaidSummary({
 }: {
   raid: Raid;
 }) {
-  const { servers, alerts } = useStores();
+  const { servers } = useStores();
   const clock = useClock(SECOND_MS);
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.summary, { paddingTop: insets.top }]}>
-      <PulsingBell isAnimated={alerts.playingAlert !== null} />
+      <PulsingBell isAnimated={raid.ringingSince !== null} />
       <Typography variant="overline" color="textSecondary" align="center">
         Raid · started {formatAge(raid.startedAt, clock)}
       </Typography>

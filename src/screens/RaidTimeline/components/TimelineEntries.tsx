@@ -37,7 +37,7 @@ function getAnswerEntries({ squad }: AccountStores, raid: Raid) {
   const ownAnswer = { memberId: 'self', displayName: 'You', isSelf: true };
   const members = squad.findSquadRaid(raid)?.members ?? [];
   return [
-    { ...ownAnswer, ...raid.answer },
+    { ...raid, ...ownAnswer },
     ...members.filter(({ isSelf }) => !isSelf),
   ].flatMap(
     ({

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../../src/utils/durations';
+import { MINUTE_MS } from '../../../src/utils/durations';
 import {
   createPairedApp,
   createSignedInApp,
@@ -6,7 +6,6 @@ import {
 import {
   buildAlarmMessage,
   buildLiveAlarmMessage,
-  START_TIME,
 } from '../../../test/factories';
 
 describe('a raid alarm', () => {
@@ -19,7 +18,7 @@ describe('a raid alarm', () => {
     expect(phone.output.playback).toEqual({
       soundId: 'klaxon',
       vibration: true,
-      maxDurationMs: 5 * MINUTE_MS,
+      maxDurationMs: 10 * MINUTE_MS,
     });
     expect(notifier.displayedNotifications).toMatchObject([
       {
@@ -60,13 +59,16 @@ describe('a raid alarm', () => {
   });
 
   it('keeps its notification while many others replace each other', async () => {
-    const { pushChannel, notifier } = await createPairedApp();
+    const { stores, server, pushChannel, notifier } = await createPairedApp();
     await pushChannel.deliverMessage(buildAlarmMessage());
 
-    for (let ageHours = 1; ageHours <= 30; ageHours += 1) {
-      await pushChannel.deliverMessage(
-        buildAlarmMessage({ occurredAt: START_TIME - ageHours * HOUR_MS }),
-      );
+    for (let index = 0; index < 30; index += 1) {
+      stores.eventReporter.reportEvent({
+        type: 'device',
+        serverId: server.id,
+        title: 'Upkeep is running low',
+        message: '',
+      });
     }
 
     expect(notifier.visibleNotifications).toHaveLength(17);
@@ -89,8 +91,8 @@ describe('a raid alarm', () => {
     const { stores, phone, pushChannel } = await createPairedApp();
     await pushChannel.deliverMessage(buildAlarmMessage());
 
-    stores.alerts.startSoundPreview('bell');
-    stores.alerts.stopSoundPreview();
+    stores.playback.startSoundPreview('bell');
+    stores.playback.stopSoundPreview();
 
     expect(phone.output.playback).toMatchObject({ soundId: 'air_raid' });
   });
@@ -105,23 +107,26 @@ describe('when the process ends during a raid alert', () => {
     return firstRun.restartApp();
   }
 
-  it('resumes playback for the rest of the 5 minutes after the restart', async () => {
+  it('resumes playback for the rest of the 10 minutes after the restart', async () => {
     const { phone, notifier } = await restartAfter(({ scheduler }) =>
       scheduler.skipTime(MINUTE_MS),
     );
 
     expect(phone.output.playback).toMatchObject({
-      maxDurationMs: 4 * MINUTE_MS,
+      maxDurationMs: 9 * MINUTE_MS,
     });
     expect(notifier.displayedNotifications).toMatchObject([{ title: 'Roof' }]);
   });
 
   it.each([
     [
-      '5 minutes have passed',
-      ({ scheduler }) => scheduler.skipTime(5 * MINUTE_MS),
+      '10 minutes have passed',
+      ({ scheduler }) => scheduler.skipTime(10 * MINUTE_MS),
     ],
-    ['the player had stopped it', ({ stores }) => stores.alerts.stopPlayback()],
+    [
+      'the player had stopped it',
+      ({ stores }) => stores.playback.stopAllPlayback(),
+    ],
   ])('stays silent if %s', async (_, performAction) => {
     const { phone } = await restartAfter(performAction);
 
@@ -165,7 +170,7 @@ describe('a test alert', () => {
   it('starts playback without an event or a raid', async () => {
     const { stores, phone, getEvents } = await createSignedInApp();
 
-    stores.alerts.showTestAlert('Test', 'Message');
+    stores.playback.showTestAlert('Test', 'Message');
 
     expect(phone.output.playback).not.toBeNull();
     expect([...(await getEvents(null)), ...stores.raids.allRaids]).toEqual([]);
@@ -173,20 +178,20 @@ describe('a test alert', () => {
 
   it("ends with its notification's Stop", async () => {
     const { stores, phone, notifier } = await createSignedInApp();
-    stores.alerts.showTestAlert('Test', 'Message');
+    stores.playback.showTestAlert('Test', 'Message');
 
     await notifier.sendInteraction(notifier.visibleNotifications[0], 'silence');
 
     expect(phone.output.playback).toBeNull();
-    expect(stores.alerts.testAlert).toBeNull();
+    expect(stores.playback.testAlert).toBeNull();
   });
 
   it('does not stop a raid that began during it', async () => {
     const { stores, phone, pushChannel } = await createSignedInApp();
-    stores.alerts.showTestAlert('Test', 'Message');
+    stores.playback.showTestAlert('Test', 'Message');
     await pushChannel.deliverMessage(buildAlarmMessage());
 
-    stores.alerts.closeTestAlert();
+    stores.playback.closeTestAlert();
 
     expect(phone.output.playback).not.toBeNull();
   });
@@ -196,7 +201,7 @@ describe('a test alert', () => {
     await stores.alertSettings.setFlashLight(true);
     phone.updateSettings({ allowsCamera: false });
 
-    stores.alerts.showTestAlert('Test', 'Message');
+    stores.playback.showTestAlert('Test', 'Message');
     await waitUntilIdle();
 
     expect(stores.alertSettings.settings.flashLight).toBe(false);

@@ -1,0 +1,218 @@
+import {
+  alarmKindSchema,
+  alarmPrioritySchema,
+  DUPLICATE_WINDOW_MS,
+  isHigherPriority,
+} from '@breachbell/domain';
+import { z } from 'zod';
+import { messageOriginSchema } from '../../types/messages';
+import { HOUR_MS, SECOND_MS } from '../../utils/durations';
+
+// The rules that decide which messages describe the same trip of an alarm.
+
+/** The longest expected interval between a broadcast and its push. */
+export const COUNTERPART_DELAY_MS = 3 * SECOND_MS;
+/** How long before a read the alarm that it found on may have tripped. */
+export const POLLED_WINDOW_MS = HOUR_MS;
+/** The game's default for the time between two pushes of one alarm. */
+const PUSH_COOLDOWN_MS = 30 * SECOND_MS;
+
+/** One broadcast or one push, however many origins delivered it. */
+export const logEntrySchema = z.object({
+  serverId: z.string(),
+  kind: alarmKindSchema,
+  entityId: z.string().nullable(),
+  /** For a broadcast, its device's stored title, or '' if that is unknown. */
+  title: z.string(),
+  occurredAt: z.number(),
+  priority: alarmPrioritySchema,
+  /** A broadcast and its push have the same `eventId`. */
+  eventId: z.string(),
+  origins: z.array(messageOriginSchema).default([]),
+  isPolled: z.boolean().default(false),
+  /** It repeats an alarm of the last 10 s, and so has no event. */
+  isRepeat: z.boolean().default(false),
+  /** Its event may be shared with the squad, and so may the event's text. */
+  isShareable: z.boolean().default(false),
+});
+
+export type LogEntry = z.infer<typeof logEntrySchema>;
+
+/** What is known about the alarms that could have sent a push. */
+export interface PushContext {
+  /** Any paired alarm that tripped at that time would have broadcast. */
+  wasLive: boolean;
+  /** An alarm that would not have broadcast has the push's title. */
+  isTitleTaken: boolean;
+}
+
+function getIntervalMs(entry: LogEntry, other: LogEntry): number {
+  return Math.abs(entry.occurredAt - other.occurredAt);
+}
+
+function sortByInterval(entry: LogEntry, others: LogEntry[]): LogEntry[] {
+  return others.sort(
+    (first, second) =>
+      getIntervalMs(entry, first) - getIntervalMs(entry, second),
+  );
+}
+
+function areConcurrent(entry: LogEntry, other: LogEntry): boolean {
+  const later = entry.occurredAt > other.occurredAt ? entry : other;
+  const windowMs = later.isPolled ? POLLED_WINDOW_MS : DUPLICATE_WINDOW_MS;
+  return getIntervalMs(entry, other) <= windowMs;
+}
+
+function haveSameContent(entry: LogEntry, other: LogEntry): boolean {
+  if (entry.kind === 'live' || other.kind === 'live') {
+    return entry.kind === other.kind && entry.entityId === other.entityId;
+  }
+  return (
+    entry.title === other.title &&
+    (!entry.entityId || !other.entityId || entry.entityId === other.entityId)
+  );
+}
+
+/** Returns the other half of the broadcast and push that `entry` is one of. */
+export function getCounterpart(entry: LogEntry, log: readonly LogEntry[]) {
+  return log.find(
+    (other) => other !== entry && other.eventId === entry.eventId,
+  );
+}
+
+/** Finds the same broadcast or push, as another origin has delivered it. */
+export function findCopy(entry: LogEntry, log: readonly LogEntry[]) {
+  const copies = log.filter(
+    (other) =>
+      haveSameContent(entry, other) &&
+      areConcurrent(entry, other) &&
+      !other.origins.some((origin) => entry.origins.includes(origin)),
+  );
+  return sortByInterval(entry, copies)[0];
+}
+
+/** Finds the entries with an event that `entry` repeats within 10 s. */
+export function findRepeatedEntries(entry: LogEntry, log: readonly LogEntry[]) {
+  return log.filter(
+    (other) =>
+      !other.isRepeat &&
+      haveSameContent(entry, other) &&
+      getIntervalMs(entry, other) <= DUPLICATE_WINDOW_MS,
+  );
+}
+
+function isInPushCooldown(broadcast: LogEntry, log: readonly LogEntry[]) {
+  return log.some(
+    (other) =>
+      other.kind === 'smartAlarm' &&
+      other.title === broadcast.title &&
+      getIntervalMs(broadcast, other) <= PUSH_COOLDOWN_MS,
+  );
+}
+
+// A wrong match can silence an alarm, and a missed one only adds an event.
+function canBeCounterparts(
+  broadcast: LogEntry,
+  push: LogEntry,
+  { wasLive, isTitleTaken }: PushContext,
+  log: readonly LogEntry[],
+): boolean {
+  if (push.entityId !== null) {
+    return push.kind === 'smartAlarm' && push.entityId === broadcast.entityId;
+  }
+  const wouldLowerPriority = isHigherPriority(
+    push.priority,
+    broadcast.priority,
+  );
+  const isDistant = getIntervalMs(broadcast, push) > COUNTERPART_DELAY_MS;
+  if (wouldLowerPriority && isDistant && !wasLive) {
+    return false;
+  }
+  if (push.title === broadcast.title) {
+    return true;
+  }
+  if (push.kind !== 'smartAlarm') {
+    return false;
+  }
+  const isFirstTitle = broadcast.title === '';
+  if (broadcast.isPolled) {
+    return isFirstTitle && !isTitleTaken;
+  }
+  return (
+    !isTitleTaken ||
+    (isFirstTitle && broadcast.priority === 'high') ||
+    (wasLive && !isInPushCooldown(broadcast, log))
+  );
+}
+
+/** Finds the unmatched push of a broadcast, or the broadcast of a push. */
+export function findCounterpart(
+  entry: LogEntry,
+  log: readonly LogEntry[],
+  getPushContext: (push: LogEntry) => PushContext,
+): LogEntry | undefined {
+  const candidates = log.filter((other) => {
+    const [broadcast, push] =
+      entry.kind === 'live' ? [entry, other] : [other, entry];
+    return (
+      broadcast.kind === 'live' &&
+      push.kind !== 'live' &&
+      areConcurrent(broadcast, push) &&
+      !getCounterpart(other, log) &&
+      canBeCounterparts(broadcast, push, getPushContext(push), log)
+    );
+  });
+  // An equal title counts most, then having an event, then the interval.
+  const getRank = (other: LogEntry) =>
+    (other.title === entry.title ? 0 : 2) + (other.isRepeat ? 1 : 0);
+  return sortByInterval(entry, candidates).sort(
+    (first, second) => getRank(first) - getRank(second),
+  )[0];
+}
+
+interface TitleChange {
+  entityId: string | null;
+  /** `null` if the push may belong to another alarm that tripped with it. */
+  alarmTitle: string | null;
+}
+
+/** Returns the stored titles that the pushes around `entry` contradict. */
+export function inferTitleChanges(
+  entry: LogEntry,
+  log: readonly LogEntry[],
+): TitleChange[] {
+  const unexplainedEntries = log.filter(
+    (other) =>
+      (other.kind === 'live' || other.kind === 'smartAlarm') &&
+      getIntervalMs(entry, other) <= 2 * DUPLICATE_WINDOW_MS &&
+      getCounterpart(other, log)?.title !== other.title,
+  );
+  return unexplainedEntries.flatMap((broadcast) => {
+    const push = getCounterpart(broadcast, log);
+    const isAffected =
+      push === entry || getIntervalMs(entry, broadcast) <= DUPLICATE_WINDOW_MS;
+    if (
+      broadcast.kind !== 'live' ||
+      broadcast.isPolled ||
+      !push ||
+      !isAffected
+    ) {
+      return [];
+    }
+    // Another trip is harmless if it is of this device or has this title.
+    const isAmbiguous = unexplainedEntries.some(
+      (other) =>
+        getIntervalMs(other, other.kind === 'live' ? push : broadcast) <=
+          Math.max(COUNTERPART_DELAY_MS, getIntervalMs(broadcast, push)) &&
+        (other.kind === 'live'
+          ? other.entityId !== broadcast.entityId &&
+            getCounterpart(other, log)?.title !== push.title
+          : other.title !== push.title),
+    );
+    const isCertain = push.entityId !== null || !isAmbiguous;
+    return {
+      entityId: broadcast.entityId,
+      alarmTitle: isCertain ? push.title : null,
+    };
+  });
+}

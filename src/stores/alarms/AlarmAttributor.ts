@@ -1,0 +1,213 @@
+import {
+  findAlarmSources,
+  getAlarmPriority,
+  getAlarmKey,
+} from '@breachbell/domain';
+import { reaction } from 'mobx';
+import { isServerSilenced } from '../../services/alerts/snooze';
+import { getNameForAlarmTitle } from '../../services/devices/deviceRules';
+import { isDevice } from '../../types/device';
+import { getOnlyItem, removeById } from '../../utils/collections';
+import { SECOND_MS } from '../../utils/durations';
+import type {
+  LogEntry,
+  PushContext,
+} from '../../services/alerts/alarmMatching';
+import type { AlarmSource, Device } from '../../types/device';
+import type { Alarm } from '../../types/messages';
+import type { KnownServer } from '../../types/server';
+import type { ConnectionStore } from '../connections/ConnectionStore';
+import type { DeviceStore } from '../devices/DeviceStore';
+import type { TitleAlarmStore } from '../devices/TitleAlarmStore';
+import type { ServerStore } from '../servers/ServerStore';
+import type { Scheduler } from '@breachbell/companion';
+import type { AlarmPriority } from '@breachbell/domain';
+
+/** A connection subscribes to its alarms within this time of becoming live. */
+const SUBSCRIPTION_DELAY_MS = 5 * SECOND_MS;
+
+export interface AttributedAlarm extends Alarm {
+  server: KnownServer;
+  /** Every known alarm that could have sent it. */
+  sources: AlarmSource[];
+  /** The alarm that sent it, if that is certain. */
+  source: AlarmSource | undefined;
+  alarmKey: string;
+  /** On this phone, where the server's switch and snooze apply too. */
+  priority: AlarmPriority;
+  isShareable: boolean;
+  isBacklog: boolean;
+}
+
+type AlarmIdentity = Pick<Alarm, 'kind' | 'entityId' | 'title' | 'occurredAt'>;
+
+interface Dependencies {
+  scheduler: Scheduler;
+  servers: ServerStore;
+  devices: DeviceStore;
+  titleAlarms: TitleAlarmStore;
+  connections: ConnectionStore;
+}
+
+/** Decides which alarm a message came from, and so its priority. */
+export class AlarmAttributor {
+  private liveSinceByServerId = new Map<string, number>();
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Returns the function that stops following the connections. */
+  start(): () => void {
+    const { connections, scheduler } = this.dependencies;
+    return reaction(
+      () => connections.liveServers,
+      (servers) => {
+        this.liveSinceByServerId = new Map(
+          servers.map(({ id }) => [
+            id,
+            this.liveSinceByServerId.get(id) ?? scheduler.getTime(),
+          ]),
+        );
+      },
+      { fireImmediately: true },
+    );
+  }
+
+  attributeAlarm(alarm: Alarm, isBacklog = false): AttributedAlarm {
+    const { servers } = this.dependencies;
+    const { origin, title, occurredAt } = alarm;
+    const server = servers.resolveAlarmServer(alarm.gameServer);
+    // A teammate's push may come from a device that is not paired here.
+    const sources = this.findSources(server.id, alarm).filter(
+      ({ alarmTitle }) =>
+        origin !== 'squad' || alarm.entityId !== null || alarmTitle === title,
+    );
+    const onlySource = getOnlyItem(sources);
+    const isGuess =
+      alarm.kind === 'smartAlarm' &&
+      alarm.entityId === null &&
+      onlySource?.alarmTitle !== title;
+    const source = isGuess ? undefined : onlySource;
+    const entityId =
+      source && isDevice(source) ? source.entityId : alarm.entityId;
+    const priority = isBacklog
+      ? 'muted'
+      : getAlarmPriority(sources, occurredAt);
+    return {
+      ...alarm,
+      server,
+      sources,
+      source,
+      alarmKey: getAlarmKey({
+        entityId: alarm.kind === 'destroyed' ? null : entityId,
+        title,
+      }),
+      priority: isServerSilenced(server, occurredAt) ? 'muted' : priority,
+      isShareable: priority === 'high',
+      isBacklog,
+    };
+  }
+
+  getPushContext(push: LogEntry): PushContext {
+    const { serverId, title, occurredAt } = push;
+    // A push that arrives before its broadcast lists its own title.
+    const isOtherAlarm = (source: AlarmSource) =>
+      isDevice(source) || source.firstAlarmAt !== occurredAt;
+    return {
+      wasLive: this.wasLive(serverId, occurredAt),
+      isTitleTaken: this.findSources(serverId, push).some(
+        (source) => source.alarmTitle === title && isOtherAlarm(source),
+      ),
+    };
+  }
+
+  /** Returns the paired alarms whose broadcast can arrive now. */
+  getLiveAlarms(serverId: string): Device[] {
+    return this.liveSinceByServerId.has(serverId)
+      ? this.getExistingAlarms(serverId)
+      : [];
+  }
+
+  /** Records the time of a trip, and lists an alarm that has no device. */
+  recordTrip(alarm: AttributedAlarm): AlarmSource | undefined {
+    const { servers, devices, titleAlarms } = this.dependencies;
+    const { server, source, sources, title, occurredAt } = alarm;
+    servers.recordAlarmTime(server, occurredAt);
+    if (sources.length === 0 || (source && !isDevice(source))) {
+      return titleAlarms.recordTrip(server.id, title, occurredAt);
+    }
+    if (source && occurredAt > (source.lastAlarmAt ?? 0)) {
+      devices.updateDeviceLocally(source.id, { lastAlarmAt: occurredAt });
+    }
+    return source;
+  }
+
+  /** Undoes `recordTrip` for a push that a broadcast has now explained. */
+  forgetTitleOfPush({ serverId, title, occurredAt }: LogEntry): void {
+    const { titleAlarms } = this.dependencies;
+    const titleAlarm = titleAlarms.findByTitle(serverId, title);
+    if (titleAlarm?.firstAlarmAt === occurredAt) {
+      titleAlarms.removeUnchangedAlarm(titleAlarm);
+    }
+  }
+
+  updateAlarmTitle(
+    serverId: string,
+    entityId: string | null,
+    alarmTitle: string | null,
+  ): void {
+    const { devices, titleAlarms } = this.dependencies;
+    const device = devices.findSubscribedDevice(serverId, entityId);
+    if (!device || device.alarmTitle === alarmTitle) {
+      return;
+    }
+    const otherDevices = removeById(
+      devices.getActiveDevices(serverId),
+      device.id,
+    );
+    const name =
+      alarmTitle === null
+        ? device.name
+        : getNameForAlarmTitle(device, alarmTitle, otherDevices);
+    devices.updateAndUploadDevice(device.id, { alarmTitle, name });
+    // The device's own pushes listed this title while there was no connection.
+    const titleAlarm = titleAlarms.findByTitle(serverId, alarmTitle);
+    if (titleAlarm) {
+      titleAlarms.removeUnchangedAlarm(titleAlarm);
+    }
+  }
+
+  private findSources(serverId: string, alarm: AlarmIdentity): AlarmSource[] {
+    const { devices, titleAlarms } = this.dependencies;
+    const candidates =
+      alarm.entityId === null
+        ? this.getExistingAlarms(serverId).filter((device) =>
+            this.couldSendWithoutBroadcast(device, alarm),
+          )
+        : devices.getSubscribedDevices(serverId);
+    return findAlarmSources(alarm, candidates, titleAlarms.getAlarms(serverId));
+  }
+
+  private couldSendWithoutBroadcast(device: Device, push: AlarmIdentity) {
+    const wouldHaveBroadcast =
+      push.kind === 'smartAlarm' &&
+      device.availability === 'available' &&
+      this.wasLive(device.serverId, push.occurredAt);
+    // An untitled removed alarm would otherwise silence every unknown title.
+    const isExcluded = device.isRemoved && device.alarmTitle !== push.title;
+    return !wouldHaveBroadcast && !isExcluded;
+  }
+
+  private getExistingAlarms(serverId: string): Device[] {
+    return this.dependencies.devices
+      .getSubscribedDevices(serverId)
+      .filter(
+        ({ type, availability }) =>
+          type === 'alarm' && availability !== 'missing',
+      );
+  }
+
+  private wasLive(serverId: string, time: number): boolean {
+    const liveSince = this.liveSinceByServerId.get(serverId) ?? Infinity;
+    return time >= liveSince + SUBSCRIPTION_DELAY_MS;
+  }
+}
