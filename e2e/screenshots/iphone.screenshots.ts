@@ -13,7 +13,7 @@ test('Bedside mode on an iPhone', async ({ app, simulator }) => {
   await app.pressRow('Start Bedside mode');
   await app.page.getByRole('radio', { name: 'Rain' }).click();
   await simulator.triggerAlarm(BACKEND_HELD_SERVER);
-  await app.pressButton('False alarm');
+  await app.pressButton('Close');
   await expect(app.getText('Ready to wake you')).toBeVisible();
   await captureScreen(app, 'bedside-mode-sleep-sound');
   await app.updatePhone({ hasHeadphones: true });

@@ -86,5 +86,5 @@ it('offers no sleep sound on Android', async () => {
 it("is mentioned on an iPhone's Welcome screen", async () => {
   await renderApp(await createTestApp({ phone: { isIphone: true } }));
 
-  expect(screen.getByText(/start Bedside mode each night/)).toBeVisible();
+  expect(screen.getByText(/iPhones need Bedside mode/)).toBeVisible();
 });

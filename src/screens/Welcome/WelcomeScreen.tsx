@@ -19,7 +19,7 @@ const FEATURES = [
 
 const IPHONE_FEATURES = [
   ...FEATURES,
-  { icon: 'bed-outline', text: 'On an iPhone, start Bedside mode each night' },
+  { icon: 'bed-outline', text: 'Overnight, iPhones need Bedside mode' },
 ] as const;
 
 export const WelcomeScreen = observer(function WelcomeScreen({
