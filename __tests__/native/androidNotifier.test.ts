@@ -37,6 +37,26 @@ beforeEach(() => {
   notifier = createAndroidNotifier(platform);
 });
 
+it('updates the text without alerting again', async () => {
+  await displayNotification();
+
+  expect(
+    await displayNotification({ title: 'Roof', isUpdate: true }),
+  ).toMatchObject({
+    title: 'Roof',
+    android: { onlyAlertOnce: true, lightUpScreen: false },
+  });
+});
+
+it('loops the sound in the notification if the player failed', async () => {
+  const style = { type: 'alarm', soundId: 'bell', playsOwnSound: true };
+
+  expect((await displayNotification({ style })).android).toMatchObject({
+    channelId: 'raid_alarm_bell_v1',
+    loopSound: true,
+  });
+});
+
 describe('content', () => {
   it('displays an alarm that turns the screen on and opens the app', async () => {
     expect(await displayNotification()).toMatchObject({

@@ -86,6 +86,23 @@ it.each([
   expect((await displayNotification({ style })).ios.sound).toBe(expected);
 });
 
+it('updates the text without a sound', async () => {
+  await displayNotification();
+
+  const { title, ios } = await displayNotification({
+    title: 'Roof',
+    isUpdate: true,
+  });
+
+  expect(title).toBe('Roof');
+  expect(ios.interruptionLevel).toBe('passive');
+  expect(ios.sound).toBeUndefined();
+});
+
+it('does not restore a dismissed notification for an update', async () => {
+  expect(await displayNotification({ isUpdate: true })).toBeUndefined();
+});
+
 it("opens the app's page in Settings", async () => {
   await createIosNotifier().openSettings();
 

@@ -76,6 +76,10 @@ export async function prepareAndroidNotification(
         groupAlertBehavior: AndroidGroupAlertBehavior.CHILDREN,
       }),
       ...getStyleOptions(style),
+      ...(notification.isUpdate && {
+        lightUpScreen: false,
+        onlyAlertOnce: true,
+      }),
       ...overrides,
     },
   };

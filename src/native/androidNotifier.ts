@@ -81,6 +81,13 @@ export function createAndroidNotifier(
     async displayNotification(notification) {
       const { id, style, target } = notification;
       await notifier.displayNotification(notification);
+      if (notification.isUpdate) {
+        // A looping notification is displayed again when it is silenced.
+        if (loopingNotificationsById.has(id)) {
+          loopingNotificationsById.set(id, notification);
+        }
+        return;
+      }
       if (getLoopingSoundId(style) === null) {
         loopingNotificationsById.delete(id);
       } else {

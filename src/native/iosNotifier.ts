@@ -23,6 +23,22 @@ function getSoundOptions(style: NotificationStyle): NotificationIOS {
   };
 }
 
+function getAlertOptions(notification: AppNotification): NotificationIOS {
+  const { style, target, isUpdate } = notification;
+  if (isUpdate) {
+    return {
+      interruptionLevel: 'passive',
+      foregroundPresentationOptions: { banner: false, sound: false },
+    };
+  }
+  // A Focus, such as Sleep, holds back the other levels.
+  const isUrgent = style.type === 'alarm' || target.type === 'keepAwake';
+  return {
+    interruptionLevel: isUrgent ? 'timeSensitive' : 'active',
+    ...getSoundOptions(style),
+  };
+}
+
 export function createIosNotifier(): Notifier {
   const categoriesById = new Map<string, IOSNotificationCategory>();
 
@@ -41,7 +57,7 @@ export function createIosNotifier(): Notifier {
   }
 
   const notifier = createNotifier(async (notification) => {
-    const { id, title, subtitle, body, style, target } = notification;
+    const { id, title, subtitle, body, target } = notification;
     return {
       id,
       title,
@@ -51,12 +67,7 @@ export function createIosNotifier(): Notifier {
       ios: {
         categoryId: await registerCategory(notification),
         threadId: target.type === 'raid' ? target.raidId : target.type,
-        // A Focus, such as Sleep, holds back the other levels.
-        interruptionLevel:
-          style.type === 'alarm' || target.type === 'keepAwake'
-            ? 'timeSensitive'
-            : 'active',
-        ...getSoundOptions(style),
+        ...getAlertOptions(notification),
       },
     };
   });

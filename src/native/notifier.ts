@@ -31,6 +31,11 @@ async function getPermission(): Promise<NotificationPermission> {
   }
 }
 
+async function isDisplayed(notificationId: string): Promise<boolean> {
+  const displayed = await notifee.getDisplayedNotifications();
+  return displayed.some(({ id }) => id === notificationId);
+}
+
 function getAction({
   type,
   detail,
@@ -71,6 +76,9 @@ export function createNotifier(
         throw new Error(
           `notification permission must be granted, received ${permission}`,
         );
+      }
+      if (notification.isUpdate && !(await isDisplayed(notification.id))) {
+        return;
       }
       await notifee.displayNotification(
         await prepareNotification(notification),

@@ -46,3 +46,8 @@ export function getFieldError(
   const issue = schema.safeParse(text).error?.issues[0];
   return issue ? `The ${fieldName} ${issue.message}.` : null;
 }
+
+/** `fraction` is from 0 to 1. */
+export function formatPercentage(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}

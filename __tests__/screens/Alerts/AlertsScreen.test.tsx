@@ -67,6 +67,17 @@ it('stops a test alert', async () => {
   expect(phone.output.playback).toBeNull();
 });
 
+it.each([
+  ['by default', [], 0.6],
+  ['unless it is turned off', ['Raise a low volume'], 0],
+])('raises a low volume %s', async (_, pressedTexts, minVolume) => {
+  const { pressText, phone } = await openAlerts();
+
+  await pressText(...pressedTexts, 'Test alert');
+
+  expect(phone.output.playback).toMatchObject({ minVolume });
+});
+
 it('says why a test alert is silent', async () => {
   const { pressText } = await openAlerts();
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../../src/utils/durations';
+import { MINUTE_MS, SECOND_MS } from '../../../src/utils/durations';
 import { createKeepAwakeApp } from './support';
 
 describe.each(['backend', 'companion'])('a locked iPhone, via %s', (route) => {
@@ -94,4 +94,38 @@ it('ends on signing out', async () => {
 
   expect(phone.audio.isPlaying).toBe(false);
   expect(phone.output.isKeptAwake).toBe(false);
+});
+
+describe('an alarm that fails to play', () => {
+  async function triggerAlarmDuringCall() {
+    const testApp = await createKeepAwakeApp(null);
+    await testApp.updatePhone({ isInCall: true });
+    testApp.game.triggerAlarm(testApp.device.entityId);
+    await testApp.advanceTime(0);
+    return testApp;
+  }
+
+  function listSoundingNotifications({ displayedNotifications }) {
+    return displayedNotifications.filter(({ style }) => style.playsOwnSound);
+  }
+
+  it('sounds through its one notification, every 5 s', async () => {
+    const { notifier, advanceTime } = await triggerAlarmDuringCall();
+
+    await advanceTime(12 * SECOND_MS);
+
+    expect(listSoundingNotifications(notifier)).toHaveLength(3);
+    expect(notifier.visibleNotifications).toHaveLength(1);
+  });
+
+  it('takes over from the notification once it plays', async () => {
+    const { phone, notifier, updatePhone, advanceTime } =
+      await triggerAlarmDuringCall();
+
+    await updatePhone({ isInCall: false });
+    await advanceTime(12 * SECOND_MS);
+
+    expect(phone.audio.loops.alarm).toBeDefined();
+    expect(listSoundingNotifications(notifier)).toHaveLength(1);
+  });
 });

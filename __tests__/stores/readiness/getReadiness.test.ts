@@ -57,6 +57,7 @@ function changeDevice(changes) {
 
 it.each([
   ['everything works', () => {}],
+  ['a raid raises a low volume', changePhone({ alarmVolume: 0 })],
   [
     'raids override quiet hours',
     changeAlertSettings({
@@ -109,7 +110,14 @@ it.each([
     },
   ],
   ['sound off', 'enableSound', changeAlertSettings({ sound: false })],
-  ['a low volume', 'openSoundSettings', changePhone({ alarmVolume: 0.1 })],
+  [
+    'a low volume that a raid does not raise',
+    'openSoundSettings',
+    (testApp) => {
+      changePhone({ alarmVolume: 0.1 })(testApp);
+      changeAlertSettings({ raisesAlarmVolume: false })(testApp);
+    },
+  ],
   [
     'Do Not Disturb',
     'openSoundSettings',

@@ -8,6 +8,7 @@ import type {
 } from '../../services/alerts/decideAlert';
 import type { AppServices } from '../../services/platform/AppServices';
 import type { AlertContent, AppNotification } from '../../types/notification';
+import type { SoundId } from '../../types/sound';
 import type { RaidAlertLevel } from '@breachbell/domain';
 
 /** Android discards an app's new notifications beyond as few as 24. */
@@ -75,6 +76,23 @@ export class AlertStore {
     const notification = this.displayedAlerts.find((item) => item.id === id);
     if (notification) {
       void this.displayNotification({ ...notification, isUpdate: true });
+    }
+  }
+
+  /**
+   * Displays the latest alarm of a raid again, with the sound that the alarm
+   * player failed to play. A `raidId` of `null` selects a test alert.
+   */
+  playNotificationSound(raidId: string | null, soundId: SoundId): void {
+    const notification = this.displayedAlerts
+      .filter((item) => item.style.type === 'alarm')
+      .filter((item) => getRaidId(item) === raidId)
+      .at(-1);
+    if (notification) {
+      void this.displayNotification({
+        ...notification,
+        style: { type: 'alarm', soundId, playsOwnSound: true },
+      });
     }
   }
 

@@ -11,6 +11,7 @@ import {
   RINGING_DURATION_MS,
 } from '../../services/alerts/raidRules';
 import { Timer } from '../../services/time/Timer';
+import { MIN_ALARM_VOLUME } from '../../types/alertSettings';
 import { MINUTE_MS, SECOND_MS } from '../../utils/durations';
 import { runDetached } from '../../utils/logError';
 import { getAlarmConditions } from './AlertStore';
@@ -182,16 +183,27 @@ export class PlaybackStore {
       this.stopOutput();
       return;
     }
-    const { services, alertSettings } = this.dependencies;
+    const { services, alertSettings, alerts, raids } = this.dependencies;
     const { settings } = alertSettings;
     const currentTime = services.scheduler.getTime();
     const conditions = getAlarmConditions('ringing');
     const effects = decideAlert(conditions, settings, currentTime);
-    services.alarmPlayer.startAlarm({
-      soundId: effects?.sound ? settings.soundId : null,
-      vibration: effects?.vibration ?? false,
-      maxDurationMs: Math.min(period.endsAt - currentTime, RINGING_DURATION_MS),
-    });
+    services.alarmPlayer.startAlarm(
+      {
+        soundId: effects?.sound ? settings.soundId : null,
+        vibration: effects?.vibration ?? false,
+        maxDurationMs: Math.min(
+          period.endsAt - currentTime,
+          RINGING_DURATION_MS,
+        ),
+        minVolume: settings.raisesAlarmVolume ? MIN_ALARM_VOLUME : 0,
+      },
+      () =>
+        alerts.playNotificationSound(
+          raids.ringingRaids[0]?.id ?? null,
+          settings.soundId,
+        ),
+    );
     const isNewAlert = period.alertedAt > (previousPeriod?.alertedAt ?? 0);
     if (effects?.flashLight && isNewAlert) {
       runDetached('flashingLight.start', this.flashingLight.start());

@@ -1,3 +1,5 @@
+import { MIN_ALARM_VOLUME } from '../../types/alertSettings';
+import { formatPercentage } from '../../utils/formatText';
 import { formatMinuteOfDay } from '../../utils/formatTime';
 import { checkAudioOutput, checkKeepAwake } from './iphoneChecks';
 import type { ReadinessCheck } from './ReadinessCheck';
@@ -61,7 +63,18 @@ function checkSound({
       detail: "Breachbell hasn't been able to read the volume yet.",
     };
   }
-  const title = `Alarm volume is ${Math.round(alarmVolume * 100)}%`;
+  if (
+    canAlertInBackground &&
+    alertSettings.settings.raisesAlarmVolume &&
+    alarmVolume < MIN_ALARM_VOLUME
+  ) {
+    return {
+      status: 'passed',
+      title: `Raids ring at ${formatPercentage(MIN_ALARM_VOLUME)} volume or more`,
+      detail: 'Rings even on silent',
+    };
+  }
+  const title = `Alarm volume is ${formatPercentage(alarmVolume)}`;
   if (!phone.isVolumeLow) {
     return { status: 'passed', title, detail: 'Rings even on silent' };
   }

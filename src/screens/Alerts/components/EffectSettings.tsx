@@ -11,6 +11,8 @@ import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { SIZE, SPACING } from '../../../theme';
+import { MIN_ALARM_VOLUME } from '../../../types/alertSettings';
+import { formatPercentage } from '../../../utils/formatText';
 import { runDetached } from '../../../utils/logError';
 import { SOUND_DESCRIPTIONS, SoundPicker } from './SoundPicker';
 
@@ -46,6 +48,17 @@ export const EffectSettings = observer(function EffectSettings() {
           }
           onPress={() => setIsPickerOpen(true)}
         />
+        {phone.canAlertInBackground && (
+          <ToggleRow
+            leading={<IconTile icon="trending-up-outline" />}
+            title="Raise a low volume"
+            subtitle={`To ${formatPercentage(MIN_ALARM_VOLUME)} while a raid rings`}
+            value={settings.raisesAlarmVolume}
+            onValueChange={(raisesAlarmVolume) =>
+              alertSettings.updateSettings({ raisesAlarmVolume })
+            }
+          />
+        )}
         <ToggleRow
           leading={<IconTile icon="phone-portrait-outline" />}
           title="Vibration"
