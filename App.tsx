@@ -10,6 +10,7 @@ import {
 import { Toast } from './src/components/Toast';
 import { AppStoreContext } from './src/hooks/useStores';
 import { NavigationRoot } from './src/navigation/NavigationRoot';
+import { useInvitationLinks } from './src/navigation/useInvitationLinks';
 import {
   KeychainErrorScreen,
   RenderErrorScreen,
@@ -22,6 +23,7 @@ export default observer(function App({ app }: { app: AppStore }) {
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const preference = app.themePreference.value;
   const theme = THEMES[preference === 'system' ? systemScheme : preference];
+  useInvitationLinks(app);
 
   useEffect(() => {
     if (loadStatus !== 'loading') {

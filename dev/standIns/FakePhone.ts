@@ -1,5 +1,6 @@
 import { makeAutoObservable, observable, observableRef, reaction } from 'mobx';
 import { FakeAudioOutput } from './FakeAudioOutput';
+import { FakeLinks } from './FakeLinks';
 import { FakeNotificationListener } from './FakeNotificationListener';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePushChannel } from './FakePushChannel';
@@ -37,6 +38,7 @@ export class FakePhone {
   readonly audio: FakeAudioOutput;
   readonly notifier: FakeNotifier;
   readonly notificationListener: FakeNotificationListener;
+  readonly links = new FakeLinks();
   readonly pushChannel = new FakePushChannel();
 
   constructor(settings: Partial<PhoneSettings> = {}) {
@@ -117,6 +119,7 @@ export class FakePhone {
       openAppSettings: async () => this.updateSettings({ allowsCamera: true }),
       copyText: (clipboardText) => this.updateOutput({ clipboardText }),
       shareText: async (clipboardText) => this.updateOutput({ clipboardText }),
+      subscribeToLinks: (listener) => this.links.subscribe(listener),
       setKeepAwake: (isKeptAwake) => this.updateOutput({ isKeptAwake }),
       clearLoginCookies: async () => {},
       hideSplashScreen: () => {},

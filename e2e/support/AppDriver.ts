@@ -9,7 +9,7 @@ export class AppDriver {
   constructor(page, { backend, simulator }) {
     this.page = page;
     this.simulator = simulator;
-    this.url = `${process.env.PREVIEW_URL}?backendUrl=${backend.url}&companionUrl=${simulator.url}`;
+    this.backendUrl = backend.url;
     page.on('pageerror', (error) => this.consoleProblems.push(error.stack));
     page.on('console', (message) => {
       // The browser's own network messages have no arguments.
@@ -21,8 +21,10 @@ export class AppDriver {
   }
 
   /** Starts the app, or restarts it with its stored data. */
-  async launch() {
-    await this.page.goto(this.url);
+  async launch({ backendUrl = this.backendUrl } = {}) {
+    await this.page.goto(
+      `${process.env.PREVIEW_URL}?backendUrl=${backendUrl}&companionUrl=${this.simulator.url}`,
+    );
     await this.page.locator('#root > *').first().waitFor({ state: 'attached' });
     // A wide window shows the app in a frame.
     const phoneElement = await this.page.$('[title="Phone"]');
@@ -37,6 +39,13 @@ export class AppDriver {
   /** Ends the app's process. `launch` starts it again. */
   async kill() {
     await unloadApp(this.page);
+  }
+
+  async openLink(url) {
+    await this.frame.evaluate(
+      (link) => window.preview.phone.links.openUrl(link),
+      url,
+    );
   }
 
   getText(text, options) {

@@ -33,3 +33,27 @@ export const SharedServerList = observer(function SharedServerList({
     )
   );
 });
+
+interface SharedServerPickerProps {
+  privateServerIds: string[];
+  onChange: (privateServerIds: string[]) => void;
+}
+
+/** The list in a form, where every server is shared until it is turned off. */
+export function SharedServerPicker({
+  privateServerIds,
+  onChange,
+}: SharedServerPickerProps) {
+  return (
+    <SharedServerList
+      isServerShared={({ id }) => !privateServerIds.includes(id)}
+      onChange={({ id }, isShared) =>
+        onChange(
+          isShared
+            ? privateServerIds.filter((serverId) => serverId !== id)
+            : [...privateServerIds, id],
+        )
+      }
+    />
+  );
+}

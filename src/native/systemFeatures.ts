@@ -6,6 +6,7 @@ import {
 import { Linking, Networking, Share } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { uses24HourClock } from 'react-native-localize';
+import { runDetached } from '../utils/logError';
 import type { SystemFeatures } from '../services/platform/system';
 
 export const systemFeatures: SystemFeatures = {
@@ -14,6 +15,16 @@ export const systemFeatures: SystemFeatures = {
   copyText: (text) => Clipboard.setString(text),
   async shareText(text) {
     await Share.share({ message: text });
+  },
+  subscribeToLinks(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      listener(url),
+    );
+    runDetached(
+      'getInitialURL',
+      Linking.getInitialURL().then((url) => url && listener(url)),
+    );
+    return () => subscription.remove();
   },
   setKeepAwake: (isEnabled) =>
     isEnabled ? activateKeepAwake() : deactivateKeepAwake(),

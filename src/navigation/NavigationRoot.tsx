@@ -31,7 +31,7 @@ export const NavigationRoot = observer(function NavigationRoot({
   const updateRouteName = () =>
     setRouteName(navigation.getCurrentRoute()?.name);
   const isReady = routeName !== undefined;
-  const { navigationTarget } = ui;
+  const { navigationTarget, invitation } = ui;
 
   useEffect(() => {
     if (isReady && account && navigationTarget) {
@@ -40,6 +40,15 @@ export const NavigationRoot = observer(function NavigationRoot({
       ui.setNavigationTarget(null);
     }
   }, [isReady, account, navigationTarget, navigation, ui]);
+
+  // Covering the Raid screen would hide the buttons that answer a ringing raid.
+  const canOpenInvitation = isReady && routeName !== 'Raid';
+  useEffect(() => {
+    if (canOpenInvitation && invitation) {
+      navigation.navigate('Invitation', invitation);
+      ui.setInvitation(null);
+    }
+  }, [canOpenInvitation, invitation, navigation, ui]);
 
   const canShowSheet =
     isReady &&
@@ -58,7 +67,7 @@ export const NavigationRoot = observer(function NavigationRoot({
         {account && (
           <>
             <PairingSheet isAllowed={canShowSheet} />
-            {/* It would label a real raid as a test. */}
+            {/* On the Raid screen, the test alert's banner would make a real raid look like a test. */}
             {routeName !== 'Raid' && <TestAlertBanner />}
             <ScreenFlash />
           </>

@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AlarmTestScreen } from '../screens/AlarmTest/AlarmTestScreen';
+import { BackendAddressScreen } from '../screens/BackendAddress/BackendAddressScreen';
 import { DeviceScreen } from '../screens/Device/DeviceScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
+import { InvitationScreen } from '../screens/Invitation/InvitationScreen';
 import { KeepAwakeScreen } from '../screens/KeepAwake/KeepAwakeScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { RaidScreen } from '../screens/Raid/RaidScreen';
@@ -68,6 +70,8 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="BackendAddress" component={BackendAddressScreen} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} />
     </Stack.Navigator>
   );
 }

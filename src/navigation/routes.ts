@@ -1,3 +1,4 @@
+import type { Invitation } from '../services/api/inviteLinks';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -11,6 +12,8 @@ export type TabParamList = {
 export type StackParamList = {
   Welcome: undefined;
   SignIn: undefined;
+  BackendAddress: undefined;
+  Invitation: Invitation;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Server: { serverId: string };
   ServerHistory: { serverId: string };

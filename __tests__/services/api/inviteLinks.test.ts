@@ -1,5 +1,6 @@
 import { APP_LINK_PREFIX } from '@breachbell/domain';
 import {
+  extractInviteCode,
   findInvitation,
   formatInviteLink,
   parseAppLink,
@@ -44,4 +45,11 @@ it('parses the link with which the invite page opens the app', () => {
 
 it('ignores an app link that ends inside an escape sequence', () => {
   expect(parseAppLink(`${APP_LINK_PREFIX}https%3`, RELEASE)).toBeNull();
+});
+
+it.each([
+  [`Rook: Join best-base-ever on Breachbell: ${LINK}\n`, 'ABCD-EFGH-JKMN'],
+  ['abcd 23', 'abcd 23'],
+])('reduces %j to the code %j', (text, expected) => {
+  expect(extractInviteCode(text)).toBe(expected);
 });

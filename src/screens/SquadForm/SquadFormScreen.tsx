@@ -11,17 +11,20 @@ import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { StackHeader } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
-import { SharedServerList } from '../../components/SharedServerList';
+import { SharedServerPicker } from '../../components/SharedServerList';
 import { TextField } from '../../components/TextField';
 import { useScreenDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRequest } from '../../hooks/useRequest';
 import { useStores } from '../../hooks/useStores';
+import {
+  extractInviteCode,
+  findInvitation,
+} from '../../services/api/inviteLinks';
 import { getFieldError } from '../../utils/formatText';
-import { extractInviteCode } from '../Squad/inviteText';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
-  const { squad } = useStores();
+  const { squad, api, services, ui } = useStores();
   const isJoining = route.params.mode === 'join';
   const [name, setName] = useState('');
   const [inviteCode, setInviteCode] = useState('');
@@ -40,6 +43,15 @@ export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
     displayName,
     'name',
   );
+
+  function changeInviteCode(text: string): void {
+    const invitation = findInvitation(text, services.config);
+    if (invitation && invitation.backendUrl !== api.backendUrl) {
+      ui.setInvitation(invitation);
+    } else {
+      setInviteCode(extractInviteCode(text));
+    }
+  }
 
   async function submitForm(): Promise<void> {
     setIsSubmitted(true);
@@ -67,7 +79,7 @@ export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
           autoCorrect={false}
           value={inviteCode}
           errorMessage={isSubmitted ? squadError : null}
-          onChangeText={(text) => setInviteCode(extractInviteCode(text))}
+          onChangeText={changeInviteCode}
         />
       ) : (
         <TextField
@@ -87,15 +99,9 @@ export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
         errorMessage={isSubmitted ? displayNameError : null}
         onChangeText={setDisplayName}
       />
-      <SharedServerList
-        isServerShared={({ id }) => !privateServerIds.includes(id)}
-        onChange={({ id }, isShared) =>
-          setPrivateServerIds((serverIds) =>
-            isShared
-              ? serverIds.filter((serverId) => serverId !== id)
-              : [...serverIds, id],
-          )
-        }
+      <SharedServerPicker
+        privateServerIds={privateServerIds}
+        onChange={setPrivateServerIds}
       />
       <Banner
         tone="neutral"

@@ -27,6 +27,11 @@ export function formatInviteLink({ backendUrl, inviteCode }: Invitation) {
   return `${backendUrl}${INVITE_PATH}#${formatInviteCode(inviteCode)}`;
 }
 
+/** Reduces a pasted link or message to its code, and keeps any other text. */
+export function extractInviteCode(text: string): string {
+  return text.match(/\b\w{4}-\w{4}-\w{4}\b(?!-)/g)?.pop() ?? text;
+}
+
 /** Finds an invite link in `text`, which can be a whole message. */
 export function findInvitation(
   text: string,

@@ -20,6 +20,11 @@ export interface SystemFeatures {
   copyText(text: string): void;
   /** Opens the share sheet. */
   shareText(text: string): Promise<void>;
+  /**
+   * Calls `listener` with the URL that launched the user interface, and with each
+   * later one. Returns the function that unsubscribes.
+   */
+  subscribeToLinks(listener: (url: string) => void): () => void;
   setKeepAwake(isEnabled: boolean): void;
   clearLoginCookies(): Promise<void>;
   hideSplashScreen(): void;

@@ -13,6 +13,7 @@ import { usePressGuard } from '../../../hooks/usePressGuard';
 import { useAppStore } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { formatDayAndTime } from '../../../utils/formatTime';
+import { BackendLine } from './BackendLine';
 import { ChoiceCard } from './ChoiceCard';
 
 export type SignInChoice = 'notificationListener' | 'steam' | 'withoutSteam';
@@ -51,12 +52,14 @@ const CHOICE_CONTENT = {
 } as const;
 
 interface SignInChoicesProps {
+  backendUrl: string;
   isPending: boolean;
   errorMessage: string | null;
   onChoose: (choice: SignInChoice) => void;
 }
 
 export const SignInChoices = observer(function SignInChoices({
+  backendUrl,
   isPending,
   errorMessage,
   onChoose,
@@ -104,6 +107,7 @@ export const SignInChoices = observer(function SignInChoices({
         {needsAppAccount && renderChoice('withoutSteam')}
       </View>
       <View style={[styles.actions, pressGuard]}>
+        {!isPending && <BackendLine backendUrl={backendUrl} />}
         <Button label="Cancel" variant="plain" onPress={navigation.goBack} />
       </View>
     </ScrollScreen>
