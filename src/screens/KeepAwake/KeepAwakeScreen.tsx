@@ -31,7 +31,7 @@ export const KeepAwakeScreen = observer(function KeepAwakeScreen({
 }: ScreenProps<'KeepAwake'>) {
   const { keepAwake, phone } = useStores();
   const clock = useClock(SECOND_MS);
-  const { readinessStatus: status, worstCheck } = useReadiness();
+  const { readinessStatus: status, worstCheck, problemCount } = useReadiness();
   const color = status === 'passed' ? 'success' : 'warning';
 
   useLayoutEffect(() => {
@@ -74,9 +74,9 @@ export const KeepAwakeScreen = observer(function KeepAwakeScreen({
                 {worstCheck?.detail}
               </Typography>
             )}
-            <Typography variant="caption" color="textSecondary" align="center">
+            {problemCount === 0 && (<Typography color="textSecondary" align="center">
               {getInstruction(phone)}
-            </Typography>
+            </Typography>)}
           </View>
           {!phone.canAlertInBackground && <AmbientSoundControls />}
           <Button
