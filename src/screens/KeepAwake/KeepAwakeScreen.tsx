@@ -74,9 +74,11 @@ export const KeepAwakeScreen = observer(function KeepAwakeScreen({
                 {worstCheck?.detail}
               </Typography>
             )}
-            {problemCount === 0 && (<Typography color="textSecondary" align="center">
-              {getInstruction(phone)}
-            </Typography>)}
+            {problemCount === 0 && (
+              <Typography color="textSecondary" align="center">
+                {getInstruction(phone)}
+              </Typography>
+            )}
           </View>
           {!phone.canAlertInBackground && <AmbientSoundControls />}
           <Button
