@@ -13,6 +13,7 @@ import {
   logRequest,
   requireSession,
 } from './http/middleware';
+import { createRequestQueue } from './http/queueRequests';
 import { createRouter } from './http/router';
 import { invitationsRouter } from './invitations/handlers';
 import { markersRouter } from './markers/handlers';
@@ -23,6 +24,12 @@ import { webhookRouter } from './webhook/handlers';
 import type { MiddlewareHandler } from 'hono';
 
 const PUBLIC_PATHS = ['/health', '/auth/session', '/push/*', INVITE_PATH];
+// These wait for a game server instead of the database.
+const GAME_REQUEST_PATHS = [
+  '/servers/:serverId/map',
+  '/servers/:serverId/team',
+  '/servers/:serverId/devices/:entityId/value',
+];
 
 export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
   const app = createRouter();
@@ -32,6 +39,7 @@ export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
     limitAddressRate,
     limitBodySize,
     except(PUBLIC_PATHS, requireSession),
+    except([...PUBLIC_PATHS, ...GAME_REQUEST_PATHS], createRequestQueue()),
   );
 
   app.route('/', healthRouter);

@@ -1,4 +1,4 @@
-import { isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { lt, or, sql } from 'drizzle-orm';
 import { eraseAccount } from './accounts/eraseAccount';
 import { recordContact } from './accounts/queries';
 import { getDatabaseTime } from './db/expressions';
@@ -9,7 +9,7 @@ import {
   raids,
   rateLimits,
 } from './db/schema';
-import { MAX_PENDING_EVENTS_PER_ACCOUNT } from './events/queries';
+import { deleteEventsOverQuota } from './events/queries';
 import { listLocalAccountIds } from './realtime/phones';
 import type { Queryable } from './db/database';
 import type { Services } from './services';
@@ -23,23 +23,14 @@ const ACCOUNT_RETENTION_MS = 180 * DAY_MS;
 const MAX_TOMBSTONES_PER_ACCOUNT = 20_000;
 const MAX_ERASED_ACCOUNTS_PER_RUN = 200;
 
-/**
- * Keeps each account's newest `maxRowCount` rows among those matching
- * `condition`.
- */
-async function deleteExcessRows(
-  db: Queryable,
-  table: typeof events | typeof markerTombstones,
-  maxRowCount: number,
-  condition: SQL = sql`true`,
-): Promise<void> {
-  await db.delete(table).where(sql`(account_id, id) in (
+async function deleteExcessTombstones(db: Queryable): Promise<void> {
+  await db.delete(markerTombstones).where(sql`(account_id, id) in (
     select account_id, id from (
       select account_id, id,
         row_number() over (partition by account_id order by created_at desc)
-      from ${table} where ${condition}
+      from ${markerTombstones}
     ) as numbered
-    where row_number > ${maxRowCount}
+    where row_number > ${MAX_TOMBSTONES_PER_ACCOUNT}
   )`);
 }
 
@@ -59,13 +50,8 @@ async function deleteExpiredRows(db: Queryable): Promise<void> {
     .delete(raids)
     .where(lt(raids.lastAlarmAt, getDatabaseTime(-RAID_RETENTION_MS)));
   await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
-  await deleteExcessRows(
-    db,
-    events,
-    MAX_PENDING_EVENTS_PER_ACCOUNT,
-    isNull(events.acknowledgedAt),
-  );
-  await deleteExcessRows(db, markerTombstones, MAX_TOMBSTONES_PER_ACCOUNT);
+  await deleteEventsOverQuota(db);
+  await deleteExcessTombstones(db);
 }
 
 async function eraseInactiveAccounts(services: Services): Promise<void> {

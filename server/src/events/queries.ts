@@ -1,32 +1,53 @@
-import { and, between, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { getDatabaseTime, isAnyOf, NOW } from '../db/expressions';
 import { events } from '../db/schema';
 import type { EventKey, EventRow } from './storedEvent';
 import type { Queryable } from '../db/database';
 
-export const MAX_PENDING_EVENTS_PER_ACCOUNT = 1_000;
+const MAX_PENDING_OWN_EVENTS = 1_000;
+const MAX_PENDING_EVENTS_PER_SENDER = 50;
 
-/** Lists each account's newest pending events, oldest first. */
-function listPendingEvents(db: Queryable, condition: SQL): Promise<EventRow[]> {
-  const recencyRank = sql`row_number() over (partition by account_id order by sequence desc)`;
-  const { id, sequence, accountId, name, payload } = events;
-  const pending = db
+/**
+ * An account's own events and those of each squad member have separate quotas,
+ * so that no sender can displace another's. The newest are within the quota.
+ */
+function selectPendingEvents(db: Queryable, condition?: SQL) {
+  const { id, sequence, accountId, name, payload, memberId, senderId } = events;
+  const isWithinQuota = sql<boolean>`
+    row_number() over (partition by ${accountId}, ${memberId}, ${senderId} order by ${sequence} desc)
+    <= case when ${memberId} is null
+      then ${MAX_PENDING_OWN_EVENTS}::int else ${MAX_PENDING_EVENTS_PER_SENDER}::int end`;
+  return db
     .select({
       id,
       sequence,
       accountId,
       name,
       payload,
-      rank: recencyRank.as('rank'),
+      isWithinQuota: isWithinQuota.as('is_within_quota'),
     })
     .from(events)
     .where(and(isNull(events.acknowledgedAt), condition))
     .as('pending');
+}
+
+/** Lists the pending events within their quota, oldest first. */
+function listPendingEvents(db: Queryable, condition: SQL): Promise<EventRow[]> {
+  const pending = selectPendingEvents(db, condition);
   return db
     .select()
     .from(pending)
-    .where(lte(pending.rank, MAX_PENDING_EVENTS_PER_ACCOUNT))
+    .where(eq(pending.isWithinQuota, true))
     .orderBy(pending.sequence);
+}
+
+export async function deleteEventsOverQuota(db: Queryable): Promise<void> {
+  const pending = selectPendingEvents(db);
+  const excessIds = db
+    .select({ id: pending.id })
+    .from(pending)
+    .where(eq(pending.isWithinQuota, false));
+  await db.delete(events).where(inArray(events.id, excessIds));
 }
 
 export function listPendingByAccount(db: Queryable, accountIds: string[]) {

@@ -1,5 +1,5 @@
 import { findServerForAlarm } from '@breachbell/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { runTransaction, type Queryable } from '../db/database';
 import { events, pendingShares } from '../db/schema';
 import { listServerRows } from '../servers/queries';
@@ -18,13 +18,18 @@ interface Dependencies extends Pick<CoreServices, 'db' | 'io' | 'logger'> {
 
 type PendingShare = typeof pendingShares.$inferSelect;
 
+/** Prefers another account, so that one account's backlog delays no other. */
 async function takePendingShare(
   transaction: Queryable,
+  previousAccountId: string | null,
 ): Promise<PendingShare | undefined> {
   const oldestId = transaction
     .select({ id: pendingShares.id })
     .from(pendingShares)
-    .orderBy(pendingShares.id)
+    .orderBy(
+      sql`${pendingShares.accountId} = ${previousAccountId}`,
+      pendingShares.id,
+    )
     .limit(1)
     .for('update', { skipLocked: true });
   const [share] = await transaction
@@ -86,9 +91,11 @@ export class ShareWorker {
   private async shareAlarmsInSequence(): Promise<void> {
     const { db } = this.dependencies;
     let isOutboxEmpty = false;
+    let previousAccountId: string | null = null;
     while (!isOutboxEmpty) {
       const update = await runTransaction(db, async (transaction) => {
-        const share = await takePendingShare(transaction);
+        const share = await takePendingShare(transaction, previousAccountId);
+        previousAccountId = share?.accountId ?? null;
         isOutboxEmpty = !share;
         return share ? shareStoredAlarm(transaction, share) : null;
       });

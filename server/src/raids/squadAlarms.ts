@@ -59,6 +59,7 @@ export async function storeSquadAlarms(
         ...event,
         id: event.payload.eventId,
         raidId: alarm.raidId,
+        senderId: sender.id,
         payload: JSON.stringify(event.payload),
       })),
     );
