@@ -68,7 +68,7 @@ export async function startBackend({
     scheduler,
   });
   registerSocketHandlers(services);
-  await services.connectionManager.renewLease().catch(throwDatabaseUrlError);
+  await services.lease.insertRow().catch(throwDatabaseUrlError);
   await adapterReady;
 
   const app = createApp(middleware);

@@ -1,6 +1,7 @@
 import { ConnectionIndex } from './connections/ConnectionIndex';
 import { ConnectionManager } from './connections/ConnectionManager';
 import { GameRequestRouter } from './connections/GameRequestRouter';
+import { Lease } from './connections/Lease';
 import { WatchRegistry } from './connections/WatchRegistry';
 import { EventDelivery } from './events/EventDelivery';
 import { EventWriter } from './events/EventWriter';
@@ -10,6 +11,7 @@ import type { CoreServices } from './coreServices';
 
 /** What request and socket handlers work with. One set exists per process. */
 export interface Services extends CoreServices {
+  lease: Lease;
   eventDelivery: EventDelivery;
   shareWorker: ShareWorker;
   eventWriter: EventWriter;
@@ -21,6 +23,7 @@ export interface Services extends CoreServices {
 }
 
 export function createServices(core: CoreServices): Services {
+  const lease = new Lease(core);
   const eventDelivery = new EventDelivery(core);
   const shareWorker = new ShareWorker({ ...core, eventDelivery });
   const eventWriter = new EventWriter({ ...core, eventDelivery, shareWorker });
@@ -29,6 +32,7 @@ export function createServices(core: CoreServices): Services {
   const squadStatus = new SquadStatusPublisher(core);
   return {
     ...core,
+    lease,
     squadStatus,
     eventDelivery,
     shareWorker,
@@ -38,6 +42,7 @@ export function createServices(core: CoreServices): Services {
     gameRequests: new GameRequestRouter({ ...core, heldConnections }),
     connectionManager: new ConnectionManager({
       ...core,
+      lease,
       eventWriter,
       heldConnections,
       watches,

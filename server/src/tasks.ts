@@ -1,9 +1,10 @@
+import { LEASE_CHECK_INTERVAL_MS } from './connections/Lease';
 import { listLocalAccountIds } from './realtime/phones';
 import { applyRetention } from './retention';
 import { startPeriodicTask, type PeriodicTask } from './utils/periodicTask';
 import type { Services } from './services';
 
-const RENEWALS_PER_LEASE = 3;
+const REFRESHES_PER_LEASE = 3;
 const FAST_RESEND_INTERVAL_MS = 2_000;
 const SLOW_RESEND_INTERVAL_MS = 30_000;
 const RETENTION_INTERVAL_MS = 10 * 60_000;
@@ -11,21 +12,21 @@ const RETENTION_INTERVAL_MS = 10 * 60_000;
 function listTasks(services: Services): PeriodicTask[] {
   const { config, io, connectionManager, eventDelivery, shareWorker, watches } =
     services;
-  const renewalIntervalMs = config.LEASE_DURATION_MS / RENEWALS_PER_LEASE;
+  const refreshIntervalMs = config.LEASE_DURATION_MS / REFRESHES_PER_LEASE;
   return [
     {
-      name: 'renewLease',
-      intervalMs: renewalIntervalMs,
-      run: () => connectionManager.renewLease(),
+      name: 'checkLeases',
+      intervalMs: LEASE_CHECK_INTERVAL_MS,
+      run: () => services.lease.checkLeases(),
     },
     {
       name: 'reconcileConnections',
-      intervalMs: renewalIntervalMs,
+      intervalMs: refreshIntervalMs,
       run: () => connectionManager.reconcileAll(),
     },
     {
       name: 'refreshWatches',
-      intervalMs: renewalIntervalMs,
+      intervalMs: refreshIntervalMs,
       run: () => watches.refreshWatches(),
     },
     {

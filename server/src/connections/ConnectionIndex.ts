@@ -47,6 +47,10 @@ export class ConnectionIndex {
     }
   }
 
+  stopAllConnections(): void {
+    this.listAll().forEach((connection) => this.stopConnection(connection));
+  }
+
   sendSnapshots(accountId: string): void {
     this.listByAccount(accountId).forEach(({ forwarder }) =>
       forwarder.sendSnapshot(),

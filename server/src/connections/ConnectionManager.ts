@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { ApiError } from '../errors';
 import { selectPhone } from '../realtime/phones';
 import { requireServer } from '../servers/queries';
@@ -7,23 +6,21 @@ import { requireDestination } from './addressPolicy';
 import { HeldConnection } from './HeldConnection';
 import * as leaseQueries from './leaseQueries';
 import { incrementVersion } from './queries';
-import type { ConnectionIndex } from './ConnectionIndex';
+import { createStatusQueue, type StatusDependencies } from './statusQueue';
 import type { ConnectionSettings, StatusChange } from './leaseQueries';
 import type { WatchRegistry } from './WatchRegistry';
 import type { CoreServices } from '../coreServices';
 import type { EventWriter } from '../events/EventWriter';
 import type { ServerKey } from '../servers/schemas';
-import type { SquadStatusPublisher } from '../squads/SquadStatusPublisher';
 
 // Several processes share a takeover when each claims a part at a time.
 const CLAIM_BATCH_SIZE = 250;
 const ALL_ACCOUNTS = '*';
 
-interface Dependencies extends Omit<CoreServices, 'rateLimiters'> {
+interface Dependencies
+  extends Omit<CoreServices, 'config' | 'rateLimiters'>, StatusDependencies {
   eventWriter: EventWriter;
-  heldConnections: ConnectionIndex;
   watches: WatchRegistry;
-  squadStatus: SquadStatusPublisher;
 }
 
 /**
@@ -31,22 +28,13 @@ interface Dependencies extends Omit<CoreServices, 'rateLimiters'> {
  * its lease owns. Messages between processes only make that happen sooner.
  */
 export class ConnectionManager {
-  private readonly leaseId = randomUUID();
   private readonly statusQueue: BatchQueue<StatusChange>;
   private readonly reconcileQueue: BatchQueue<string>;
-  private renewalFailedAt = -Infinity;
   private isStopped = false;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { db, io, logger, squadStatus } = dependencies;
-    this.statusQueue = new BatchQueue('statuses', logger, async (changes) => {
-      const accountIds = await leaseQueries.saveStatuses(
-        db,
-        this.leaseId,
-        changes,
-      );
-      accountIds.forEach((accountId) => squadStatus.announceChange(accountId));
-    });
+    const { io, logger, lease, heldConnections } = dependencies;
+    this.statusQueue = createStatusQueue(dependencies);
     this.reconcileQueue = new BatchQueue('connections', logger, (accountIds) =>
       accountIds.includes(ALL_ACCOUNTS)
         ? this.claimAndReconcile()
@@ -57,16 +45,11 @@ export class ConnectionManager {
     );
     io.on('connectionRequested', (key) => this.startRequestedConnection(key));
     io.on('leaseReleased', () => this.reconcileAll());
-  }
-
-  async renewLease(): Promise<void> {
-    const { config, db } = this.dependencies;
-    try {
-      await leaseQueries.renewLease(db, this.leaseId, config.LEASE_DURATION_MS);
-    } catch (error) {
-      this.renewalFailedAt = performance.now();
-      throw error;
-    }
+    lease.on('lost', () => heldConnections.stopAllConnections());
+    lease.on('connectionsReleased', () => {
+      io.serverSideEmit('leaseReleased');
+      void this.reconcileAll();
+    });
   }
 
   async reconcileAll(): Promise<void> {
@@ -105,9 +88,9 @@ export class ConnectionManager {
 
   /** A connection without an owner starts here, next to the phone's socket. */
   async requestConnection(key: ServerKey): Promise<void> {
-    const { db, io, isAddressAllowed } = this.dependencies;
+    const { db, io, lease, isAddressAllowed } = this.dependencies;
     requireDestination(await requireServer(db, key), isAddressAllowed);
-    if (!(await leaseQueries.markRequested(db, key, this.leaseId))) {
+    if (!(await leaseQueries.markRequested(db, key, lease.id))) {
       throw new ApiError(
         'credentialsMissing',
         `Server ${key.serverId} has no credentials`,
@@ -119,15 +102,13 @@ export class ConnectionManager {
 
   /** Stops all connections, stores what they reported, and hands them over. */
   async releaseConnections(): Promise<void> {
-    const { db, io, eventWriter, heldConnections } = this.dependencies;
+    const { io, lease, eventWriter, heldConnections } = this.dependencies;
     this.isStopped = true;
     await this.reconcileQueue.waitUntilEmpty();
-    for (const connection of heldConnections.listAll()) {
-      heldConnections.stopConnection(connection);
-    }
+    heldConnections.stopAllConnections();
     await eventWriter.flushWrites();
     await this.statusQueue.waitUntilEmpty();
-    await leaseQueries.deleteLease(db, this.leaseId);
+    await lease.close();
     io.serverSideEmit('leaseReleased');
   }
 
@@ -139,19 +120,14 @@ export class ConnectionManager {
   }
 
   private async claimAndReconcile(): Promise<void> {
-    const { config, db } = this.dependencies;
-    // A database outage expires every lease; running processes need time to
-    // renew.
-    if (performance.now() - this.renewalFailedAt > config.LEASE_DURATION_MS) {
-      await leaseQueries.deleteExpiredLeases(db, this.leaseId);
-    }
+    const { db, lease } = this.dependencies;
     if (await this.hasMissedChange()) {
       await this.reconcileAccounts(null);
     }
     while (!this.isStopped) {
       const accountIds = await leaseQueries.claimConnections(
         db,
-        this.leaseId,
+        lease.id,
         CLAIM_BATCH_SIZE,
       );
       if (accountIds.length === 0) {
@@ -166,10 +142,8 @@ export class ConnectionManager {
     const heldChecksum = this.dependencies.heldConnections
       .listAll()
       .reduce((sum, { row }) => sum + row.version + 1, 0);
-    const { db } = this.dependencies;
-    return (
-      heldChecksum !== (await leaseQueries.getOwnedChecksum(db, this.leaseId))
-    );
+    const { db, lease } = this.dependencies;
+    return heldChecksum !== (await leaseQueries.getOwnedChecksum(db, lease.id));
   }
 
   /** `accountIds` null selects every account. */
@@ -177,10 +151,10 @@ export class ConnectionManager {
     if (this.isStopped) {
       return;
     }
-    const { db, heldConnections } = this.dependencies;
+    const { db, lease, heldConnections } = this.dependencies;
     const ownedRows = await leaseQueries.listOwnedVersions(
       db,
-      this.leaseId,
+      lease.id,
       accountIds,
     );
     const ownedIds = new Set(ownedRows.map(({ id }) => id));

@@ -10,6 +10,7 @@ import { createStoredAlarm } from '../events/storedEvent';
 import { requireDestination } from './addressPolicy';
 import { openGameSocket } from './gameSocket';
 import { StateForwarder } from './StateForwarder';
+import type { Lease } from './Lease';
 import type {
   ConnectionRow,
   ConnectionSettings,
@@ -30,6 +31,7 @@ export interface HeldConnectionDependencies extends Pick<
   CoreServices,
   'io' | 'logger' | 'scheduler' | 'isAddressAllowed'
 > {
+  lease: Lease;
   eventWriter: EventWriter;
   statusQueue: BatchQueue<StatusChange>;
 }
@@ -46,7 +48,7 @@ export class HeldConnection {
     private settings: ConnectionSettings,
     playerToken: number,
   ) {
-    const { io, logger, scheduler, isAddressAllowed } = dependencies;
+    const { logger, scheduler, isAddressAllowed } = dependencies;
     const { id, status: initialStatus, wipeTime } = this.row;
     this.storedState = { id, status: initialStatus, wipeTime };
     this.session = new GameSession({
@@ -58,7 +60,7 @@ export class HeldConnection {
         openGameSocket(
           requireDestination(this.row, isAddressAllowed),
           handlers,
-          logger,
+          dependencies,
         ),
     });
     this.session
@@ -69,7 +71,7 @@ export class HeldConnection {
       .on('listenerError', (error) =>
         logger.error({ error }, 'Session listener failed'),
       );
-    this.forwarder = new StateForwarder(io, this.row, this.session);
+    this.forwarder = new StateForwarder(dependencies, this.row, this.session);
     this.session.setDevices(settings.devices);
     // A rejected token is tried again only after `server:connect`.
     if (this.row.status.state === 'rejected') {
@@ -108,8 +110,9 @@ export class HeldConnection {
     }
     const { gameServer, devices } = this.settings;
     const device = devices.find((candidate) => candidate.entityId === entityId);
-    const delivery = this.dependencies.eventWriter.writeEvent(
-      createStoredAlarm(this.row.accountId, 'connection', {
+    const { lease, eventWriter } = this.dependencies;
+    const delivery = eventWriter.writeEvent({
+      ...createStoredAlarm(this.row.accountId, 'connection', {
         kind: 'live',
         gameServer,
         entityId,
@@ -117,7 +120,12 @@ export class HeldConnection {
         message: '',
         occurredAt,
       }),
-    );
+      observation: {
+        deviceKey: `${this.row.serverId}/${entityId}`,
+        leaseId: lease.id,
+        leaseConfirmedAt: lease.confirmedAt,
+      },
+    });
     void this.forwarder.deferDevice(entityId, delivery);
   }
 

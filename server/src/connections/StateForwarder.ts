@@ -1,7 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import { selectPhone } from '../realtime/phones';
+import { updateLastSeenTimes, type LastSeenTimes } from './lastSeenTimes';
+import { SendThrottle } from './SendThrottle';
+import { serializeStatus } from './serializeStatus';
 import type { ConnectionRow } from './leaseQueries';
-import type { SocketServer } from '../realtime/types';
+import type { CoreServices } from '../coreServices';
 import type {
   ConnectionStatus,
   DeviceState,
@@ -17,47 +20,60 @@ import type {
 // watched.
 const TEAM_LIFETIME_MS = 30_000;
 const MARKERS_LIFETIME_MS = 3_000;
+/** The throttle's other keys are entity IDs, which are numeric. */
+const TEAM_KEY = 'team';
 
 interface CacheEntry<Value> {
   value: Value;
   expiresAt: number;
 }
 
-/** Forwards a session's state to the phone, and caches it for later sockets. */
+/** The phone acts on these fields even while no screen shows the server. */
+function hasSameIdentity(left: ServerInfo, right: ServerInfo): boolean {
+  return (
+    left.name === right.name &&
+    left.mapSize === right.mapSize &&
+    left.wipeTime === right.wipeTime
+  );
+}
+
+/**
+ * Forwards a session's state to the phone, and caches it for later sockets.
+ * Each message wakes the phone, so a topic is sent only while it is watched.
+ */
 export class StateForwarder {
   private readonly accountId: string;
   private readonly serverId: string;
   private readonly devices = new Map<string, DeviceState>();
   private readonly deferredEntityIds = new Set<string>();
+  private readonly throttle: SendThrottle;
   private status: ConnectionStatus;
+  private isAtConnectionLimit = false;
   private info: ServerInfo | null = null;
   private team: CacheEntry<Team> | null = null;
+  private lastSeenTimes: LastSeenTimes = {};
   private markers: CacheEntry<GameMarker[]> | null = null;
   private topics: PollingTopic[] = [];
 
   constructor(
-    private readonly io: SocketServer,
+    private readonly dependencies: Pick<CoreServices, 'io' | 'scheduler'>,
     { accountId, serverId, status: initialStatus }: ConnectionRow,
     session: GameSession,
   ) {
     this.accountId = accountId;
     this.serverId = serverId;
     this.status = initialStatus;
-    session.on('state', (status) => {
-      this.status = status;
-      this.phone.emit('state', { serverId, status });
-    });
-    session.on('info', (info) => {
-      this.info = info;
-      this.phone.emit('info', { serverId, info });
-    });
+    this.throttle = new SendThrottle(dependencies.scheduler, (key) =>
+      key === TEAM_KEY ? this.sendTopic('team') : this.sendDevice(key),
+    );
+    session.on('state', (status) => this.handleStatus(status));
+    session.on('info', (info) => this.handleInfo(info));
+    session.on('team', (team) => this.handleTeam(team));
     session.on('device', (device) => {
       this.devices.set(device.entityId, device);
-      this.sendDevice(device.entityId);
-    });
-    session.on('team', (value) => {
-      this.team = { value, expiresAt: Date.now() + TEAM_LIFETIME_MS };
-      this.sendTopic('team');
+      if (!this.deferredEntityIds.has(device.entityId)) {
+        this.throttle.requestSend(device.entityId);
+      }
     });
     session.on('markers', (value) => {
       this.markers = { value, expiresAt: Date.now() + MARKERS_LIFETIME_MS };
@@ -66,29 +82,35 @@ export class StateForwarder {
   }
 
   private get phone() {
-    return selectPhone(this.io, this.accountId);
+    return selectPhone(this.dependencies.io, this.accountId);
   }
 
   sendSnapshot(): void {
-    const { phone, serverId, status, info } = this;
-    phone.emit('state', { serverId, status });
+    this.sendStatus();
     // The phone labels data with its time of receipt, so it must be current.
-    if (status.state !== 'live') {
+    if (this.status.state !== 'live') {
       return;
     }
-    if (info) {
-      phone.emit('info', { serverId, info });
-    }
-    this.devices.forEach((device) =>
-      phone.emit('device', { serverId, device }),
-    );
-    this.topics.forEach((topic) => this.sendTopic(topic));
+    this.sendInfo();
+    this.devices.forEach(({ entityId }) => this.throttle.requestSend(entityId));
+    this.sendTopic('team');
+    this.sendTopic('markers');
   }
 
   setTopics(topics: PollingTopic[]): void {
     const addedTopics = topics.filter((topic) => !this.topics.includes(topic));
     this.topics = topics;
     addedTopics.forEach((topic) => this.sendTopic(topic));
+  }
+
+  setAtConnectionLimit(isAtConnectionLimit: boolean): void {
+    if (
+      isAtConnectionLimit !== this.isAtConnectionLimit &&
+      this.status.state === 'offline'
+    ) {
+      this.isAtConnectionLimit = isAtConnectionLimit;
+      this.sendStatus();
+    }
   }
 
   retainDevices(pairedDevices: PairedDevice[]): void {
@@ -110,20 +132,72 @@ export class StateForwarder {
     // Lets the write of the next batch of alarms start first.
     await setImmediate();
     this.deferredEntityIds.delete(entityId);
-    this.sendDevice(entityId);
+    this.throttle.requestSend(entityId);
+  }
+
+  private handleStatus(status: ConnectionStatus): void {
+    this.status = status;
+    this.isAtConnectionLimit &&= status.state === 'offline';
+    if (status.state !== 'live') {
+      this.info = null;
+      this.team = null;
+    }
+    this.sendStatus();
+  }
+
+  private handleInfo(info: ServerInfo): void {
+    const isChanged = !this.info || !hasSameIdentity(this.info, info);
+    this.info = info;
+    if (isChanged || this.topics.includes('info')) {
+      this.sendInfo();
+    }
+  }
+
+  private handleTeam(team: Team): void {
+    const currentTime = Date.now();
+    this.lastSeenTimes = updateLastSeenTimes(
+      this.lastSeenTimes,
+      this.team?.value ?? null,
+      team,
+      currentTime,
+    );
+    this.team = { value: team, expiresAt: currentTime + TEAM_LIFETIME_MS };
+    if (this.topics.includes('team')) {
+      this.throttle.requestSend(TEAM_KEY);
+    }
+  }
+
+  private sendStatus(): void {
+    this.phone.emit('state', {
+      serverId: this.serverId,
+      ...serializeStatus(this.status, this.isAtConnectionLimit),
+    });
+  }
+
+  private sendInfo(): void {
+    const { serverId, info } = this;
+    if (info) {
+      this.phone.emit('info', { serverId, info });
+    }
   }
 
   private sendDevice(entityId: string): void {
     const device = this.devices.get(entityId);
-    if (device && !this.deferredEntityIds.has(entityId)) {
+    if (device) {
       this.phone.emit('device', { serverId: this.serverId, device });
     }
   }
 
   private sendTopic(topic: PollingTopic): void {
-    const { serverId, team, markers } = this;
+    const { serverId, team, lastSeenTimes, markers } = this;
+    if (!this.topics.includes(topic)) {
+      return;
+    }
+    if (topic === 'info') {
+      this.sendInfo();
+    }
     if (topic === 'team' && team && Date.now() < team.expiresAt) {
-      this.phone.emit('team', { serverId, team: team.value });
+      this.phone.emit('team', { serverId, team: team.value, lastSeenTimes });
     }
     if (topic === 'markers' && markers && Date.now() < markers.expiresAt) {
       this.phone.emit('markers', { serverId, markers: markers.value });

@@ -1,5 +1,5 @@
-import { and, eq, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
-import { getDatabaseTime, isAnyOf, NOW } from '../db/expressions';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { isAnyOf } from '../db/expressions';
 import { connections, devices, leases, servers } from '../db/schema';
 import {
   CONNECTION_JOIN_CONDITION,
@@ -33,35 +33,7 @@ export interface StatusChange {
 const IS_REJECTED = sql`${connections.status} ->> 'state' = 'rejected'`;
 const CONNECTING_STATUS = sql`'{"state":"connecting"}'::jsonb`;
 
-export async function renewLease(
-  db: Queryable,
-  leaseId: string,
-  durationMs: number,
-): Promise<void> {
-  const expiresAt = getDatabaseTime(durationMs);
-  await db
-    .insert(leases)
-    .values({ id: leaseId, expiresAt })
-    .onConflictDoUpdate({ target: leases.id, set: { expiresAt } });
-}
-
-export async function deleteLease(
-  db: Queryable,
-  leaseId: string,
-): Promise<void> {
-  await db.delete(leases).where(eq(leases.id, leaseId));
-}
-
-export async function deleteExpiredLeases(
-  db: Queryable,
-  ownLeaseId: string,
-): Promise<void> {
-  await db
-    .delete(leases)
-    .where(and(lt(leases.expiresAt, NOW), ne(leases.id, ownLeaseId)));
-}
-
-/** Evaluates to null if another process has deleted the lease as expired. */
+/** Evaluates to null if another process has deleted the lease. */
 function selectLeaseId(leaseId: string) {
   return sql`(select id from ${leases} where id = ${leaseId})`;
 }

@@ -1,6 +1,8 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, eq, gte, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { runAccountTransaction } from '../accounts/queries';
+import { isAnyOf } from '../db/expressions';
 import { connections } from '../db/schema';
 import { ApiError } from '../errors';
 import { matchServerKey, requireServer } from '../servers/queries';
@@ -10,7 +12,9 @@ import type { CoreServices } from '../coreServices';
 import type { Queryable } from '../db/database';
 import type { ServerKey } from '../servers/schemas';
 
-// A game server accepts 500 companion connections by default.
+// The game's defaults for app.maxconnectionsperip and app.maxconnections. An
+// operator can raise the first, so it is reported and not enforced.
+const DEFAULT_CONNECTIONS_PER_ADDRESS = 5;
 const MAX_CONNECTIONS_PER_DESTINATION = 500;
 const MAX_INITIAL_VERSION = 2 ** 30;
 
@@ -40,6 +44,30 @@ export async function incrementVersion(
     .where(matchServerKey(connections, key))
     .returning({ id: connections.id });
   return rows.length > 0;
+}
+
+/** Selects those whose game server has as many live connections as it allows. */
+export async function listIdsAtAddressLimit(
+  db: Queryable,
+  connectionIds: string[],
+): Promise<string[]> {
+  const other = alias(connections, 'other');
+  const rows = await db
+    .select({ id: connections.id })
+    .from(connections)
+    .innerJoin(
+      other,
+      and(eq(other.ip, connections.ip), eq(other.port, connections.port)),
+    )
+    .where(
+      and(
+        isAnyOf(connections.id, connectionIds),
+        sql`${other.status} ->> 'state' = 'live'`,
+      ),
+    )
+    .groupBy(connections.id)
+    .having(gte(count(), DEFAULT_CONNECTIONS_PER_ADDRESS));
+  return rows.map(({ id }) => id);
 }
 
 async function assertDestinationLimit(

@@ -20,7 +20,7 @@ export type Database = Queryable & { $client: pg.Pool };
 export function createPool(
   databaseUrl: string,
   logger: Logger,
-  settings: Pick<pg.PoolConfig, 'max' | 'options'>,
+  settings: Pick<pg.PoolConfig, 'max' | 'options' | 'onConnect'>,
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,

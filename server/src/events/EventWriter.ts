@@ -1,4 +1,5 @@
 import { BatchQueue } from '../utils/BatchQueue';
+import { dropSupersededAlarms } from './dropSupersededAlarms';
 import { serializeEvent, type StoredEvent } from './storedEvent';
 import { createWriterPool, writeBatch, type DeviceValue } from './writeBatch';
 import type { EventDelivery } from './EventDelivery';
@@ -12,7 +13,7 @@ const MAX_VALUE_DELAY_MS = 100;
 
 interface Dependencies extends Pick<
   CoreServices,
-  'config' | 'logger' | 'cipher'
+  'config' | 'db' | 'logger' | 'cipher'
 > {
   eventDelivery: EventDelivery;
   shareWorker: ShareWorker;
@@ -77,12 +78,12 @@ export class EventWriter {
     return values;
   }
 
-  private async storeBatch(events: StoredEvent[]): Promise<void> {
-    const rows = events.map((event) =>
-      serializeEvent(event, this.dependencies.cipher),
-    );
+  private async storeBatch(batch: StoredEvent[]): Promise<void> {
+    const { db, cipher } = this.dependencies;
     const values = this.takeUnsavedValues();
     try {
+      const events = await dropSupersededAlarms(db, batch);
+      const rows = events.map((event) => serializeEvent(event, cipher));
       const shareCount = await writeBatch(this.pool, rows, [
         ...values.values(),
       ]);
@@ -92,7 +93,7 @@ export class EventWriter {
       }
     } catch (error) {
       this.unsavedValues = new Map([...values, ...this.unsavedValues]);
-      this.sendUnsavedEvents(events);
+      this.sendUnsavedEvents(batch);
       throw error;
     }
   }

@@ -13,16 +13,25 @@ export interface EventKey {
   eventId: string;
 }
 
+/** Which process read a live alarm from which device. */
+export interface AlarmObservation {
+  deviceKey: string;
+  leaseId: string;
+  leaseConfirmedAt: number;
+}
+
 export interface StoredAlarm {
   accountId: string;
   name: 'alarm';
   payload: AlarmPayload;
+  observation?: AlarmObservation;
 }
 
 interface StoredPairing {
   accountId: string;
   name: 'pairing';
   payload: PairingPayload;
+  observation?: never;
 }
 
 /** An event that is sent again until the phone acknowledges it. */
@@ -33,6 +42,8 @@ export interface EventRow {
   accountId: string;
   name: StoredEvent['name'];
   payload: string;
+  deviceKey?: string;
+  leaseId?: string;
 }
 
 export function createStoredAlarm(
@@ -57,7 +68,7 @@ export function createStoredAlarm(
 
 /** A pairing is encrypted, because it contains a player token. */
 export function serializeEvent(
-  { accountId, name, payload }: StoredEvent,
+  { accountId, name, payload, observation }: StoredEvent,
   cipher: Cipher,
 ): EventRow {
   const json = JSON.stringify(payload);
@@ -66,6 +77,8 @@ export function serializeEvent(
     accountId,
     name,
     payload: name === 'pairing' ? cipher.encryptText(json) : json,
+    deviceKey: observation?.deviceKey,
+    leaseId: observation?.leaseId,
   };
 }
 

@@ -11,10 +11,12 @@ export type DeviceValue = DeviceKey & { value: boolean };
 // `on conflict` makes a retry harmless after a lost commit response.
 const WRITE_BATCH_SQL = `
   with inserted as (
-    insert into events (id, account_id, name, payload)
-    select event.id, event."accountId", event.name, event.payload
+    insert into events (id, account_id, name, payload, device_key, lease_id)
+    select event.id, event."accountId", event.name, event.payload,
+      event."deviceKey", event."leaseId"
     from rows from (
-      json_to_recordset($1) as (id uuid, "accountId" uuid, name text, payload text)
+      json_to_recordset($1) as (id uuid, "accountId" uuid, name text,
+        payload text, "deviceKey" text, "leaseId" uuid)
     ) with ordinality as event
     join accounts on accounts.id = event."accountId"
     order by event.ordinality

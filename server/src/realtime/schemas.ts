@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { statusSchema } from '../connections/schemas';
 import { errorDetailsSchema } from '../errors';
 import { alarmPayloadSchema, pairingPayloadSchema } from '../events/schemas';
-import { idSchema } from '../schemas';
+import { idSchema, timeSchema } from '../schemas';
 
 export const clientEventsSchema = z
   .object({
@@ -27,7 +27,14 @@ export const clientEventsSchema = z
 
 export const serverEventsSchema = z
   .object({
-    state: z.object({ serverId: idSchema, status: statusSchema }),
+    state: z.object({
+      serverId: idSchema,
+      status: statusSchema,
+      detail: z
+        .enum(['connectionLimit', 'playerBanned'])
+        .optional()
+        .describe('A narrower cause than `status.reason`'),
+    }),
     info: z.object({
       serverId: idSchema,
       info: serverInfoSchema.meta({ id: 'ServerInfo' }),
@@ -35,6 +42,11 @@ export const serverEventsSchema = z
     team: z.object({
       serverId: idSchema,
       team: teamSchema.meta({ id: 'Team' }),
+      lastSeenTimes: z
+        .record(z.string(), timeSchema)
+        .describe(
+          'When the backend last saw each member online, by platform ID',
+        ),
     }),
     markers: z.object({
       serverId: idSchema,

@@ -15,14 +15,24 @@ export function startPeriodicTask(
   logger: Logger,
 ): () => Promise<void> {
   let currentRun: Promise<void> | null = null;
+  let isFailing = false;
+
+  async function runAndLogFailure(): Promise<void> {
+    try {
+      await task.run();
+      isFailing = false;
+    } catch (error) {
+      // A frequent task would otherwise fill the log during an outage.
+      const level = isFailing ? 'debug' : 'error';
+      logger[level]({ error, task: task.name }, 'Task failed');
+      isFailing = true;
+    }
+  }
 
   function runTask(): void {
-    currentRun ??= Promise.resolve()
-      .then(task.run)
-      .catch((error) => logger.error({ error, task: task.name }, 'Task failed'))
-      .finally(() => {
-        currentRun = null;
-      });
+    currentRun ??= runAndLogFailure().finally(() => {
+      currentRun = null;
+    });
   }
 
   runTask();

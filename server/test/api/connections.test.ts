@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { setUpBackend } from '../support/backend';
 import {
   ALARM_ID,
@@ -214,4 +214,39 @@ describe('a held connection', () => {
       { devices: [{ lastValue: true }] },
     ]);
   });
+});
+
+it("tells the sixth player of a game server about the game's limit per address", async () => {
+  const { server } = await createLivePlayer(backend);
+  async function connectPlayer() {
+    const player = await createPlayer(backend);
+    await saveServer(player, server);
+    onTestFinished(() => player.tryRequest('DELETE', `/servers/${server.id}`));
+    await player.sendRequest(
+      'PUT',
+      `/servers/${server.id}/credentials`,
+      CREDENTIALS,
+    );
+    const phone = await connectPhone(backend, player);
+    await phone.emitEvent('server:connect', { serverId: server.id });
+    return phone;
+  }
+  await Promise.all(Array.from({ length: 4 }, connectPlayer));
+  await expect
+    .poll(() =>
+      backend.database.query(
+        "select id from connections where port = $1 and status ->> 'state' = 'live'",
+        server.port,
+      ),
+    )
+    .toHaveLength(5);
+
+  const sixthPhone = await connectPlayer();
+
+  await expect
+    .poll(() => sixthPhone.received.state.at(-1))
+    .toMatchObject({
+      status: { state: 'offline', reason: 'gameServerUnreachable' },
+      detail: 'connectionLimit',
+    });
 });

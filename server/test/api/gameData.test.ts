@@ -5,11 +5,13 @@ import {
   createLivePlayer,
   createPairedPlayer,
   SWITCH_ID,
+  waitForRequestCount,
 } from '../support/game';
 import { connectPhone } from '../support/phone';
 import { createPlayer, expectError, saveDevice } from '../support/player';
 
 const MARKER_POLL_INTERVAL_MS = 3_000;
+const LIVENESS_INTERVAL_MS = 60_000;
 
 const scheduler = new AdjustableScheduler();
 const backend = setUpBackend({ scheduler });
@@ -96,6 +98,33 @@ describe('server:watch', () => {
     await getMap(player, server);
 
     expect(game.requestCounts.has('getTeamInfo')).toBe(false);
+  });
+});
+
+describe('while nothing is watched', () => {
+  async function probeGame({ game, player, server, phone }) {
+    scheduler.advanceTime(LIVENESS_INTERVAL_MS);
+    await waitForRequestCount(game, 'getInfo', 2);
+    await getMap(player, server);
+    await phone.flushSocket();
+  }
+
+  it('a changed player count is not sent', async () => {
+    const livePlayer = await createLivePlayer(backend);
+    livePlayer.game.world.settings.playerCount += 1;
+
+    await probeGame(livePlayer);
+
+    expect(livePlayer.phone.received.info).toHaveLength(1);
+  });
+
+  it('a wipe is sent', async () => {
+    const livePlayer = await createLivePlayer(backend);
+    livePlayer.game.world.wipeTime += 1_000;
+
+    await probeGame(livePlayer);
+
+    expect(livePlayer.phone.received.info).toHaveLength(2);
   });
 });
 

@@ -14,11 +14,24 @@ import {
   startBackendProcess,
   startInProcessBackend,
 } from '../support/backend';
-import { ALARM_ID, createLivePlayer, triggerAlarm } from '../support/game';
+import {
+  ALARM_ID,
+  createLivePlayer,
+  triggerAlarm,
+  waitForRequestCount,
+} from '../support/game';
 import { connectPhone } from '../support/phone';
 import { createPlayer, expectError, sendRequest } from '../support/player';
 import { addMember, createSquad } from '../support/squad';
 import { startTcpProxy } from '../support/tcpProxy';
+
+const LONG_LEASE = { LEASE_DURATION_MS: '300000' };
+
+function listAdvisoryLocks(database) {
+  return database.query(
+    "select pid from pg_locks join pg_database on oid = database where locktype = 'advisory' and datname = current_database()",
+  );
+}
 
 /**
  * Starts a process that holds a connection and reaches PostgreSQL by a proxy.
@@ -166,28 +179,45 @@ describe('while database connections are cut', () => {
   });
 });
 
-describe('a database outage that outlasts every lease', () => {
-  it('does not move a connection to another process', async () => {
+describe('a database restart, which drops every lock and expires every lease', () => {
+  it('does not move the connections of a process that reconnects later', async () => {
     const database = await createTestDatabase();
-    const databaseProxy = await startTcpProxy(database.url);
-    const startProcess = () =>
-      startBackendProcess(databaseProxy, { LEASE_DURATION_MS: '4000' });
+    const ownerProxy = await startTcpProxy(database.url);
+    const peerProxy = await startTcpProxy(database.url);
+    const [owner] = await Promise.all([
+      startBackendProcess(ownerProxy),
+      startBackendProcess(peerProxy),
+    ]);
+    await createLivePlayer(owner);
+    const listOwners = () => database.query('select lease_id from connections');
     const listValidLeases = () =>
       database.query('select id from leases where expires_at > now()');
-    const [owner] = await Promise.all([startProcess(), startProcess()]);
-    await createLivePlayer(owner);
-    const expectedOwners = await database.query(
-      'select lease_id from connections',
+    const expectedOwners = await listOwners();
+    peerProxy.cutConnections();
+    ownerProxy.cutConnections();
+    await expect.poll(() => listAdvisoryLocks(database)).toEqual([]);
+    await database.query(
+      "update leases set expires_at = now() - interval '1 s'",
     );
 
-    databaseProxy.cutConnections();
-    await expect.poll(listValidLeases).toHaveLength(0);
-    databaseProxy.acceptConnections();
+    peerProxy.acceptConnections();
+    await expect.poll(listValidLeases).toHaveLength(1);
+    ownerProxy.acceptConnections();
     await expect.poll(listValidLeases).toHaveLength(2);
 
-    expect(await database.query('select lease_id from connections')).toEqual(
-      expectedOwners,
-    );
+    expect(await listOwners()).toEqual(expectedOwners);
+  });
+
+  it('still allows the takeover of a process that crashed meanwhile', async () => {
+    const { databaseProxy, backend, game } =
+      await startProxiedBackend(LONG_LEASE);
+    await startBackendProcess(databaseProxy, LONG_LEASE);
+    databaseProxy.cutConnections();
+    await backend.stop('SIGKILL');
+
+    databaseProxy.acceptConnections();
+
+    await waitForRequestCount(game, 'getEntityInfo', 2);
   });
 });
 

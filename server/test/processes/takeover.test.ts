@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import { createTestDatabase, startBackendProcess } from '../support/backend';
 import {
@@ -60,10 +60,10 @@ it('stops gracefully despite an unused connection and a half-open socket', async
   expect(await backend.stop('SIGTERM')).toBe(0);
 });
 
-it('takes over after a crash and raises the alarm that was triggered meanwhile', async () => {
-  const { database, owner, game, player } = await startOwner(SHORT_LEASE);
+it('takes over after a crash, before the lease expires, and raises the alarm that was triggered meanwhile', async () => {
+  const { database, owner, game, player } = await startOwner(LONG_LEASE);
   const phone = await connectPhone(
-    await startBackendProcess(database, SHORT_LEASE),
+    await startBackendProcess(database, LONG_LEASE),
     player,
   );
 
@@ -73,6 +73,15 @@ it('takes over after a crash and raises the alarm that was triggered meanwhile',
   expect(await phone.waitForEvent('alarm')).toMatchObject({
     entityId: ALARM_ID,
   });
+});
+
+it("resumes a single process's connections before its old lease expires", async () => {
+  const { database, owner, game } = await startOwner(LONG_LEASE);
+  await owner.stop('SIGKILL');
+
+  await startBackendProcess(database, LONG_LEASE);
+
+  await waitForRequestCount(game, 'getEntityInfo', 2);
 });
 
 it('does not repeat an alarm that is still on after a restart', async () => {
@@ -108,18 +117,51 @@ it('does not retry a rejected player token after a restart', async () => {
   expect(game.requestCounts.has('handshake')).toBe(false);
 });
 
-it('closes its connection when it resumes after losing its lease', async () => {
-  const { database, owner, game } = await startOwner(SHORT_LEASE);
-  await startBackendProcess(database, SHORT_LEASE);
-  process.kill(owner.pid, 'SIGSTOP');
-  await waitForRequestCount(game, 'getEntityInfo', 2);
+describe('a process that resumes after losing its lease', () => {
+  /** Calls `changeGame` between the freeze and the takeover. */
+  async function freezeOwner(changeGame) {
+    const { database, owner, game, player } = await startOwner(SHORT_LEASE);
+    const successor = await startBackendProcess(database, SHORT_LEASE);
+    const phone = await connectPhone(successor, player);
+    process.kill(owner.pid, 'SIGSTOP');
+    changeGame(game);
+    await waitForRequestCount(game, 'getEntityInfo', 2);
+    return { database, owner, game, phone };
+  }
 
-  process.kill(owner.pid, 'SIGCONT');
+  it('closes its connection and takes a new lease', async () => {
+    const { database, owner, game } = await freezeOwner(() => {});
 
-  await waitForSocketCount(game, 1);
-  await expect
-    .poll(() => database.query('select id from leases'))
-    .toHaveLength(2);
+    process.kill(owner.pid, 'SIGCONT');
+
+    await waitForSocketCount(game, 1);
+    await expect
+      .poll(() => database.query('select id from leases'))
+      .toHaveLength(2);
+  });
+
+  it("does not repeat its successor's alarm", async () => {
+    const { database, owner, game, phone } = await freezeOwner((frozenGame) =>
+      frozenGame.updateDevice(ALARM_ID, { value: true }),
+    );
+    await phone.waitForAlarms(1);
+
+    process.kill(owner.pid, 'SIGCONT');
+    await waitForSocketCount(game, 1);
+    await owner.stop('SIGTERM');
+
+    expect(await database.query('select id from events')).toHaveLength(1);
+  });
+
+  it('raises a pulse that ended before the takeover', async () => {
+    const { owner, phone } = await freezeOwner(triggerAlarm);
+
+    process.kill(owner.pid, 'SIGCONT');
+
+    expect(await phone.waitForAlarms(1)).toMatchObject([
+      { entityId: ALARM_ID },
+    ]);
+  });
 });
 
 it('applies a change whose announcement was lost', async () => {

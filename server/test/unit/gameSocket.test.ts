@@ -10,7 +10,10 @@ async function openSocketPair() {
   await once(server, 'listening');
   const handlers = { onOpen: vi.fn(), onFrame: vi.fn(), onClose: vi.fn() };
   const destination = { ip: '127.0.0.1', port: server.address().port };
-  const socket = openGameSocket(destination, handlers, createLogger('silent'));
+  const socket = openGameSocket(destination, handlers, {
+    logger: createLogger('silent'),
+    scheduler: { getTime: () => 0 },
+  });
   onTestFinished(() => {
     socket.close();
     server.close();
@@ -38,3 +41,20 @@ it('passes on binary frames only', async () => {
     .poll(() => handlers.onFrame.mock.calls)
     .toEqual([[Buffer.from([1])]]);
 });
+
+it.each([
+  ['binary', 5_001, (peer) => peer.send(Buffer.alloc(1)), 5_000],
+  ['large', 10, (peer) => peer.send(Buffer.alloc(512 * 1024)), 9],
+  ['ping', 5_001, (peer) => peer.ping(), 0],
+])(
+  'closes when %s frames exceed the budget',
+  async (_kind, sentCount, sendFrame, expectedCount) => {
+    const { peer, handlers } = await openSocketPair();
+    peer.on('error', () => {});
+
+    Array.from({ length: sentCount }, () => sendFrame(peer));
+
+    await expect.poll(() => handlers.onClose).toHaveBeenCalled();
+    expect(handlers.onFrame).toHaveBeenCalledTimes(expectedCount);
+  },
+);
