@@ -49,6 +49,8 @@ export function createBackendRoutes(backend) {
       const { account, serverId, entityId, body } = request;
       account.saveDevice(serverId, entityId, body);
     },
+    'PUT /title-alarms/:alarmId': () => {},
+    'DELETE /title-alarms/:alarmId': () => {},
     'DELETE /servers/:serverId/devices/:entityId': (request) => {
       const { account, serverId, entityId } = request;
       account.saveDevice(serverId, entityId, null);

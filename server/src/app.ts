@@ -20,6 +20,7 @@ import { markersRouter } from './markers/handlers';
 import { raidsRouter } from './raids/handlers';
 import { serversRouter } from './servers/handlers';
 import { squadsRouter } from './squads/handlers';
+import { titleAlarmsRouter } from './titleAlarms/handlers';
 import { webhookRouter } from './webhook/handlers';
 import type { MiddlewareHandler } from 'hono';
 
@@ -47,6 +48,7 @@ export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
   app.route('/', serversRouter);
   app.route('/', connectionsRouter);
   app.route('/', devicesRouter);
+  app.route('/', titleAlarmsRouter);
   app.route('/', alarmTestsRouter);
   app.route('/', webhookRouter);
   app.route('/', markersRouter);

@@ -146,7 +146,11 @@ export class AccountStores {
       syncQueue,
       servers: this.servers,
     });
-    this.titleAlarms = new TitleAlarmStore({ storage });
+    this.titleAlarms = new TitleAlarmStore({
+      storage,
+      syncQueue,
+      servers: this.servers,
+    });
     this.alertSettings = new AlertSettingsStore({ storage, services });
     this.alerts = new AlertStore({
       services,

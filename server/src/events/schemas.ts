@@ -7,6 +7,11 @@ import { alarmKindSchema } from '@breachbell/domain';
 import { z } from 'zod';
 import { idSchema, timeSchema } from '../schemas';
 
+export const isPolledSchema = z
+  .boolean()
+  .optional()
+  .describe('A read found the alarm on, so it tripped before `occurredAt`');
+
 export const alarmPayloadSchema = z
   .object({
     eventId: idSchema,
@@ -17,6 +22,15 @@ export const alarmPayloadSchema = z
     title: z.string().describe("For the kind `live`, the device's name"),
     message: z.string(),
     occurredAt: timeSchema,
+    isPolled: isPolledSchema,
+    cause: alarmKindSchema
+      .extract(['death', 'destroyed'])
+      .optional()
+      .describe('Refines the kind `plugin` for the origin `squad`'),
+    deviceName: z
+      .string()
+      .optional()
+      .describe("The sender's name for the device"),
     isTest: z.boolean(),
     raidId: idSchema.nullable().describe('Set for the origin `squad`'),
     senderName: z.string().nullable().describe('Set for the origin `squad`'),

@@ -5,7 +5,14 @@ import type { Cipher } from '../utils/Cipher';
 /** The part of an alarm that is the same for every recipient. */
 export type AlarmContent = Pick<
   AlarmPayload,
-  'kind' | 'gameServer' | 'entityId' | 'title' | 'message' | 'occurredAt'
+  | 'kind'
+  | 'gameServer'
+  | 'entityId'
+  | 'title'
+  | 'message'
+  | 'occurredAt'
+  | 'isPolled'
+  | 'deviceName'
 >;
 
 export interface EventKey {

@@ -1,7 +1,7 @@
 import { eq, getTableName } from 'drizzle-orm';
 import { ApiError } from '../errors';
 import type { Queryable } from '../db/database';
-import type { devices, markers, servers } from '../db/schema';
+import type { devices, markers, servers, titleAlarms } from '../db/schema';
 
 /**
  * Throws if the account has more than `maxRowCount` rows in `table`. Call it
@@ -10,7 +10,7 @@ import type { devices, markers, servers } from '../db/schema';
 export async function assertAccountLimit(
   transaction: Queryable,
   accountId: string,
-  table: typeof servers | typeof devices | typeof markers,
+  table: typeof servers | typeof devices | typeof markers | typeof titleAlarms,
   maxRowCount: number,
 ): Promise<void> {
   const rowCount = await transaction.$count(

@@ -7,6 +7,7 @@ import {
   findMembership,
   type Member,
 } from '../squads/membership';
+import { getClosedAt, listStandingResponses } from './standingResponses';
 import type { SquadRaid } from './schemas';
 import type { Queryable } from '../db/database';
 
@@ -78,19 +79,24 @@ export async function listRaids(
   const raidIds = raidRows.map((raid) => raid.id);
   const acknowledgementTimes = await loadAcknowledgementTimes(db, raidIds);
   const reports = await loadReports(db, raidIds);
+  const responses = await listStandingResponses(db, raidIds);
 
   return raidRows.map((raid) => ({
     ...raid,
+    closedAt: getClosedAt(raid.id, responses),
     members: membership.members.map((member) => {
       const report = reports.get(`${raid.id}/${member.id}`);
+      const response = responses.find(
+        ({ raidId, memberId }) => raidId === raid.id && memberId === member.id,
+      );
       const acknowledgedAt = acknowledgementTimes.get(
         `${raid.id}/${member.accountId}`,
       );
       return {
         ...describeMember(member, membership.self),
         deliveredAt: getEarliestTime([acknowledgedAt, report?.reportedAt]),
-        response: report?.response ?? null,
-        respondedAt: report?.respondedAt ?? null,
+        response: response?.response ?? null,
+        respondedAt: response?.respondedAt ?? null,
       };
     }),
   }));

@@ -1,7 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { DUPLICATE_WINDOW_MS, RAID_GAP_MS } from '@breachbell/domain';
-import { and, between, desc, eq, gt, lt, or } from 'drizzle-orm';
+import {
+  extendRaidPeriod,
+  findRaidForAlarm,
+  getAlarmKey,
+  getDuplicateWindowMs,
+  RAID_GAP_MS,
+} from '@breachbell/domain';
+import { and, between, eq, gt, or, type SQL } from 'drizzle-orm';
 import { raidAlarms, raids } from '../db/schema';
+import {
+  getClosedAt,
+  listStandingResponses,
+  TEXT_KEY_PREFIX,
+} from './standingResponses';
 import type { Queryable } from '../db/database';
 import type { AlarmContent } from '../events/storedEvent';
 
@@ -17,38 +28,63 @@ function matchRaidScope({ squadId, gameServerKey }: RaidScope) {
   );
 }
 
-// Each member names a device, and so titles its live alarm, differently.
-function getDeduplicationKey({ kind, entityId, title }: AlarmContent): string {
-  return kind === 'live' ? `entity:${entityId}` : `title:${title}`;
+function isDeviceText({ kind, entityId }: AlarmContent): boolean {
+  return kind === 'smartAlarm' && entityId !== null;
 }
 
-async function findRaidIdOfCopy(
-  db: Queryable,
-  scope: RaidScope,
-  alarmId: string,
-  alarm: AlarmContent,
-): Promise<string | undefined> {
-  const isSameAlarm = and(
-    eq(raidAlarms.deduplicationKey, getDeduplicationKey(alarm)),
+function getDeduplicationKey(alarm: AlarmContent): string {
+  return (isDeviceText(alarm) ? TEXT_KEY_PREFIX : '') + getAlarmKey(alarm);
+}
+
+function matchConcurrentAlarm(key: string, { kind, occurredAt }: AlarmContent) {
+  const windowMs = getDuplicateWindowMs(kind);
+  return and(
+    eq(raidAlarms.deduplicationKey, key),
     between(
       raidAlarms.occurredAt,
-      alarm.occurredAt - DUPLICATE_WINDOW_MS,
-      alarm.occurredAt + DUPLICATE_WINDOW_MS,
+      occurredAt - windowMs,
+      occurredAt + windowMs,
     ),
   );
-  const [copy] = await db
-    .select({ raidId: raids.id })
+}
+
+async function findRecordedAlarm(
+  db: Queryable,
+  scope: RaidScope,
+  { occurredAt }: AlarmContent,
+  condition: SQL | undefined,
+) {
+  const [row] = await db
+    .select({ raidId: raids.id, occurredAt: raidAlarms.occurredAt })
     .from(raids)
     .innerJoin(raidAlarms, eq(raidAlarms.raidId, raids.id))
     .where(
       and(
         matchRaidScope(scope),
-        gt(raids.lastAlarmAt, alarm.occurredAt - RAID_GAP_MS),
-        or(eq(raidAlarms.id, alarmId), isSameAlarm),
+        gt(raids.lastAlarmAt, occurredAt - RAID_GAP_MS),
+        condition,
       ),
     )
     .limit(1);
-  return copy?.raidId;
+  return row;
+}
+
+async function findRaid(db: Queryable, scope: RaidScope, occurredAt: number) {
+  const recentRaids = await db
+    .select()
+    .from(raids)
+    .where(
+      and(
+        matchRaidScope(scope),
+        gt(raids.lastAlarmAt, occurredAt - RAID_GAP_MS),
+      ),
+    );
+  const raidIds = recentRaids.map(({ id }) => id);
+  const responses =
+    raidIds.length > 0 ? await listStandingResponses(db, raidIds) : [];
+  return findRaidForAlarm(recentRaids, occurredAt, ({ id }) =>
+    getClosedAt(id, responses),
+  );
 }
 
 async function extendOrCreateRaid(
@@ -57,33 +93,26 @@ async function extendOrCreateRaid(
   alarm: AlarmContent,
 ): Promise<string> {
   const { occurredAt } = alarm;
-  const [raid] = await db
-    .select()
-    .from(raids)
-    .where(
-      and(
-        matchRaidScope(scope),
-        lt(raids.startedAt, occurredAt + RAID_GAP_MS),
-        gt(raids.lastAlarmAt, occurredAt - RAID_GAP_MS),
-      ),
-    )
-    .orderBy(desc(raids.lastAlarmAt))
-    .limit(1);
-  const lastAlarmColumns = { lastAlarmAt: occurredAt, lastAlarm: alarm };
+  const raid = await findRaid(db, scope, occurredAt);
   if (!raid) {
     const id = randomUUID();
     await db
       .insert(raids)
-      .values({ id, ...scope, startedAt: occurredAt, ...lastAlarmColumns });
+      .values({
+        id,
+        ...scope,
+        startedAt: occurredAt,
+        lastAlarmAt: occurredAt,
+        lastAlarm: alarm,
+      });
     return id;
   }
   await db
     .update(raids)
-    .set(
-      occurredAt >= raid.lastAlarmAt
-        ? lastAlarmColumns
-        : { startedAt: Math.min(raid.startedAt, occurredAt) },
-    )
+    .set({
+      ...extendRaidPeriod(raid, occurredAt),
+      lastAlarm: occurredAt >= raid.lastAlarmAt ? alarm : undefined,
+    })
     .where(eq(raids.id, raid.id));
   return raid.id;
 }
@@ -95,21 +124,35 @@ export async function recordRaidAlarm(
   alarmId: string,
   alarm: AlarmContent,
 ): Promise<{ raidId: string; isCopy: boolean }> {
-  const raidIdOfCopy = await findRaidIdOfCopy(
+  const deduplicationKey = getDeduplicationKey(alarm);
+  const copy = await findRecordedAlarm(
     transaction,
     scope,
-    alarmId,
     alarm,
+    or(
+      eq(raidAlarms.id, alarmId),
+      matchConcurrentAlarm(deduplicationKey, alarm),
+    ),
   );
-  if (raidIdOfCopy) {
-    return { raidId: raidIdOfCopy, isCopy: true };
+  if (copy) {
+    return { raidId: copy.raidId, isCopy: true };
   }
-  const raidId = await extendOrCreateRaid(transaction, scope, alarm);
-  await transaction.insert(raidAlarms).values({
-    raidId,
-    id: alarmId,
-    deduplicationKey: getDeduplicationKey(alarm),
-    occurredAt: alarm.occurredAt,
+  // A text takes the time of its broadcast, so that it cannot start a raid.
+  const broadcast = isDeviceText(alarm)
+    ? await findRecordedAlarm(
+        transaction,
+        scope,
+        alarm,
+        matchConcurrentAlarm(getAlarmKey(alarm), alarm),
+      )
+    : undefined;
+  const { occurredAt } = broadcast ?? alarm;
+  const raidId = await extendOrCreateRaid(transaction, scope, {
+    ...alarm,
+    occurredAt,
   });
+  await transaction
+    .insert(raidAlarms)
+    .values({ raidId, id: alarmId, deduplicationKey, occurredAt });
   return { raidId, isCopy: false };
 }

@@ -1,29 +1,31 @@
-import { RAID_GAP_MS, RESEND_ALERT_INTERVAL_MS } from '@breachbell/domain';
-import { and, eq, isNotNull, isNull, lte, notInArray, or } from 'drizzle-orm';
-import { runTransaction, type Database, type Queryable } from '../db/database';
+import {
+  findRaidForAlarm,
+  isResponseValid,
+  RAID_GAP_MS,
+  RESEND_ALERT_INTERVAL_MS,
+} from '@breachbell/domain';
+import { and, eq, isNull, lte, notInArray, or } from 'drizzle-orm';
+import { runTransaction, type Database } from '../db/database';
 import { raidMembers, raids, squadMembers } from '../db/schema';
 import { ApiError } from '../errors';
 import { requireLockedMembership } from '../squads/membership';
 import { matchVisibleRaids } from './queries';
 import { storeSquadAlarms, type RaidUpdate } from './squadAlarms';
+import { listStandingResponses } from './standingResponses';
 import type { RaidResponseInput } from './schemas';
 
 type Raid = typeof raids.$inferSelect;
 
-/** Returns how far `time` is from the raid's alarms or from its last resend. */
-function getDistanceMs(raid: Raid, time: number): number {
-  return Math.min(
-    Math.max(raid.startedAt - time, time - raid.lastAlarmAt, 0),
-    Math.abs(time - (raid.lastResendAt ?? Infinity)),
-  );
-}
-
+/** A phone that only got a resend knows the raid by the time of that resend. */
 function findRaidAtTime(candidates: Raid[], time: number): Raid | undefined {
-  return candidates
-    .filter((raid) => getDistanceMs(raid, time) < RAID_GAP_MS)
-    .sort(
-      (raid, other) => getDistanceMs(raid, time) - getDistanceMs(other, time),
-    )[0];
+  return (
+    // A closed raid still takes the responses of the other members.
+    findRaidForAlarm(candidates, time, () => null) ??
+    candidates.find(
+      ({ lastResendAt }) =>
+        lastResendAt !== null && Math.abs(time - lastResendAt) < RAID_GAP_MS,
+    )
+  );
 }
 
 export function saveRaidResponse(
@@ -86,15 +88,6 @@ function assertResendAllowed(
   }
 }
 
-function selectRespondentIds(db: Queryable, raidId: string) {
-  return db
-    .select({ memberId: raidMembers.memberId })
-    .from(raidMembers)
-    .where(
-      and(eq(raidMembers.raidId, raidId), isNotNull(raidMembers.response)),
-    );
-}
-
 export function resendAlert(
   db: Database,
   accountId: string,
@@ -117,11 +110,14 @@ export function resendAlert(
       .update(raids)
       .set({ lastResendAt: currentTime })
       .where(eq(raids.id, raidId));
+    const respondentIds = (await listStandingResponses(transaction, [raidId]))
+      .filter((response) => isResponseValid(response, currentTime))
+      .map(({ memberId }) => memberId);
     const storedAlarms = await storeSquadAlarms(
       transaction,
       membership.self,
       { ...raid.lastAlarm, occurredAt: currentTime, raidId, isResend: true },
-      notInArray(squadMembers.id, selectRespondentIds(transaction, raidId)),
+      notInArray(squadMembers.id, respondentIds),
     );
     return { raidId, membership, storedAlarms };
   });

@@ -3,8 +3,13 @@ import {
   MAX_ALARM_MESSAGE_LENGTH,
   MAX_ALARM_TITLE_LENGTH,
 } from '@breachbell/companion';
-import { alarmKindSchema, raidResponseSchema } from '@breachbell/domain';
+import {
+  alarmKindSchema,
+  alertPrioritySchema,
+  raidResponseSchema,
+} from '@breachbell/domain';
 import { z } from 'zod';
+import { isPolledSchema } from '../events/schemas';
 import { createGameTextSchema, idSchema, timeSchema } from '../schemas';
 import { memberSchema } from '../squads/schemas';
 
@@ -21,6 +26,10 @@ export const alarmInputSchema = z
     title: createGameTextSchema(MAX_ALARM_TITLE_LENGTH),
     message: createGameTextSchema(MAX_ALARM_MESSAGE_LENGTH),
     occurredAt: timeSchema,
+    isPolled: isPolledSchema,
+    alertPriority: alertPrioritySchema
+      .optional()
+      .describe("The phone's result. Without it, the stored devices decide"),
   })
   .meta({ id: 'AlarmInput' });
 
@@ -40,10 +49,13 @@ export const squadRaidSchema = z
     startedAt: timeSchema,
     lastAlarmAt: timeSchema,
     lastResendAt: timeSchema.nullable(),
+    closedAt: timeSchema.nullable().describe('The first `falseAlarm` response'),
     members: z.array(
       memberSchema.extend({
         deliveredAt: timeSchema.nullable(),
-        response: raidResponseSchema.nullable(),
+        response: raidResponseSchema
+          .nullable()
+          .describe('Null again once an alarm has rung the member'),
         respondedAt: timeSchema.nullable(),
       }),
     ),

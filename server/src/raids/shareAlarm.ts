@@ -13,30 +13,30 @@ import {
   type ServerRow,
 } from '../servers/queries';
 import { lockMembership } from '../squads/membership';
+import { listTitleAlarms } from '../titleAlarms/queries';
 import { recordRaidAlarm } from './recordRaidAlarm';
 import { storeSquadAlarms, type RaidUpdate } from './squadAlarms';
 import type { AlarmInput } from './schemas';
+import type { Device } from '../devices/schemas';
 
 type OwnAlarm = Omit<AlarmInput, 'serverId'>;
 
-async function isShareable(
+/** The server's `alarmsEnabled` concerns only its owner's phone. */
+async function isWakingAlarm(
   db: Queryable,
   server: ServerRow,
   alarm: OwnAlarm,
+  devices: Device[],
 ): Promise<boolean> {
-  if (
-    !server.isShared ||
-    !server.alarmsEnabled ||
-    isStaleAlarm(alarm.occurredAt, Date.now())
-  ) {
-    return false;
+  if (alarm.alertPriority) {
+    return alarm.alertPriority === 'high';
   }
-  const devices = await listAlarmDevices(db, {
-    accountId: server.accountId,
-    serverId: server.id,
-  });
-  const candidates = findAlarmSources(alarm, devices, []);
-  return getAlarmPriority(candidates, alarm.occurredAt) === 'high';
+  const titleAlarms =
+    alarm.entityId === null
+      ? await listTitleAlarms(db, server.accountId, getGameServer(server))
+      : [];
+  const sources = findAlarmSources(alarm, devices, titleAlarms);
+  return getAlarmPriority(sources, alarm.occurredAt) === 'high';
 }
 
 /**
@@ -48,16 +48,38 @@ export async function shareAlarm(
   alarm: OwnAlarm,
 ): Promise<RaidUpdate | null> {
   const gameServerKey = getGameServerKey(server);
-  if (!gameServerKey || !(await isShareable(transaction, server, alarm))) {
+  if (
+    !gameServerKey ||
+    !server.isShared ||
+    isStaleAlarm(alarm.occurredAt, Date.now())
+  ) {
+    return null;
+  }
+  const devices = await listAlarmDevices(transaction, {
+    accountId: server.accountId,
+    serverId: server.id,
+  });
+  if (!(await isWakingAlarm(transaction, server, alarm, devices))) {
     return null;
   }
   const membership = await lockMembership(transaction, server.accountId);
   if (!membership) {
     return null;
   }
-  const { id, kind, entityId, title, message, occurredAt } = alarm;
-  const gameServer = getGameServer(server);
-  const content = { kind, gameServer, entityId, title, message, occurredAt };
+  const { id, kind, entityId, message, occurredAt, isPolled } = alarm;
+  const content = {
+    kind,
+    gameServer: getGameServer(server),
+    entityId,
+    title:
+      kind === 'death'
+        ? `${membership.self.displayName} was killed while asleep`
+        : alarm.title,
+    message,
+    occurredAt,
+    isPolled,
+    deviceName: devices.find((device) => device.entityId === entityId)?.name,
+  };
   const scope = { squadId: membership.squadId, gameServerKey };
   const { raidId, isCopy } = await recordRaidAlarm(
     transaction,

@@ -28,6 +28,14 @@ export function publishRaidUpdate(
   }
 }
 
+/** Version 1.0 of the app never acknowledges a kind that it does not know. */
+function describeKind({ kind }: AlarmContent) {
+  if (kind !== 'death' && kind !== 'destroyed') {
+    return {};
+  }
+  return { kind: 'plugin' as const, cause: kind };
+}
+
 /** Stores `alarm` for the sender's teammates who have a webhook, which sign-out deletes. */
 export async function storeSquadAlarms(
   transaction: Queryable,
@@ -50,6 +58,7 @@ export async function storeSquadAlarms(
     memberId,
     ...createStoredAlarm(accountId, 'squad', {
       ...alarm,
+      ...describeKind(alarm),
       senderName: sender.displayName,
     }),
   }));

@@ -2,6 +2,7 @@ import {
   alarmKindSchema,
   alarmPrioritySchema,
   DUPLICATE_WINDOW_MS,
+  getDuplicateWindowMs,
   isHigherPriority,
 } from '@breachbell/domain';
 import { z } from 'zod';
@@ -59,7 +60,9 @@ function sortByInterval(entry: LogEntry, others: LogEntry[]): LogEntry[] {
 
 function areConcurrent(entry: LogEntry, other: LogEntry): boolean {
   const later = entry.occurredAt > other.occurredAt ? entry : other;
-  const windowMs = later.isPolled ? POLLED_WINDOW_MS : DUPLICATE_WINDOW_MS;
+  const windowMs = later.isPolled
+    ? POLLED_WINDOW_MS
+    : getDuplicateWindowMs(entry.kind);
   return getIntervalMs(entry, other) <= windowMs;
 }
 
@@ -97,7 +100,7 @@ export function findRepeatedEntries(entry: LogEntry, log: readonly LogEntry[]) {
     (other) =>
       !other.isRepeat &&
       haveSameContent(entry, other) &&
-      getIntervalMs(entry, other) <= DUPLICATE_WINDOW_MS,
+      getIntervalMs(entry, other) <= getDuplicateWindowMs(entry.kind),
   );
 }
 

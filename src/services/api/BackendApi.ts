@@ -92,6 +92,14 @@ export class BackendApi {
     return this.sendRequest('PUT', path, device);
   }
 
+  saveTitleAlarm(alarmId: string, alarm: ApiSchemas['TitleAlarmInput']) {
+    return this.sendRequest('PUT', `/title-alarms/${alarmId}`, alarm);
+  }
+
+  deleteTitleAlarm(alarmId: string) {
+    return this.sendRequest('DELETE', `/title-alarms/${alarmId}`);
+  }
+
   deleteDevice(serverId: string, entityId: string) {
     const path = `/servers/${serverId}/devices/${entityId}`;
     return this.sendRequest('DELETE', path);

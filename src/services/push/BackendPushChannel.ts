@@ -146,7 +146,7 @@ export class BackendPushChannel implements PushChannel {
       type: getAlarmMessageType(alarm),
       upstreamId: alarm.eventId,
       isBacklog: false,
-      payload: { ...alarm, occurredAt },
+      payload: { ...alarm, kind: alarm.cause ?? alarm.kind, occurredAt },
     });
   }
 

@@ -23,6 +23,10 @@ export async function sendOperation(
       return api.saveDevice(serverId, operation.entityId, operation.device);
     case 'deleteDevice':
       return api.deleteDevice(serverId, operation.entityId);
+    case 'saveTitleAlarm':
+      return api.saveTitleAlarm(operation.alarmId, operation.alarm);
+    case 'deleteTitleAlarm':
+      return api.deleteTitleAlarm(operation.alarmId);
     case 'saveMarker':
       return api.saveMarker(operation.marker);
     case 'deleteMarker':

@@ -1,10 +1,11 @@
+import { gameServerSchema } from '@breachbell/companion';
 import {
   alarmKindSchema,
   alertPrioritySchema,
   raidResponseSchema,
 } from '@breachbell/domain';
 import { z } from 'zod';
-import { deviceInputSchema } from '../../types/device';
+import { deviceInputSchema, titleAlarmSchema } from '../../types/device';
 import { markerInputSchema } from '../../types/marker';
 import { credentialsSchema, serverSchema } from '../../types/server';
 import { removeItems } from '../../utils/collections';
@@ -37,6 +38,18 @@ export const syncOperationSchema = z.discriminatedUnion('type', [
     device: deviceInputSchema,
   }),
   defineOperation('deleteDevice', { entityId: z.string() }),
+  defineOperation('saveTitleAlarm', {
+    alarmId: z.string(),
+    alarm: titleAlarmSchema
+      .pick({
+        alarmTitle: true,
+        alertPriority: true,
+        muted: true,
+        mutedUntil: true,
+      })
+      .extend({ gameServer: gameServerSchema }),
+  }),
+  defineOperation('deleteTitleAlarm', { alarmId: z.string() }),
   defineOperation('saveMarker', { marker: markerInputSchema }),
   defineOperation('deleteMarker', { markerId: z.string() }),
   defineOperation('uploadAlarm', {
@@ -74,6 +87,9 @@ export function getOperationKey(operation: SyncOperation): string {
     case 'saveDevice':
     case 'deleteDevice':
       return `device/${operation.serverId}/${operation.entityId}`;
+    case 'saveTitleAlarm':
+    case 'deleteTitleAlarm':
+      return `titleAlarm/${operation.alarmId}`;
     case 'saveMarker':
       return `marker/${operation.marker.id}`;
     case 'deleteMarker':
@@ -124,7 +140,9 @@ const SEND_ORDER: Record<SyncOperation['type'], number> = {
   deleteServer: 0,
   saveServer: 1,
   deleteDevice: 2,
+  deleteTitleAlarm: 2,
   saveDevice: 3,
+  saveTitleAlarm: 3,
   disconnectServer: 4,
   connectServer: 4,
   uploadAlarm: 5,

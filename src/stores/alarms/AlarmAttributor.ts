@@ -49,6 +49,11 @@ interface Dependencies {
   connections: ConnectionStore;
 }
 
+/** A teammate's device is listed under their name for it, as it broadcasts. */
+function getListedTitle({ deviceName, title }: Alarm): string {
+  return deviceName ?? title;
+}
+
 /** Decides which alarm a message came from, and so its priority. */
 export class AlarmAttributor {
   private liveSinceByServerId = new Map<string, number>();
@@ -77,7 +82,10 @@ export class AlarmAttributor {
     const { origin, title, occurredAt } = alarm;
     const server = servers.resolveAlarmServer(alarm.gameServer);
     // A teammate's push may come from a device that is not paired here.
-    const sources = this.findSources(server.id, alarm).filter(
+    const sources = this.findSources(server.id, {
+      ...alarm,
+      title: getListedTitle(alarm),
+    }).filter(
       ({ alarmTitle }) =>
         origin !== 'squad' || alarm.entityId !== null || alarmTitle === title,
     );
@@ -97,10 +105,7 @@ export class AlarmAttributor {
       server,
       sources,
       source,
-      alarmKey: getAlarmKey({
-        entityId: alarm.kind === 'destroyed' ? null : entityId,
-        title,
-      }),
+      alarmKey: getAlarmKey({ ...alarm, entityId }),
       priority: isServerSilenced(server, occurredAt) ? 'muted' : priority,
       isShareable: priority === 'high',
       isBacklog,
@@ -130,10 +135,14 @@ export class AlarmAttributor {
   /** Records the time of a trip, and lists an alarm that has no device. */
   recordTrip(alarm: AttributedAlarm): AlarmSource | undefined {
     const { servers, devices, titleAlarms } = this.dependencies;
-    const { server, source, sources, title, occurredAt } = alarm;
+    const { server, source, sources, occurredAt } = alarm;
     servers.recordAlarmTime(server, occurredAt);
     if (sources.length === 0 || (source && !isDevice(source))) {
-      return titleAlarms.recordTrip(server.id, title, occurredAt);
+      return titleAlarms.recordTrip(
+        server.id,
+        getListedTitle(alarm),
+        occurredAt,
+      );
     }
     if (source && occurredAt > (source.lastAlarmAt ?? 0)) {
       devices.updateDeviceLocally(source.id, { lastAlarmAt: occurredAt });

@@ -4,13 +4,17 @@ import { z } from 'zod';
 import { titleAlarmSchema } from '../../types/device';
 import { removeById, updateById } from '../../utils/collections';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
+import type { SyncQueue } from '../../services/sync/SyncQueue';
 import type { TitleAlarm } from '../../types/device';
+import type { ServerStore } from '../servers/ServerStore';
 
 /** A sender with the alert link can invent any number of titles. */
 export const MAX_TITLE_ALARMS_PER_SERVER = 20;
 
 interface Dependencies {
   storage: RecordStorage;
+  syncQueue: SyncQueue;
+  servers: ServerStore;
 }
 
 function hasDefaultSettings({ muted, alertPriority }: TitleAlarm): boolean {
@@ -21,8 +25,8 @@ function hasDefaultSettings({ muted, alertPriority }: TitleAlarm): boolean {
 export class TitleAlarmStore {
   private readonly record;
 
-  constructor({ storage }: Dependencies) {
-    this.record = storage.openRecord(
+  constructor(private readonly dependencies: Dependencies) {
+    this.record = dependencies.storage.openRecord(
       'titleAlarms',
       z.array(titleAlarmSchema),
       [],
@@ -59,10 +63,26 @@ export class TitleAlarmStore {
 
   updateAlarm(alarm: TitleAlarm, changes: Partial<TitleAlarm>): void {
     this.record.update((alarms) => updateById(alarms, alarm.id, changes));
+    const updatedAlarm = { ...alarm, ...changes };
+    if (hasDefaultSettings(updatedAlarm)) {
+      this.deleteFromBackend(alarm);
+    } else {
+      this.uploadAlarm(updatedAlarm);
+    }
   }
 
   removeAlarm(alarm: TitleAlarm): void {
     this.record.update((alarms) => removeById(alarms, alarm.id));
+    if (!hasDefaultSettings(alarm)) {
+      this.deleteFromBackend(alarm);
+    }
+  }
+
+  /** Sends a new backend account the settings that stop sharing. */
+  uploadAlarms(): void {
+    this.record.value
+      .filter((alarm) => !hasDefaultSettings(alarm))
+      .forEach((alarm) => this.uploadAlarm(alarm));
   }
 
   /** Keeps an alarm whose mute or priority the player has set. */
@@ -70,6 +90,26 @@ export class TitleAlarmStore {
     if (hasDefaultSettings(alarm)) {
       this.removeAlarm(alarm);
     }
+  }
+
+  // The backend shares the webhook's alarms itself, so it needs their mutes.
+  private uploadAlarm(alarm: TitleAlarm): void {
+    const { servers, syncQueue } = this.dependencies;
+    const { id: alarmId, serverId } = alarm;
+    const gameServer = servers.findKnownServer(serverId);
+    if (gameServer) {
+      syncQueue.enqueue({
+        type: 'saveTitleAlarm',
+        serverId,
+        alarmId,
+        alarm: { ...alarm, gameServer },
+      });
+    }
+  }
+
+  private deleteFromBackend({ id: alarmId, serverId }: TitleAlarm): void {
+    const { syncQueue } = this.dependencies;
+    syncQueue.enqueue({ type: 'deleteTitleAlarm', serverId, alarmId });
   }
 
   private addAlarm(serverId: string, title: string, occurredAt: number) {

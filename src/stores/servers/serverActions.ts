@@ -7,6 +7,7 @@ import type { BackendApi } from '../../services/api/BackendApi';
 import type { Device } from '../../types/device';
 import type { Server } from '../../types/server';
 import type { DeviceStore } from '../devices/DeviceStore';
+import type { TitleAlarmStore } from '../devices/TitleAlarmStore';
 import type { MapStore } from '../map/MapStore';
 import type { MarkerStore } from '../map/MarkerStore';
 import type { TeamStore } from '../map/TeamStore';
@@ -17,6 +18,7 @@ interface Dependencies {
   serverInfo: ServerInfoStore;
   pairings: PairingStore;
   devices: DeviceStore;
+  titleAlarms: TitleAlarmStore;
   markers: MarkerStore;
   teams: TeamStore;
   maps: MapStore;
@@ -32,6 +34,9 @@ export const removeServer = action((stores: Dependencies, server: Server) => {
   stores.teams.removeTeam(server.id);
   stores.serverInfo.removeInfo(server.id);
   stores.servers.unpairServer(server);
+  for (const alarm of stores.titleAlarms.getAlarms(server.id)) {
+    stores.titleAlarms.removeAlarm(alarm);
+  }
   runDetached('removeMap', stores.maps.removeMap(server.id));
 });
 
@@ -55,6 +60,9 @@ export const clearWipedData = action(
 export async function uploadMissingServers(stores: Dependencies) {
   const { api, servers, devices, markers } = stores;
   const { servers: uploadedServers } = await api.listServers();
+  if (uploadedServers.length === 0) {
+    stores.titleAlarms.uploadAlarms();
+  }
   const missingServers = servers.listedServers.filter(
     (server) => !uploadedServers.some(({ id }) => id === server.id),
   );

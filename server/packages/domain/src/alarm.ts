@@ -24,12 +24,23 @@ export function isStaleAlarm(occurredAt: number, currentTime: number): boolean {
   return currentTime - occurredAt > STALE_ALARM_AGE_MS;
 }
 
-/** Identifies an alarm by its device, or by its title if it has none. */
+/**
+ * Identifies an alarm by its device, or by its title if it has none. The
+ * destruction of a device is another alarm than its trips.
+ */
 export function getAlarmKey(alarm: {
+  kind?: AlarmKind;
   entityId: string | null;
   title: string;
 }): string {
-  return alarm.entityId === null
-    ? `title:${alarm.title}`
-    : `entity:${alarm.entityId}`;
+  if (alarm.entityId === null) {
+    return `title:${alarm.title}`;
+  }
+  const prefix = alarm.kind === 'destroyed' ? 'destroyed' : 'entity';
+  return `${prefix}:${alarm.entityId}`;
+}
+
+/** Each connection notices a destroyed device at another time. */
+export function getDuplicateWindowMs(kind: AlarmKind): number {
+  return kind === 'destroyed' ? STALE_ALARM_AGE_MS : DUPLICATE_WINDOW_MS;
 }

@@ -17,7 +17,11 @@ import {
 import { epochTime } from '../columns';
 import { NOW } from '../expressions';
 import { createAccountIdColumn } from './accounts';
-import type { ConnectionStatus, DeviceType } from '@breachbell/companion';
+import type {
+  ConnectionStatus,
+  DeviceType,
+  GameServer,
+} from '@breachbell/companion';
 import type { AlertPriority } from '@breachbell/domain';
 
 export const servers = pgTable(
@@ -70,6 +74,24 @@ export const devices = pgTable(
     primaryKey({ columns: [table.accountId, table.serverId, table.entityId] }),
     createServerForeignKey('devices_server_fk', table),
   ],
+);
+
+/**
+ * The muted and "Notifies me" alarms that are known only by their title. Their
+ * server need not be paired, so each row names it.
+ */
+export const titleAlarms = pgTable(
+  'title_alarms',
+  {
+    accountId: createAccountIdColumn(),
+    id: uuid().notNull(),
+    gameServer: jsonb().$type<GameServer>().notNull(),
+    alarmTitle: text().notNull(),
+    muted: boolean().notNull(),
+    mutedUntil: epochTime(),
+    alertPriority: text().$type<AlertPriority>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.id] })],
 );
 
 /** A private test of a server's alarms, whose first trips are not raids. */
