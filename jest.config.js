@@ -4,10 +4,24 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'kdbush',
-  'mobx[^/]*',
   'supercluster',
   'uuid',
 ];
+
+/** These need the worklets plugin, or a transformation of React Native's preset. */
+const BABEL_LIBRARY_PATHS = [
+  'react-native-actions-sheet/',
+  'react-native-gesture-handler/.*/Reanimated',
+  'react-native-gesture-handler/.*/v3/',
+  'react-native-reanimated/src/hook/',
+];
+
+function createSwcTransform(parser) {
+  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  // Like Metro's inline requires, this loads a module when it is first used.
+  const module = { lazy: { patterns: ['.'] } };
+  return ['@swc/jest', { jsc: { parser, transform, target: 'es2022' }, module }];
+}
 
 // It equals UTC in January, and has daylight saving changes to test.
 process.env.TZ = 'Europe/London';
@@ -23,6 +37,18 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
   testTimeout: 30_000,
+  // The ES module build reads `process.env`, which is slow in Jest's sandbox.
+  moduleNameMapper: { '^mobx(-react-lite)?$': '<rootDir>/node_modules/mobx$1/dist/index.js' },
+  // So is every other global variable that is not listed here.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'Set'],
+  // The project's code goes through Babel, as it does for a phone. With an empty
+  // cache, Babel would need a minute in each worker for the libraries.
+  transform: {
+    [`node_modules/(${BABEL_LIBRARY_PATHS.join('|')}).*\\.[jt]sx?$`]: 'babel-jest',
+    'node_modules/.*\\.ts$': createSwcTransform({ syntax: 'typescript' }),
+    'node_modules/.*\\.tsx$': createSwcTransform({ syntax: 'typescript', tsx: true }),
+    'node_modules/.*\\.js$': createSwcTransform({ syntax: 'flow', jsx: true, enums: true, components: true }),
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],

@@ -1,5 +1,7 @@
-import { setUpTests } from 'react-native-reanimated';
 import { CountingXmlHttpRequest } from './CountingXmlHttpRequest';
 
-setUpTests();
+// React and axios record a stack for each element and request. Jest keeps 100.
+Error.stackTraceLimit = 10;
 global.XMLHttpRequest = CountingXmlHttpRequest;
+// The preset's mock would record each of React's calls, several per component.
+performance.now = Date.now;

@@ -4,12 +4,15 @@ import {
   renderAsync,
   screen,
 } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
 import App from '../../../App';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+setUpTests();
 
 const TRANSITION_DURATION_MS = 500;
 
