@@ -78,9 +78,13 @@ test.describe('on a live map', () => {
     await expect(app.getButton('Edit marker')).toBeVisible();
   });
 
-  test('a teammate moves', async ({ app }) => {
+  test('a teammate moves', async ({ app, simulator }) => {
     const getBox = () => app.getButton('Moss').boundingBox();
     const initialBox = await getBox();
+
+    await simulator.controlServer(BACKEND_HELD_SERVER, 'advance-time', {
+      durationMs: 20_000,
+    });
 
     await expect.poll(getBox).not.toEqual(initialBox);
   });

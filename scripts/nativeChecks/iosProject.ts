@@ -68,7 +68,7 @@ it('has each file that the Xcode project refers to', () => {
   assert.deepEqual(missingPaths, []);
 });
 
-it('compiles each Swift and Objective-C file', () => {
+it('lists each Swift and Objective-C file in the Sources build phase', () => {
   assertIncludesAll(
     getBuildPhasePaths('PBXSourcesBuildPhase'),
     findFiles(APP_DIRECTORY, /\.(m|swift)$/),

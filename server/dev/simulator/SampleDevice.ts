@@ -84,6 +84,19 @@ export class SampleDevice {
     });
   }
 
+  setValue(value: boolean): void {
+    if (this.state?.value !== value) {
+      this.server.gameServer.updateDevice(this.entityId, { value });
+    }
+  }
+
+  /** The game sends no broadcast for it. `null` ends the error. */
+  setErrorCode(errorCode: string | null): void {
+    if (this.state) {
+      this.state.errorCode = errorCode;
+    }
+  }
+
   trigger(options: TriggerOptions): void {
     const triggeredAt = Date.now();
     this.triggerCount += 1;
@@ -117,12 +130,6 @@ export class SampleDevice {
     this.setValue(false);
     this.setValue(true);
     this.cancelPulse = scheduleAction(durationMs, () => this.setValue(false));
-  }
-
-  private setValue(value: boolean): void {
-    if (this.state?.value !== value) {
-      this.server.gameServer.updateDevice(this.entityId, { value });
-    }
   }
 
   private sendAlarm({ title, message }: TriggerOptions, sentAt: number): void {

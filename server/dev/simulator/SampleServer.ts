@@ -2,7 +2,11 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SimulatedGameServer } from './game/SimulatedGameServer';
 import { LOOPBACK_ADDRESS } from './httpServer';
-import { TEST_PLAYERS, type ServerDefinition } from './sampleData';
+import {
+  TEST_PLAYERS,
+  type ServerDefinition,
+  type TestPlayer,
+} from './sampleData';
 import { SampleDevice } from './SampleDevice';
 import { scheduleAction } from './scheduleAction';
 import type {
@@ -16,6 +20,14 @@ import type { GameServer } from '@breachbell/companion';
 const INITIAL_PLAYER_TOKEN = -1_234_567_890;
 // The game's total limit. Its limit of 5 per IP would count all of loopback.
 const MAX_CONNECTIONS = 500;
+const KILLER_STEAM_ID = '76561198000000789';
+
+export interface SimulationSettings {
+  /** Minimum time between one alarm's history entries. */
+  alarmCooldownMs: number;
+  /** If `false`, markers and the time of day move only on request. */
+  followsRealTime: boolean;
+}
 
 /** A game server together with the notifications that it sends to players. */
 export class SampleServer {
@@ -28,10 +40,10 @@ export class SampleServer {
   constructor(
     readonly definition: ServerDefinition,
     requestLog: RequestLog,
-    alarmCooldownMs: number,
+    { alarmCooldownMs, followsRealTime }: SimulationSettings,
   ) {
     this.gameServer = new SimulatedGameServer({
-      world: definition.world,
+      world: { ...definition.world, followsRealTime },
       limits: { maxConnectionsPerIp: MAX_CONNECTIONS },
       onRequest: (request) =>
         requestLog.recordRequest({ ...request, serverKey: definition.key }),
@@ -104,8 +116,49 @@ export class SampleServer {
     // from the pairings before and after the wipe.
     const wipeTime = Math.ceil((Date.now() + 1) / 1000) * 1000;
     this.gameServer.world.wipeTime = wipeTime;
+    this.gameServer.world.replaceMap();
     await sleep(wipeTime + 1000 - Date.now());
     this.gameServer.start();
+  }
+
+  /** A login also notifies the teammates who have paired the server. */
+  setMemberOnline({ steamId, name }: TestPlayer, isOnline: boolean): void {
+    const { world } = this.gameServer;
+    this.gameServer.updateTeamMember(steamId, { isOnline });
+    for (const account of isOnline ? this.pairedAccounts : []) {
+      const { player } = account;
+      if (player.steamId !== steamId && world.findMember(player.steamId)) {
+        this.sendNotification(account, {
+          channel: 'team',
+          sentAt: Date.now(),
+          title: `${name} is now online`,
+          message: this.identity.name,
+          data: { type: 'login', targetId: steamId, targetName: name },
+        });
+      }
+    }
+  }
+
+  /** Kills the account's player, and sends them the game's death notification. */
+  killPlayer(
+    account: CompanionAccount,
+    { killerName, isOnline }: { killerName: string; isOnline: boolean },
+  ): void {
+    this.gameServer.updateTeamMember(account.player.steamId, {
+      isAlive: false,
+      isOnline,
+    });
+    this.sendNotification(account, {
+      channel: 'player',
+      sentAt: Date.now(),
+      title: `You were killed by ${killerName}`,
+      message: this.identity.name,
+      data: {
+        type: 'death',
+        targetId: KILLER_STEAM_ID,
+        targetName: killerName,
+      },
+    });
   }
 
   sendPairing(

@@ -2,7 +2,7 @@ import { HTTPException } from 'hono/http-exception';
 import { AccountRegistry } from './companion/AccountRegistry';
 import { RequestLog } from './RequestLog';
 import { SERVER_DEFINITIONS } from './sampleData';
-import { SampleServer } from './SampleServer';
+import { SampleServer, type SimulationSettings } from './SampleServer';
 import type { SampleDevice } from './SampleDevice';
 import type { TeammateRegistry } from './teammates/TeammateRegistry';
 
@@ -27,7 +27,7 @@ export class Simulation {
   servers: SampleServer[] = [];
 
   constructor(
-    private readonly alarmCooldownMs: number,
+    private readonly settings: SimulationSettings,
     readonly teammates: TeammateRegistry,
   ) {}
 
@@ -38,7 +38,7 @@ export class Simulation {
     this.accountRegistry = new AccountRegistry();
     this.servers = SERVER_DEFINITIONS.map(
       (definition) =>
-        new SampleServer(definition, this.requestLog, this.alarmCooldownMs),
+        new SampleServer(definition, this.requestLog, this.settings),
     );
     await Promise.all(this.servers.map((server) => server.listen()));
   }

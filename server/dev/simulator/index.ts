@@ -16,6 +16,7 @@ import {
 import { createPageRoutes } from './page/pageRoutes';
 import { Simulation } from './Simulation';
 import { TeammateRegistry } from './teammates/TeammateRegistry';
+import type { SimulationSettings } from './SampleServer';
 import type { RateLimit } from '@breachbell/companion';
 
 /** Lets development builds and tests read the history every second. */
@@ -24,20 +25,18 @@ export const RELAXED_HISTORY_RATE_LIMIT: RateLimit = {
   refillPerSecond: 20,
 };
 
-interface SimulatorOptions {
+interface SimulatorOptions extends Partial<SimulationSettings> {
   /** Default 0, a free port. Game servers always use free ports. */
   port?: number;
   /** Defaults to the real service's limit. */
   historyRateLimit?: RateLimit;
-  /** Minimum time between one alarm's history entries. Default 0. */
-  alarmCooldownMs?: number;
   /** The backend on which simulated teammates create their accounts. */
   backendUrl?: string;
 }
 
 export async function startSimulator(options: SimulatorOptions = {}) {
   const simulation = new Simulation(
-    options.alarmCooldownMs ?? 0,
+    { alarmCooldownMs: 0, followsRealTime: false, ...options },
     new TeammateRegistry(options.backendUrl),
   );
   const app = new Hono()

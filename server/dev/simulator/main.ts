@@ -12,6 +12,7 @@ try {
     port: environment.SIMULATOR_PORT,
     backendUrl: environment.BACKEND_URL,
     historyRateLimit: RELAXED_HISTORY_RATE_LIMIT,
+    followsRealTime: true,
   });
   console.log(`Simulator listening on ${simulator.url}`);
 } catch (error) {

@@ -27,7 +27,7 @@ export interface ServerDefinition {
   key: string;
   gameServerId: string;
   hasAddress: boolean;
-  world: WorldSettings;
+  world: Omit<WorldSettings, 'followsRealTime'>;
   devices: DeviceDefinition[];
 }
 

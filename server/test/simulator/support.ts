@@ -11,7 +11,7 @@ import {
 } from '../../dev/simulator';
 
 const RETURN_URL = '/app?returnUrl=rust-plus://rust-auth-session';
-const CHANNEL_IDS = { 1001: 'pairing', 1004: 'alarm' };
+const CHANNEL_IDS = { 1001: 'pairing', 1003: 'player', 1004: 'alarm' };
 
 export const STEAM_ID = '76561198000000042';
 

@@ -11,6 +11,8 @@ import type { Simulation } from '../Simulation';
 import type { DeviceType } from '@breachbell/companion';
 
 const upkeepSchema = z.strictObject({ hours: z.number().min(0).max(1_000) });
+const switchSchema = z.strictObject({ value: z.boolean() });
+const errorSchema = z.strictObject({ code: z.string().min(1).nullable() });
 
 function assertDeviceType(
   device: SampleDevice,
@@ -55,6 +57,20 @@ export function createDeviceRoutes(simulation: Simulation) {
         assertDeviceType(device, 'storage');
         device.setUpkeep(hours);
       }),
+    )
+    .post(
+      '/switch',
+      createAction(switchSchema, ({ value }, { serverKey, deviceKey }) => {
+        const device = simulation.getDevice(serverKey, deviceKey);
+        assertDeviceType(device, 'switch');
+        device.setValue(value);
+      }),
+    )
+    .post(
+      '/error',
+      createAction(errorSchema, ({ code }, { serverKey, deviceKey }) =>
+        simulation.getDevice(serverKey, deviceKey).setErrorCode(code),
+      ),
     )
     .post(
       '/destroy',

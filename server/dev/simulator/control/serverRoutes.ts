@@ -1,4 +1,5 @@
 import { Hono } from 'hono';
+import { HTTPException } from 'hono/http-exception';
 import { z } from 'zod';
 import { durationSchema } from '../SampleDevice';
 import {
@@ -19,6 +20,13 @@ const restartSchema = z.strictObject({
 });
 const mapSchema = z.strictObject({ isHidden: z.boolean() });
 const directRouteSchema = z.strictObject({ isBlocked: z.boolean() });
+const onlineSchema = playerBodySchema.extend({ isOnline: z.boolean() });
+const aliveSchema = playerBodySchema.extend({ isAlive: z.boolean() });
+const killSchema = playerBodySchema.extend({
+  killerName: z.string().default('Mallory'),
+  isOnline: z.boolean().default(false),
+});
+const timeSchema = z.strictObject({ durationMs: durationSchema });
 
 export function createServerRoutes(simulation: Simulation) {
   const routes = new Hono();
@@ -39,6 +47,16 @@ export function createServerRoutes(simulation: Simulation) {
     );
   }
 
+  function getMemberAccount({ gameServer }: SampleServer, steamId?: string) {
+    const account = simulation.accountRegistry.getAccount(steamId);
+    if (!gameServer.world.findMember(account.player.steamId)) {
+      throw new HTTPException(404, {
+        message: `steamId must be in the server's team, received ${account.player.steamId}`,
+      });
+    }
+    return account;
+  }
+
   addAction('pair', playerBodySchema, (server, { steamId }) =>
     server.pair(simulation.accountRegistry.getAccount(steamId)),
   );
@@ -56,6 +74,19 @@ export function createServerRoutes(simulation: Simulation) {
         data: {},
       },
     ),
+  );
+  addAction('member-online', onlineSchema, (server, { steamId, isOnline }) =>
+    server.setMemberOnline(getMemberAccount(server, steamId).player, isOnline),
+  );
+  addAction('member-alive', aliveSchema, (server, { steamId, isAlive }) => {
+    const { player } = getMemberAccount(server, steamId);
+    server.gameServer.updateTeamMember(player.steamId, { isAlive });
+  });
+  addAction('kill-player', killSchema, (server, { steamId, ...death }) =>
+    server.killPlayer(getMemberAccount(server, steamId), death),
+  );
+  addAction('advance-time', timeSchema, ({ gameServer }, { durationMs }) =>
+    gameServer.world.advanceTime(durationMs),
   );
   addAction('stop', emptyBodySchema, (server) => server.stop());
   addAction('start', emptyBodySchema, ({ gameServer }) => gameServer.start());

@@ -28,6 +28,7 @@ function getDeviceState(
     isPaired: device.pairedAccounts.has(account),
     value: state?.value ?? null,
     upkeepExpiresAt: state?.upkeepExpiresAt ?? null,
+    errorCode: state?.errorCode ?? null,
     triggerCount: device.triggerCount,
     subscriberCount: gameServer.getSubscriberCount(entityId),
   };
@@ -45,6 +46,7 @@ function getServerState(server: SampleServer, account: CompanionAccount) {
     wipeTime: gameServer.world.wipeTime,
     directSocketCount: gameServer.getSocketCount('direct'),
     companionSocketCount: gameServer.getSocketCount('companion'),
+    team: gameServer.world.team,
     devices: server.devices.map((device) =>
       getDeviceState(device, server, account),
     ),
@@ -73,4 +75,5 @@ export function getState({ accountRegistry, servers, teammates }: Simulation) {
 export type SimulatorState = ReturnType<typeof getState>;
 export type TeammateState = ReturnType<typeof getTeammateState>;
 export type ServerState = ReturnType<typeof getServerState>;
+export type MemberState = ServerState['team'][number];
 export type DeviceState = ReturnType<typeof getDeviceState>;

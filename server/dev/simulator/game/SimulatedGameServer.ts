@@ -12,9 +12,11 @@ import {
 import { EntitySubscriptions } from './EntitySubscriptions';
 import {
   GameWorld,
+  type MemberChanges,
   type SimulatedDevice,
   type WorldSettings,
 } from './GameWorld';
+import { buildTeamInfo } from './messages';
 
 export const MAX_REQUEST_BYTES = 64 * 1024;
 
@@ -67,6 +69,7 @@ export class SimulatedGameServer {
   private readonly ipLimiter: KeyedRateLimiter;
   private readonly subscriptions = new EntitySubscriptions();
   private readonly routesBySocket = new Map<WebSocket, SocketRoute>();
+  private readonly playerIdsBySocket = new WeakMap<WebSocket, string>();
   private readonly httpServer = createServer((request) => request.destroy());
 
   constructor(private readonly options: GameServerOptions = {}) {
@@ -154,6 +157,21 @@ export class SimulatedGameServer {
     }
   }
 
+  /** Changes a team member, and broadcasts the team to each member's sockets. */
+  updateTeamMember(steamId: string, changes: MemberChanges): void {
+    this.world.updateMember(steamId, changes);
+    for (const socket of this.getSockets()) {
+      const playerId = this.playerIdsBySocket.get(socket);
+      if (playerId && this.world.findMember(playerId) && !socket.isPaused) {
+        const teamInfo = buildTeamInfo(this.world, playerId);
+        const message = AppMessage.create({
+          broadcast: { teamChanged: { playerId, teamInfo } },
+        });
+        socket.send(AppMessage.encode(message).finish());
+      }
+    }
+  }
+
   private getSockets(route?: SocketRoute): WebSocket[] {
     return [...this.routesBySocket.keys()].filter(
       (socket) => !route || this.routesBySocket.get(socket) === route,
@@ -174,6 +192,9 @@ export class SimulatedGameServer {
       ? answerRequest(request, { world, subscriptions, socket })
       : buildError('rate_limit');
     const result = response.error?.error ?? 'ok';
+    if (!response.error && request.playerId) {
+      this.playerIdsBySocket.set(socket, request.playerId);
+    }
     this.recordRequest({ operation: getOperationName(request), route, result });
     const message = AppMessage.create({
       response: { ...response, seq: request.seq },

@@ -9,7 +9,6 @@ import {
   buildMapMarkers,
   buildTeamInfo,
   buildTime,
-  ISLAND_MAP,
 } from './messages';
 import type { EntitySubscriptions } from './EntitySubscriptions';
 import type { GameWorld } from './GameWorld';
@@ -55,6 +54,9 @@ function answerEntityRequest(
   if (!device) {
     return buildError('not_found');
   }
+  if (device.errorCode) {
+    return buildError(device.errorCode);
+  }
   if (!setEntityValue) {
     subscriptions.addSubscriber(entityId, socket);
     const type = ENTITY_TYPES[device.type];
@@ -86,7 +88,9 @@ export function answerRequest(
     case 'getTime':
       return { time: buildTime(world) };
     case 'getMap':
-      return world.isMapHidden ? buildError('no_map') : { map: ISLAND_MAP };
+      return world.isMapHidden
+        ? buildError('no_map')
+        : { map: world.map.message };
     case 'getTeamInfo':
       return { teamInfo: buildTeamInfo(world, playerId) };
     case 'getMapMarkers':

@@ -61,6 +61,21 @@ export function getDeviceButtons(server: ServerState, device: DeviceState) {
       confirmation: `${hours} hours of upkeep left.`,
       isDisabled,
     },
+    flip: {
+      label: device.value ? 'Turn off' : 'Turn on',
+      path: `${path}/switch`,
+      body: { value: !device.value },
+      confirmation: `${device.name} was flipped in the game.`,
+      isDisabled,
+    },
+    deny: {
+      label: device.errorCode ? 'Allow' : 'Deny',
+      path: `${path}/error`,
+      body: { code: device.errorCode ? null : 'access_denied' },
+      confirmation: 'Access changed. The app finds out at its next request.',
+      variant: 'quiet',
+      isDisabled,
+    },
     destroy: {
       label: 'Destroy',
       path: `${path}/destroy`,
@@ -76,11 +91,15 @@ export function renderDeviceRow(
   server: ServerState,
   device: DeviceState,
 ): Html {
-  const { pair, trigger, upkeep, destroy } = getDeviceButtons(server, device);
-  const buttonsByType = { alarm: [trigger], switch: [], storage: [upkeep] };
+  const { pair, trigger, upkeep, flip, deny, destroy } = getDeviceButtons(
+    server,
+    device,
+  );
+  const buttonsByType = { alarm: [trigger], switch: [flip], storage: [upkeep] };
   return renderRow(device.name, describeDevice(device), [
     ...buttonsByType[device.type],
     pair,
+    deny,
     destroy,
   ]);
 }

@@ -6,6 +6,7 @@ import {
   type ButtonOptions,
 } from './components';
 import { PAIRING_CONFIRMATION, renderDeviceRow } from './renderDeviceRow';
+import { renderMemberRow } from './renderMemberRow';
 import type { Html } from './renderDocument';
 import type { ServerState } from '../control/state';
 
@@ -32,6 +33,11 @@ function getServerButtons(server: ServerState): ButtonOptions[] {
       confirmation: 'A server plugin reported a raid.',
     },
     {
+      label: 'Kill me asleep',
+      path: `${path}/kill-player`,
+      confirmation: 'A raider killed you while you were offline.',
+    },
+    {
       label: 'Refuse token',
       path: `${path}/refuse-token`,
       confirmation: 'The pairing is no longer valid. Pair again to fix it.',
@@ -49,7 +55,7 @@ function getServerButtons(server: ServerState): ButtonOptions[] {
     {
       label: 'Wipe',
       path: `${path}/wipe`,
-      confirmation: 'Wiped. Every device is gone.',
+      confirmation: 'Wiped. Every device is gone, and the map is new.',
     },
     {
       label: isMapHidden ? 'Show map' : 'Hide map',
@@ -102,5 +108,6 @@ export function renderServerCard(server: ServerState): Html {
     ${renderCardHeader(server.name, caption, renderServerStatus(server))}
     <div class="actions">${getServerButtons(server).map(renderButton)}</div>
     ${server.devices.map((device) => renderDeviceRow(server, device))}
+    ${server.team.map((member) => renderMemberRow(server, member))}
   </section>`;
 }

@@ -1,8 +1,8 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { getGameServerKey, raidResponseSchema } from '@breachbell/domain';
 import { z } from 'zod';
 import { idSchema } from '../../../src/schemas';
-import { ISLAND_MAP_SIZE } from '../game/messages';
+import { ISLAND } from '../game/maps';
 import { scheduleAction } from '../scheduleAction';
 import type { BackendClient } from './BackendClient';
 import type { AlarmPayload } from '../../../src/events/schemas';
@@ -13,7 +13,7 @@ import type { PhoneReport } from '../../../src/squads/phoneReport';
 import type { SampleServer } from '../SampleServer';
 import type { Socket } from 'socket.io-client';
 
-const MARKER_SPREAD_UNITS = 400;
+const DEFAULT_MARKER_POSITION = { x: 1_500, y: 2_150 };
 
 export const teammateResponseSchema = z.enum([
   ...raidResponseSchema.options,
@@ -23,12 +23,6 @@ export const teammateResponseSchema = z.enum([
 export interface TeammateSettings {
   response: z.infer<typeof teammateResponseSchema>;
   responseDelayMs: number;
-}
-
-function getRandomCoordinate(): number {
-  return (
-    ISLAND_MAP_SIZE / 2 + randomInt(-MARKER_SPREAD_UNITS, MARKER_SPREAD_UNITS)
-  );
 }
 
 /** A squad member's phone. Its server IDs are the game servers' UUIDs. */
@@ -53,7 +47,7 @@ export class SimulatedTeammate {
     for (const { identity } of servers) {
       await client.sendRequest('PUT', `/servers/${identity.gameServerId}`, {
         ...identity,
-        mapSize: ISLAND_MAP_SIZE,
+        mapSize: ISLAND.mapSize,
         alarmsEnabled: true,
         isShared: true,
       } satisfies ServerInput);
@@ -104,8 +98,8 @@ export class SimulatedTeammate {
     await this.client.sendRequest('POST', '/markers', {
       id: randomUUID(),
       serverId,
-      x: marker.x ?? getRandomCoordinate(),
-      y: marker.y ?? getRandomCoordinate(),
+      x: marker.x ?? DEFAULT_MARKER_POSITION.x,
+      y: marker.y ?? DEFAULT_MARKER_POSITION.y,
       label: marker.label,
       colour: 6,
       icon: 3,
