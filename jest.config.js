@@ -17,10 +17,16 @@ const BABEL_LIBRARY_PATHS = [
 ];
 
 function createSwcTransform(parser) {
-  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  const transform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+  };
   // Like Metro's inline requires, this loads a module when it is first used.
   const module = { lazy: { patterns: ['.'] } };
-  return ['@swc/jest', { jsc: { parser, transform, target: 'es2022' }, module }];
+  return [
+    '@swc/jest',
+    { jsc: { parser, transform, target: 'es2022' }, module },
+  ];
 }
 
 // It equals UTC in January, and has daylight saving changes to test.
@@ -38,16 +44,34 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
   testTimeout: 30_000,
   // The ES module build reads `process.env`, which is slow in Jest's sandbox.
-  moduleNameMapper: { '^mobx(-react-lite)?$': '<rootDir>/node_modules/mobx$1/dist/index.js' },
+  moduleNameMapper: {
+    '^mobx(-react-lite)?$': '<rootDir>/node_modules/mobx$1/dist/index.js',
+  },
   // So is every other global variable that is not listed here.
-  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'Set'],
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'Math',
+    'Object',
+    'Reflect',
+    'Set',
+  ],
   // The project's code goes through Babel, as it does for a phone. With an empty
   // cache, Babel would need a minute in each worker for the libraries.
   transform: {
-    [`node_modules/(${BABEL_LIBRARY_PATHS.join('|')}).*\\.[jt]sx?$`]: 'babel-jest',
+    [`node_modules/(${BABEL_LIBRARY_PATHS.join('|')}).*\\.[jt]sx?$`]:
+      'babel-jest',
     'node_modules/.*\\.ts$': createSwcTransform({ syntax: 'typescript' }),
-    'node_modules/.*\\.tsx$': createSwcTransform({ syntax: 'typescript', tsx: true }),
-    'node_modules/.*\\.js$': createSwcTransform({ syntax: 'flow', jsx: true, enums: true, components: true }),
+    'node_modules/.*\\.tsx$': createSwcTransform({
+      syntax: 'typescript',
+      tsx: true,
+    }),
+    'node_modules/.*\\.js$': createSwcTransform({
+      syntax: 'flow',
+      jsx: true,
+      enums: true,
+      components: true,
+    }),
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,

@@ -35,7 +35,7 @@ export class BackendClient {
       method,
       headers: {
         Authorization: `Bearer ${this.sessionToken}`,
-        'Content-Type': 'application/json',
+        ...(body && { 'Content-Type': 'application/json' }),
       },
       body: JSON.stringify(body),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
