@@ -117,7 +117,7 @@ export class ScriptedAccount {
     const game = this.getGame(gameServer);
     const session = new GameSession({
       ...server.credentials,
-      route: 'direct',
+      transport: 'direct',
       scheduler: this.scheduler,
       createSocket: (handlers) => game.createSocket(handlers),
     });

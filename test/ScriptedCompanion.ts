@@ -37,11 +37,12 @@ export class ScriptedCompanion extends ScriptedHttpServer {
   createSocket = (url, protocols, handlers) => {
     const receivedAt = this.scheduler.getTime();
     this.handshakes.push({ url, protocols, receivedAt });
-    if (this.handshakeStatus === null) {
-      const gameServerId = url.split('/').at(-1);
-      return this.getGame({ gameServerId }).createSocket(handlers);
+    const game = this.getGame({ gameServerId: url.split('/').at(-1) });
+    const status = this.handshakeStatus ?? (game.isRunning ? null : 502);
+    if (status === null) {
+      return game.createSocket(handlers);
     }
-    queueMicrotask(() => handlers.onClose(this.handshakeStatus));
+    queueMicrotask(() => handlers.onClose(status));
     return { send() {}, close() {} };
   };
 }

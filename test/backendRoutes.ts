@@ -45,6 +45,8 @@ export function createBackendRoutes(backend) {
       account.saveCredentials(serverId, body),
     'GET /servers/:serverId/map': ({ account, serverId }) =>
       account.servers.get(serverId).session.getMap(),
+    'GET /servers/:serverId/team': ({ account, serverId }) =>
+      account.servers.get(serverId).session.getTeam(),
     'PUT /servers/:serverId/devices/:entityId': (request) => {
       const { account, serverId, entityId, body } = request;
       account.saveDevice(serverId, entityId, body);

@@ -1,24 +1,50 @@
+import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { useClock } from '../hooks/useClock';
 import { useRequest } from '../hooks/useRequest';
 import { useStores } from '../hooks/useStores';
+import { describeProblem } from '../services/connections/describeStatus';
 import { SECOND_MS } from '../utils/durations';
 import { formatDuration } from '../utils/formatTime';
 import { Button } from './Button';
 import { Hint } from './Hint';
 import type { HistoryReadResult } from '../services/push/CompanionPushChannel';
 
-function describeResult(result: HistoryReadResult): string {
-  switch (result.type) {
-    case 'completed':
-      return 'Checked just now. New requests open by themselves.';
-    case 'deferred':
-      return `Facepunch limits how often apps may ask. Checking in ${formatDuration(result.delayMs + SECOND_MS)}.`;
-    case 'failed':
-      return "Can't reach Facepunch. Check your connection.";
-    case 'rejected':
-      return "Facepunch isn't accepting your sign-in right now.";
+const RESULT_DURATION_MS = 30 * SECOND_MS;
+
+const CheckResult = observer(function CheckResult(props: {
+  result: HistoryReadResult;
+}) {
+  const { companion, companionChannel } = useStores();
+  const clock = useClock(SECOND_MS);
+  const lastRead = companionChannel?.lastRead;
+  // A timer can fire slightly before its time.
+  const hasDeferredReadEnded =
+    props.result.type === 'deferred' &&
+    lastRead &&
+    lastRead.endedAt > props.result.readAt - SECOND_MS;
+  const result = hasDeferredReadEnded ? lastRead : props.result;
+
+  if (result.type === 'deferred') {
+    const delayMs = result.readAt - clock.currentTime;
+    const time = delayMs < SECOND_MS ? 'now' : `in ${formatDuration(delayMs)}`;
+    return (
+      <Hint
+        text={`Facepunch limits how often apps may ask. Checking ${time}.`}
+      />
+    );
   }
-}
+  const { rejection, lockedUntil } = companion;
+  const texts = {
+    completed: 'Checked just now. New requests open by themselves.',
+    failed: "Can't reach Facepunch. Check your connection.",
+    rejected:
+      rejection && describeProblem(rejection, lockedUntil, clock).message,
+  };
+  const text = texts[result.type];
+  const isRecent = clock.currentTime - result.endedAt < RESULT_DURATION_MS;
+  return isRecent && text !== null && <Hint text={text} />;
+});
 
 /** Reads the notification history ahead of its interval. */
 export function PairingCheckButton() {
@@ -41,7 +67,7 @@ export function PairingCheckButton() {
         isBusy={isPending}
         onPress={() => runRequest(checkForRequests)}
       />
-      {result && <Hint text={describeResult(result)} />}
+      {result && <CheckResult result={result} />}
     </>
   );
 }

@@ -119,8 +119,8 @@ export class AccountStores {
   }: Dependencies) {
     const { config, scheduler } = services;
     const storage = new RecordStorage(services, getUserNamespace(user));
-    const api = new BackendApi(services, user);
     const backend = new BackendSocket(services, user);
+    const api = new BackendApi(services, user, () => backend.reportTimeout());
     const syncQueue = new SyncQueue({ api, backend, scheduler, storage });
     this.userId = user.id;
     this.userCreatedAt = user.createdAt;
@@ -139,6 +139,15 @@ export class AccountStores {
       session,
       companionLock,
     });
+    this.companionChannel = user.companionToken
+      ? new CompanionPushChannel({
+          api: new CompanionApi(config.companionUrl, scheduler, user.id),
+          access: this.companion,
+          config: config.historyPolling,
+          scheduler,
+          storage,
+        })
+      : null;
     this.servers = new ServerStore({ storage, syncQueue });
     this.devices = new DeviceStore({
       storage,
@@ -177,6 +186,7 @@ export class AccountStores {
       syncQueue,
       phone,
       companion: this.companion,
+      companionChannel: this.companionChannel,
       servers: this.servers,
       devices: this.devices,
     });
@@ -286,7 +296,7 @@ export class AccountStores {
     });
     this.rejectionMonitor = new RejectionMonitor({
       storage,
-      scheduler,
+      services,
       backend,
       companion: this.companion,
       servers: this.servers,
@@ -305,15 +315,6 @@ export class AccountStores {
       services,
       storage,
     });
-    this.companionChannel = user.companionToken
-      ? new CompanionPushChannel({
-          api: new CompanionApi(config.companionUrl, scheduler, user.id),
-          access: this.companion,
-          config: config.historyPolling,
-          scheduler,
-          storage,
-        })
-      : null;
   }
 
   async start(): Promise<void> {
@@ -375,10 +376,10 @@ export class AccountStores {
     this.companion.clearRejection();
     for (const { id, rejectionReason } of this.servers.pairedServers) {
       if (rejectionReason !== null) {
-        this.servers.setRejection(id, null);
+        this.servers.clearRejection(id);
       }
     }
-    if (wasRejected || this.companionChannel?.isHistoryReadable === false) {
+    if (wasRejected || this.companionChannel?.lastRead?.type === 'failed') {
       void this.companionChannel?.requestRead();
     }
   }

@@ -4,6 +4,7 @@ import {
   rejectionReasonSchema,
 } from '@breachbell/companion';
 import { z } from 'zod';
+import { connectionRouteSchema } from './connectionRoute';
 
 /**
  * The fields of every server. An unpaired server has only these: it sent an
@@ -40,6 +41,7 @@ export const serverSchema = knownServerSchema.extend({
   isConnectionEnabled: z.boolean(),
   /** Stored, so that a restart does not retry a refused connection. */
   rejectionReason: rejectionReasonSchema.nullable(),
+  rejectionRoute: connectionRouteSchema.default('backend'),
 });
 
 export type KnownServer = z.infer<typeof knownServerSchema>;

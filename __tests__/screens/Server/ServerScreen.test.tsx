@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR_MS, SECOND_MS } from '../../../src/utils/durations';
+import { SECOND_MS } from '../../../src/utils/durations';
 import { createPairedApp } from '../../../test/createTestApp';
-import { PLAYER_TOKEN } from '../../../test/factories';
+import { PLAYER_TOKEN, TOKEN_LIFETIME_MS } from '../../../test/factories';
 import { renderApp } from '../support/renderApp';
 
 const FIRST_BACKOFF_MS = 2 * SECOND_MS;
@@ -22,12 +22,17 @@ const FAULTS = {
   noNetwork: ({ phone }) => phone.updateSettings({ hasNetwork: false }),
   backendUnreachable: ({ backend }) => backend.setReachable(false),
   gameServerUnreachable: ({ game }) => game.stop(),
+  companionUnreachable: refuseHandshakes(521),
   playerTokenRefused: ({ game }) => game.refusePlayerToken(PLAYER_TOKEN),
   sessionRefused: ({ backend }) => backend.deleteAccount(),
-  async companionTokenExpired(testApp) {
-    // The rejection of a token that was issued just now is not an expiry.
-    await testApp.advanceTime(HOUR_MS);
+  companionTokenExpired(testApp) {
+    testApp.scheduler.skipTime(TOKEN_LIFETIME_MS);
+    testApp.companion.isReachable = false;
     refuseHandshakes(403)(testApp);
+  },
+  playerBanned({ game }) {
+    game.responders.getInfo = () => ({ error: { error: 'banned' } });
+    game.closeSockets();
   },
   companionRefused: refuseHandshakes(418),
   accountLocked: refuseHandshakes(423),
@@ -73,6 +78,7 @@ it.each([
   ['backendUnreachable', 'backend', /service isn't answering/],
   ['gameServerUnreachable', 'backend', /game server isn't answering/],
   ['gameServerUnreachable', 'companion', /game server isn't answering/],
+  ['companionUnreachable', 'companion', /Rust\+ service isn't answering/],
 ])(
   'explains the offline reason %s on the %s route',
   async (reason, route, explanation) => {
@@ -84,12 +90,13 @@ it.each([
 );
 
 it.each`
-  reason                     | route          | title                     | action                          | result
-  ${'playerTokenRefused'}    | ${'backend'}   | ${'Token rejected'}       | ${'Show me how to re-pair'}     | ${'Pair it again'}
-  ${'sessionRefused'}        | ${'backend'}   | ${'Account rejected'}     | ${'Sign in again'}              | ${'Continue to Steam'}
-  ${'companionTokenExpired'} | ${'companion'} | ${'Sign-in needed'}       | ${'Sign in again'}              | ${'Continue to Steam'}
-  ${'companionRefused'}      | ${'companion'} | ${'Refused by Facepunch'} | ${'Try again'}                  | ${'Live'}
-  ${'accountLocked'}         | ${'companion'} | ${'Rust+ is locked'}      | ${'Get alerts from your squad'} | ${'Join with a code'}
+  reason                     | route          | title                        | action                          | result
+  ${'playerTokenRefused'}    | ${'backend'}   | ${'Token rejected'}          | ${'Show me how to re-pair'}     | ${'Pair it again'}
+  ${'playerBanned'}          | ${'backend'}   | ${'Banned from this server'} | ${'Check again'}                | ${'Banned from this server'}
+  ${'sessionRefused'}        | ${'backend'}   | ${'Account rejected'}        | ${'Sign in again'}              | ${'Continue to Steam'}
+  ${'companionTokenExpired'} | ${'companion'} | ${'Sign-in needed'}          | ${'Sign in again'}              | ${'Continue to Steam'}
+  ${'companionRefused'}      | ${'companion'} | ${'Refused by Facepunch'}    | ${'Try again'}                  | ${'Live'}
+  ${'accountLocked'}         | ${'companion'} | ${'Rust+ is locked'}         | ${'Get alerts from your squad'} | ${'Join with a code'}
 `(
   'offers "$action" for the rejection $reason',
   async ({ reason, route, title, action, result }) => {

@@ -1,25 +1,37 @@
 import { describeGameTime } from '../../../src/screens/Server/describeGameTime';
+import { measureClockRate } from '../../../src/stores/servers/gameClock';
 import { MINUTE_MS } from '../../../src/utils/durations';
 import { START_TIME } from '../../../test/factories';
 
-it.each([
-  ['counts down to sunset by day', 12, 0, '12:00', 'Night in 20 min'],
-  ['counts down to sunrise across midnight', 23, 0, '23:00', 'Day in 20 min'],
-  ['advances from an older sample', 19, 5, '21:00', 'Day in 25 min'],
-  ['wraps around at midnight', 23, 5, '01:00', 'Day in 15 min'],
-  ['does not go back for a future sample', 12, -5, '12:00', 'Night in 20 min'],
-])('%s', (_, hour, elapsedMinutes, value, label) => {
-  const gameTime = {
-    hour,
-    sunriseHour: 7,
-    sunsetHour: 20,
-    dayLengthMinutes: 60,
-    sampledAt: START_TIME,
-  };
-  const clock = {
-    currentTime: START_TIME + elapsedMinutes * MINUTE_MS,
-    uses24HourClock: true,
-  };
+/** `samples` are pairs of a real minute and the game's hour at that minute. */
+function describeSamples(samples, currentMinute) {
+  let gameClock;
+  for (const [minute, hour] of samples) {
+    const gameTime = {
+      hour,
+      sunriseHour: 7.58,
+      sunsetHour: 19.9,
+      dayLengthMinutes: 80,
+      sampledAt: START_TIME + minute * MINUTE_MS,
+    };
+    const gameHoursPerMinute = measureClockRate(gameClock, gameTime);
+    gameClock = { gameTime, gameHoursPerMinute };
+  }
+  const currentTime = START_TIME + currentMinute * MINUTE_MS;
+  return describeGameTime(gameClock, { currentTime, uses24HourClock: true });
+}
 
-  expect(describeGameTime(gameTime, clock)).toEqual({ value, label });
+// prettier-ignore
+it.each([
+  ['shows no minutes after one sample', [[0, 9.23]], 0, '09:13', 'Night at 19:54'],
+  ['counts down to sunset at the measured rate', [[0, 9.062], [1, 9.23]], 1, '09:13', 'Night in 64 min'],
+  ['counts down faster at night', [[0, 20], [1, 21.1]], 1, '21:06', 'Day in 10 min'],
+  ["does not apply the day's rate to the night", [[0, 19.8], [1, 20]], 1, '20:00', 'Day at 07:34'],
+  ['does not compare samples of different days', [[0, 9], [80, 9.25]], 80, '09:15', 'Night at 19:54'],
+  ['keeps the rate when a sample is repeated', [[0, 20], [1, 21], [1, 21]], 1, '21:00', 'Day in 11 min'],
+  ['advances across midnight', [[0, 22.5], [1, 23.5]], 2, '00:30', 'Day in 8 min'],
+  ['stops at sunrise', [[0, 6], [1, 7]], 2, '07:34', 'Day'],
+  ['does not go back for a future sample', [[0, 20], [1, 21]], 0, '21:00', 'Day in 11 min'],
+])('%s', (_, samples, currentMinute, value, label) => {
+  expect(describeSamples(samples, currentMinute)).toEqual({ value, label });
 });

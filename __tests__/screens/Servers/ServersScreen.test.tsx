@@ -77,6 +77,28 @@ describe('the damaged-data banner', () => {
   });
 });
 
+describe('a deferred check for pairing requests', () => {
+  async function requestCheck() {
+    const view = await renderApp(await createSignedInApp());
+    await view.pressButton('Check for pairing requests');
+    return view;
+  }
+
+  it('counts down', async () => {
+    await requestCheck();
+
+    expect(screen.getByText(/Checking in \d+ s\./)).toBeVisible();
+  });
+
+  it('shows its result once it has run', async () => {
+    const { advanceTime, performAction } = await requestCheck();
+
+    await performAction(() => advanceTime(20_000));
+
+    expect(screen.getByText(/^Checked just now/)).toBeVisible();
+  });
+});
+
 it("lists a server's name, last alarm time and connection state", async () => {
   const { deliverMessage } = await renderApp(
     await createPairedApp({ alertPriority: 'normal' }),

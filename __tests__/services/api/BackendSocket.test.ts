@@ -120,3 +120,37 @@ describe('a half-open socket', () => {
     expect(game.sockets.size).toBe(0);
   });
 });
+
+describe('a request that times out', () => {
+  it('on the socket shows a server as offline after 8 s', async () => {
+    const { stores, backend, server, advanceTime, getStatus } =
+      await createPairedApp();
+    backend.makeSocketsHalfOpen();
+
+    stores.connections.subscribeToTopics(server.id, ['markers']);
+    await advanceTime(8 * SECOND_MS);
+
+    expect(getStatus()).toMatchObject({
+      state: 'offline',
+      reason: 'backendUnreachable',
+    });
+  });
+
+  it('over HTTP shows a server as offline', async () => {
+    const { stores, server, waitUntilIdle, getStatus } =
+      await createPairedApp();
+    jest
+      .spyOn(XMLHttpRequest.prototype, 'send')
+      .mockImplementationOnce(function () {
+        this.ontimeout();
+      });
+
+    stores.servers.uploadServer(server.id);
+    await waitUntilIdle();
+
+    expect(getStatus()).toMatchObject({
+      state: 'offline',
+      reason: 'backendUnreachable',
+    });
+  });
+});

@@ -4,7 +4,11 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../../../src/utils/durations';
-import { createSignedInApp, createTestApp } from '../../../test/createTestApp';
+import {
+  createPairedApp,
+  createSignedInApp,
+  createTestApp,
+} from '../../../test/createTestApp';
 import {
   buildAlarmEntry,
   buildCompanionToken,
@@ -41,9 +45,36 @@ describe('registration', () => {
     expect(keychain.secret).toContain(renewedToken);
   });
 
-  it.each([200, 500])(
-    'with status %i is repeated after a day, not after a restart',
-    async (status) => {
+  it('is next sent when the token has under 4 days left', async () => {
+    const { scheduler, companion, restartApp } = await createSignedInApp();
+    scheduler.skipTime(10 * DAY_MS - 2 * INTERVAL_MS);
+
+    const { advanceTime } = await restartApp();
+    await advanceTime(5 * INTERVAL_MS);
+
+    expect(getIntervalSeconds(companion.getRequests(REGISTER_ROUTE))).toEqual([
+      (10 * DAY_MS + INTERVAL_MS) / SECOND_MS,
+    ]);
+  });
+
+  it('is sent again after another sign-in', async () => {
+    const { app, scheduler, companion, waitUntilIdle } =
+      await createSignedInApp();
+    scheduler.skipTime(HOUR_MS);
+    const companionToken = buildCompanionToken(scheduler.getTime());
+
+    await app.completeSignIn(buildLogin({ companionToken }));
+    await waitUntilIdle();
+
+    expect(companion.getRequests(REGISTER_ROUTE)).toHaveLength(2);
+  });
+
+  it.each([
+    [500, [DAY_MS / SECOND_MS]],
+    [423, []],
+  ])(
+    'with status %i is repeated after %j seconds, despite a restart',
+    async (status, expectedIntervals) => {
       const { app, scheduler, companion, waitUntilIdle, restartApp } =
         await createTestApp();
       companion.overrideRoute(REGISTER_ROUTE, { status });
@@ -55,7 +86,7 @@ describe('registration', () => {
       await advanceTime(4 * INTERVAL_MS);
 
       expect(getIntervalSeconds(companion.getRequests(REGISTER_ROUTE))).toEqual(
-        [DAY_MS / SECOND_MS],
+        expectedIntervals,
       );
     },
   );
@@ -79,7 +110,7 @@ describe('registration', () => {
       const { scheduler, companion, notifier, advanceTime } =
         await createSignedInApp();
       companion.overrideRoute(REGISTER_ROUTE, { status });
-      scheduler.skipTime(DAY_MS);
+      scheduler.skipTime(11 * DAY_MS);
       companion.addHistoryEntry(buildAlarmEntry());
 
       await advanceTime(0);
@@ -198,7 +229,7 @@ describe('entries', () => {
 
   it('are ignored if invalid, without affecting a plugin alarm', async () => {
     const { companion, notifier, advanceTime } = await createSignedInApp();
-    companion.addHistoryEntry({ ...buildAlarmEntry(), data: undefined });
+    companion.addHistoryEntry({ channel: 1004 });
     companion.addHistoryEntry({ ...buildAlarmEntry(), date: 'yesterday' });
     companion.addHistoryEntry({ ...buildAlarmEntry(), channel: 1003 });
     companion.historyEntries.push(null, 'text');
@@ -211,6 +242,23 @@ describe('entries', () => {
     expect(notifier.displayedNotifications).toMatchObject([
       { body: 'gate destroyed at K7', style: { type: 'alarm' } },
     ]);
+  });
+
+  it('alert on the alarm channel with a serverId but no data', async () => {
+    const { companion, server, phone, advanceTime, getEvents } =
+      await createPairedApp();
+    companion.addHistoryEntry({
+      ...buildAlarmEntry(),
+      serverId: server.gameServerId,
+      data: null,
+    });
+
+    await advanceTime(INTERVAL_MS);
+
+    expect(await getEvents()).toMatchObject([
+      { serverId: server.id, title: 'Roof' },
+    ]);
+    expect(phone.output.playback).not.toBeNull();
   });
 
   it.each([

@@ -3,6 +3,7 @@ import {
   GameRequestError,
   type GameMap,
   type GameSession,
+  type Team,
 } from '@breachbell/companion';
 import { ApiError } from '../errors';
 import { consumeRateLimit } from '../limits/rateLimiters';
@@ -13,7 +14,11 @@ import type { CoreServices } from '../coreServices';
 import type { DeviceKey } from '../devices/schemas';
 import type { ServerKey } from '../servers/schemas';
 
-const REMOTE_TIMEOUTS_MS = { getMap: 30_000, setSwitchValue: 7_000 };
+const REMOTE_TIMEOUTS_MS = {
+  getMap: 30_000,
+  getTeam: 7_000,
+  setSwitchValue: 7_000,
+};
 
 interface Dependencies extends Pick<
   CoreServices,
@@ -58,6 +63,14 @@ export class GameRequestRouter {
     return result.map;
   }
 
+  async getTeam(key: ServerKey): Promise<Team> {
+    const result = await this.routeRequest({ operation: 'getTeam', ...key });
+    if (!result.team) {
+      throw createUnavailableError(result);
+    }
+    return result.team;
+  }
+
   async setSwitchValue(key: DeviceKey, value: boolean): Promise<void> {
     const result = await this.routeRequest({
       operation: 'setSwitchValue',
@@ -87,11 +100,15 @@ export class GameRequestRouter {
     request: GameRequest,
   ): Promise<GameResult> {
     try {
-      if (request.operation === 'getMap') {
-        return { map: await session.getMap() };
+      switch (request.operation) {
+        case 'getMap':
+          return { map: await session.getMap() };
+        case 'getTeam':
+          return { team: await session.getTeam() };
+        case 'setSwitchValue':
+          await session.setSwitchValue(request.entityId, request.value);
+          return {};
       }
-      await session.setSwitchValue(request.entityId, request.value);
-      return {};
     } catch (error) {
       if (error instanceof GameRequestError) {
         return { errorCode: error.code };

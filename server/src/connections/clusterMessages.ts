@@ -1,6 +1,6 @@
 import type { DeviceKey } from '../devices/schemas';
 import type { ServerKey } from '../servers/schemas';
-import type { GameMap, PollingTopic } from '@breachbell/companion';
+import type { GameMap, PollingTopic, Team } from '@breachbell/companion';
 
 /** What the visible screen of one phone socket shows. */
 export interface Watch {
@@ -12,10 +12,11 @@ export interface Watch {
 }
 
 export type GameRequest =
-  | ({ operation: 'getMap' } & ServerKey)
+  | ({ operation: 'getMap' | 'getTeam' } & ServerKey)
   | ({ operation: 'setSwitchValue'; value: boolean } & DeviceKey);
 
 export interface GameResult {
   map?: GameMap;
+  team?: Team;
   errorCode?: string;
 }

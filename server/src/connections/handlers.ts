@@ -19,3 +19,10 @@ connectionsRouter.openapi(routes.getMap, async (c) => {
   await requireServer(db, key);
   return c.json(await gameRequests.getMap(key), 200);
 });
+
+connectionsRouter.openapi(routes.getTeam, async (c) => {
+  const { db, gameRequests } = c.env.services;
+  const key = { accountId: c.var.accountId, ...c.req.valid('param') };
+  await requireServer(db, key);
+  return c.json(await gameRequests.getTeam(key), 200);
+});

@@ -1,4 +1,4 @@
-import { gameMapSchema } from '@breachbell/companion';
+import { gameMapSchema, teamSchema } from '@breachbell/companion';
 import { createRoute } from '@hono/zod-openapi';
 import {
   describeEmptyResponse,
@@ -29,5 +29,16 @@ export const getMap = createRoute({
   responses: describeJsonResponse(
     gameMapSchema.meta({ id: 'GameMap' }),
     'The map, requested from the game server',
+  ),
+});
+
+export const getTeam = createRoute({
+  operationId: 'getTeam',
+  method: 'get',
+  path: '/servers/{serverId}/team',
+  request: { params: serverParamsSchema },
+  responses: describeJsonResponse(
+    teamSchema.meta({ id: 'Team' }),
+    'The team, requested from the game server',
   ),
 });

@@ -146,6 +146,16 @@ describe('game requests', () => {
     });
   });
 
+  it('return the team', async () => {
+    const { player, server } = await createLivePlayer(backend);
+
+    const team = await player.sendRequest('GET', `/servers/${server.id}/team`);
+
+    expect(team.members).toContainEqual(
+      expect.objectContaining({ isOnline: true }),
+    );
+  });
+
   it('set a switch', async () => {
     const { game, player, server } = await createLivePlayer(backend);
 

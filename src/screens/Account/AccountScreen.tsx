@@ -25,7 +25,7 @@ export const AccountScreen = observer(function AccountScreen() {
   const app = useAppStore();
   const { companion, platformId } = useStores();
   const navigation = useNavigation();
-  const { currentTime } = useClock();
+  const clock = useClock();
   return (
     <ScrollScreen header={<TabHeader title="Account" />}>
       <IdentityCard platformId={platformId} />
@@ -33,7 +33,7 @@ export const AccountScreen = observer(function AccountScreen() {
         <ListRow
           leading={<IconTile icon="key-outline" />}
           title="Game sign-in"
-          subtitle={companion.describeSignIn(currentTime)}
+          subtitle={companion.describeSignIn(clock)}
           trailing={
             <TextButton
               label={platformId ? 'Renew' : 'Sign in'}

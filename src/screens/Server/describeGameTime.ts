@@ -1,28 +1,41 @@
+import {
+  getHoursBetween,
+  HOURS_PER_DAY,
+  isDaytime,
+} from '../../stores/servers/gameClock';
 import { MINUTE_MS } from '../../utils/durations';
 import { formatMinuteOfDay } from '../../utils/formatTime';
 import type { Statistic } from '../../components/StatisticsRow';
+import type { GameClock } from '../../stores/servers/gameClock';
 import type { Clock } from '../../utils/formatTime';
-import type { ServerInfo } from '@breachbell/companion';
 
-const HOURS_PER_DAY = 24;
-
-/** Extrapolates from the last sample, which is polled about once a minute. */
+/** Extrapolates from the last sample, but only at a rate that was measured. */
 export function describeGameTime(
-  gameTime: NonNullable<ServerInfo['gameTime']>,
+  { gameTime, gameHoursPerMinute }: GameClock,
   clock: Clock,
 ): Statistic {
-  const { sunriseHour, sunsetHour, dayLengthMinutes, sampledAt } = gameTime;
-  const minutesPerGameHour = dayLengthMinutes / HOURS_PER_DAY;
+  if (!gameTime) {
+    return { value: '–', label: 'Game time' };
+  }
+  const formatHour = (hour: number) =>
+    formatMinuteOfDay(Math.floor((hour % HOURS_PER_DAY) * 60), clock);
+  const { hour, sunriseHour, sunsetHour, sampledAt } = gameTime;
+  const nextPhase = isDaytime(gameTime) ? 'Night' : 'Day';
+  const changeHour = isDaytime(gameTime) ? sunsetHour : sunriseHour;
   const elapsedMinutes = Math.max(0, clock.currentTime - sampledAt) / MINUTE_MS;
-  const hour =
-    (gameTime.hour + elapsedMinutes / minutesPerGameHour) % HOURS_PER_DAY;
-  const isDaytime = hour >= sunriseHour && hour < sunsetHour;
-  const nextChangeHour = isDaytime ? sunsetHour : sunriseHour;
-  const remainingHours =
-    (nextChangeHour - hour + HOURS_PER_DAY) % HOURS_PER_DAY;
-  const remainingMinutes = Math.ceil(remainingHours * minutesPerGameHour);
+  const elapsedHours = elapsedMinutes * (gameHoursPerMinute ?? 0);
+  const remainingHours = getHoursBetween(hour, changeHour) - elapsedHours;
+
+  if (gameHoursPerMinute === null) {
+    const label = `${nextPhase} at ${formatHour(changeHour)}`;
+    return { value: formatHour(hour), label };
+  }
+  // The rate changes at this hour, so the clock waits for the next sample.
+  if (remainingHours <= 0) {
+    return { value: formatHour(changeHour), label: nextPhase };
+  }
   return {
-    value: formatMinuteOfDay(Math.floor(hour * 60), clock),
-    label: `${isDaytime ? 'Night' : 'Day'} in ${remainingMinutes} min`,
+    value: formatHour(hour + elapsedHours),
+    label: `${nextPhase} in ${Math.ceil(remainingHours / gameHoursPerMinute)} min`,
   };
 }

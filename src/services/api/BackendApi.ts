@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../../utils/durations';
-import { HttpClient } from '../http/HttpClient';
+import { HttpClient, HttpError } from '../http/HttpClient';
 import type { ApiSchemas, ResponseBody } from './apiTypes';
 import type { AppAccount, BackendSession } from '../../types/user';
 import type { RemoteClock } from '../time/RemoteClock';
@@ -37,6 +37,7 @@ export class BackendApi {
   constructor(
     { scheduler }: { scheduler: Scheduler },
     { backendUrl, sessionToken }: BackendSession,
+    private readonly onTimeout?: () => void,
   ) {
     this.backendUrl = backendUrl;
     this.http = new HttpClient(backendUrl, scheduler, {
@@ -81,6 +82,10 @@ export class BackendApi {
       url: `/servers/${serverId}/map`,
       timeout: MAP_TIMEOUT_MS,
     });
+  }
+
+  getTeam(serverId: string): Promise<ResponseBody<'getTeam'>> {
+    return this.sendRequest('GET', `/servers/${serverId}/team`);
   }
 
   saveDevice(
@@ -188,11 +193,18 @@ export class BackendApi {
     return this.sendRequest('POST', `/squad/raids/${raidId}/resend`);
   }
 
-  private sendRequest<Body = void>(
+  private async sendRequest<Body = void>(
     method: 'GET' | 'POST' | 'PUT' | 'DELETE',
     url: string,
     data?: object,
   ): Promise<Body> {
-    return this.http.sendRequest({ method, url, data });
+    try {
+      return await this.http.sendRequest<Body>({ method, url, data });
+    } catch (error) {
+      if (error instanceof HttpError && error.isTimeout) {
+        this.onTimeout?.();
+      }
+      throw error;
+    }
   }
 }

@@ -5,7 +5,12 @@ import { SECOND_MS } from '../../utils/durations';
 import { REQUEST_TIMEOUT_MS } from '../http/HttpClient';
 import { Timer } from '../time/Timer';
 import { BackendError } from './BackendError';
-import type { ClientEvents, ServerEvents } from './apiTypes';
+import type {
+  ApiSchemas,
+  ClientEvents,
+  ClientPayloads,
+  ServerEvents,
+} from './apiTypes';
 import type { BackendErrorCode } from './BackendError';
 import type { BackendSession } from '../../types/user';
 import type { AppServices } from '../platform/AppServices';
@@ -96,10 +101,33 @@ export class BackendSocket {
     this.setStatus('rejected', 0);
   }
 
-  /** Rejects with `BackendError` unless the backend confirms the event. */
+  /** A request has timed out, so this connection is probably half-open. */
+  reportTimeout(): void {
+    if (this.status === 'connected') {
+      this.scheduleRetry();
+    }
+  }
+
   sendCommand(
     eventName: 'server:connect' | 'server:disconnect',
     serverId: string,
+  ): Promise<void> {
+    return this.sendEvent((acknowledge) =>
+      this.socket.emit(eventName, { serverId }, acknowledge),
+    );
+  }
+
+  watchServer(payload: ClientPayloads['server:watch']): Promise<void> {
+    return this.sendEvent((acknowledge) =>
+      this.socket.emit('server:watch', payload, acknowledge),
+    );
+  }
+
+  /** Rejects with `BackendError` unless the backend acknowledges the event. */
+  private sendEvent(
+    emitEvent: (
+      acknowledge: (result: ApiSchemas['Acknowledgement']) => void,
+    ) => void,
   ): Promise<void> {
     return new Promise((resolve, reject) => {
       // Socket.IO would buffer the event and send it after a newer command.
@@ -114,12 +142,13 @@ export class BackendSocket {
       const failCommand = () => finishCommand('unreachable');
       const cancelTimeout = this.services.scheduler.scheduleTimer(
         REQUEST_TIMEOUT_MS,
-        failCommand,
+        () => {
+          failCommand();
+          this.reportTimeout();
+        },
       );
       this.socket.on('disconnect', failCommand);
-      this.socket.emit(eventName, { serverId }, ({ error }) =>
-        finishCommand(error?.code),
-      );
+      emitEvent(({ error }) => finishCommand(error?.code));
     });
   }
 

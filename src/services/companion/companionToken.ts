@@ -24,8 +24,12 @@ export function parseTokenLifetime(token: string): TokenLifetime | null {
   }
 }
 
+export function isTokenExpired(token: string, currentTime: number): boolean {
+  return currentTime >= (parseTokenLifetime(token)?.expiresAt ?? Infinity);
+}
+
 /**
- * Interprets status 401 or 403. Another sign-in cannot help if the refused
+ * Interprets status 401 or 403. Another sign-in cannot help if the rejected
  * token is itself new, and repeated sign-ins risk an account lock.
  */
 export function getTokenRejectionReason(

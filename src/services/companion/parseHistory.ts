@@ -19,6 +19,7 @@ const entrySchema = z.object({
   title: z.unknown().optional(),
   body: z.unknown().optional(),
   data: z.unknown().optional(),
+  serverId: z.unknown().optional(),
 });
 
 type HistoryEntry = z.infer<typeof entrySchema>;
@@ -33,6 +34,7 @@ function convertToMessage(
     title: entry.title,
     message: entry.body,
     body: entry.data,
+    serverId: entry.serverId,
   });
   if (!notification) {
     return null;

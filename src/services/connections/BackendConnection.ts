@@ -1,10 +1,10 @@
 import { reaction } from 'mobx';
-import { MAX_ADDRESS_ATTEMPTS } from './connectionRoute';
 import type { LiveConnection, LiveConnectionListener } from './LiveConnection';
 import type { Device } from '../../types/device';
 import type { PairedServer } from '../../types/server';
 import type { ServerPayloads } from '../api/apiTypes';
 import type { BackendApi } from '../api/BackendApi';
+import type { BackendError } from '../api/BackendError';
 import type { BackendSocket } from '../api/BackendSocket';
 import type { SyncOperation } from '../sync/syncOperations';
 import type { SyncQueue } from '../sync/SyncQueue';
@@ -12,7 +12,11 @@ import type {
   ConnectionStatus,
   GameMap,
   PollingTopic,
+  Team,
 } from '@breachbell/companion';
+
+/** Consecutive failed attempts after which an address counts as failed. */
+export const MAX_ADDRESS_ATTEMPTS = 3;
 
 type ServerEvent = {
   [Name in keyof ServerPayloads]: [name: Name, payload: ServerPayloads[Name]];
@@ -79,6 +83,10 @@ export class BackendConnection implements LiveConnection {
     return this.dependencies.api.getMap(this.server.id);
   }
 
+  getTeam(): Promise<Team> {
+    return this.dependencies.api.getTeam(this.server.id);
+  }
+
   setSwitchValue(entityId: string, value: boolean): Promise<void> {
     const { api } = this.dependencies;
     return api.setSwitchValue(this.server.id, entityId, value);
@@ -106,11 +114,14 @@ export class BackendConnection implements LiveConnection {
   }
 
   private sendTopics(): void {
-    const { socket } = this.dependencies.backend;
-    if (socket.connected) {
-      const { server, topics } = this;
-      socket.emit('server:watch', { serverId: server.id, topics });
-    }
+    const { backend } = this.dependencies;
+    // After a failure the socket reconnects, which sends the topics again.
+    backend
+      .watchServer({
+        serverId: this.server.id,
+        topics: this.topics,
+      })
+      .catch(() => {});
   }
 
   private handleBackendStatus(): void {
@@ -142,11 +153,15 @@ export class BackendConnection implements LiveConnection {
     return type === 'connectServer' && serverId === this.server.id;
   }
 
-  private readonly handleRejection = (operation: SyncOperation) => {
+  private readonly handleRejection = (
+    operation: SyncOperation,
+    { code }: BackendError,
+  ) => {
     if (this.isConnectionRequest(operation)) {
       this.listener.onStatus({
         state: 'offline',
-        reason: 'gameServerUnreachable',
+        reason:
+          code === 'limitExceeded' ? 'connectionLimit' : 'addressNotAllowed',
         failedAttemptCount: MAX_ADDRESS_ATTEMPTS,
       });
     }

@@ -1,7 +1,7 @@
 import { GameSession } from '@breachbell/companion';
 import { encodeURI as encodeBase64Url } from 'js-base64';
 import { logError } from '../../utils/logError';
-import { getTokenRejectionReason } from '../companion/companionToken';
+import { isTokenExpired } from '../companion/companionToken';
 import type { LiveConnection, LiveConnectionListener } from './LiveConnection';
 import type { Device } from '../../types/device';
 import type { PairedServer } from '../../types/server';
@@ -13,6 +13,8 @@ import type {
   GameSocket,
   GameSocketHandlers,
   PollingTopic,
+  RejectionReason,
+  Team,
 } from '@breachbell/companion';
 
 const AUTH_PROTOCOL = 'rustplus.auth.v1';
@@ -25,10 +27,15 @@ interface Dependencies {
 /** Runs a `GameSession` on the phone, through the companion socket. */
 export class CompanionConnection implements LiveConnection {
   private readonly session: GameSession;
+  private isStarted = false;
+  private isLive = false;
+  private canOpenSocket = true;
+  /** The companion token of the latest handshake. */
+  private socketToken: string | null = null;
 
   constructor(
     private readonly server: PairedServer,
-    listener: LiveConnectionListener,
+    private readonly listener: LiveConnectionListener,
     private readonly dependencies: Dependencies,
   ) {
     this.session = new GameSession({
@@ -38,9 +45,7 @@ export class CompanionConnection implements LiveConnection {
       playerToken: server.playerToken,
       createSocket: (handlers) => this.createSocket(handlers),
     });
-    this.session.on('state', (status) =>
-      listener.onStatus(this.refineStatus(status)),
-    );
+    this.session.on('state', (status) => this.handleStatus(status));
     this.session.on('info', listener.onInfo);
     this.session.on('team', listener.onTeam);
     this.session.on('markers', listener.onMarkers);
@@ -50,7 +55,8 @@ export class CompanionConnection implements LiveConnection {
   }
 
   start(): void {
-    this.session.start();
+    this.isStarted = true;
+    this.updateSession();
   }
 
   close(): void {
@@ -62,7 +68,16 @@ export class CompanionConnection implements LiveConnection {
   }
 
   reconnect(): void {
-    this.session.reconnect();
+    if (this.canOpenSocket) {
+      this.session.reconnect();
+    }
+  }
+
+  setCanOpenSocket(canOpenSocket: boolean): void {
+    if (canOpenSocket !== this.canOpenSocket) {
+      this.canOpenSocket = canOpenSocket;
+      this.updateSession();
+    }
   }
 
   setDevices(devices: readonly Device[]): void {
@@ -77,31 +92,64 @@ export class CompanionConnection implements LiveConnection {
     return this.session.getMap();
   }
 
+  getTeam(): Promise<Team> {
+    return this.session.getTeam();
+  }
+
   setSwitchValue(entityId: string, value: boolean): Promise<void> {
     return this.session.setSwitchValue(entityId, value);
+  }
+
+  private updateSession(): void {
+    if (this.isStarted && this.canOpenSocket) {
+      this.session.start();
+    } else if (!this.isLive) {
+      this.session.stop();
+    }
   }
 
   // The token is read for each handshake, because registration renews it.
   private createSocket(handlers: GameSocketHandlers): GameSocket {
     const { services, companion } = this.dependencies;
-    const origin = services.config.companionUrl.replace(/^http/, 'ws');
+    this.socketToken = companion.token;
+    const baseUrl = services.config.companionUrl.replace(/^http/, 'ws');
     return services.createCompanionSocket(
-      `${origin}/socket/${this.server.gameServerId}`,
+      `${baseUrl}/socket/${this.server.gameServerId}`,
       [AUTH_PROTOCOL, encodeBase64Url(companion.token ?? '')],
       handlers,
     );
   }
 
-  private refineStatus(status: ConnectionStatus): ConnectionStatus {
-    const { services, companion } = this.dependencies;
-    if (
-      status.state !== 'rejected' ||
-      status.reason !== 'companionTokenExpired'
-    ) {
-      return status;
+  private handleStatus(status: ConnectionStatus): void {
+    this.isLive = status.state === 'live';
+    if (status.state === 'rejected') {
+      this.handleRejection(status.reason);
+      return;
     }
-    const currentTime = services.scheduler.getTime();
-    const reason = getTokenRejectionReason(companion.token ?? '', currentTime);
-    return { state: 'rejected', reason };
+    if (!this.isLive && !this.canOpenSocket) {
+      this.session.stop();
+    }
+    this.listener.onStatus(status);
+  }
+
+  private handleRejection(reason: RejectionReason): void {
+    const { services, companion } = this.dependencies;
+    const isTokenRejection =
+      reason === 'playerTokenRefused' || reason === 'companionTokenExpired';
+    // A renewal can invalidate a socket that was opened with the previous token.
+    const isTokenRenewed = this.socketToken !== companion.token;
+    if (isTokenRejection && isTokenRenewed && this.canOpenSocket) {
+      this.session.start();
+      return;
+    }
+    // The handshake also rejects valid tokens, and a needless sign-in risks a
+    // lock. If this token is invalid, the next history read reports it.
+    const mayTokenBeValid =
+      reason === 'companionTokenExpired' &&
+      !isTokenExpired(companion.token ?? '', services.scheduler.getTime());
+    this.listener.onStatus({
+      state: 'rejected',
+      reason: mayTokenBeValid ? 'companionRefused' : reason,
+    });
   }
 }

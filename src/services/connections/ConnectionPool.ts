@@ -4,11 +4,12 @@ import type { PollingTopic } from '@breachbell/companion';
 
 /** A connection that should be open. */
 export interface ConnectionPlan {
-  serverId: string;
+  connectionId: string;
   /** A connection is replaced when this value changes. */
   configurationKey: string;
   /** A connection replaces its socket when this value changes. */
   connectivityVersion: number;
+  canOpenSocket: boolean;
   devices: Device[];
   topics: PollingTopic[];
   createConnection(): LiveConnection;
@@ -21,19 +22,21 @@ export class ConnectionPool {
     { connection: LiveConnection; plan: ConnectionPlan }
   >();
 
-  constructor(private readonly onDisconnect: (serverId: string) => void) {}
+  constructor(private readonly onDisconnect: (connectionId: string) => void) {}
 
-  findConnection(serverId: string): LiveConnection | undefined {
-    return this.entries.get(serverId)?.connection;
+  findConnection(connectionId: string): LiveConnection | undefined {
+    return this.entries.get(connectionId)?.connection;
   }
 
   applyPlans(plans: readonly ConnectionPlan[]): void {
-    for (const [serverId, { connection, plan }] of this.entries) {
-      const newPlan = plans.find((other) => other.serverId === serverId);
+    for (const [connectionId, { connection, plan }] of this.entries) {
+      const newPlan = plans.find(
+        (other) => other.connectionId === connectionId,
+      );
       if (newPlan?.configurationKey !== plan.configurationKey) {
         connection.disconnect();
-        this.entries.delete(serverId);
-        this.onDisconnect(serverId);
+        this.entries.delete(connectionId);
+        this.onDisconnect(connectionId);
       }
     }
     plans.forEach((plan) => this.applyPlan(plan));
@@ -45,11 +48,12 @@ export class ConnectionPool {
   }
 
   private applyPlan(plan: ConnectionPlan): void {
-    const entry = this.entries.get(plan.serverId);
+    const entry = this.entries.get(plan.connectionId);
     const connection = entry?.connection ?? plan.createConnection();
-    this.entries.set(plan.serverId, { connection, plan });
+    this.entries.set(plan.connectionId, { connection, plan });
     connection.setDevices(plan.devices);
     connection.setPollingTopics(plan.topics);
+    connection.setCanOpenSocket?.(plan.canOpenSocket);
     if (!entry) {
       connection.start();
     } else if (entry.plan.connectivityVersion !== plan.connectivityVersion) {

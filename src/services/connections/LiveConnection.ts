@@ -32,8 +32,12 @@ export interface LiveConnection {
   disconnect(): void;
   /** Replaces a socket on the phone, which a network change may have broken. */
   reconnect?(): void;
+  /** While `false`, a live socket on the phone is kept, but none is opened. */
+  setCanOpenSocket?(canOpenSocket: boolean): void;
   setDevices(devices: readonly Device[]): void;
   setPollingTopics(topics: PollingTopic[]): void;
   getMap(): Promise<GameMap>;
+  /** Sends one request, also while the app is in the background. */
+  getTeam(): Promise<Team>;
   setSwitchValue(entityId: string, value: boolean): Promise<void>;
 }

@@ -1,12 +1,16 @@
+import { formatDayAndTime } from '../../utils/formatTime';
+import type { Clock } from '../../utils/formatTime';
 import type { ConnectionStatus } from '@breachbell/companion';
 
-type ProblemReason = Extract<ConnectionStatus, { reason: string }>['reason'];
+export type ProblemStatus = Extract<ConnectionStatus, { reason: string }>;
+export type ProblemReason = ProblemStatus['reason'];
 
-/** Why a connection is not live, in the player's words. */
-export const PROBLEM_DESCRIPTIONS: Record<
-  ProblemReason,
-  { title: string; message: string }
-> = {
+interface ProblemDescription {
+  title: string;
+  message: string;
+}
+
+const PROBLEM_DESCRIPTIONS: Record<ProblemReason, ProblemDescription> = {
   noNetwork: {
     title: 'Offline',
     message:
@@ -20,6 +24,25 @@ export const PROBLEM_DESCRIPTIONS: Record<
     title: 'Offline',
     message:
       "The game server isn't answering. It may be restarting. Breachbell keeps trying.",
+  },
+  companionUnreachable: {
+    title: 'Offline',
+    message: "Facepunch's Rust+ service isn't answering. The app keeps trying.",
+  },
+  addressNotAllowed: {
+    title: 'Offline',
+    message:
+      "Breachbell's service isn't allowed to connect to this server's address.",
+  },
+  connectionLimit: {
+    title: 'Offline',
+    message:
+      "This server takes only a few players through Breachbell's service, usually 5, and that limit is reached. Its admin can raise app.maxconnectionsperip.",
+  },
+  playerBanned: {
+    title: 'Banned from this server',
+    message:
+      "The game server says that you're banned, so it sends you no alarms. Only its admins can lift the ban.",
   },
   playerTokenRefused: {
     title: 'Token rejected',
@@ -44,9 +67,23 @@ export const PROBLEM_DESCRIPTIONS: Record<
   accountLocked: {
     title: 'Rust+ is locked',
     message:
-      'Facepunch locked Rust+ for your account, usually for about a day. Breachbell leaves it alone for 24 hours. Your squad and alert link still ring.',
+      'Facepunch locked Rust+ for your account, usually for about a day. Your squad and alert link still ring.',
   },
 };
+
+/** Why a connection is not live, in the player's words. */
+export function describeProblem(
+  reason: ProblemReason,
+  lockedUntil: number | null,
+  clock: Clock,
+): ProblemDescription {
+  const { title, message } = PROBLEM_DESCRIPTIONS[reason];
+  if (reason !== 'accountLocked' || lockedUntil === null) {
+    return { title, message };
+  }
+  const lockEnd = formatDayAndTime(lockedUntil, clock);
+  return { title, message: `${message} Breachbell tries again ${lockEnd}.` };
+}
 
 export const STATE_LABELS: Record<ConnectionStatus['state'], string> = {
   disconnected: 'Disconnected',

@@ -24,16 +24,20 @@ export class HttpError extends Error {
   readonly body: unknown;
   readonly retryAfterMs: number | null;
   readonly isCertificateError: boolean;
+  readonly isTimeout: boolean;
 
   constructor(
     request: AxiosRequestConfig,
     response: AxiosResponse | null,
-    networkErrorText = '',
+    networkError?: AxiosError,
   ) {
     const result = response ? `status ${response.status}` : 'no response';
     super(`${request.method} request received ${result}`);
     this.status = response?.status ?? null;
-    this.isCertificateError = CERTIFICATE_ERROR_PATTERN.test(networkErrorText);
+    this.isCertificateError = CERTIFICATE_ERROR_PATTERN.test(
+      networkError?.request?.responseText ?? '',
+    );
+    this.isTimeout = networkError?.code === 'ETIMEDOUT';
     this.body = response?.data;
     this.retryAfterMs =
       Number(response?.headers['retry-after']) * SECOND_MS || null;
@@ -54,6 +58,7 @@ export class HttpClient {
       baseURL,
       headers,
       timeout: REQUEST_TIMEOUT_MS,
+      transitional: { clarifyTimeoutError: true },
       validateStatus: null,
     });
   }
@@ -64,7 +69,7 @@ export class HttpClient {
     const response = await this.client
       .request<Body>(request)
       .catch((error: AxiosError) => {
-        throw new HttpError(request, null, error.request?.responseText);
+        throw new HttpError(request, null, error);
       });
     this.clock.updateOffset(String(response.headers.date), requestedAt);
     if (response.status < 200 || response.status >= 300) {

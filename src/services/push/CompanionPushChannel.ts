@@ -1,11 +1,11 @@
 import { action, makeObservable, observableRef } from 'mobx';
 import { z } from 'zod';
-import { DAY_MS } from '../../utils/durations';
 import { logError } from '../../utils/logError';
 import { getTokenRejectionReason } from '../companion/companionToken';
 import { parseHistory } from '../companion/parseHistory';
 import { HttpError } from '../http/HttpClient';
 import { Timer } from '../time/Timer';
+import { CompanionRegistration } from './CompanionRegistration';
 import { HistoryReadLimiter } from './HistoryReadLimiter';
 import { MAX_PROCESSED_MESSAGE_IDS } from './PushChannel';
 import type { PushChannel, PushMessageHandler } from './PushChannel';
@@ -15,22 +15,20 @@ import type { HistoryPollingConfig } from '../platform/AppServices';
 import type { RecordStorage } from '../storage/RecordStorage';
 import type { Scheduler } from '@breachbell/companion';
 
-const REJECTION_STATUSES = new Set<number | null>([
-  401, 403, 404, 410, 423, 429,
-]);
-
 const channelStateSchema = z.object({
-  /** `null` if this phone is not registered. */
-  registeredAt: z.number().nullable(),
   /** Stored, so that restarts cannot exceed the history's rate limit. */
   readDelay: z.object({ startedAt: z.number(), durationMs: z.number() }),
   /** Entries before this time are backlog. It is 0 after the first read. */
   backlogEndTime: z.number(),
 });
 
+export interface HistoryRead {
+  type: 'completed' | 'failed' | 'rejected';
+  endedAt: number;
+}
+
 export type HistoryReadResult =
-  | { type: 'completed' | 'failed' | 'rejected' }
-  | { type: 'deferred'; delayMs: number };
+  HistoryRead | { type: 'deferred'; readAt: number };
 
 interface Dependencies {
   api: CompanionApi;
@@ -43,8 +41,9 @@ interface Dependencies {
 /** Polls the companion service's notification history. */
 export class CompanionPushChannel implements PushChannel {
   /** `null` until the first read of this process ends. */
-  isHistoryReadable: boolean | null = null;
+  lastRead: HistoryRead | null = null;
   private readonly state;
+  private readonly registration;
   private readonly timer;
   private readonly limiter;
   private handler: PushMessageHandler | null = null;
@@ -53,16 +52,21 @@ export class CompanionPushChannel implements PushChannel {
   constructor(private readonly dependencies: Dependencies) {
     const { storage, scheduler, config } = dependencies;
     this.state = storage.openRecord('companionChannel', channelStateSchema, {
-      registeredAt: null,
       readDelay: { startedAt: 0, durationMs: 0 },
       backlogEndTime: scheduler.getTime(),
     });
+    this.registration = new CompanionRegistration(dependencies);
     this.timer = new Timer(scheduler);
     this.limiter = new HistoryReadLimiter(config);
-    makeObservable<this, 'setHistoryReadable'>(this, {
-      isHistoryReadable: observableRef,
-      setHistoryReadable: action,
+    makeObservable<this, 'recordRead'>(this, {
+      lastRead: observableRef,
+      recordRead: action,
     });
+  }
+
+  get isReceiving(): boolean {
+    const { rejection } = this.dependencies.access;
+    return this.lastRead?.type === 'completed' && rejection === null;
   }
 
   register(): void {
@@ -81,7 +85,7 @@ export class CompanionPushChannel implements PushChannel {
   async unregister(): Promise<void> {
     const { api, access } = this.dependencies;
     this.close();
-    this.state.update((state) => ({ ...state, registeredAt: null }));
+    this.registration.clearRegistration();
     if (access.token !== null && access.rejection !== 'accountLocked') {
       // It cannot be retried, because the token is about to be erased.
       await api
@@ -108,7 +112,7 @@ export class CompanionPushChannel implements PushChannel {
       this.limiter.recordOnDemandRead(currentTime + delayMs);
       this.scheduleRead(delayMs);
     }
-    return { type: 'deferred', delayMs: this.nextReadAt - currentTime };
+    return { type: 'deferred', readAt: this.nextReadAt };
   }
 
   /** `null` while no request may be sent. */
@@ -137,7 +141,7 @@ export class CompanionPushChannel implements PushChannel {
   /** The timer continues, because a lock ends by itself. */
   private skipRead(): HistoryReadResult {
     this.scheduleRead(this.dependencies.config.intervalMs);
-    return { type: 'rejected' };
+    return this.recordRead('rejected');
   }
 
   private async readHistory(): Promise<HistoryReadResult> {
@@ -147,17 +151,17 @@ export class CompanionPushChannel implements PushChannel {
     }
     this.deferReads(config.minIntervalMs);
     try {
-      await this.renewRegistration(this.usableToken);
+      await this.registration.registerIfDue(this.usableToken, (token) =>
+        this.adoptToken(token),
+      );
       if (this.usableToken !== null) {
         await this.deliverEntries(await api.readHistory(this.usableToken));
-        this.setHistoryReadable(true);
-        return { type: 'completed' };
+        return this.recordRead('completed');
       }
     } catch (error) {
       this.handleRequestError(error);
-      this.setHistoryReadable(false);
     }
-    return { type: this.usableToken === null ? 'rejected' : 'failed' };
+    return this.recordRead(this.usableToken === null ? 'rejected' : 'failed');
   }
 
   private async deliverEntries(entries: unknown[]): Promise<void> {
@@ -173,34 +177,16 @@ export class CompanionPushChannel implements PushChannel {
     await Promise.all(messages.slice(-MAX_PROCESSED_MESSAGE_IDS).map(handler));
   }
 
-  private async renewRegistration(token: string): Promise<void> {
-    const { api, access, scheduler } = this.dependencies;
-    const { registeredAt } = this.state.value;
-    const currentTime = scheduler.getTime();
-    // The difference is negative after the phone's clock was set back.
-    if (Math.abs(currentTime - (registeredAt ?? 0)) < DAY_MS) {
-      return;
-    }
-    // An attempt counts whatever its result, unless the service was not reached.
-    this.state.update((state) => ({ ...state, registeredAt: currentTime }));
-    try {
-      const renewedToken = await api.registerDevice(token);
-      if (this.handler) {
-        await access.adoptToken(renewedToken);
-      }
-    } catch (error) {
-      if (error instanceof HttpError && error.status === null) {
-        this.state.update((state) => ({ ...state, registeredAt }));
-      }
-      // Only a rejection may cancel the read, which can contain an alarm.
-      if (error instanceof HttpError && REJECTION_STATUSES.has(error.status)) {
-        throw error;
-      }
+  private async adoptToken(token: string): Promise<void> {
+    // The user may have signed out while the request was pending.
+    if (this.handler) {
+      await this.dependencies.access.adoptToken(token);
     }
   }
 
-  private setHistoryReadable(isHistoryReadable: boolean): void {
-    this.isHistoryReadable = isHistoryReadable;
+  private recordRead(type: HistoryRead['type']): HistoryRead {
+    this.lastRead = { type, endedAt: this.dependencies.scheduler.getTime() };
+    return this.lastRead;
   }
 
   private handleRequestError(error: unknown): void {

@@ -1,32 +1,32 @@
 import { getAddress } from '@breachbell/domain';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
-import { BackendConnection } from '../../services/connections/BackendConnection';
+import {
+  BackendConnection,
+  MAX_ADDRESS_ATTEMPTS,
+} from '../../services/connections/BackendConnection';
 import { CompanionConnection } from '../../services/connections/CompanionConnection';
 import { ConnectionPool } from '../../services/connections/ConnectionPool';
-import {
-  chooseConnectionRoute,
-  MAX_ADDRESS_ATTEMPTS,
-} from '../../services/connections/connectionRoute';
+import { decideConnection, isGameRejection } from './decideConnection';
+import { summarizeConnection } from './summarizeConnection';
+import type { ConnectionDecision } from './decideConnection';
+import type { ConnectionSummary } from './summarizeConnection';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { BackendSocket } from '../../services/api/BackendSocket';
 import type { ConnectionPlan } from '../../services/connections/ConnectionPool';
-import type { ConnectionRoute } from '../../services/connections/connectionRoute';
 import type {
   GameDataListener,
   LiveConnection,
 } from '../../services/connections/LiveConnection';
 import type { AppServices } from '../../services/platform/AppServices';
+import type { CompanionPushChannel } from '../../services/push/CompanionPushChannel';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
+import type { ConnectionRoute } from '../../types/connectionRoute';
 import type { PairedServer, Server } from '../../types/server';
 import type { DeviceStore } from '../devices/DeviceStore';
 import type { ServerStore } from '../servers/ServerStore';
 import type { CompanionStore } from '../session/CompanionStore';
 import type { PhoneStore } from '../session/PhoneStore';
-import type {
-  ConnectionStatus,
-  PollingTopic,
-  RejectionReason,
-} from '@breachbell/companion';
+import type { ConnectionStatus, PollingTopic } from '@breachbell/companion';
 
 interface TopicSubscription {
   serverId: string;
@@ -42,18 +42,24 @@ interface Dependencies {
   syncQueue: SyncQueue;
   phone: PhoneStore;
   companion: CompanionStore;
+  companionChannel: CompanionPushChannel | null;
   servers: ServerStore;
   devices: DeviceStore;
 }
 
-/** Keeps one live connection open for each server that should have one. */
+function getConnectionId(serverId: string, route: ConnectionRoute): string {
+  return `${serverId}/${route}`;
+}
+
+/** Holds the connections that `decideConnection` asks for. */
 export class ConnectionStore {
+  /** By connection ID. `getPlans` must not read it, because the pool writes it. */
   private readonly reportedStatuses = new Map<string, ConnectionStatus>();
   /** Server ID to the `pairedAt` of the pairing whose address failed. */
   private readonly failedAddresses = new Map<string, number>();
   private subscriptions: TopicSubscription[] = [];
-  private readonly pool = new ConnectionPool((serverId) =>
-    this.reportedStatuses.delete(serverId),
+  private readonly pool = new ConnectionPool((connectionId) =>
+    this.reportedStatuses.delete(connectionId),
   );
 
   constructor(private readonly dependencies: Dependencies) {
@@ -81,29 +87,47 @@ export class ConnectionStore {
     };
   }
 
-  getStatus(server: Server): ConnectionStatus {
-    const reason =
-      this.getRejectionReason(server) ?? this.getFallbackRejection(server);
+  getSummary(server: Server): ConnectionSummary {
     if (!server.isConnectionEnabled) {
-      return { state: 'disconnected' };
+      return {
+        status: { state: 'disconnected' },
+        liveRoute: null,
+        problems: [],
+      };
     }
-    if (reason) {
-      return { state: 'rejected', reason };
-    }
-    if (!this.dependencies.phone.hasNetwork) {
-      return { state: 'offline', reason: 'noNetwork', failedAttemptCount: 0 };
-    }
-    return this.reportedStatuses.get(server.id) ?? { state: 'connecting' };
+    return summarizeConnection(
+      this.getDecision(server),
+      (route) => this.getRouteStatus(server.id, route),
+      this.dependencies.phone.hasNetwork,
+    );
+  }
+
+  getStatus(server: Server): ConnectionStatus {
+    return this.getSummary(server).status;
   }
 
   isLive(server: Server): boolean {
     return this.getStatus(server).state === 'live';
   }
 
+  /** Whether alarms arrive live, or late through the notification history. */
+  canReceiveAlarms(server: Server): boolean {
+    const { phone, companionChannel } = this.dependencies;
+    const canUseHistory =
+      phone.hasNetwork &&
+      companionChannel?.isReceiving === true &&
+      !isGameRejection(server.rejectionReason);
+    return this.isLive(server) || canUseHistory;
+  }
+
+  /** Returns the server's live connection. */
   getConnection(serverId: string): LiveConnection {
-    const connection = this.pool.findConnection(serverId);
+    const server = this.dependencies.servers.findServer(serverId);
+    const route = server && this.getSummary(server).liveRoute;
+    const connection =
+      route && this.pool.findConnection(getConnectionId(serverId, route));
     if (!connection) {
-      throw new Error(`No connection is open for serverId ${serverId}`);
+      throw new Error(`No connection is live for serverId ${serverId}`);
     }
     return connection;
   }
@@ -128,73 +152,47 @@ export class ConnectionStore {
     return this.dependencies.phone.isForeground ? [...new Set(topics)] : [];
   }
 
-  private hasAddressFailed({ id, pairedAt }: Server): boolean {
-    return this.failedAddresses.get(id) === pairedAt;
+  private getRouteStatus(
+    serverId: string,
+    route: ConnectionRoute,
+  ): ConnectionStatus {
+    const connectionId = getConnectionId(serverId, route);
+    return this.reportedStatuses.get(connectionId) ?? { state: 'connecting' };
   }
 
-  private getRoute(server: Server): ConnectionRoute {
-    return chooseConnectionRoute(server, {
-      hasAddressFailed:
-        this.dependencies.backend.hasOutage || this.hasAddressFailed(server),
-      isCompanionAvailable: this.getCompanionRejection(server) === null,
+  private getDecision(server: Server): ConnectionDecision {
+    const { phone, backend, companion } = this.dependencies;
+    const hasAddressFailed =
+      this.failedAddresses.get(server.id) === server.pairedAt;
+    return decideConnection({
+      isEnabled: server.isConnectionEnabled,
+      hasAddress: getAddress(server) !== null,
+      hasGameServerId: server.gameServerId !== null,
+      hasNetwork: phone.hasNetwork,
+      isSessionRejected: backend.status === 'rejected',
+      hasBackendRouteFailed: backend.hasOutage || hasAddressFailed,
+      hasCompanionToken: companion.token !== null,
+      signInRejection: companion.rejection,
+      serverRejection: server.rejectionReason,
+      serverRejectionRoute: server.rejectionRoute,
     });
-  }
-
-  private getRejectionReason(server: Server): RejectionReason | null {
-    if (this.getRoute(server) === 'companion') {
-      return this.getCompanionRejection(server);
-    }
-    if (this.dependencies.backend.status === 'rejected') {
-      return 'sessionRefused';
-    }
-    // Facepunch's rejections do not apply to the game server's own address.
-    return server.rejectionReason === 'playerTokenRefused'
-      ? server.rejectionReason
-      : null;
-  }
-
-  /** Why a server whose address failed cannot use the companion socket. */
-  private getFallbackRejection(server: Server): RejectionReason | null {
-    const needsFallback =
-      this.hasAddressFailed(server) &&
-      server.gameServerId !== null &&
-      this.dependencies.companion.token !== null;
-    return needsFallback ? this.getCompanionRejection(server) : null;
-  }
-
-  private getCompanionRejection(server: Server): RejectionReason | null {
-    const { companion } = this.dependencies;
-    if (companion.token === null) {
-      return 'companionTokenExpired';
-    }
-    // An open socket outlasts its token, so only a lock closes a working one.
-    const isWorking = this.reportedStatuses.get(server.id)?.state === 'live';
-    const isStopped = companion.rejection === 'accountLocked' || !isWorking;
-    return (isStopped ? companion.rejection : null) ?? server.rejectionReason;
   }
 
   private getPlans(createListener: ListenerFactory): ConnectionPlan[] {
     const { servers, devices, phone } = this.dependencies;
     return servers.pairedServers.flatMap((server) => {
-      const { platformId, playerToken } = server;
-      const route = this.getRoute(server);
-      const shouldConnect =
-        server.isConnectionEnabled &&
-        this.getRejectionReason(server) === null &&
-        (route === 'backend' || phone.hasNetwork);
-      if (!shouldConnect) {
-        return [];
-      }
-      const address = getAddress(server);
-      return {
-        serverId: server.id,
+      const { id, platformId, playerToken } = server;
+      const { routes, canOpenCompanionSocket } = this.getDecision(server);
+      return routes.map((route) => ({
+        connectionId: getConnectionId(id, route),
+        configurationKey: [getAddress(server), platformId, playerToken].join(),
         connectivityVersion: phone.connectivityVersion,
-        configurationKey: [route, address, platformId, playerToken].join(),
-        devices: devices.getSubscribedDevices(server.id),
+        canOpenSocket: canOpenCompanionSocket,
+        devices: devices.getSubscribedDevices(id),
         topics: this.getTopics(server),
         createConnection: () =>
-          this.createConnection(server, route, createListener(server.id)),
-      };
+          this.createConnection(server, route, createListener(id)),
+      }));
     });
   }
 
@@ -219,27 +217,29 @@ export class ConnectionStore {
     status: ConnectionStatus,
   ): void {
     const { servers, companion } = this.dependencies;
-    if (status.state === 'rejected' && status.reason === 'accountLocked') {
+    if (status.state !== 'rejected') {
+      this.reportedStatuses.set(getConnectionId(serverId, route), status);
+    } else if (status.reason === 'accountLocked') {
       companion.reportRejection(status.reason);
-      return;
+    } else {
+      servers.setRejection(serverId, status.reason, route);
     }
-    if (status.state === 'rejected') {
-      servers.setRejection(serverId, status.reason);
-      return;
-    }
-    this.reportedStatuses.set(serverId, status);
     const server = servers.findServer(serverId);
     if (server && route === 'backend') {
-      this.updateAddressFailure(server, status);
+      this.handleAddressStatus(server, status);
     }
   }
 
-  private updateAddressFailure(server: Server, status: ConnectionStatus): void {
+  private handleAddressStatus(server: Server, status: ConnectionStatus): void {
     if (status.state === 'live') {
       this.failedAddresses.delete(server.id);
+      // The game server has just accepted the player whom the fallback rejected.
+      if (isGameRejection(server.rejectionReason)) {
+        this.dependencies.servers.clearRejection(server.id);
+      }
     } else if (
       status.state === 'offline' &&
-      status.reason === 'gameServerUnreachable' &&
+      status.reason !== 'backendUnreachable' &&
       status.failedAttemptCount >= MAX_ADDRESS_ATTEMPTS
     ) {
       this.failedAddresses.set(server.id, server.pairedAt);

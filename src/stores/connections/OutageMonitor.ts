@@ -16,6 +16,9 @@ const MIN_OUTAGE_DURATION_MS = 2 * MINUTE_MS;
 const OUTAGE_MESSAGES = {
   noNetwork: 'This phone has no internet connection',
   backendUnreachable: "Breachbell's service isn't answering",
+  companionUnreachable: "Facepunch's Rust+ service isn't answering",
+  addressNotAllowed: "Breachbell's service may not connect to its address",
+  connectionLimit: "It takes no more players through Breachbell's service",
   gameServerUnreachable: "The game server isn't answering",
 };
 

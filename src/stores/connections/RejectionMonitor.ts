@@ -1,13 +1,15 @@
 import { compareStructural, reaction } from 'mobx';
 import { z } from 'zod';
-import { PROBLEM_DESCRIPTIONS } from '../../services/connections/describeStatus';
+import { describeProblem } from '../../services/connections/describeStatus';
+import { isGameRejection } from './decideConnection';
 import type { ConnectionStore } from './ConnectionStore';
 import type { BackendSocket } from '../../services/api/BackendSocket';
+import type { AppServices } from '../../services/platform/AppServices';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { AlertStore } from '../alarms/AlertStore';
 import type { ServerStore } from '../servers/ServerStore';
 import type { CompanionStore } from '../session/CompanionStore';
-import type { RejectionReason, Scheduler } from '@breachbell/companion';
+import type { RejectionReason } from '@breachbell/companion';
 
 interface Rejection {
   /** Rejections that one action resolves share an ID, and so a notification. */
@@ -18,7 +20,7 @@ interface Rejection {
 
 interface Dependencies {
   storage: RecordStorage;
-  scheduler: Scheduler;
+  services: Pick<AppServices, 'scheduler' | 'system'>;
   backend: BackendSocket;
   companion: CompanionStore;
   servers: ServerStore;
@@ -30,7 +32,7 @@ function createRejection(
   reason: RejectionReason,
   serverId: string | null,
 ): Rejection {
-  const scope = reason === 'playerTokenRefused' ? serverId : 'account';
+  const scope = isGameRejection(reason) ? serverId : 'account';
   return { notificationId: `${reason}-${scope}`, reason, serverId };
 }
 
@@ -59,9 +61,13 @@ export class RejectionMonitor {
   private getRejections(): Rejection[] {
     const { servers, connections, companion, backend } = this.dependencies;
     const rejections = servers.pairedServers.flatMap((server) => {
-      const status = connections.getStatus(server);
-      return status.state === 'rejected' && server.alarmsEnabled
-        ? [createRejection(status.reason, server.id)]
+      const { status, problems } = connections.getSummary(server);
+      // A rejection must not notify again each time the network returns.
+      const problem = problems.find(({ reason }) => reason !== 'noNetwork');
+      const isFailing =
+        status.state === 'rejected' || status.state === 'offline';
+      return problem?.state === 'rejected' && isFailing && server.alarmsEnabled
+        ? [createRejection(problem.reason, server.id)]
         : [];
     });
     if (companion.rejection) {
@@ -92,15 +98,19 @@ export class RejectionMonitor {
   }
 
   private notifyOfRejection({ notificationId, reason, serverId }: Rejection) {
-    const { alerts, servers, scheduler } = this.dependencies;
-    const { title, message } = PROBLEM_DESCRIPTIONS[reason];
+    const { alerts, servers, companion, services } = this.dependencies;
+    const currentTime = services.scheduler.getTime();
+    const { title, message } = describeProblem(reason, companion.lockedUntil, {
+      currentTime,
+      uses24HourClock: services.system.uses24HourClock(),
+    });
     alerts.showAlert(
       {
         id: notificationId,
         title,
         body: message,
         subtitle: serverId ? servers.findServer(serverId)?.name : undefined,
-        timestamp: scheduler.getTime(),
+        timestamp: currentTime,
         target: serverId ? { type: 'server', serverId } : { type: 'servers' },
       },
       { eventType: 'connection', priority: 'normal', alarmsEnabled: true },

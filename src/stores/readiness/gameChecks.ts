@@ -1,6 +1,6 @@
 import { isDeviceMuted } from '@breachbell/domain';
 import {
-  PROBLEM_DESCRIPTIONS,
+  describeProblem,
   STATE_LABELS,
 } from '../../services/connections/describeStatus';
 import { isDeviceUnavailable } from '../../services/devices/deviceRules';
@@ -26,14 +26,19 @@ const REJECTION_FIXES: Record<CompanionRejection, ReadinessFix> = {
 
 function checkSignIn(
   { companion }: ReadinessSources,
-  { currentTime }: Clock,
+  clock: Clock,
 ): ReadinessCheck[] {
+  const { currentTime } = clock;
   if (companion.token === null) {
     return [];
   }
   const rejection = companion.getSignInProblem(currentTime);
   if (rejection) {
-    const { title, message } = PROBLEM_DESCRIPTIONS[rejection];
+    const { title, message } = describeProblem(
+      rejection,
+      companion.lockedUntil,
+      clock,
+    );
     const fix = REJECTION_FIXES[rejection];
     return [{ status: 'failed', title, detail: message, fix }];
   }
@@ -48,7 +53,7 @@ function checkSignIn(
       },
     ];
   }
-  const detail = companion.describeSignIn(currentTime);
+  const detail = companion.describeSignIn(clock);
   return [{ status: 'passed', title: 'Signed in', detail }];
 }
 
@@ -59,13 +64,13 @@ function checkHistory({
 }: ReadinessSources): ReadinessCheck[] {
   if (
     !companionChannel ||
-    companionChannel.isHistoryReadable ||
+    companionChannel.isReceiving ||
     companion.rejection
   ) {
     return [];
   }
   return [
-    companionChannel.isHistoryReadable === null
+    companionChannel.lastRead?.type !== 'failed'
       ? {
           status: 'pending',
           title: 'Rust+ notifications',

@@ -1,6 +1,7 @@
-import { serverInfoSchema } from '@breachbell/companion';
+import { isSameWipe, serverInfoSchema } from '@breachbell/companion';
 import { makeAutoObservable } from 'mobx';
 import { z } from 'zod';
+import { measureClockRate } from './gameClock';
 import type { ServerStore } from './ServerStore';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Server } from '../../types/server';
@@ -10,6 +11,7 @@ import type { Scheduler, ServerInfo } from '@breachbell/companion';
 
 const snapshotSchema = serverInfoSchema.extend({
   serverId: z.string(),
+  gameHoursPerMinute: z.number().nullable().default(null),
   updatedAt: z.number(),
 });
 
@@ -42,15 +44,23 @@ export class ServerInfoStore {
 
   applyInfo(server: Server, info: ServerInfo): void {
     const { servers, devices, scheduler } = this.dependencies;
+    const previousInfo = this.findInfo(server.id);
     const snapshot = {
       ...info,
+      gameHoursPerMinute: measureClockRate(previousInfo, info.gameTime),
       serverId: server.id,
       updatedAt: scheduler.getTime(),
     };
     this.removeInfo(server.id);
     this.record.update((snapshots) => [...snapshots, snapshot]);
 
-    const { mapSize, wipeTime } = info;
+    const { mapSize } = info;
+    // The first reported time stays, because maps and markers refer to it.
+    const wipeTime =
+      server.wipeTime !== null &&
+      isSameWipe(previousInfo?.wipeTime ?? server.wipeTime, info.wipeTime)
+        ? server.wipeTime
+        : info.wipeTime;
     const name = info.name || server.name;
     if (
       name !== server.name ||

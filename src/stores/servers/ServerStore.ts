@@ -15,6 +15,7 @@ import {
 import { removeById, updateById } from '../../utils/collections';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
+import type { ConnectionRoute } from '../../types/connectionRoute';
 import type { PairingRequest } from '../../types/messages';
 import type { KnownServer, PairedServer, Server } from '../../types/server';
 import type { GameServer, RejectionReason } from '@breachbell/companion';
@@ -39,6 +40,7 @@ const NEW_SERVER_FIELDS = {
   isShared: false,
   isConnectionEnabled: false,
   rejectionReason: null,
+  rejectionRoute: 'backend' as const,
 };
 
 interface Dependencies {
@@ -190,8 +192,16 @@ export class ServerStore {
     });
   }
 
-  setRejection(serverId: string, rejectionReason: RejectionReason | null) {
-    this.updateServerLocally(serverId, { rejectionReason });
+  setRejection(
+    serverId: string,
+    rejectionReason: RejectionReason,
+    rejectionRoute: ConnectionRoute,
+  ): void {
+    this.updateServerLocally(serverId, { rejectionReason, rejectionRoute });
+  }
+
+  clearRejection(serverId: string): void {
+    this.updateServerLocally(serverId, { rejectionReason: null });
   }
 
   recordAlarmTime(server: KnownServer, occurredAt: number): void {

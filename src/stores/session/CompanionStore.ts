@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { scheduleSignInReminders } from '../../services/alerts/signInReminders';
-import { parseTokenLifetime } from '../../services/companion/companionToken';
-import { PROBLEM_DESCRIPTIONS } from '../../services/connections/describeStatus';
-import { formatDuration } from '../../utils/formatTime';
+import {
+  isTokenExpired,
+  parseTokenLifetime,
+} from '../../services/companion/companionToken';
+import { describeProblem } from '../../services/connections/describeStatus';
+import { formatDayAndTime, formatDuration } from '../../utils/formatTime';
 import { runDetached } from '../../utils/logError';
 import type { CompanionLockStore } from './CompanionLockStore';
 import type { SessionStore } from './SessionStore';
@@ -12,6 +15,7 @@ import type {
 } from '../../services/companion/CompanionAccess';
 import type { AppServices } from '../../services/platform/AppServices';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
+import type { Clock } from '../../utils/formatTime';
 
 const rejectionSchema = z
   .enum(['companionRefused', 'companionTokenExpired'])
@@ -44,26 +48,34 @@ export class CompanionStore implements CompanionAccess {
     return parseTokenLifetime(this.token ?? '')?.expiresAt ?? null;
   }
 
+  get lockedUntil(): number | null {
+    const { companionLock } = this.dependencies;
+    return this.token === null ? null : companionLock.lockedUntil;
+  }
+
   get rejection(): CompanionRejection | null {
-    const isLocked =
-      this.token !== null &&
-      this.dependencies.companionLock.lockedUntil !== null;
-    return isLocked ? 'accountLocked' : this.storedRejection.value;
+    return this.lockedUntil !== null
+      ? 'accountLocked'
+      : this.storedRejection.value;
   }
 
   /** Unlike `rejection`, it reports an expired token before any request fails. */
   getSignInProblem(currentTime: number): CompanionRejection | null {
-    const isExpired = currentTime >= (this.expiresAt ?? Infinity);
+    const isExpired = isTokenExpired(this.token ?? '', currentTime);
     return this.rejection ?? (isExpired ? 'companionTokenExpired' : null);
   }
 
-  describeSignIn(currentTime: number): string {
+  describeSignIn(clock: Clock): string {
+    const { currentTime } = clock;
     const problem = this.getSignInProblem(currentTime);
     if (this.token === null) {
       return 'Needed to pair your own servers';
     }
+    if (this.lockedUntil !== null) {
+      return `Rust+ is locked until ${formatDayAndTime(this.lockedUntil, clock)}`;
+    }
     if (problem) {
-      return PROBLEM_DESCRIPTIONS[problem].title;
+      return describeProblem(problem, null, clock).title;
     }
     return this.expiresAt === null
       ? 'Accepted by Facepunch'

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const rejectionReasonSchema = z.enum([
   'playerTokenRefused',
+  'playerBanned',
   'companionTokenExpired',
   'sessionRefused',
   'companionRefused',
@@ -17,7 +18,10 @@ export const connectionStatusSchema = z.union([
     reason: z.enum([
       'noNetwork',
       'backendUnreachable',
+      'companionUnreachable',
       'gameServerUnreachable',
+      'addressNotAllowed',
+      'connectionLimit',
     ]),
     failedAttemptCount: z
       .int()

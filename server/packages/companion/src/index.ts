@@ -14,5 +14,7 @@ export * from './timerScheduler';
 export * from './GameRequestError';
 export * from './session/GameSession';
 export * from './TokenBucket';
+export * from './wipeTime';
+export { TRAIN_TUNNEL_NAME } from './convert/monumentNames';
 export type { GameSessionEvents, LiveAlarm } from './session/SessionEmitter';
 export type { PairedDevice } from './session/TrackedDevice';

@@ -23,6 +23,8 @@ export interface GameNotification {
   title?: unknown;
   message?: unknown;
   body?: unknown;
+  /** A history entry names its game server outside `body` too. */
+  serverId?: unknown;
 }
 
 interface PushAlarm {
@@ -165,14 +167,14 @@ export function parseNotification(
   if (body?.type === 'death' && notification.channelId === 'player') {
     return { type: 'alarm', alarm: parseDeath(body, notification.title) };
   }
-  if (body && notification.channelId === 'alarm') {
-    const title = parseText(notification.title, MAX_ALARM_TITLE_LENGTH);
+  const title = parseText(notification.title, MAX_ALARM_TITLE_LENGTH);
+  if ((body || title) && notification.channelId === 'alarm') {
     return {
       type: 'alarm',
       alarm: {
         // Players and operators edit titles, so only `type` can classify.
-        kind: body.type === 'alarm' ? 'smartAlarm' : 'plugin',
-        gameServer: parseGameServer(body),
+        kind: body?.type === 'alarm' ? 'smartAlarm' : 'plugin',
+        gameServer: parseGameServer({ id: notification.serverId, ...body }),
         title: title || DEFAULT_ALARM_TITLE,
         message: parseText(notification.message, MAX_ALARM_MESSAGE_LENGTH),
       },

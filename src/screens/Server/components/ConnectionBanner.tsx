@@ -5,11 +5,9 @@ import { Banner } from '../../../components/Banner';
 import { STATE_APPEARANCES } from '../../../components/ConnectionBadge';
 import { PairingCheckButton } from '../../../components/PairingCheckButton';
 import { StepList } from '../../../components/StepList';
+import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
-import {
-  PROBLEM_DESCRIPTIONS,
-  STATE_LABELS,
-} from '../../../services/connections/describeStatus';
+import { describeConnection } from '../describeConnection';
 import type { LabeledAction } from '../../../components/Banner';
 import type { ServerProps } from '../../../navigation/withServer';
 import type { RejectionReason } from '@breachbell/companion';
@@ -23,18 +21,33 @@ const PAIRING_STEPS = [
   },
 ];
 
-function RejectionBanner({ reason }: { reason: RejectionReason }) {
+export const ConnectionBanner = observer(function ConnectionBanner({
+  server,
+}: ServerProps) {
   const stores = useStores();
+  const { connections, companion, servers } = stores;
   const navigation = useNavigation();
-  const [isGuideVisible, setIsGuideVisible] = useState(false);
+  const [isGuideRequested, setIsGuideRequested] = useState(false);
+  const summary = connections.getSummary(server);
+  const { state } = summary.status;
+  const { title, message, rejection } = describeConnection(summary, {
+    canReceiveAlarms: connections.canReceiveAlarms(server),
+    lockedUntil: companion.lockedUntil,
+    clock: useClock(),
+  });
+
   const signInAction = {
     label: 'Sign in again',
     onPress: () => navigation.navigate('SignIn'),
   };
-  const actions: Record<RejectionReason, LabeledAction> = {
+  const rejectionActions: Record<RejectionReason, LabeledAction> = {
     playerTokenRefused: {
       label: 'Show me how to re-pair',
-      onPress: () => setIsGuideVisible(true),
+      onPress: () => setIsGuideRequested(true),
+    },
+    playerBanned: {
+      label: 'Check again',
+      onPress: () => servers.clearRejection(server.id),
     },
     companionTokenExpired: signInAction,
     sessionRefused: signInAction,
@@ -47,12 +60,24 @@ function RejectionBanner({ reason }: { reason: RejectionReason }) {
       onPress: () => navigation.navigate('Squad'),
     },
   };
+  const isDisconnected = state === 'disconnected';
+  const toggleAction = {
+    label: isDisconnected ? 'Connect' : 'Disconnect',
+    onPress: () => servers.setConnectionEnabled(server.id, isDisconnected),
+  };
+  const isGuideVisible = isGuideRequested && rejection === 'playerTokenRefused';
+  const rejectionAction =
+    rejection && !isGuideVisible ? rejectionActions[rejection] : undefined;
   return (
     <>
       <Banner
-        {...STATE_APPEARANCES.rejected}
-        {...PROBLEM_DESCRIPTIONS[reason]}
-        primaryAction={isGuideVisible ? undefined : actions[reason]}
+        {...STATE_APPEARANCES[state]}
+        title={title}
+        message={message}
+        inlineAction={
+          isDisconnected || state === 'rejected' ? undefined : toggleAction
+        }
+        primaryAction={isDisconnected ? toggleAction : rejectionAction}
       />
       {isGuideVisible && (
         <>
@@ -61,43 +86,5 @@ function RejectionBanner({ reason }: { reason: RejectionReason }) {
         </>
       )}
     </>
-  );
-}
-
-export const ConnectionBanner = observer(function ConnectionBanner({
-  server,
-}: ServerProps) {
-  const { connections, servers } = useStores();
-  const status = connections.getStatus(server);
-  if (status.state === 'rejected') {
-    return <RejectionBanner key={status.reason} reason={status.reason} />;
-  }
-  if (status.state === 'disconnected') {
-    return (
-      <Banner
-        {...STATE_APPEARANCES.disconnected}
-        title={STATE_LABELS.disconnected}
-        message="Alarms can arrive up to 2 minutes late."
-        primaryAction={{
-          label: 'Connect',
-          onPress: () => servers.setConnectionEnabled(server.id, true),
-        }}
-      />
-    );
-  }
-  return (
-    <Banner
-      {...STATE_APPEARANCES[status.state]}
-      title={STATE_LABELS[status.state]}
-      message={
-        status.state === 'offline'
-          ? PROBLEM_DESCRIPTIONS[status.reason].message
-          : undefined
-      }
-      inlineAction={{
-        label: 'Disconnect',
-        onPress: () => servers.setConnectionEnabled(server.id, false),
-      }}
-    />
   );
 });

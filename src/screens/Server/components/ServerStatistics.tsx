@@ -36,9 +36,7 @@ export const ServerStatistics = observer(function ServerStatistics({
                   ? `${info.queuedPlayerCount} in queue`
                   : 'Players',
             },
-            info.gameTime
-              ? describeGameTime(info.gameTime, clock)
-              : { value: '–', label: 'Game time' },
+            describeGameTime(info, clock),
             {
               value: info.wipeTime
                 ? formatDuration(clock.currentTime - info.wipeTime)

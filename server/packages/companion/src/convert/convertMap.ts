@@ -22,8 +22,12 @@ function getDefaultImageSize(mapSize: number) {
   return { width: side, height: side, oceanMargin };
 }
 
+function getMonumentKey({ label, x, y }: GameMarker): string {
+  return [label, Math.round(x), Math.round(y)].join();
+}
+
 function convertMonuments(monuments: AppMonument[]): GameMarker[] {
-  return monuments
+  const markers = monuments
     .filter(hasFinitePosition)
     .slice(0, MAX_MONUMENT_COUNT)
     .map((monument, index): GameMarker => ({
@@ -35,6 +39,11 @@ function convertMonuments(monuments: AppMonument[]): GameMarker[] {
       platformId: null,
     }))
     .filter(({ label }) => label !== null);
+  // A monument can be listed both by its token and by its prefab.
+  const markersByKey = new Map(
+    markers.map((marker) => [getMonumentKey(marker), marker]),
+  );
+  return [...markersByKey.values()];
 }
 
 export function convertMap(map: AppMap, info: AppInfo): GameMap {

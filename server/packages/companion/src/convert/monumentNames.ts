@@ -3,6 +3,9 @@ import type { AppMonument } from '../generated/companion';
 
 const MAX_TOKEN_LENGTH = 512;
 
+const UNLABELED_TOKENS = ['DungeonBase', 'Monument'];
+export const TRAIN_TUNNEL_NAME = 'Train Tunnel';
+
 const NAMES_BY_TOKEN = new Map([
   ['AbandonedMilitaryBase', 'Abandoned Military Base'],
   ['airfield_display_name', 'Airfield'],
@@ -39,8 +42,8 @@ const NAMES_BY_TOKEN = new Map([
   ['stables_b', 'Large Barn'],
   ['supermarket', 'Abandoned Supermarket'],
   ['swamp_c', 'Abandoned Cabins'],
-  ['train_tunnel_display_name', 'Train Tunnel'],
-  ['train_tunnel_link_display_name', 'Train Tunnel'],
+  ['train_tunnel_display_name', TRAIN_TUNNEL_NAME],
+  ['train_tunnel_link_display_name', TRAIN_TUNNEL_NAME],
   ['train_yard_display_name', 'Train Yard'],
   ['underwater_lab', 'Underwater Lab'],
   ['water_treatment_plant_display_name', 'Water Treatment Plant'],
@@ -53,10 +56,11 @@ function deriveName(token: string): string {
   if (token.includes('underwater_lab')) {
     return 'Underwater Lab';
   }
-  // Some monuments send the path of their prefab.
+  // Some monuments send the path of their prefab. A final letter is a variant.
   return token
     .slice(token.lastIndexOf('/') + 1)
     .replace(/(?:_display_name|_name|\.prefab)$/, '')
+    .replace(/_[a-z]$/, '')
     .split(/[_\s-]+/)
     .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
     .join(' ');
@@ -68,7 +72,10 @@ export function getMonumentName(monument: AppMonument): string | null {
   if (monument.isCustomName) {
     return sanitizeGameText(token, MAX_LABEL_LENGTH) || null;
   }
-  if (token === 'DungeonBase' || token.includes('underwater-lab-base')) {
+  if (
+    UNLABELED_TOKENS.includes(token) ||
+    token.includes('underwater-lab-base')
+  ) {
     return null;
   }
   const name = NAMES_BY_TOKEN.get(token) ?? deriveName(token);

@@ -21,6 +21,8 @@ const HANDSHAKE_TIMEOUT_MS = 10_000;
 
 export interface ConnectionFailure {
   cause: FailureCause;
+  /** Whether the handshake succeeded. */
+  wasOpen: boolean;
   handshakeStatus: number | null;
   /** Null if getInfo never succeeded. */
   liveDurationMs: number | null;
@@ -33,6 +35,8 @@ interface GameConnectionOptions {
   tokenBucket: TokenBucket;
   /** Asks for a getInfo request, which verifies the socket and the token. */
   onProbeNeeded(): void;
+  /** A request timed out and nothing else arrived meanwhile. A probe follows. */
+  onSilence(): void;
   onBroadcast(broadcast: AppBroadcast): void;
   onFailure(failure: ConnectionFailure): void;
 }
@@ -43,6 +47,7 @@ export class GameConnection implements Scheduler {
   private readonly timers: TimerGroup;
   private readonly queue: RequestQueue;
   private socket: GameSocket | null = null;
+  private wasOpen = false;
   private isClosed = false;
 
   constructor(private readonly options: GameConnectionOptions) {
@@ -73,6 +78,7 @@ export class GameConnection implements Scheduler {
       this.socket = createSocket({
         onOpen: () => {
           cancelTimeout();
+          this.wasOpen = true;
           this.requestProbe();
         },
         onFrame: (frame) => this.handleFrame(frame),
@@ -123,16 +129,27 @@ export class GameConnection implements Scheduler {
       return;
     }
     this.liveness.recordRequest(operation);
+    const { frameCount } = this.liveness;
     this.queue.enqueueRequest(operation, priority, (response) => {
       const failureCause = this.findFailureCause(operation, response);
       if (failureCause) {
         this.reportFailure(failureCause);
+      } else if (this.isSilentSince(frameCount, response)) {
+        this.options.onSilence();
       }
       onResponse(response);
       if (response.error && isProbeNeeded(operation, response.error.error)) {
         this.requestProbe();
       }
     });
+  }
+
+  private isSilentSince(frameCount: number, response: AppResponse): boolean {
+    return (
+      response.error?.error === 'request_timeout' &&
+      this.liveness.frameCount === frameCount &&
+      !this.queue.isDownloadingMap
+    );
   }
 
   private findFailureCause(
@@ -173,7 +190,7 @@ export class GameConnection implements Scheduler {
       return;
     }
     this.close();
-    const { liveDurationMs } = this;
-    this.options.onFailure({ cause, handshakeStatus, liveDurationMs });
+    const { wasOpen, liveDurationMs } = this;
+    this.options.onFailure({ cause, wasOpen, handshakeStatus, liveDurationMs });
   }
 }

@@ -19,7 +19,8 @@ import { REQUEST_RATE_LIMIT, type Operation } from './RequestQueue';
 import { SessionEmitter } from './SessionEmitter';
 import { TimerGroup } from './TimerGroup';
 import type { PairedDevice } from './TrackedDevice';
-import type { GameMap, PollingTopic, ServerInfo } from '../gameData';
+import type { ConnectionStatus } from '../connectionStatus';
+import type { GameMap, PollingTopic, ServerInfo, Team } from '../gameData';
 import type { GameSocketFactory } from '../GameSocket';
 import type { Scheduler } from '../Scheduler';
 
@@ -27,6 +28,11 @@ import type { Scheduler } from '../Scheduler';
 const RECONNECT_RATE_LIMIT: RateLimit = {
   capacity: 3,
   refillPerSecond: 1 / 30,
+};
+const SILENT_STATUS: ConnectionStatus = {
+  state: 'offline',
+  reason: 'gameServerUnreachable',
+  failedAttemptCount: 0,
 };
 const HIDDEN_MAP_ERRORS = ['no_map', 'not_enabled'];
 
@@ -43,6 +49,12 @@ function getErrorCode(response: AppResponse): string {
   return response.error?.error ?? 'empty_response';
 }
 
+function findTeam(response: AppResponse): Team | null {
+  const isSolo = getErrorCode(response) === 'no_team';
+  const teamInfo = isSolo ? AppTeamInfo.create() : response.teamInfo;
+  return teamInfo ? convertTeam(teamInfo) : null;
+}
+
 /** One player's connection to one game server, with automatic reconnection. */
 export class GameSession extends SessionEmitter {
   private readonly requestBucket: TokenBucket;
@@ -52,9 +64,10 @@ export class GameSession extends SessionEmitter {
     this.handlePollResponse(response),
   );
   private readonly deviceTracker = new DeviceTracker({
-    onAlarm: (entityId) =>
+    onAlarm: (entityId, isPolled) =>
       this.publish('alarm', {
         entityId,
+        isPolled,
         occurredAt: this.options.scheduler.getTime(),
       }),
     onDeviceState: (state) => this.publish('device', state),
@@ -123,6 +136,15 @@ export class GameSession extends SessionEmitter {
     return this.pendingMap;
   }
 
+  async getTeam(): Promise<Team> {
+    const response = await this.sendUserRequest({ getTeamInfo: {} });
+    const team = findTeam(response);
+    if (!team) {
+      throw new GameRequestError(getErrorCode(response));
+    }
+    return team;
+  }
+
   async setSwitchValue(entityId: string, value: boolean): Promise<void> {
     const response = await this.sendUserRequest({
       entityId,
@@ -169,6 +191,7 @@ export class GameSession extends SessionEmitter {
       scheduler,
       tokenBucket: this.requestBucket,
       onProbeNeeded: () => this.poller.sendProbe(),
+      onSilence: () => this.setStatus(SILENT_STATUS),
       onBroadcast: (broadcast) => this.handleBroadcast(broadcast),
       onFailure: (failure) => this.handleFailure(failure),
     });
@@ -184,7 +207,10 @@ export class GameSession extends SessionEmitter {
   }
 
   private handleFailure(failure: ConnectionFailure): void {
-    const status = this.reconnectPolicy.recordFailure(failure);
+    const status = this.reconnectPolicy.recordFailure(
+      failure,
+      this.options.scheduler.getTime(),
+    );
     if (status.state === 'offline') {
       const delayMs = this.reconnectPolicy.getRetryDelayMs();
       this.retryTimers.scheduleTimer(delayMs, () => this.openConnection());
@@ -202,14 +228,15 @@ export class GameSession extends SessionEmitter {
   }
 
   private handlePollResponse(response: AppResponse): void {
-    const { info, time, teamInfo, mapMarkers } = response;
+    const { info, time, mapMarkers } = response;
+    const team = findTeam(response);
     if (info) {
       this.handleInfo(info);
     } else if (time && this.latestInfo) {
       this.gameTime = convertGameTime(time, this.options.scheduler.getTime());
       this.publish('info', convertInfo(this.latestInfo, this.gameTime));
-    } else if (teamInfo || getErrorCode(response) === 'no_team') {
-      this.publish('team', convertTeam(teamInfo ?? AppTeamInfo.create()));
+    } else if (team) {
+      this.publish('team', team);
     } else if (mapMarkers) {
       this.publish('markers', convertMarkers(mapMarkers.markers));
     }

@@ -3,9 +3,11 @@ import type { AppResponse } from '../generated/companion';
 
 /**
  * `unresponsive` is a socket that opened and then answered nothing, or only
- * getInfo. On the companion transport that indicates a restricted account.
+ * getInfo. Through the companion service, that is a restarting game server or
+ * a restricted account.
  */
-export type FailureCause = 'unreachable' | 'unresponsive' | 'tokenRejected';
+export type FailureCause =
+  'unreachable' | 'unresponsive' | 'tokenRejected' | 'playerBanned';
 
 const TOKEN_ERRORS = ['not_found', 'banned'];
 const TRANSPORT_ERRORS = ['connection_error', 'timed_out', 'send_failed'];
@@ -25,6 +27,7 @@ export function isProbeNeeded(operation: Operation, code: string): boolean {
 export class LivenessMonitor {
   /** Time of the first getInfo response. */
   liveSince: number | null = null;
+  frameCount = 0;
   private hasRecentFrame = false;
   private hasSubscriptionResponse = false;
   private subscriptionTimeoutCount = 0;
@@ -36,6 +39,7 @@ export class LivenessMonitor {
   }
 
   recordFrame(): void {
+    this.frameCount += 1;
     this.hasRecentFrame = true;
   }
 
@@ -50,7 +54,7 @@ export class LivenessMonitor {
     }
     const code = response.error?.error ?? '';
     if (TOKEN_ERRORS.includes(code)) {
-      return 'tokenRejected';
+      return code === 'banned' ? 'playerBanned' : 'tokenRejected';
     }
     // On a slow link the map image delays every frame that follows it.
     const isSilent =

@@ -10,9 +10,11 @@ export type GameTransport = 'direct' | 'companion';
 
 // A connection that drops sooner continues the backoff instead of resetting it.
 const STABLE_CONNECTION_MS = 60_000;
-// One silent socket can also be a phone that lost its network after the
-// handshake, and a rejection ends all automatic retries.
-const MAX_UNRESPONSIVE_SOCKETS = 3;
+// Sockets are also silent while a game server restarts, and a rejection ends
+// all automatic retries.
+const MAX_UNRESPONSIVE_MS = 60 * 60_000;
+/** The companion service's handshake status for a game server that is down. */
+const BAD_GATEWAY_STATUS = 502;
 
 const REJECTIONS_BY_HANDSHAKE_STATUS = new Map<number | null, RejectionReason>([
   [401, 'companionTokenExpired'],
@@ -27,27 +29,32 @@ const REJECTIONS_BY_HANDSHAKE_STATUS = new Map<number | null, RejectionReason>([
 export class ReconnectPolicy {
   private backoffFailureCount = 0;
   private failedAttemptCount = 0;
-  private unresponsiveSocketCount = 0;
+  private unresponsiveSince: number | null = null;
 
   constructor(private readonly transport: GameTransport) {}
 
   /** Returns the status that results from `failure`. */
-  recordFailure(failure: ConnectionFailure): ConnectionStatus {
+  recordFailure(
+    failure: ConnectionFailure,
+    currentTime: number,
+  ): ConnectionStatus {
     const { cause, liveDurationMs } = failure;
     const wasStable = (liveDurationMs ?? 0) >= STABLE_CONNECTION_MS;
     this.backoffFailureCount = wasStable ? 1 : this.backoffFailureCount + 1;
     this.failedAttemptCount =
       liveDurationMs === null ? this.failedAttemptCount + 1 : 0;
-    this.unresponsiveSocketCount =
-      cause === 'unresponsive' ? this.unresponsiveSocketCount + 1 : 0;
+    this.unresponsiveSince =
+      cause === 'unresponsive' ? (this.unresponsiveSince ?? currentTime) : null;
 
-    const reason = this.findRejectionReason(failure);
+    const reason = this.findRejectionReason(failure, currentTime);
     if (reason) {
       return { state: 'rejected', reason };
     }
     return {
       state: 'offline',
-      reason: 'gameServerUnreachable',
+      reason: this.isCompanionFailure(failure)
+        ? 'companionUnreachable'
+        : 'gameServerUnreachable',
       failedAttemptCount: this.failedAttemptCount,
     };
   }
@@ -61,17 +68,30 @@ export class ReconnectPolicy {
     );
   }
 
-  private findRejectionReason({
-    cause,
-    handshakeStatus,
-  }: ConnectionFailure): RejectionReason | undefined {
+  private isCompanionFailure(failure: ConnectionFailure): boolean {
+    return (
+      this.transport === 'companion' &&
+      !failure.wasOpen &&
+      failure.handshakeStatus !== BAD_GATEWAY_STATUS
+    );
+  }
+
+  private findRejectionReason(
+    { cause, handshakeStatus }: ConnectionFailure,
+    currentTime: number,
+  ): RejectionReason | undefined {
+    if (cause === 'playerBanned') {
+      return cause;
+    }
     if (cause === 'tokenRejected') {
       return 'playerTokenRefused';
     }
     if (this.transport === 'direct') {
       return undefined;
     }
-    return this.unresponsiveSocketCount >= MAX_UNRESPONSIVE_SOCKETS
+    const unresponsiveMs =
+      currentTime - (this.unresponsiveSince ?? currentTime);
+    return unresponsiveMs >= MAX_UNRESPONSIVE_MS
       ? 'companionRefused'
       : REJECTIONS_BY_HANDSHAKE_STATUS.get(handshakeStatus);
   }

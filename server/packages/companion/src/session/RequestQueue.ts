@@ -9,7 +9,8 @@ export const REQUEST_RATE_LIMIT: RateLimit = {
 };
 
 const MAP_REQUEST_COST = 5;
-const REQUEST_TIMEOUT_MS = 10_000;
+// Below the app's 8 s, so that the backend can answer with the cause.
+const REQUEST_TIMEOUT_MS = 7_000;
 const MAP_REQUEST_TIMEOUT_MS = 45_000;
 const MAX_RATE_LIMIT_RETRIES = 5;
 // A switch must not change long after the tap, and taps must not starve alarms.

@@ -4,6 +4,8 @@ import type { DeviceState, GameMarker, ServerInfo, Team } from '../gameData';
 
 export interface LiveAlarm {
   entityId: string;
+  /** A read found the alarm on, so it triggered at some time before `occurredAt`. */
+  isPolled: boolean;
   occurredAt: number;
 }
 

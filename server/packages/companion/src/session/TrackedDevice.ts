@@ -10,7 +10,7 @@ export interface PairedDevice {
 }
 
 export interface DeviceListener {
-  onAlarm(entityId: string): void;
+  onAlarm(entityId: string, isPolled: boolean): void;
   onDeviceState(state: DeviceState): void;
 }
 
@@ -46,7 +46,7 @@ export class TrackedDevice {
     const isStorage = this.type === 'storage';
     this.value = isStorage ? null : payload.value;
     if (this.type === 'alarm' && payload.value && wasOff) {
-      this.listener.onAlarm(this.entityId);
+      this.listener.onAlarm(this.entityId, !origin.isBroadcast);
     }
     if (origin.isFirstOnConnection) {
       this.reportedState = null;

@@ -19,7 +19,11 @@ describe('alarm broadcasts', () => {
       server.broadcastEntity('41', { value });
     }
 
-    const expectedAlarm = { entityId: '41', occurredAt: Date.now() };
+    const expectedAlarm = {
+      entityId: '41',
+      isPolled: false,
+      occurredAt: Date.now(),
+    };
     expect(events.alarm).toEqual([expectedAlarm, expectedAlarm]);
   });
 

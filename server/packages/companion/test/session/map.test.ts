@@ -103,11 +103,32 @@ describe('monuments', () => {
     [{ token: 'assets/monument/swamp/swamp_a.prefab' }, ['Swamp']],
     [{ token: 'assets/monument/ice_lake.prefab' }, ['Ice Lake']],
     [{ token: 'my_swamp', isCustomName: true }, ['my_swamp']],
+    [{ token: 'water_well_c_display_name' }, ['Water Well']],
     [{ token: 'DungeonBase' }, []],
+    [{ token: 'Monument' }, []],
     [{ token: 'assets/underwater-lab-base/module.prefab' }, []],
   ])('labels %j as %j', async (monument, expectedLabels) => {
     const map = await requestMap({ map: { monuments: [monument] } });
 
     expect(map.monuments.map(({ label }) => label)).toEqual(expectedLabels);
+  });
+
+  it('lists a lab once for its token and its prefab', async () => {
+    const monuments = [
+      { token: 'underwater_lab', x: 100, y: 200 },
+      {
+        token: 'assets/underwater_lab/underwater_lab_a.prefab',
+        x: 100,
+        y: 200,
+      },
+      { token: 'underwater_lab', x: 900, y: 200 },
+    ];
+
+    const map = await requestMap({ map: { monuments } });
+
+    expect(map.monuments).toMatchObject([
+      { label: 'Underwater Lab', x: 100 },
+      { label: 'Underwater Lab', x: 900 },
+    ]);
   });
 });
