@@ -8,8 +8,10 @@ const ES_MODULE_PACKAGES = [
   'uuid',
 ];
 
-/** These need the worklets plugin, or a transformation of React Native's preset. */
 const BABEL_LIBRARY_PATHS = [
+  // SWC's exports cannot be spied on.
+  'react-native/Libraries/ReactNative/AppRegistry',
+  // These need the worklets plugin.
   'react-native-actions-sheet/',
   'react-native-gesture-handler/.*/Reanimated',
   'react-native-gesture-handler/.*/v3/',
