@@ -44,7 +44,7 @@ for (const server of GAME_SERVERS) {
     await expect(app.getText(/^Saved \w+, \d\d:\d\d$/)).toBeVisible();
     await addMarker(app, 'Loot');
     await expect(app.getButton('Loot, waiting to sync')).toBeVisible();
-    await expect(app.getText('1 marker will sync')).toBeVisible();
+    await expect(app.getText('1 change will sync')).toBeVisible();
     await expectStoredMarkers(database, []);
 
     await app.updatePhone({ hasNetwork: true });

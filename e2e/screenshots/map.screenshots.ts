@@ -17,6 +17,9 @@ const MARKERS = [
   { label: 'Farm base', colour: 1, icon: 4, x: 1150, y: 2700 },
 ];
 
+const NOTE =
+  'Buried between the two rocks north of the river, under the third pine. Bring a pick.';
+
 async function closeSheet({ page }) {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -45,6 +48,8 @@ test('map and team', async ({ app }) => {
   await openMarkerEditor(app, 'Loot');
   await app.chooseOption('Teal');
   await captureScreen(app, 'marker-editor');
+  await app.getField('Note').fill(NOTE);
+  await captureScreen(app, 'marker-editor-note');
   await app.updatePhone({ hasNetwork: false });
   await app.confirmSheet('Save');
   await captureScreen(app, 'map-offline');

@@ -34,6 +34,7 @@ export function TextField({
       <View
         style={[
           styles.frame,
+          inputProps.multiline && styles.multilineFrame,
           {
             backgroundColor: colors.background,
             borderColor: errorMessage ? colors.danger : validBorderColor,
@@ -50,7 +51,11 @@ export function TextField({
             onFocus?.(event);
           }}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, { color: colors.textPrimary }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            { color: colors.textPrimary },
+          ]}
           {...inputProps}
         />
         {maxCharacterCount !== undefined && (
@@ -94,5 +99,7 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.regular,
     fontSize: 15,
   },
+  multilineFrame: { alignItems: 'flex-end', paddingVertical: SPACING.md },
+  multilineInput: { minHeight: 76, padding: 0, textAlignVertical: 'top' },
   error: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
 });

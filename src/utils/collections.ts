@@ -1,3 +1,5 @@
+import { compareStructural } from 'mobx';
+
 /** Returns a copy of `items` in which `changes` apply to the item with `id`. */
 export function updateById<Item extends { id: string }>(
   items: readonly Item[],
@@ -12,6 +14,21 @@ export function removeById<Item extends { id: string }>(
   id: string,
 ): Item[] {
   return items.filter((item) => item.id !== id);
+}
+
+/**
+ * Returns `items` with the instances from `previousItems` wherever the two are
+ * equal, because storage writes the items that are not identical.
+ */
+export function reuseEqualItems<Item extends { id: string | number }>(
+  items: readonly Item[],
+  previousItems: readonly Item[],
+): Item[] {
+  const previousById = new Map(previousItems.map((item) => [item.id, item]));
+  return items.map((item) => {
+    const previous = previousById.get(item.id);
+    return previous && compareStructural(previous, item) ? previous : item;
+  });
 }
 
 /** Returns `items` itself if none is removed, so that no write follows. */

@@ -26,9 +26,10 @@ it('shows progress while the map is being fetched', async () => {
 });
 
 it('shows the map after a retry of a failed fetch', async () => {
-  const getMap = jest.fn(() => ({ map: {} })).mockReturnValueOnce(SERVER_ERROR);
+  const getMap = jest.fn(() => SERVER_ERROR);
   const { pressButton } = await openMap(await createMapApp({ getMap }));
   expect(screen.getByText("The map didn't load.")).toBeVisible();
+  getMap.mockReturnValue({ map: {} });
 
   await pressButton('Try again');
 

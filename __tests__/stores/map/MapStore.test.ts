@@ -1,5 +1,6 @@
+import { AppMarkerType } from '@breachbell/companion';
 import { removeServer } from '../../../src/stores/servers/serverActions';
-import { MINUTE_MS } from '../../../src/utils/durations';
+import { HOUR_MS, MINUTE_MS } from '../../../src/utils/durations';
 import { START_TIME } from '../../../test/factories';
 import { createMapApp } from './support';
 
@@ -43,6 +44,23 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
     });
   });
 
+  it.each([
+    ['at once on request', { isRetrying: true }, 0, true],
+    ['after an hour', {}, HOUR_MS, true],
+    ['not sooner by itself', {}, MINUTE_MS, false],
+  ])('fetches a hidden map again %s', async (_, options, ageMs, hasImage) => {
+    const { stores, server, game, scheduler } = await createMapApp(
+      { getMap: () => ({ error: { error: 'no_map' } }) },
+      route,
+    );
+    game.responders.getMap = () => ({ map: { jpgImage: Uint8Array.of(1) } });
+    scheduler.skipTime(ageMs);
+
+    await stores.maps.refreshMap(server, options);
+
+    expect(stores.maps.getImageUri(server.id) !== null).toBe(hasImage);
+  });
+
   it('reports a failed fetch until a retry succeeds', async () => {
     const getMap = jest
       .fn(() => ({ map: {} }))
@@ -73,6 +91,25 @@ it('fetches the map again if its image file is missing', async () => {
   await restartApp();
 
   expect(imageCache.files.size).toBe(1);
+});
+
+it('dates the saved map by its events if the team is newer', async () => {
+  const event = { id: 1, type: AppMarkerType.CARGO_SHIP, x: 5, y: 5 };
+  const { stores, server, scheduler, waitUntilIdle, restartApp } =
+    await createMapApp({
+      getMapMarkers: () => ({ mapMarkers: { markers: [event] } }),
+    });
+  scheduler.skipTime(HOUR_MS);
+  stores.teams.applyTeam(server.id, stores.teams.getTeam(server.id));
+  await waitUntilIdle();
+
+  const { maps, teams } = (await restartApp({ hasNetwork: false })).stores;
+  await Promise.all([
+    maps.loadGameMarkers(server.id),
+    teams.loadTeam(server.id),
+  ]);
+
+  expect(maps.getSavedTime(server.id)).toBe(START_TIME);
 });
 
 it('remembers a hidden layer across a restart', async () => {

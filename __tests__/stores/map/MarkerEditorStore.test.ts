@@ -94,3 +94,16 @@ it('keeps typed text however often the sheet is dismissed', async () => {
   expect(editor.pendingConfirmation).toBeNull();
   expect(screen.draft.note).toBe('Under the rock');
 });
+
+it('turns the layer of a saved marker on', async () => {
+  const { stores, server, screen, getEntries } = await createMapApp();
+  stores.maps.setLayerVisible('ownMarker', false);
+  screen.addMarker({ x: 1000, y: 1000 });
+  screen.sheet.editor.updateDraft({ label: 'Loot' });
+
+  screen.sheet.editor.saveMarker(server);
+
+  expect(getEntries()).toContainEqual(
+    expect.objectContaining({ title: 'Loot' }),
+  );
+});

@@ -38,6 +38,17 @@ it('counts a marker as queued until the backend has it', async () => {
   expect(stores.markers.getQueuedCount(server.id)).toBe(0);
 });
 
+it('counts an offline deletion as queued', async () => {
+  const { stores, server, phone, waitUntilIdle } = await createMapApp();
+  const { id } = stores.markers.saveMarker(server, buildDraft());
+  await waitUntilIdle();
+  phone.updateSettings({ hasNetwork: false });
+
+  stores.markers.deleteMarkers(server.id, [id]);
+
+  expect(stores.markers.getQueuedCount(server.id)).toBe(1);
+});
+
 it('sends the last version of a queued marker after a restart', async () => {
   const { stores, server, backend, waitUntilIdle, restartApp } =
     await createOfflineApp();

@@ -24,7 +24,8 @@ it('lists the player first and marks the leader', async () => {
 it.each([
   [{ isOnline: true, isAlive: true }, 'online'],
   [{ isOnline: true, isAlive: false }, 'dead'],
-  [{ isOnline: false, isAlive: false }, 'offline'],
+  [{ isOnline: false, isAlive: true }, 'offline'],
+  [{ isOnline: false, isAlive: false }, 'dead'],
 ])('gives a member with %j the status %s', async (fields, expectedStatus) => {
   const { stores, server } = await createMapApp({
     getTeamInfo: respondWithMoss(fields),

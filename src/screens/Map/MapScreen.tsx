@@ -10,6 +10,7 @@ import { ThemeContext, THEMES } from '../../theme';
 import { MapHeader } from './components/MapHeader';
 import { MapPlaceholder } from './components/MapPlaceholder';
 import { MapViewer } from './components/MapViewer';
+import { useLabelScale } from './useLabelScale';
 import type { ServerProps } from '../../navigation/withServer';
 import type { Size } from '../../stores/map/camera';
 
@@ -27,6 +28,7 @@ export const MapScreen = observer(function MapScreen({ server }: ServerProps) {
   const [layout, setLayout] = useState<Size | null>(null);
   const isCacheLoaded = useCachedServerData(server.id);
   const map = stores.maps.getMap(server.id);
+  const labelScale = useLabelScale();
   const { viewport } = store.content;
   usePolling(server.id, POLLING_TOPICS);
   useEffect(() => {
@@ -34,6 +36,12 @@ export const MapScreen = observer(function MapScreen({ server }: ServerProps) {
       store.content.setViewport(layout);
     }
   }, [store, layout]);
+  useEffect(() => {
+    if (store.connectionState === 'live') {
+      void stores.maps.refreshMap(store.server);
+    }
+  }, [stores, store]);
+  useEffect(() => store.content.setLabelScale(labelScale), [store, labelScale]);
 
   return (
     <ThemeContext value={THEMES.dark}>

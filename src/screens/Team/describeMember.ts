@@ -20,21 +20,26 @@ export function getLocationLabel(position: Position, { mapSize }: Server) {
 }
 
 function describeActivity(
-  { status, lastSeenAt, spawnedAt, diedAt }: TeamMember,
+  { isOnline, isAlive, lastSeenAt, spawnedAt, diedAt }: TeamMember,
   { isLive, clock }: MemberContext,
-): string | null {
+): string {
+  const death =
+    !isAlive && diedAt !== null && `Died ${formatAge(diedAt, clock)}`;
   // A cached "online" does not show that the member is still alive.
-  if (status === 'offline' || !isLive) {
-    return lastSeenAt === null
-      ? 'Not seen online yet'
-      : `Last seen ${formatAge(lastSeenAt, clock)}`;
+  if (!isOnline || !isLive) {
+    return joinParts(
+      death,
+      lastSeenAt === null
+        ? 'Not seen online yet'
+        : `Last seen ${formatAge(lastSeenAt, clock)}`,
+    );
   }
-  if (status === 'dead') {
-    return diedAt === null ? null : `Died ${formatAge(diedAt, clock)}`;
-  }
-  return spawnedAt === null
-    ? null
-    : `Alive for ${formatDuration(clock.currentTime - spawnedAt)}`;
+  return joinParts(
+    death,
+    isAlive &&
+      spawnedAt !== null &&
+      `Alive for ${formatDuration(clock.currentTime - spawnedAt)}`,
+  );
 }
 
 export function describeMember(member: TeamMember, context: MemberContext) {

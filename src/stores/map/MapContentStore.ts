@@ -34,6 +34,7 @@ export interface ContentDependencies {
 /** Derives the markers to mount from a server's data and from the camera. */
 export class MapContentStore {
   viewport: Size | null = null;
+  labelScale = 1;
   private camera: Camera | null = null;
 
   constructor(
@@ -83,10 +84,14 @@ export class MapContentStore {
     ];
     const { draft } = this.screen;
     if (!draft) {
-      return layOutMarkers(entries, unitsPerPoint);
+      return layOutMarkers(entries, unitsPerPoint, this.labelScale);
     }
     const draftItem = createDraftItem(draft);
-    const markers = layOutMarkers([draftItem, ...entries], unitsPerPoint);
+    const markers = layOutMarkers(
+      [draftItem, ...entries],
+      unitsPerPoint,
+      this.labelScale,
+    );
     // Nothing may cover the pin that is being edited.
     return [
       ...markers.filter(({ entry }) => entry !== draftItem),
@@ -99,6 +104,10 @@ export class MapContentStore {
     if (width > 0 && height > 0) {
       this.viewport = { width, height };
     }
+  }
+
+  setLabelScale(labelScale: number): void {
+    this.labelScale = labelScale;
   }
 
   /** `camera` must be a result of `quantizeCamera`. */
@@ -167,14 +176,8 @@ export class MapContentStore {
   private get gameItems(): MapItem[] {
     const { maps, teams } = this.dependencies;
     const serverId = this.screen.server.id;
-    const { members = [], notes = [] } = teams.getTeam(serverId) ?? {};
-    const gameMarkers = maps
-      .getGameMarkers(serverId)
-      .filter(
-        ({ kind, platformId }) =>
-          kind !== 'player' ||
-          !members.some((member) => member.platformId === platformId),
-      );
+    const { notes = [] } = teams.getTeam(serverId) ?? {};
+    const gameMarkers = maps.getGameMarkers(serverId);
     return [...notes.map(createNoteItem), ...gameMarkers.map(createGameItem)];
   }
 

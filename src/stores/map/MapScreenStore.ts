@@ -116,7 +116,7 @@ export class MapScreenStore {
   }
 
   editMarker(draft: MarkerDraft): void {
-    const editor = new MarkerEditorStore(this.dependencies.markers, draft, () =>
+    const editor = new MarkerEditorStore(this.dependencies, draft, () =>
       this.setSheet(null),
     );
     this.sheet = { type: 'editor', editor };

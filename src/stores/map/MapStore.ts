@@ -1,6 +1,8 @@
 import { gameMapSchema, gameMarkerSchema } from '@breachbell/companion';
 import { makeAutoObservable, reaction } from 'mobx';
 import { z } from 'zod';
+import { reuseEqualItems } from '../../utils/collections';
+import { HOUR_MS } from '../../utils/durations';
 import { layerVisibilitySchema } from './mapLayers';
 import type { MapLayer } from './mapLayers';
 import type { TeamStore } from './TeamStore';
@@ -13,11 +15,15 @@ import type { GameMap, GameMarker } from '@breachbell/companion';
 
 const MAX_IMAGE_BYTES = 32 * 1024 * 1024;
 
+/** An admin can stop hiding the map at any time during a wipe. */
+const HIDDEN_MAP_LIFETIME_MS = HOUR_MS;
+
 const cachedMapSchema = gameMapSchema
   .omit({ imageBase64: true, imageUrl: true })
   .extend({
     /** `null` if the server hides its map. */
     imageFileName: z.string().nullable(),
+    fetchedAt: z.number().default(0),
   });
 
 export type CachedMap = z.infer<typeof cachedMapSchema>;
@@ -25,7 +31,7 @@ export type CachedMap = z.infer<typeof cachedMapSchema>;
 type FetchStatus = 'fetching' | 'failed' | 'completed';
 
 interface Dependencies {
-  services: Pick<AppServices, 'imageCache'>;
+  services: Pick<AppServices, 'imageCache' | 'scheduler'>;
   storage: RecordStorage;
   servers: ServerStore;
   connections: ConnectionStore;
@@ -36,6 +42,7 @@ interface Dependencies {
 export class MapStore {
   private readonly getMapRecord;
   private readonly getMarkerRecord;
+  private readonly getMarkerTimeRecord;
   private readonly layerRecord;
   private readonly imageUris = new Map<string, string | null>();
   private readonly fetchStatuses = new Map<string, FetchStatus>();
@@ -52,6 +59,11 @@ export class MapStore {
       'gameMarkers',
       z.array(gameMarkerSchema),
       [],
+    );
+    this.getMarkerTimeRecord = storage.openServerRecords(
+      'gameMarkersUpdatedAt',
+      z.number().nullable(),
+      null,
     );
     this.layerRecord = storage.openRecord(
       'mapLayers',
@@ -84,6 +96,10 @@ export class MapStore {
     return this.imageUris.get(serverId) ?? null;
   }
 
+  isFetching(serverId: string): boolean {
+    return this.fetchStatuses.get(serverId) === 'fetching';
+  }
+
   hasFetchFailed(serverId: string): boolean {
     return this.fetchStatuses.get(serverId) === 'failed';
   }
@@ -96,17 +112,39 @@ export class MapStore {
     this.layerRecord.update((layers) => ({ ...layers, [layer]: isVisible }));
   }
 
-  getGameMarkers(serverId: string): readonly GameMarker[] {
-    return this.getMarkerRecord(serverId).value;
+  /** Omits the markers of team members, whom the team's data shows. */
+  getGameMarkers(serverId: string): GameMarker[] {
+    const { teams } = this.dependencies;
+    return this.getMarkerRecord(serverId).value.filter(
+      ({ kind, platformId }) =>
+        kind !== 'player' || !teams.findMember(serverId, platformId),
+    );
+  }
+
+  /** Returns the time of the oldest live data on the map, if that is known. */
+  getSavedTime(serverId: string): number | null {
+    const teamTime = this.dependencies.teams.getTeam(serverId)?.updatedAt;
+    if (this.getGameMarkers(serverId).length === 0) {
+      return teamTime ?? (this.getMap(serverId)?.fetchedAt || null);
+    }
+    const markerTime = this.getMarkerTimeRecord(serverId).value;
+    return markerTime && Math.min(markerTime, teamTime ?? Infinity);
   }
 
   setGameMarkers(serverId: string, markers: GameMarker[]): void {
-    this.getMarkerRecord(serverId).set(markers);
-    this.dependencies.teams.applyPositions(serverId, markers);
+    const { services, teams } = this.dependencies;
+    this.getMarkerRecord(serverId).update((previousMarkers) =>
+      reuseEqualItems(markers, previousMarkers),
+    );
+    this.getMarkerTimeRecord(serverId).set(services.scheduler.getTime());
+    teams.applyPositions(serverId, markers);
   }
 
-  loadGameMarkers(serverId: string): Promise<void> {
-    return this.getMarkerRecord(serverId).load();
+  async loadGameMarkers(serverId: string): Promise<void> {
+    await Promise.all([
+      this.getMarkerRecord(serverId).load(),
+      this.getMarkerTimeRecord(serverId).load(),
+    ]);
   }
 
   async loadCachedMap(serverId: string): Promise<void> {
@@ -117,18 +155,22 @@ export class MapStore {
     this.setImageUri(serverId, imageUri);
   }
 
-  /** Fetches the map unless the cache has a complete one of this wipe. */
-  async refreshMap({ id, wipeTime }: Server): Promise<void> {
+  /**
+   * Fetches the map unless the cache has a complete one of this wipe. A hidden
+   * map is fetched again after a while, or at once if the player `isRetrying`.
+   */
+  async refreshMap(
+    { id, wipeTime }: Server,
+    { isRetrying = false } = {},
+  ): Promise<void> {
     const { connections, servers } = this.dependencies;
-    if (wipeTime === null || this.fetchStatuses.get(id) === 'fetching') {
+    if (wipeTime === null || this.isFetching(id)) {
       return;
     }
     this.setFetchStatus(id, 'fetching');
     try {
       await this.loadCachedMap(id);
-      const map = this.getMap(id);
-      const isImageLost = map?.imageFileName && !this.getImageUri(id);
-      if (map?.wipeTime !== wipeTime || isImageLost) {
+      if (!this.isCacheCurrent(id, wipeTime, isRetrying)) {
         await this.saveMap(id, await connections.getConnection(id).getMap());
       }
       this.setFetchStatus(id, 'completed');
@@ -147,6 +189,22 @@ export class MapStore {
     return this.replaceMap(serverId, null);
   }
 
+  private isCacheCurrent(
+    serverId: string,
+    wipeTime: number,
+    isRetrying: boolean,
+  ): boolean {
+    const map = this.getMap(serverId);
+    if (map?.wipeTime !== wipeTime) {
+      return false;
+    }
+    const ageMs =
+      this.dependencies.services.scheduler.getTime() - map.fetchedAt;
+    return map.imageFileName === null
+      ? !isRetrying && ageMs < HIDDEN_MAP_LIFETIME_MS
+      : this.getImageUri(serverId) !== null;
+  }
+
   private async saveMap(serverId: string, gameMap: GameMap): Promise<void> {
     const { servers, services } = this.dependencies;
     const { imageCache } = services;
@@ -163,7 +221,11 @@ export class MapStore {
       return;
     }
     const imageFileName = imageBase64 || imageUrl ? fileName : null;
-    await this.replaceMap(serverId, { ...map, imageFileName });
+    await this.replaceMap(serverId, {
+      ...map,
+      imageFileName,
+      fetchedAt: services.scheduler.getTime(),
+    });
   }
 
   private async replaceMap(serverId: string, map: CachedMap | null) {

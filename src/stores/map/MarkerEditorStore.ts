@@ -3,6 +3,7 @@ import { markerContentSchema } from '@breachbell/domain';
 import { makeAutoObservable, observableRef } from 'mobx';
 import { OUTSIDE_MAP_MESSAGE } from '../../services/api/describeBackendError';
 import { getFieldError } from '../../utils/formatText';
+import type { MapStore } from './MapStore';
 import type { MarkerDraft, MarkerStore } from './MarkerStore';
 import type { Server } from '../../types/server';
 import type { Position } from '@breachbell/companion';
@@ -11,6 +12,11 @@ import type { MarkerContent } from '@breachbell/domain';
 const CONTENT_FIELDS = markerContentSchema.keyof().options;
 
 type Confirmation = 'delete' | 'discard';
+
+interface Dependencies {
+  maps: MapStore;
+  markers: MarkerStore;
+}
 
 export type TextFieldName = 'label' | 'note';
 
@@ -37,7 +43,7 @@ export class MarkerEditorStore {
   private hasSaveFailed = false;
 
   constructor(
-    private readonly markers: MarkerStore,
+    private readonly dependencies: Dependencies,
     readonly initialDraft: MarkerDraft,
     readonly closeEditor: () => void,
   ) {
@@ -82,14 +88,16 @@ export class MarkerEditorStore {
       this.setActiveField(this.labelError ? 'label' : 'note');
       return;
     }
+    const { maps, markers } = this.dependencies;
     // With its ID, a second press during the closing animation is an edit.
-    this.draft = this.markers.saveMarker(server, this.draft);
+    this.draft = markers.saveMarker(server, this.draft);
+    maps.setLayerVisible('ownMarker', true);
     this.closeEditor();
   }
 
   deleteMarker(server: Server): void {
     if (this.draft.id !== null) {
-      this.markers.deleteMarkers(server.id, [this.draft.id]);
+      this.dependencies.markers.deleteMarkers(server.id, [this.draft.id]);
     }
     this.closeEditor();
   }

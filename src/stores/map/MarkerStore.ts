@@ -1,6 +1,6 @@
 import { isInsideMap } from '@breachbell/companion';
 import { markerContentSchema } from '@breachbell/domain';
-import { makeAutoObservable } from 'mobx';
+import { computedStruct, makeAutoObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { describeBackendError } from '../../services/api/describeBackendError';
@@ -40,7 +40,8 @@ export class MarkerStore {
       z.array(userMarkerSchema),
       [],
     );
-    makeAutoObservable(this);
+    // Each sent deletion would otherwise rebuild the map's cluster index.
+    makeAutoObservable(this, { queuedMarkerIds: computedStruct });
   }
 
   start(): void {
@@ -66,10 +67,13 @@ export class MarkerStore {
     return this.getRecord(serverId).value;
   }
 
+  /** Counts the saves and deletions that the backend has not received yet. */
   getQueuedCount(serverId: string): number {
-    const { queuedMarkerIds } = this;
-    return this.getMarkers(serverId).filter(({ id }) => queuedMarkerIds.has(id))
-      .length;
+    return this.dependencies.syncQueue.operations.filter(
+      (operation) =>
+        operation.serverId === serverId &&
+        (operation.type === 'saveMarker' || operation.type === 'deleteMarker'),
+    ).length;
   }
 
   getWipedMarkers(server: Server): UserMarker[] {

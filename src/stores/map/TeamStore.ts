@@ -39,10 +39,10 @@ function getMemberName({ name, platformId }: StoredMember): string {
 }
 
 function getMemberStatus({ isOnline, isAlive }: StoredMember): MemberStatus {
-  if (!isOnline) {
-    return 'offline';
+  if (!isAlive) {
+    return 'dead';
   }
-  return isAlive ? 'online' : 'dead';
+  return isOnline ? 'online' : 'offline';
 }
 
 /** The player's in-game team on each server, as last reported. */

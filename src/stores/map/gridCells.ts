@@ -14,10 +14,11 @@ interface LabeledCell {
 export function getLabeledCells(
   { bounds, unitsPerPoint }: MountedRegion,
   mapSize: number,
+  labelScale = 1,
 ): LabeledCell[] {
   const cellCount = getGridCellCount(mapSize);
   const cellSize = mapSize / cellCount;
-  if (cellSize / unitsPerPoint < MIN_LABELED_CELL_SIZE) {
+  if (cellSize / unitsPerPoint < MIN_LABELED_CELL_SIZE * labelScale) {
     return [];
   }
   const getIndexes = (start: number, end: number) =>

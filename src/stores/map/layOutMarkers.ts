@@ -12,8 +12,6 @@ const LABEL_HEIGHT = 17;
 const LABEL_GAP = 2;
 const MAX_TITLE_WIDTH = 170;
 const MAX_QUALIFIER_WIDTH = 110;
-/** Zoomed out further, a monument is drawn only if its name fits. */
-const MAX_UNLABELED_MONUMENT_UNITS_PER_POINT = 2;
 
 export type MapEntry = MapItem | Cluster;
 
@@ -24,6 +22,8 @@ interface Box extends Size {
 
 export interface Label extends Box {
   text: string;
+  /** The factor by which the text is larger than its default size. */
+  scale: number;
 }
 
 export interface PlacedMarker {
@@ -80,7 +80,10 @@ function getSymbolBox({ kind, x, y }: MapEntry): Box & Position {
 }
 
 /** Returns the label of `item` below its symbol, and then above it. */
-function getLabelCandidates(item: MapItem): (Label & Position)[] {
+function getLabelCandidates(
+  item: MapItem,
+  scale: number,
+): (Label & Position)[] {
   const { x, y } = item;
   const symbol = SYMBOL_BOXES[item.kind];
   const text = joinParts(
@@ -89,10 +92,11 @@ function getLabelCandidates(item: MapItem): (Label & Position)[] {
       truncateToWidth(qualifier, MAX_QUALIFIER_WIDTH),
     ),
   );
-  const width = Math.ceil(estimateTextWidth(text)) + 2 * LABEL_PADDING;
-  const distance = (symbol.height + LABEL_HEIGHT) / 2 + LABEL_GAP;
+  const width = Math.ceil(estimateTextWidth(text) * scale) + 2 * LABEL_PADDING;
+  const height = Math.ceil(LABEL_HEIGHT * scale);
+  const distance = (symbol.height + height) / 2 + LABEL_GAP;
   return [symbol.offsetY + distance, symbol.offsetY - distance].map(
-    (offsetY) => ({ x, y, text, width, height: LABEL_HEIGHT, offsetY }),
+    (offsetY) => ({ x, y, text, scale, width, height, offsetY }),
   );
 }
 
@@ -103,6 +107,7 @@ function getLabelCandidates(item: MapItem): (Label & Position)[] {
 export function layOutMarkers(
   entries: readonly MapEntry[],
   unitsPerPoint: number,
+  labelScale = 1,
 ): PlacedMarker[] {
   const occupiedBoxes = entries
     .filter(({ kind }) => kind !== 'monument')
@@ -116,17 +121,12 @@ export function layOutMarkers(
   const markers: PlacedMarker[] = [];
   for (const entry of sortedEntries) {
     const candidates =
-      entry.kind === 'cluster' ? [] : getLabelCandidates(entry);
+      entry.kind === 'cluster' ? [] : getLabelCandidates(entry, labelScale);
     const label = candidates.find(isFree) ?? null;
-    const needsLabel =
-      entry.kind === 'monument' &&
-      unitsPerPoint > MAX_UNLABELED_MONUMENT_UNITS_PER_POINT;
     if (label) {
       occupiedBoxes.push(label);
     }
-    if (label || !needsLabel) {
-      markers.push({ entry, label });
-    }
+    markers.push({ entry, label });
   }
   return markers.reverse();
 }

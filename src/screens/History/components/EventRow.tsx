@@ -59,7 +59,11 @@ export const EventRow = observer(function EventRow({
             {event.title}
           </Typography>
           <View style={styles.time}>
-            <Typography variant="caption" color="textSecondary">
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              style={styles.timeText}
+            >
               {time}
             </Typography>
             {!event.read && (
@@ -87,7 +91,14 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
-  time: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 2 },
+  time: {
+    maxWidth: '50%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: 2,
+  },
+  timeText: { flexShrink: 1, textAlign: 'right' },
   title: { flex: 1 },
   message: { fontSize: 14 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.full },

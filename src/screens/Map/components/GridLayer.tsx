@@ -27,11 +27,7 @@ const CellLabel = memo(function CellLabel({
   return (
     <Text
       allowFontScaling={false}
-      style={[
-        styles.label,
-        isPlain && styles.plainLabel,
-        { left, top, transform: [{ scale }] },
-      ]}
+      style={[styles.label, isPlain && styles.plainLabel, { left, top, transform: [{ scale }] }]}
     >
       {label}
     </Text>
@@ -50,15 +46,14 @@ const CellLabels = observer(function CellLabels({
   camera,
   isPlain,
 }: GridLayerProps) {
-  const { region } = store.content;
+  const { region, labelScale } = store.content;
   return (
     region &&
-    getLabeledCells(region, camera.limits.mapSize).map((cell) => (
+    getLabeledCells(region, camera.limits.mapSize, labelScale).map((cell) => (
       <CellLabel
         key={cell.label}
         {...cell}
-        scale={region.unitsPerPoint}
-        isPlain={isPlain}
+        scale={region.unitsPerPoint * labelScale} isPlain={isPlain}
       />
     ))
   );
@@ -126,14 +121,17 @@ const styles = StyleSheet.create({
   horizontal: { width: '100%', height: 1 },
   label: {
     position: 'absolute',
-    paddingLeft: 3,
-    paddingTop: 1,
+    paddingHorizontal: 2,
+    borderBottomRightRadius: 4,
     transformOrigin: 'left top',
+    backgroundColor: DARK_COLORS.mapLabelBackdrop,
     color: DARK_COLORS.onAccent,
-    opacity: 0.7,
     fontFamily: FONTS.regular,
     fontSize: 9,
-    lineHeight: 12,
+    lineHeight: 11,
   },
-  plainLabel: { color: DARK_COLORS.textPrimary },
+  plainLabel: {
+    backgroundColor: DARK_COLORS.surfaceRaised,
+    color: DARK_COLORS.textSecondary,
+  },
 });

@@ -12,19 +12,19 @@ const CachedMapNotice = observer(function CachedMapNotice({
 }: {
   store: MapScreenStore;
 }) {
-  const { teams, serverInfo, markers } = useStores();
+  const { maps, markers } = useStores();
   const clock = useClock();
   const serverId = store.server.id;
-  const snapshot = teams.getTeam(serverId) ?? serverInfo.findInfo(serverId);
+  const savedAt = maps.getSavedTime(serverId);
   const queuedCount = markers.getQueuedCount(serverId);
   return (
     <NoticeCard
       tone={store.isStale ? 'warning' : 'neutral'}
       icon="time-outline"
-      title={`Saved ${snapshot ? formatDayAndTime(snapshot.updatedAt, clock) : 'map'}`}
+      title={`Saved ${savedAt === null ? 'map' : formatDayAndTime(savedAt, clock)}`}
       message={
         queuedCount > 0
-          ? `${formatCount(queuedCount, 'marker')} will sync when you're back online.`
+          ? `${formatCount(queuedCount, 'change')} will sync when you're back online.`
           : 'Players may have moved since.'
       }
     />
@@ -41,8 +41,10 @@ export const MapNotice = observer(function MapNotice({
   store,
   map,
 }: MapNoticeProps) {
-  const { maps, markers } = useStores();
+  const { backend, maps, markers } = useStores();
   const { server } = store;
+  const retryFetch = () => maps.refreshMap(server, { isRetrying: true });
+  const queuedCount = markers.getQueuedCount(server.id);
   const wipedCount = markers.getWipedMarkers(server).length;
   if (store.connectionState !== 'live') {
     return <CachedMapNotice store={store} />;
@@ -53,7 +55,16 @@ export const MapNotice = observer(function MapNotice({
         tone="danger"
         icon="alert-circle-outline"
         title="The current map didn't load"
-        action={{ label: 'Try again', onPress: () => maps.refreshMap(server) }}
+        action={{ label: 'Try again', onPress: retryFetch }}
+      />
+    );
+  }
+  if (queuedCount > 0 && backend.status !== 'connected') {
+    return (
+      <NoticeCard
+        tone="neutral"
+        icon="cloud-upload-outline"
+        title={`${formatCount(queuedCount, 'marker change')} waiting to sync`}
       />
     );
   }
@@ -75,7 +86,12 @@ export const MapNotice = observer(function MapNotice({
       <NoticeCard
         tone="neutral"
         icon="eye-off-outline"
-        title="This server hides its map"
+        {...(maps.isFetching(server.id)
+          ? { title: 'Asking the server for its map' }
+          : {
+              title: 'This server hides its map',
+              action: { label: 'Try again', onPress: retryFetch },
+            })}
       />
     )
   );

@@ -3,7 +3,7 @@ import {
   MAX_MARKER_NOTE_LENGTH,
 } from '@breachbell/domain';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 import { TextField } from '../../../components/TextField';
@@ -12,11 +12,15 @@ import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { ColorPicker, IconPicker } from './MarkerPickers';
+import { OverflowHint } from './OverflowHint';
 import type {
   MarkerEditorStore,
   TextFieldName,
 } from '../../../stores/map/MarkerEditorStore';
 import type { ComponentRef } from 'react';
+
+/** Less hidden content than this is only a field's padding. */
+const MIN_HINTED_HEIGHT = 12;
 
 type ScrollViewRef = ComponentRef<typeof ScrollView>;
 
@@ -36,6 +40,10 @@ export const MarkerFields = observer(function MarkerFields({
 }) {
   const { squad } = useStores().squad;
   const scrollRef = useRef<ScrollViewRef>(null);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const hiddenHeight = contentHeight - scrollOffset - visibleHeight;
   const { draft, activeField } = editor;
   useEffect(
     () => scrollToField(scrollRef.current, activeField.name),
@@ -43,62 +51,76 @@ export const MarkerFields = observer(function MarkerFields({
   );
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      nestedScrollEnabled
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.fields}
-      // The keyboard shrinks this view after the field has received the focus.
-      onLayout={() => scrollToField(scrollRef.current, activeField.name)}
-    >
-      <TextField
-        label="Label"
-        placeholder="Main base"
-        value={draft.label}
-        maxCharacterCount={MAX_MARKER_LABEL_LENGTH}
-        errorMessage={editor.labelError}
-        onChangeText={(label) => editor.updateDraft({ label })}
-        onFocus={() => editor.setActiveField('label')}
-      />
-      <ColorPicker
-        selectedIndex={draft.colour}
-        onSelect={(colour) => editor.updateDraft({ colour })}
-      />
-      <IconPicker
-        selectedIndex={draft.icon}
-        colorIndex={draft.colour}
-        onSelect={(icon) => editor.updateDraft({ icon })}
-      />
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        value={draft.note}
-        maxCharacterCount={MAX_MARKER_NOTE_LENGTH}
-        errorMessage={editor.noteError}
-        onChangeText={(note) => editor.updateDraft({ note })}
-        onFocus={() => editor.setActiveField('note')}
-      />
-      {squad && (
-        <View style={styles.sharing}>
-          <Typography
-            aria-hidden
-            variant="bodyStrong"
-            style={styles.sharingText}
-          >
-            Share with squad
-          </Typography>
-          <Toggle
-            label="Share with squad"
-            value={draft.isShared}
-            onValueChange={(isShared) => editor.updateDraft({ isShared })}
-          />
-        </View>
-      )}
-    </ScrollView>
+    <View style={styles.frame}>
+      <ScrollView
+        ref={scrollRef}
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setScrollOffset(nativeEvent.contentOffset.y)
+        }
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        onLayout={({ nativeEvent }) => {
+          setVisibleHeight(nativeEvent.layout.height);
+          // The keyboard shrinks this view after the field has received the focus.
+          scrollToField(scrollRef.current, activeField.name);
+        }}
+      >
+        <TextField
+          label="Label"
+          placeholder="Main base"
+          value={draft.label}
+          maxCharacterCount={MAX_MARKER_LABEL_LENGTH}
+          errorMessage={editor.labelError}
+          onChangeText={(label) => editor.updateDraft({ label })}
+          onFocus={() => editor.setActiveField('label')}
+        />
+        <ColorPicker
+          selectedIndex={draft.colour}
+          onSelect={(colour) => editor.updateDraft({ colour })}
+        />
+        <IconPicker
+          selectedIndex={draft.icon}
+          colorIndex={draft.colour}
+          onSelect={(icon) => editor.updateDraft({ icon })}
+        />
+        <TextField
+          label="Note"
+          placeholder="Optional"
+          multiline
+          submitBehavior="blurAndSubmit"
+          value={draft.note}
+          maxCharacterCount={MAX_MARKER_NOTE_LENGTH}
+          errorMessage={editor.noteError}
+          onChangeText={(note) => editor.updateDraft({ note })}
+          onFocus={() => editor.setActiveField('note')}
+        />
+        {squad && (
+          <View style={styles.sharing}>
+            <Typography
+              aria-hidden
+              variant="bodyStrong"
+              style={styles.sharingText}
+            >
+              Share with squad
+            </Typography>
+            <Toggle
+              label="Share with squad"
+              value={draft.isShared}
+              onValueChange={(isShared) => editor.updateDraft({ isShared })}
+            />
+          </View>
+        )}
+      </ScrollView>
+      {hiddenHeight > MIN_HINTED_HEIGHT && <OverflowHint />}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  frame: { flexShrink: 1 },
   fields: { gap: SPACING.sm },
   sharing: { flexDirection: 'row', alignItems: 'center' },
   sharingText: { flex: 1 },

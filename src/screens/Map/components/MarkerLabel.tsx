@@ -17,13 +17,15 @@ interface MarkerLabelProps {
 }
 
 export function MarkerLabel({
-  label: { text, width, height },
+  label: { text, scale, width, height },
   offsetY,
   isOutlined,
   isGrey,
 }: MarkerLabelProps) {
   const color = isGrey ? DARK_COLORS.textSecondary : DARK_COLORS.textPrimary;
-  const origin = { x: width / 2, y: BASELINE_OFFSET };
+  const origin = { x: width / 2, y: BASELINE_OFFSET * scale };
+  // The layout has reserved the box for this size, so the text cannot scale itself.
+  const fontSize = LABEL_FONT_SIZE * scale;
   const transform = [{ translateY: offsetY }];
   return (
     <View
@@ -33,11 +35,7 @@ export function MarkerLabel({
     >
       {isOutlined ? (
         <Svg width={width} height={height}>
-          <G
-            fontFamily={FONTS.heading}
-            fontSize={LABEL_FONT_SIZE}
-            textAnchor="middle"
-          >
+          <G fontFamily={FONTS.heading} fontSize={fontSize} textAnchor="middle">
             <SvgText
               {...origin}
               stroke={DARK_COLORS.background}
@@ -55,7 +53,7 @@ export function MarkerLabel({
         <Text
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.text, { color, lineHeight: height }]}
+          style={[styles.text, { color, fontSize, lineHeight: height }]}
         >
           {text}
         </Text>
@@ -76,6 +74,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: DARK_COLORS.backgroundTop,
     fontFamily: FONTS.strong,
-    fontSize: LABEL_FONT_SIZE,
   },
 });

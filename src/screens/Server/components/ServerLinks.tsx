@@ -49,7 +49,7 @@ export const ServerLinks = observer(function ServerLinks({
   const clock = useClock();
   const serverId = server.id;
   const isLive = stores.connections.isLive(server);
-  const info = stores.serverInfo.findInfo(serverId);
+  const mapSavedAt = stores.maps.getSavedTime(serverId);
   const unreadCount = stores.history.getUnreadCount(serverId);
   const markerCount =
     stores.markers.getMarkers(serverId).length +
@@ -62,8 +62,8 @@ export const ServerLinks = observer(function ServerLinks({
         leading={<IconTile icon="map-outline" tone="brand" />}
         title="Map"
         subtitle={
-          !isLive && info
-            ? `Saved ${formatDayAndTime(info.updatedAt, clock)}`
+          !isLive && mapSavedAt !== null
+            ? `Saved ${formatDayAndTime(mapSavedAt, clock)}`
             : markerSummary
         }
         onPress={() => navigation.navigate('Map', { serverId })}
