@@ -125,6 +125,7 @@ export const markers = pgTable(
     isShared: boolean().notNull(),
     createdAt: epochTime().notNull(),
     updatedAt: epochTime().notNull(),
+    wipeTime: epochTime(),
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),

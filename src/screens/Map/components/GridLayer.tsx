@@ -27,7 +27,11 @@ const CellLabel = memo(function CellLabel({
   return (
     <Text
       allowFontScaling={false}
-      style={[styles.label, isPlain && styles.plainLabel, { left, top, transform: [{ scale }] }]}
+      style={[
+        styles.label,
+        isPlain && styles.plainLabel,
+        { left, top, transform: [{ scale }] },
+      ]}
     >
       {label}
     </Text>
@@ -53,7 +57,8 @@ const CellLabels = observer(function CellLabels({
       <CellLabel
         key={cell.label}
         {...cell}
-        scale={region.unitsPerPoint * labelScale} isPlain={isPlain}
+        scale={region.unitsPerPoint * labelScale}
+        isPlain={isPlain}
       />
     ))
   );

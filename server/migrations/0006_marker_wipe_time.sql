@@ -1,0 +1,1 @@
+ALTER TABLE "markers" ADD COLUMN "wipe_time" timestamp (3) with time zone;
