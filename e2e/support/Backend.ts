@@ -1,5 +1,6 @@
 import {
   isLoopbackAddress,
+  LOOPBACK_NETWORK,
   parseDevelopmentConfig,
 } from '../../server/dev/settings';
 import { allowBrowserPreview } from '../../server/dev/simulator/allowBrowserPreview';
@@ -21,6 +22,7 @@ export class Backend {
       config: this.config,
       logger: createLogger('error'),
       isAddressAllowed: isLoopbackAddress,
+      forwardingNetwork: LOOPBACK_NETWORK,
       middleware: [allowBrowserPreview],
     });
   }

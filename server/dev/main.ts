@@ -2,7 +2,11 @@ import { startBackend } from '../src/backend';
 import { exitWithError, stopOnSignal } from '../src/lifecycle';
 import { createLogger } from '../src/logger';
 import { prepareDatabase } from './databases';
-import { isLoopbackAddress, parseDevelopmentConfig } from './settings';
+import {
+  isLoopbackAddress,
+  LOOPBACK_NETWORK,
+  parseDevelopmentConfig,
+} from './settings';
 import { allowBrowserPreview } from './simulator/allowBrowserPreview';
 
 try {
@@ -13,6 +17,7 @@ try {
     config,
     logger,
     isAddressAllowed: isLoopbackAddress,
+    forwardingNetwork: LOOPBACK_NETWORK,
     middleware: [allowBrowserPreview],
   });
   stopOnSignal(backend, config, logger);

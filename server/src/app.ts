@@ -5,6 +5,7 @@ import { alarmTestsRouter } from './alarmTests/handlers';
 import { connectionsRouter } from './connections/handlers';
 import { devicesRouter } from './devices/handlers';
 import { ApiError } from './errors';
+import { forwardingRouter } from './forwarding/handlers';
 import { healthRouter } from './health/handlers';
 import { handleError } from './http/errorHandler';
 import {
@@ -51,6 +52,7 @@ export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
   app.route('/', titleAlarmsRouter);
   app.route('/', alarmTestsRouter);
   app.route('/', webhookRouter);
+  app.route('/', forwardingRouter);
   app.route('/', markersRouter);
   app.route('/', squadsRouter);
   app.route('/', raidsRouter);

@@ -7,6 +7,11 @@ import {
   createPool,
   throwDatabaseUrlError,
 } from './db/database';
+import {
+  ForwardingClient,
+  PUBLIC_NETWORK,
+  type ForwardingNetwork,
+} from './forwarding/ForwardingClient';
 import { createRateLimiters } from './limits/rateLimiters';
 import { registerSocketHandlers } from './realtime/handlers';
 import { createSocketServer } from './realtime/socketServer';
@@ -30,6 +35,7 @@ interface BackendOptions {
   config: Config;
   logger: Logger;
   isAddressAllowed: AddressPolicy;
+  forwardingNetwork?: ForwardingNetwork;
   /** Runs before the backend's own middleware. */
   middleware?: MiddlewareHandler[];
   /** The clock and timers of the game sessions. */
@@ -47,6 +53,7 @@ export async function startBackend({
   config,
   logger,
   isAddressAllowed,
+  forwardingNetwork = PUBLIC_NETWORK,
   middleware,
   scheduler = jitteredScheduler,
 }: BackendOptions): Promise<Backend> {
@@ -65,6 +72,7 @@ export async function startBackend({
     cipher: new Cipher(config.TOKEN_ENCRYPTION_KEY),
     rateLimiters: createRateLimiters(db, config),
     isAddressAllowed,
+    forwardingClient: new ForwardingClient(forwardingNetwork, isAddressAllowed),
     scheduler,
   });
   registerSocketHandlers(services);
@@ -98,6 +106,7 @@ export async function startBackend({
     await services.eventWriter.close();
     await services.shareWorker.waitUntilIdle();
     await services.eventDelivery.flushAcknowledgements();
+    await services.forwarder.waitUntilIdle();
     await db.$client.end();
   }
 

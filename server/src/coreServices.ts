@@ -1,6 +1,7 @@
 import type { Config } from './config';
 import type { AddressPolicy } from './connections/addressPolicy';
 import type { Database } from './db/database';
+import type { ForwardingClient } from './forwarding/ForwardingClient';
 import type { RateLimiters } from './limits/rateLimiters';
 import type { SocketServer } from './realtime/types';
 import type { Cipher } from './utils/Cipher';
@@ -16,5 +17,6 @@ export interface CoreServices {
   cipher: Cipher;
   rateLimiters: RateLimiters;
   isAddressAllowed: AddressPolicy;
+  forwardingClient: ForwardingClient;
   scheduler: Scheduler;
 }

@@ -5,6 +5,7 @@ import { Lease } from './connections/Lease';
 import { WatchRegistry } from './connections/WatchRegistry';
 import { EventDelivery } from './events/EventDelivery';
 import { EventWriter } from './events/EventWriter';
+import { Forwarder } from './forwarding/Forwarder';
 import { ShareWorker } from './raids/ShareWorker';
 import { SquadStatusPublisher } from './squads/SquadStatusPublisher';
 import type { CoreServices } from './coreServices';
@@ -14,6 +15,7 @@ export interface Services extends CoreServices {
   lease: Lease;
   eventDelivery: EventDelivery;
   shareWorker: ShareWorker;
+  forwarder: Forwarder;
   eventWriter: EventWriter;
   heldConnections: ConnectionIndex;
   watches: WatchRegistry;
@@ -39,6 +41,7 @@ export function createServices(core: CoreServices): Services {
     eventWriter,
     heldConnections,
     watches,
+    forwarder: new Forwarder(core),
     gameRequests: new GameRequestRouter({ ...core, heldConnections }),
     connectionManager: new ConnectionManager({
       ...core,

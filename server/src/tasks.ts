@@ -46,6 +46,7 @@ function listTasks(services: Services): PeriodicTask[] {
       run: () => shareWorker.processOutbox(),
     },
     ...services.squadStatus.tasks,
+    ...services.forwarder.tasks,
     {
       name: 'applyRetention',
       intervalMs: RETENTION_INTERVAL_MS,

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { accounts, squadMembers, squads } from '../db/schema';
 import { createFieldError } from '../errors';
+import { transferForwarding } from '../forwarding/queries';
 import { findMembership, lockMembership } from '../squads/membership';
 import { hashToken } from '../utils/tokens';
 import { runAccountTransaction } from './queries';
@@ -21,7 +22,10 @@ async function findSquadName(db: Queryable, squadId: string) {
   return squad?.name ?? null;
 }
 
-/** Gives the source's squad membership to the target, unless that has one. */
+/**
+ * Gives the source's squad membership and forwarding address to the target,
+ * each unless the target has one.
+ */
 export async function transferMembership(
   db: Database,
   sourceAccountId: string,
@@ -41,6 +45,7 @@ export async function transferMembership(
     );
   }
   return runAccountTransaction(db, target.id, async (transaction) => {
+    await transferForwarding(transaction, sourceAccountId, target.id);
     const source = await lockMembership(transaction, sourceAccountId);
     const existing = await findMembership(transaction, target.id);
     if (source && !existing) {

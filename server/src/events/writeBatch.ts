@@ -32,8 +32,11 @@ const WRITE_BATCH_SQL = `
   )
   insert into pending_shares (account_id, alarm)
   select account_id, payload::json
-  from inserted join squad_members using (account_id)
-  where name = 'alarm'`;
+  from inserted
+  where name = 'alarm' and (
+    exists (select from squad_members where account_id = inserted.account_id)
+    or exists (select from forwardings where account_id = inserted.account_id)
+  )`;
 
 // The planner assumes 100 rows per JSON parameter and would scan whole tables,
 // although most batches have one row.

@@ -42,6 +42,10 @@ export function createRateLimiters(db: Database, config: Config) {
     addressJoins: createSharedLimiter('join attempts per address', 200, 600),
     accountJoins: createSharedLimiter('join attempts per account', 10, 600),
     webhookRequests: createSharedLimiter('alert link requests', 120, 60),
+    accountRaidPosts: createSharedLimiter('raid posts per account', 5, 60),
+    accountTestPosts: createSharedLimiter('test posts per account', 5, 60),
+    hostRaidPosts: createSharedLimiter('raid posts per host', 600, 60),
+    hostTestPosts: createSharedLimiter('test posts per host', 60, 60),
     newAccounts: createSharedLimiter(
       'new accounts per address',
       config.MAX_NEW_ACCOUNTS_PER_HOUR,

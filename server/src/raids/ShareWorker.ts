@@ -2,7 +2,8 @@ import { findServerForAlarm } from '@breachbell/domain';
 import { eq, sql } from 'drizzle-orm';
 import { runTransaction, type Queryable } from '../db/database';
 import { events, pendingShares } from '../db/schema';
-import { listServerRows } from '../servers/queries';
+import { forwardOwnAlarm } from '../forwarding/forwardOwnAlarm';
+import { getGameServer, listServerRows } from '../servers/queries';
 import { BatchQueue } from '../utils/BatchQueue';
 import { shareAlarm } from './shareAlarm';
 import { publishRaidUpdate, type RaidUpdate } from './squadAlarms';
@@ -45,13 +46,22 @@ async function shareStoredAlarm(
 ): Promise<RaidUpdate | null> {
   const servers = await listServerRows(transaction, accountId);
   const server = findServerForAlarm(servers, alarm.gameServer);
-  if (!server || alarm.isTest) {
+  if (alarm.isTest) {
     return null;
   }
-  const update = await shareAlarm(transaction, server, {
-    ...alarm,
-    id: alarm.eventId,
-  });
+  const ownAlarm = { ...alarm, id: alarm.eventId };
+  const update = server
+    ? await shareAlarm(transaction, server, ownAlarm)
+    : null;
+  await forwardOwnAlarm(
+    transaction,
+    { accountId, serverId: server?.id },
+    {
+      ...ownAlarm,
+      gameServer: server ? getGameServer(server) : alarm.gameServer,
+      squadRaidId: update?.raidId ?? null,
+    },
+  );
   if (update) {
     // The sender counts as delivered when this event is acknowledged.
     await transaction
@@ -62,7 +72,7 @@ async function shareStoredAlarm(
   return update;
 }
 
-/** Offers the alarms in the `pending_shares` outbox to their squads. */
+/** Offers the alarms in the `pending_shares` outbox to squads and to forwarding. */
 export class ShareWorker {
   private readonly runQueue: BatchQueue<void>;
 

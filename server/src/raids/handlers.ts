@@ -1,3 +1,4 @@
+import { applyRaidResponse } from '../forwarding/assignAlarms';
 import { createRouter } from '../http/router';
 import { listRaids } from './queries';
 import { resendAlert, saveRaidResponse } from './responses';
@@ -23,6 +24,8 @@ raidsRouter.openapi(routes.listRaids, async (c) => {
 raidsRouter.openapi(routes.saveRaidResponse, async (c) => {
   const { services } = c.env;
   const response = c.req.valid('json');
+  // It comes first, because a raid that no squad shares ends in `notFound`.
+  await applyRaidResponse(services.db, c.var.accountId, response);
   const update = await saveRaidResponse(services.db, c.var.accountId, response);
   publishRaidUpdate(services, update);
   return c.body(null, 204);

@@ -1,43 +1,18 @@
-import {
-  findAlarmSources,
-  getAlarmPriority,
-  getGameServerKey,
-  isStaleAlarm,
-} from '@breachbell/domain';
+import { getGameServerKey, isStaleAlarm } from '@breachbell/domain';
 import { runTransaction, type Database, type Queryable } from '../db/database';
 import { raidMembers } from '../db/schema';
 import { listAlarmDevices } from '../devices/queries';
+import { forwardOwnAlarm } from '../forwarding/forwardOwnAlarm';
 import {
   getGameServer,
   requireServer,
   type ServerRow,
 } from '../servers/queries';
 import { lockMembership } from '../squads/membership';
-import { listTitleAlarms } from '../titleAlarms/queries';
+import { isWakingAlarm, type OwnAlarm } from './isWakingAlarm';
 import { recordRaidAlarm } from './recordRaidAlarm';
 import { storeSquadAlarms, type RaidUpdate } from './squadAlarms';
 import type { AlarmInput } from './schemas';
-import type { Device } from '../devices/schemas';
-
-type OwnAlarm = Omit<AlarmInput, 'serverId'>;
-
-/** The server's `alarmsEnabled` concerns only its owner's phone. */
-async function isWakingAlarm(
-  db: Queryable,
-  server: ServerRow,
-  alarm: OwnAlarm,
-  devices: Device[],
-): Promise<boolean> {
-  if (alarm.alertPriority) {
-    return alarm.alertPriority === 'high';
-  }
-  const titleAlarms =
-    alarm.entityId === null
-      ? await listTitleAlarms(db, server.accountId, getGameServer(server))
-      : [];
-  const sources = findAlarmSources(alarm, devices, titleAlarms);
-  return getAlarmPriority(sources, alarm.occurredAt) === 'high';
-}
 
 /**
  * Shares an alarm of `server` with its owner's squad, if the settings allow.
@@ -59,7 +34,15 @@ export async function shareAlarm(
     accountId: server.accountId,
     serverId: server.id,
   });
-  if (!(await isWakingAlarm(transaction, server, alarm, devices))) {
+  const gameServer = getGameServer(server);
+  if (
+    !(await isWakingAlarm(
+      transaction,
+      server.accountId,
+      { ...alarm, gameServer },
+      devices,
+    ))
+  ) {
     return null;
   }
   const membership = await lockMembership(transaction, server.accountId);
@@ -69,7 +52,7 @@ export async function shareAlarm(
   const { id, kind, entityId, message, occurredAt, isPolled } = alarm;
   const content = {
     kind,
-    gameServer: getGameServer(server),
+    gameServer,
     entityId,
     title:
       kind === 'death'
@@ -109,6 +92,16 @@ export function shareUploadedAlarm(
       ...alarm,
       occurredAt,
     });
+    await forwardOwnAlarm(
+      transaction,
+      { accountId, serverId },
+      {
+        ...alarm,
+        occurredAt,
+        gameServer: getGameServer(server),
+        squadRaidId: update?.raidId ?? null,
+      },
+    );
     if (update) {
       // The upload proves that the sender's phone has the alarm.
       await transaction

@@ -1,10 +1,11 @@
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import { events, webhooks, squadMembers } from '../db/schema';
+import { events, forwardings, webhooks, squadMembers } from '../db/schema';
 import {
   createStoredAlarm,
   type AlarmContent,
   type StoredAlarm,
 } from '../events/storedEvent';
+import { enqueueForward } from '../forwarding/queries';
 import { notifyMembers } from '../squads/notices';
 import type { Queryable } from '../db/database';
 import type { EventDelivery } from '../events/EventDelivery';
@@ -44,9 +45,14 @@ export async function storeSquadAlarms(
   recipientCondition?: SQL,
 ): Promise<StoredAlarm[]> {
   const recipients = await transaction
-    .select({ memberId: squadMembers.id, accountId: squadMembers.accountId })
+    .select({
+      memberId: squadMembers.id,
+      accountId: squadMembers.accountId,
+      forwardingAccountId: forwardings.accountId,
+    })
     .from(squadMembers)
     .innerJoin(webhooks, eq(webhooks.accountId, squadMembers.accountId))
+    .leftJoin(forwardings, eq(forwardings.accountId, squadMembers.accountId))
     .where(
       and(
         eq(squadMembers.squadId, sender.squadId),
@@ -72,6 +78,15 @@ export async function storeSquadAlarms(
         payload: JSON.stringify(event.payload),
       })),
     );
+  }
+  const forwardingAccountIds = recipients.flatMap(
+    ({ forwardingAccountId }) => forwardingAccountId ?? [],
+  );
+  if (forwardingAccountIds.length > 0 && !alarm.isResend) {
+    await enqueueForward(transaction, forwardingAccountIds, {
+      ...alarm,
+      squadRaidId: alarm.raidId,
+    });
   }
   return storedAlarms;
 }

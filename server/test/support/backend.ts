@@ -2,7 +2,11 @@ import pg from 'pg';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { spawnBackend } from '../../dev/backendProcess';
 import { createTemporaryDatabase } from '../../dev/databases';
-import { isLoopbackAddress, parseDevelopmentConfig } from '../../dev/settings';
+import {
+  isLoopbackAddress,
+  LOOPBACK_NETWORK,
+  parseDevelopmentConfig,
+} from '../../dev/settings';
 import { startBackend } from '../../src/backend';
 import { createLogger } from '../../src/logger';
 
@@ -33,6 +37,7 @@ export async function startInProcessBackend(
     }),
     logger: createLogger('debug', { write: (line) => logLines.push(line) }),
     isAddressAllowed: isLoopbackAddress,
+    forwardingNetwork: LOOPBACK_NETWORK,
     scheduler,
   });
   return { url: `http://127.0.0.1:${port}`, database, logLines, stop };

@@ -1,0 +1,152 @@
+import {
+  DUPLICATE_WINDOW_MS,
+  extendRaidPeriod,
+  findRaidForAlarm,
+  getAlarmKey,
+  getClosingTime,
+  getGameServerKey,
+} from '@breachbell/domain';
+import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
+import { forwardedRaids, forwardings, pendingForwards } from '../db/schema';
+import type { ForwardedAlarm } from './schemas';
+import type { Queryable } from '../db/database';
+import type { RaidResponseInput } from '../raids/schemas';
+
+const MAX_ALARM_KEYS_PER_RAID = 100;
+const MAX_ALARMS_PER_TRANSACTION = 50;
+
+type ForwardedRaid = typeof forwardedRaids.$inferSelect;
+
+function matchServer(accountId: string, serverKey: string) {
+  return and(
+    eq(forwardedRaids.accountId, accountId),
+    eq(forwardedRaids.serverKey, serverKey),
+  );
+}
+
+/** After a teammate's "False alarm", the squad's next raid has another ID. */
+function canBelongToRaid(alarm: ForwardedAlarm, raid: ForwardedRaid): boolean {
+  return (
+    alarm.squadRaidId === null ||
+    raid.squadRaidId === null ||
+    alarm.squadRaidId === raid.squadRaidId
+  );
+}
+
+function isNewToRaid(alarm: ForwardedAlarm, raid: ForwardedRaid): boolean {
+  const isPushOfLastBroadcast =
+    alarm.kind === 'smartAlarm' &&
+    alarm.entityId === null &&
+    raid.lastAlarmKind === 'live' &&
+    Math.abs(alarm.occurredAt - raid.lastAlarmAt) <= DUPLICATE_WINDOW_MS;
+  return !isPushOfLastBroadcast && !raid.alarmKeys.includes(getAlarmKey(alarm));
+}
+
+/** Returns the ID of the raid that `alarm` starts or is new to, else `null`. */
+async function recordAlarm(
+  transaction: Queryable,
+  accountId: string,
+  alarm: ForwardedAlarm,
+): Promise<string | null> {
+  const { gameServer, occurredAt, squadRaidId, kind: lastAlarmKind } = alarm;
+  const serverKey = getGameServerKey(gameServer) ?? gameServer.name;
+  const raids = await transaction
+    .select()
+    .from(forwardedRaids)
+    .where(matchServer(accountId, serverKey));
+  const raid = findRaidForAlarm(
+    raids.filter((candidate) => canBelongToRaid(alarm, candidate)),
+    occurredAt,
+    ({ closedAt }) => closedAt,
+  );
+  if (!raid) {
+    const [newRaid] = await transaction
+      .insert(forwardedRaids)
+      .values({
+        accountId,
+        serverKey,
+        squadRaidId,
+        startedAt: occurredAt,
+        lastAlarmAt: occurredAt,
+        lastAlarmKind,
+        alarmKeys: [getAlarmKey(alarm)],
+      })
+      .returning({ id: forwardedRaids.id });
+    return newRaid?.id ?? null;
+  }
+  const alarmKeys = new Set([...raid.alarmKeys, getAlarmKey(alarm)]);
+  await transaction
+    .update(forwardedRaids)
+    .set({
+      ...extendRaidPeriod(raid, occurredAt),
+      squadRaidId: squadRaidId ?? raid.squadRaidId,
+      lastAlarmKind,
+      alarmKeys: [...alarmKeys].slice(-MAX_ALARM_KEYS_PER_RAID),
+    })
+    .where(eq(forwardedRaids.id, raid.id));
+  return isNewToRaid(alarm, raid) ? raid.id : null;
+}
+
+/**
+ * Assigns one account's unassigned alarms to raids, and deletes the repeats.
+ * Returns whether there was such an account.
+ */
+export async function assignNextAlarms(
+  transaction: Queryable,
+): Promise<boolean> {
+  const isUnassigned = isNull(pendingForwards.raidId);
+  const [forwarding] = await transaction
+    .select({ accountId: forwardings.accountId })
+    .from(forwardings)
+    .where(
+      inArray(
+        forwardings.accountId,
+        transaction
+          .select({ accountId: pendingForwards.accountId })
+          .from(pendingForwards)
+          .where(isUnassigned),
+      ),
+    )
+    .limit(1)
+    .for('update', { skipLocked: true });
+  if (!forwarding) {
+    return false;
+  }
+  const rows = await transaction
+    .select()
+    .from(pendingForwards)
+    .where(
+      and(eq(pendingForwards.accountId, forwarding.accountId), isUnassigned),
+    )
+    .orderBy(pendingForwards.id)
+    .limit(MAX_ALARMS_PER_TRANSACTION);
+  for (const { id, accountId, alarm } of rows) {
+    const raidId = await recordAlarm(transaction, accountId, alarm);
+    const isThisRow = eq(pendingForwards.id, id);
+    await (raidId === null
+      ? transaction.delete(pendingForwards).where(isThisRow)
+      : transaction.update(pendingForwards).set({ raidId }).where(isThisRow));
+  }
+  return true;
+}
+
+/** After the player's "False alarm", the next alarm starts a raid and a post. */
+export async function applyRaidResponse(
+  db: Queryable,
+  accountId: string,
+  response: RaidResponseInput,
+): Promise<void> {
+  const closedAt = getClosingTime(response);
+  if (closedAt !== null) {
+    await db
+      .update(forwardedRaids)
+      .set({ closedAt })
+      .where(
+        and(
+          matchServer(accountId, response.gameServerKey.toLowerCase()),
+          isNull(forwardedRaids.closedAt),
+          lte(forwardedRaids.startedAt, closedAt),
+        ),
+      );
+  }
+}
