@@ -16,7 +16,7 @@ export const WipeBanner = observer(function WipeBanner({
   const [isConfirming, setIsConfirming] = useState(false);
   const deviceCount = devices.getWipedDevices(server.id).length;
   const markerCount = markers.getWipedMarkers(server).length;
-  const hasAlarm = devices.getActiveAlarms(server.id).length > 0;
+  const hasAlarm = devices.getWorkingAlarms(server.id).length > 0;
   const clearAction = {
     label: 'Clear the last wipe',
     onPress: () => setIsConfirming(true),

@@ -24,6 +24,7 @@ import { createGameDataListener } from './connections/createGameDataListener';
 import { getServiceStatusText } from './connections/getServiceStatusText';
 import { OutageMonitor } from './connections/OutageMonitor';
 import { RejectionMonitor } from './connections/RejectionMonitor';
+import { DestructionDetector } from './devices/DestructionDetector';
 import { DeviceMonitor } from './devices/DeviceMonitor';
 import { DeviceStore } from './devices/DeviceStore';
 import { SwitchStore } from './devices/SwitchStore';
@@ -34,9 +35,11 @@ import { MapStore } from './map/MapStore';
 import { MarkerStore } from './map/MarkerStore';
 import { TeamStore } from './map/TeamStore';
 import { PairingStore } from './servers/PairingStore';
+import { PresenceChecker } from './servers/PresenceChecker';
 import { uploadMissingServers } from './servers/serverActions';
 import { ServerInfoStore } from './servers/ServerInfoStore';
 import { ServerStore } from './servers/ServerStore';
+import { SnoozeMonitor } from './servers/SnoozeMonitor';
 import { CompanionStore } from './session/CompanionStore';
 import { SquadStore } from './squad/SquadStore';
 import type { CompanionLockStore } from './session/CompanionLockStore';
@@ -84,6 +87,7 @@ export class AccountStores {
   readonly titleAlarms: TitleAlarmStore;
   readonly switches: SwitchStore;
   readonly connections: ConnectionStore;
+  readonly snooze: SnoozeMonitor;
   readonly teams: TeamStore;
   readonly maps: MapStore;
   readonly markers: MarkerStore;
@@ -196,6 +200,17 @@ export class AccountStores {
       ui,
     });
     this.teams = new TeamStore({ storage, scheduler });
+    const presence = new PresenceChecker({
+      scheduler,
+      servers: this.servers,
+      connections: this.connections,
+      teams: this.teams,
+    });
+    this.snooze = new SnoozeMonitor({
+      scheduler,
+      servers: this.servers,
+      presence,
+    });
     this.maps = new MapStore({
       services,
       storage,
@@ -268,6 +283,7 @@ export class AccountStores {
       scheduler,
       storage,
       raids: this.raids,
+      presence,
       attributor: this.alarmAttributor,
       dispatcher,
     });
@@ -279,6 +295,13 @@ export class AccountStores {
       pairings: this.pairings,
     });
     this.deviceMonitor = new DeviceMonitor({
+      destructionDetector: new DestructionDetector({
+        scheduler,
+        servers: this.servers,
+        raids: this.raids,
+        presence,
+        messageReceiver: this.messageReceiver,
+      }),
       scheduler,
       devices: this.devices,
       connections: this.connections,
@@ -359,6 +382,7 @@ export class AccountStores {
         createGameDataListener(this, serverId),
       ),
       this.maps.start(),
+      this.snooze.start(),
       this.deviceMonitor.start(),
       this.outageMonitor.start(),
       this.keepAwake.start(),

@@ -7,6 +7,7 @@ export const messageOriginSchema = z.enum([
   'companionSocket',
   'companionHistory',
   'notificationListener',
+  'deviceMonitor',
   'connection',
   'webhook',
   'squad',

@@ -70,7 +70,7 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
   });
 
   it('reports a destroyed device once, also across a restart', async () => {
-    const firstRun = await createPairedApp({ route });
+    const firstRun = await createPairedApp({ route, alertPriority: 'normal' });
     firstRun.game.destroyedEntityIds.add(firstRun.device.entityId);
     await firstRun.advanceTime(6 * MINUTE_MS);
 

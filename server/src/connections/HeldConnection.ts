@@ -104,7 +104,7 @@ export class HeldConnection {
     return bucket.tryConsume(1);
   }
 
-  private storeAlarm({ entityId, occurredAt }: LiveAlarm): void {
+  private storeAlarm({ entityId, occurredAt, isPolled }: LiveAlarm): void {
     if (!this.isWithinRateLimit(entityId)) {
       return;
     }
@@ -119,6 +119,7 @@ export class HeldConnection {
         title: device?.name ?? '',
         message: '',
         occurredAt,
+        isPolled,
       }),
       observation: {
         deviceKey: `${this.row.serverId}/${entityId}`,

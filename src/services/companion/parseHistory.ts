@@ -5,6 +5,7 @@ import type { RemoteClock } from '../time/RemoteClock';
 
 const CHANNEL_IDS = new Map([
   [1001, 'pairing'],
+  [1003, 'player'],
   [1004, 'alarm'],
 ]);
 
@@ -66,7 +67,7 @@ function convertToMessage(
   };
 }
 
-/** Returns the alarms and pairings, oldest first. Skips invalid entries. */
+/** Returns the alarms, deaths and pairings, oldest first. Skips invalid entries. */
 export function parseHistory(
   entries: readonly unknown[],
   clock: RemoteClock,

@@ -1,3 +1,4 @@
+import { isStaleAlarm } from '@breachbell/domain';
 import { action, makeObservable, observableRef } from 'mobx';
 import { z } from 'zod';
 import { logError } from '../../utils/logError';
@@ -9,6 +10,7 @@ import { CompanionRegistration } from './CompanionRegistration';
 import { HistoryReadLimiter } from './HistoryReadLimiter';
 import { MAX_PROCESSED_MESSAGE_IDS } from './PushChannel';
 import type { PushChannel, PushMessageHandler } from './PushChannel';
+import type { PushMessage } from '../../types/messages';
 import type { CompanionAccess } from '../companion/CompanionAccess';
 import type { CompanionApi } from '../companion/CompanionApi';
 import type { HistoryPollingConfig } from '../platform/AppServices';
@@ -20,6 +22,8 @@ const channelStateSchema = z.object({
   readDelay: z.object({ startedAt: z.number(), durationMs: z.number() }),
   /** Entries before this time are backlog. It is 0 after the first read. */
   backlogEndTime: z.number(),
+  /** Version 1.0 ignored deaths, so its first successor finds old ones. */
+  hasReadDeaths: z.boolean().default(false),
 });
 
 export interface HistoryRead {
@@ -38,6 +42,14 @@ interface Dependencies {
   storage: RecordStorage;
 }
 
+function isStaleDeath({ type, payload }: PushMessage, time: number): boolean {
+  return (
+    type === 'alarm' &&
+    payload.kind === 'death' &&
+    isStaleAlarm(payload.occurredAt, time)
+  );
+}
+
 /** Polls the companion service's notification history. */
 export class CompanionPushChannel implements PushChannel {
   /** `null` until the first read of this process ends. */
@@ -54,6 +66,7 @@ export class CompanionPushChannel implements PushChannel {
     this.state = storage.openRecord('companionChannel', channelStateSchema, {
       readDelay: { startedAt: 0, durationMs: 0 },
       backlogEndTime: scheduler.getTime(),
+      hasReadDeaths: false,
     });
     this.registration = new CompanionRegistration(dependencies);
     this.timer = new Timer(scheduler);
@@ -170,9 +183,19 @@ export class CompanionPushChannel implements PushChannel {
       return;
     }
     const { clock } = this.dependencies.api;
-    const { backlogEndTime } = this.state.value;
-    const messages = parseHistory(entries, clock, backlogEndTime);
-    this.state.update((state) => ({ ...state, backlogEndTime: 0 }));
+    const { backlogEndTime, hasReadDeaths } = this.state.value;
+    const currentTime = this.dependencies.scheduler.getTime();
+    const messages = parseHistory(entries, clock, backlogEndTime).map(
+      (message) =>
+        !hasReadDeaths && isStaleDeath(message, currentTime)
+          ? { ...message, isBacklog: true }
+          : message,
+    );
+    this.state.update((state) => ({
+      ...state,
+      backlogEndTime: 0,
+      hasReadDeaths: true,
+    }));
     // The IDs of older messages are forgotten, so they would count as new.
     await Promise.all(messages.slice(-MAX_PROCESSED_MESSAGE_IDS).map(handler));
   }

@@ -7,6 +7,7 @@ import type { RaidAlerter } from './RaidAlerter';
 import type { RaidStore } from './RaidStore';
 import type { LogEntry } from '../../services/alerts/alarmMatching';
 import type { RaidAlarm } from '../../services/alerts/raidRules';
+import type { HistoryEvent } from '../../types/historyEvent';
 import type { AlarmSummary, Raid } from '../../types/raid';
 import type { Scheduler } from '@breachbell/companion';
 
@@ -57,28 +58,21 @@ export class AlarmDispatcher {
   constructor(private readonly dependencies: Dependencies) {}
 
   dispatchAlarm(alarm: AttributedAlarm, eventId: string, push?: LogEntry) {
-    const { history, uploader, scheduler } = this.dependencies;
+    const { history, uploader } = this.dependencies;
     const raidAlarm = createRaidAlarm(alarm, eventId, push);
-    const { deviceId, deviceName, senderName, title, message } =
-      raidAlarm.summary;
     const raidId = this.raiseAlarm(alarm, raidAlarm);
-    history.addEvent({
-      id: eventId,
-      type: 'raid',
-      alarmKind: alarm.kind,
-      serverId: alarm.server.id,
-      deviceId,
-      deviceName,
-      senderName,
-      raidId,
-      title,
-      message,
-      occurredAt: raidAlarm.occurredAt,
-      receivedAt: scheduler.getTime(),
-      source: alarm.kind === 'live' ? 'live' : 'push',
-      read: alarm.isBacklog,
-    });
+    history.addEvent({ ...this.createEvent(alarm, raidAlarm), raidId });
     uploader.uploadAlarm(alarm);
+  }
+
+  /** A death in the game, or from before the first sign-in, is no alarm. */
+  dispatchOrdinaryDeath(alarm: AttributedAlarm, eventId: string): void {
+    this.dependencies.history.addEvent({
+      ...this.createEvent(alarm, createRaidAlarm(alarm, eventId)),
+      type: 'device',
+      title: 'You died',
+      read: true,
+    });
   }
 
   /** The push of a `broadcast` supplies only the title and the message. */
@@ -146,6 +140,24 @@ export class AlarmDispatcher {
     const alert = raids.addAlarm(alarm, { isStale });
     raidAlerter.alertForAlarm(alarm, alert);
     return alert.raid.id;
+  }
+
+  private createEvent(
+    { kind, isBacklog }: AttributedAlarm,
+    { serverId, occurredAt, summary: { eventId, ...text } }: RaidAlarm,
+  ): HistoryEvent {
+    return {
+      ...text,
+      id: eventId,
+      type: 'raid',
+      alarmKind: kind,
+      serverId,
+      raidId: null,
+      occurredAt,
+      receivedAt: this.dependencies.scheduler.getTime(),
+      source: kind === 'live' ? 'live' : 'push',
+      read: isBacklog,
+    };
   }
 
   private updateSummary(

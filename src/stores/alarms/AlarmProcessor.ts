@@ -22,14 +22,20 @@ import type { RaidStore } from './RaidStore';
 import type { LogEntry } from '../../services/alerts/alarmMatching';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Alarm } from '../../types/messages';
+import type { PresenceChecker } from '../servers/PresenceChecker';
 import type { Scheduler } from '@breachbell/companion';
 
 interface Dependencies {
   scheduler: Scheduler;
   storage: RecordStorage;
   raids: RaidStore;
+  presence: PresenceChecker;
   attributor: AlarmAttributor;
   dispatcher: AlarmDispatcher;
+}
+
+function isOwnDeath({ kind, origin }: Alarm): boolean {
+  return kind === 'death' && origin !== 'squad';
 }
 
 function createLogEntry(alarm: AttributedAlarm): LogEntry {
@@ -90,16 +96,23 @@ export class AlarmProcessor {
   }
 
   processAlarm(message: Alarm, { isBacklog = false } = {}): void {
-    const { attributor } = this.dependencies;
+    const { attributor, presence } = this.dependencies;
     const alarm = attributor.attributeAlarm(message, isBacklog);
     if (this.shouldWaitForBroadcast(alarm)) {
       this.heldAlarms.holdAlarm(message);
-      return;
+    } else if (this.shouldWaitForPresence(alarm)) {
+      this.heldAlarms.holdAlarm(message);
+      void presence
+        .isUserOnline(alarm.server.id)
+        .then(() => this.heldAlarms.releaseAlarms((held) => held === message));
+    } else {
+      this.applyAlarm(alarm);
     }
-    this.applyAlarm(alarm);
     if (alarm.kind === 'live') {
       this.heldAlarms.releaseAlarms(
-        (push) => !this.shouldWaitForBroadcast(attributor.attributeAlarm(push)),
+        (held) =>
+          held.kind === 'smartAlarm' &&
+          !this.shouldWaitForBroadcast(attributor.attributeAlarm(held)),
       );
     }
   }
@@ -154,6 +167,16 @@ export class AlarmProcessor {
     );
   }
 
+  private shouldWaitForPresence(alarm: AttributedAlarm): boolean {
+    const { presence, scheduler } = this.dependencies;
+    return (
+      isOwnDeath(alarm) &&
+      !alarm.isBacklog &&
+      !isStaleAlarm(alarm.occurredAt, scheduler.getTime()) &&
+      presence.canCheck(alarm.server.id)
+    );
+  }
+
   private applyAlarm(alarm: AttributedAlarm): void {
     const newEntry = createLogEntry(alarm);
     const log = this.log.getRelatedEntries(newEntry);
@@ -184,8 +207,14 @@ export class AlarmProcessor {
     { eventId }: LogEntry,
     counterpart: LogEntry | undefined,
   ): void {
-    const { attributor, dispatcher } = this.dependencies;
-    if (!counterpart || counterpart.isRepeat) {
+    const { attributor, dispatcher, presence } = this.dependencies;
+    const { server, occurredAt, isBacklog } = alarm;
+    if (
+      isOwnDeath(alarm) &&
+      (isBacklog || presence.wasUserOnline(server.id, occurredAt))
+    ) {
+      dispatcher.dispatchOrdinaryDeath(alarm, eventId);
+    } else if (!counterpart || counterpart.isRepeat) {
       const source = attributor.recordTrip(alarm);
       dispatcher.dispatchAlarm({ ...alarm, source }, eventId, counterpart);
     } else if (alarm.kind === 'live') {

@@ -13,6 +13,7 @@ const UPLOADED_ORIGINS: MessageOrigin[] = [
   'companionSocket',
   'companionHistory',
   'notificationListener',
+  'deviceMonitor',
 ];
 
 interface Dependencies {

@@ -31,8 +31,11 @@ export class HeldAlarmQueue {
 
   /** Releases what the last process held. Returns the function that stops. */
   start(): () => void {
-    this.releaseAlarms(() => true);
-    return () => this.timers.forEach((cancelTimer) => cancelTimer());
+    this.record.value.forEach((alarm) => this.releaseAlarm(alarm));
+    return () => {
+      this.timers.forEach((cancelTimer) => cancelTimer());
+      this.timers.clear();
+    };
   }
 
   holdAlarm(alarm: Alarm): void {
@@ -47,7 +50,7 @@ export class HeldAlarmQueue {
   }
 
   releaseAlarms(isReady: (alarm: Alarm) => boolean): void {
-    for (const alarm of this.record.value) {
+    for (const alarm of [...this.timers.keys()]) {
       if (isReady(alarm)) {
         this.releaseAlarm(alarm);
       }

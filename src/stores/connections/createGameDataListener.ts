@@ -32,7 +32,7 @@ export function createGameDataListener(
     onTeam: (team) => stores.teams.applyTeam(serverId, team),
     onMarkers: (markers) => stores.maps.setGameMarkers(serverId, markers),
     onDevice: (state) => stores.deviceMonitor.applyState(serverId, state),
-    onAlarm: ({ entityId, occurredAt }) => {
+    onAlarm: ({ entityId, occurredAt, isPolled }) => {
       const server = stores.servers.findServer(serverId);
       const device = stores.devices.findSubscribedDevice(serverId, entityId);
       if (server && device) {
@@ -48,6 +48,7 @@ export function createGameDataListener(
             title: device.name,
             message: '',
             occurredAt,
+            isPolled,
             senderName: null,
           },
         });

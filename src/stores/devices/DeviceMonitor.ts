@@ -2,6 +2,7 @@ import { action, makeObservable, reaction } from 'mobx';
 import { getLowUpkeepTime } from '../../services/devices/deviceRules';
 import { Timer } from '../../services/time/Timer';
 import { HOUR_MS } from '../../utils/durations';
+import type { DestructionDetector } from './DestructionDetector';
 import type { DeviceStore } from './DeviceStore';
 import type { Device } from '../../types/device';
 import type { EventReporter } from '../alarms/EventReporter';
@@ -24,6 +25,7 @@ interface Dependencies {
   devices: DeviceStore;
   connections: ConnectionStore;
   eventReporter: EventReporter;
+  destructionDetector: DestructionDetector;
 }
 
 /** Applies live device states, and reports missing devices and low upkeep. */
@@ -61,6 +63,19 @@ export class DeviceMonitor {
     } else if (device.isRemoved && availability === 'missing') {
       devices.removeDevices([device]);
     } else if (!device.isRemoved && availability !== device.availability) {
+      void this.reportUnavailability(device, availability);
+    }
+  }
+
+  private async reportUnavailability(
+    device: Device,
+    availability: keyof typeof UNAVAILABILITY_DESCRIPTIONS,
+  ): Promise<void> {
+    const { destructionDetector } = this.dependencies;
+    const isRaised =
+      availability === 'missing' &&
+      (await destructionDetector.raiseIfDestroyed(device));
+    if (!isRaised) {
       this.reportProblem(device, UNAVAILABILITY_DESCRIPTIONS[availability]);
     }
   }

@@ -215,6 +215,17 @@ export class ServerStore {
     this.uploadServer(serverId);
   }
 
+  /** Applies `changes` that the backend does not need. */
+  updateKnownServer(serverId: string, changes: Partial<KnownServer>) {
+    if (this.findServer(serverId)) {
+      this.updateServerLocally(serverId, changes);
+    } else {
+      this.unpairedRecord.update((servers) =>
+        updateById(servers, serverId, changes),
+      );
+    }
+  }
+
   uploadServer(serverId: string): void {
     const server = this.findServer(serverId);
     if (server) {
@@ -239,16 +250,6 @@ export class ServerStore {
     this.listedRecord.update((servers) =>
       updateById(servers, serverId, changes),
     );
-  }
-
-  private updateKnownServer(serverId: string, changes: Partial<KnownServer>) {
-    if (this.findServer(serverId)) {
-      this.updateServerLocally(serverId, changes);
-    } else {
-      this.unpairedRecord.update((servers) =>
-        updateById(servers, serverId, changes),
-      );
-    }
   }
 
   private findAlarmServer(gameServer: GameServer): KnownServer | undefined {
