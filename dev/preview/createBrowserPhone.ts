@@ -1,5 +1,6 @@
 import { reaction } from 'mobx';
 import { FakePhone } from '../standIns/FakePhone';
+import { connectOfficialApp } from './connectOfficialApp';
 import {
   readPhoneSettings,
   SETTINGS_KEY,
@@ -85,5 +86,6 @@ export function createBrowserPhone(): FakePhone {
   }
   connectAudio(phone);
   connectAmbientAudio(phone);
+  connectOfficialApp(phone);
   return phone;
 }

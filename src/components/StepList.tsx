@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../theme';
 import { ListCard } from './Card';
 import { CardGradientFill } from './GradientFill';
+import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Typography } from './Typography';
 
@@ -17,27 +18,38 @@ export const ALARM_PAIRING_STEPS = [
 ];
 
 interface StepListProps {
-  steps: readonly { title: string; subtitle: string }[];
+  steps: readonly { title: string; subtitle: string; isDone?: boolean }[];
 }
 
 export function StepList({ steps }: StepListProps) {
   return (
     <ListCard>
-      {steps.map((step, index) => (
+      {steps.map(({ isDone, ...step }, index) => (
         <ListRow
           key={step.title}
           {...step}
           leading={
-            <View style={styles.number}>
-              <CardGradientFill />
-              <Typography
-                variant="subheading"
-                color="onAccent"
-                allowFontScaling={false}
-              >
-                {index + 1}
-              </Typography>
-            </View>
+            isDone ? (
+              <View role="img" aria-label="Done">
+                <IconTile
+                  icon="checkmark-outline"
+                  tone="success"
+                  size={30}
+                  isRound
+                />
+              </View>
+            ) : (
+              <View style={styles.number}>
+                <CardGradientFill />
+                <Typography
+                  variant="subheading"
+                  color="onAccent"
+                  allowFontScaling={false}
+                >
+                  {index + 1}
+                </Typography>
+              </View>
+            )
           }
         />
       ))}

@@ -8,16 +8,18 @@ interface TextButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  variant?: 'bodyStrong' | 'captionStrong';
 }
 
 export function TextButton({
   label,
   onPress,
   color = 'accentText',
+  variant = 'bodyStrong',
 }: TextButtonProps) {
   return (
     <Touchable onPress={() => onPress()} style={styles.button}>
-      <Typography variant="bodyStrong" color={color}>
+      <Typography variant={variant} color={color}>
         {label}
       </Typography>
     </Touchable>

@@ -7,6 +7,7 @@ import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { InvitationScreen } from '../screens/Invitation/InvitationScreen';
 import { KeepAwakeScreen } from '../screens/KeepAwake/KeepAwakeScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
+import { NotificationListenerScreen } from '../screens/NotificationListener/NotificationListenerScreen';
 import { RaidScreen } from '../screens/Raid/RaidScreen';
 import { RaidTimelineScreen } from '../screens/RaidTimeline/RaidTimelineScreen';
 import { ReadinessScreen } from '../screens/Readiness/ReadinessScreen';
@@ -19,15 +20,15 @@ import { TeamScreen } from '../screens/Team/TeamScreen';
 import { WebhookScreen } from '../screens/Webhook/WebhookScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { TabNavigator } from './TabNavigator';
-import { withServer } from './withServer';
+import { withPairedServer, withServer } from './withServer';
 import type { StackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
 const ServerRoute = withServer(ServerScreen);
 const ServerHistoryRoute = withServer(HistoryScreen);
-const MapRoute = withServer(MapScreen);
-const TeamRoute = withServer(TeamScreen);
+const MapRoute = withPairedServer(MapScreen, 'Map');
+const TeamRoute = withPairedServer(TeamScreen, 'Team');
 const DevicesRoute = withServer(DevicesScreen);
 const DeviceRoute = withServer(DeviceScreen);
 
@@ -60,6 +61,10 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
             name="KeepAwake"
             component={KeepAwakeScreen}
             options={{ animation: 'fade', gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="NotificationListener"
+            component={NotificationListenerScreen}
           />
           <Stack.Screen name="Webhook" component={WebhookScreen} />
           <Stack.Screen name="Squad" component={SquadScreen} />

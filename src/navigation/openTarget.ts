@@ -19,6 +19,9 @@ export function openTarget(
     case 'servers':
       return navigation.navigate('Tabs', { screen: 'Servers' }, { pop: true });
     case 'notificationListener':
+      return navigation.navigate('NotificationListener', undefined, {
+        pop: true,
+      });
     case 'history':
       return navigation.navigate('Tabs', { screen: 'History' }, { pop: true });
     case 'testAlert':

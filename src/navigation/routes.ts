@@ -25,8 +25,9 @@ export type StackParamList = {
   Raid: { raidId: string };
   RaidTimeline: { raidId: string };
   Readiness: undefined;
-  AlarmTest: undefined;
+  AlarmTest: { serverId: string } | undefined;
   KeepAwake: undefined;
+  NotificationListener: undefined;
   Webhook: undefined;
   Squad: undefined;
   SquadForm: { mode: 'create' | 'join' };

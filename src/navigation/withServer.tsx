@@ -1,8 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { EmptyState } from '../components/EmptyState';
 import { StackHeader } from '../components/Header';
+import { PairingRequiredNotice } from '../components/PairingRequiredNotice';
 import { ScrollScreen } from '../components/Screen';
 import { useStores } from '../hooks/useStores';
+import { hasCredentials } from '../types/server';
 import type { Server } from '../types/server';
 import type { ComponentType } from 'react';
 
@@ -14,7 +16,7 @@ interface RouteProps {
   route: { params: { serverId: string } };
 }
 
-/** Passes a screen the paired server that its route's `serverId` names. */
+/** Passes a screen the listed server that its route's `serverId` names. */
 export function withServer(ServerScreen: ComponentType<ServerProps>) {
   return observer(({ route }: RouteProps) => {
     const server = useStores().servers.findServer(route.params.serverId);
@@ -30,4 +32,22 @@ export function withServer(ServerScreen: ComponentType<ServerProps>) {
       </ScrollScreen>
     );
   });
+}
+
+/** For a screen whose data needs a connection, and so a player token. */
+export function withPairedServer(
+  ServerScreen: ComponentType<ServerProps>,
+  title: string,
+) {
+  return withServer(({ server }) =>
+    hasCredentials(server) ? (
+      <ServerScreen server={server} />
+    ) : (
+      <ScrollScreen
+        header={<StackHeader title={title} subtitle={server.name} />}
+      >
+        <PairingRequiredNotice subject="Map and team" />
+      </ScrollScreen>
+    ),
+  );
 }

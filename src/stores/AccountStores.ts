@@ -31,6 +31,7 @@ import { SwitchStore } from './devices/SwitchStore';
 import { TitleAlarmStore } from './devices/TitleAlarmStore';
 import { KeepAwakeStore } from './keepAwake/KeepAwakeStore';
 import { SuspensionMonitor } from './keepAwake/SuspensionMonitor';
+import { NotificationListenerStore } from './listener/NotificationListenerStore';
 import { MapStore } from './map/MapStore';
 import { MarkerStore } from './map/MarkerStore';
 import { TeamStore } from './map/TeamStore';
@@ -95,6 +96,7 @@ export class AccountStores {
   readonly raids: RaidStore;
   readonly squad: SquadStore;
   readonly pairings: PairingStore;
+  readonly notificationListener: NotificationListenerStore;
   readonly alertSettings: AlertSettingsStore;
   readonly alerts: AlertStore;
   readonly playback: PlaybackStore;
@@ -226,6 +228,14 @@ export class AccountStores {
       backend,
       servers: this.servers,
     });
+    this.notificationListener = new NotificationListenerStore({
+      services,
+      storage,
+      phone,
+      alerts: this.alerts,
+      servers: this.servers,
+      squad: this.squad,
+    });
     this.raids = new RaidStore({
       storage,
       scheduler,
@@ -293,6 +303,7 @@ export class AccountStores {
       alarmProcessor: this.alarmProcessor,
       playback: this.playback,
       pairings: this.pairings,
+      notificationListener: this.notificationListener,
     });
     this.deviceMonitor = new DeviceMonitor({
       destructionDetector: new DestructionDetector({
@@ -385,6 +396,7 @@ export class AccountStores {
       this.snooze.start(),
       this.deviceMonitor.start(),
       this.outageMonitor.start(),
+      this.notificationListener.start(),
       this.keepAwake.start(),
       this.suspensionMonitor.start(),
       this.rejectionMonitor.start(),
@@ -440,9 +452,10 @@ export class AccountStores {
   private get pushChannels(): PushChannel[] {
     return [
       this.backendChannel,
-      ...(this.companionChannel ? [this.companionChannel] : []),
+      this.companionChannel,
+      this.notificationListener.channel,
       ...this.services.additionalPushChannels,
-    ];
+    ].filter((channel) => channel !== null);
   }
 
   private resumeDelivery(): void {

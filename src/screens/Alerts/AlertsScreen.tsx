@@ -7,6 +7,7 @@ import { TabHeader } from '../../components/Header';
 import { IconTile } from '../../components/IconTile';
 import { KeepAwakeCard } from '../../components/KeepAwakeCard';
 import { LinkRow } from '../../components/ListRow';
+import { NotificationListenerRow } from '../../components/NotificationListenerRow';
 import { ScrollScreen } from '../../components/Screen';
 import { useReadiness } from '../../hooks/useReadiness';
 import { useStores } from '../../hooks/useStores';
@@ -14,7 +15,7 @@ import { EffectSettings } from './components/EffectSettings';
 import { QuietHoursSettings } from './components/QuietHoursSettings';
 
 export const AlertsScreen = observer(function AlertsScreen() {
-  const { playback, phone } = useStores();
+  const { playback, phone, services } = useStores();
   const navigation = useNavigation();
   const { problemCount } = useReadiness();
   const showTestAlert = () =>
@@ -44,6 +45,7 @@ export const AlertsScreen = observer(function AlertsScreen() {
           }
           onPress={() => navigation.navigate('Readiness')}
         />
+        {services.notificationListener && <NotificationListenerRow />}
         {phone.canAlertInBackground && (
           <LinkRow
             leading={<IconTile icon="bed-outline" />}

@@ -5,12 +5,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
 import { Hint } from '../../components/Hint';
 import { PairingCheckButton } from '../../components/PairingCheckButton';
+import { PairingRequiredNotice } from '../../components/PairingRequiredNotice';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { ALARM_PAIRING_STEPS, StepList } from '../../components/StepList';
 import { WipeBanner } from '../../components/WipeBanner';
 import { useCachedServerData } from '../../hooks/useServerData';
 import { useStores } from '../../hooks/useStores';
+import { hasCredentials } from '../../types/server';
 import { joinParts } from '../../utils/formatText';
 import { AlarmRow } from './components/AlarmRow';
 import { WipedDeviceRow } from './components/DeviceLinkRow';
@@ -53,10 +55,12 @@ export const DevicesScreen = observer(function DevicesScreen({
         />
       }
     >
-      <CachedDataBanner
-        server={server}
-        updatedAt={serverInfo.findInfo(server.id)?.updatedAt}
-      />
+      {hasCredentials(server) && (
+        <CachedDataBanner
+          server={server}
+          updatedAt={serverInfo.findInfo(server.id)?.updatedAt}
+        />
+      )}
       {server.hasWipeNotice && <WipeBanner server={server} />}
       {sections.map(({ title, Row, items }) => (
         <Section key={title} title={title}>
@@ -67,7 +71,9 @@ export const DevicesScreen = observer(function DevicesScreen({
           </ListCard>
         </Section>
       ))}
-      {sections.length > 0 ? (
+      {!hasCredentials(server) ? (
+        <PairingRequiredNotice subject="Switches and monitors" />
+      ) : sections.length > 0 ? (
         <Hint text="To add a device, hold E on it in the game with a wire tool in hand and choose Pair." />
       ) : (
         <>

@@ -10,7 +10,9 @@ import { WipeBanner } from '../../components/WipeBanner';
 import { useCachedServerData, usePolling } from '../../hooks/useServerData';
 import { useStores } from '../../hooks/useStores';
 import { removeServer } from '../../stores/servers/serverActions';
+import { hasCredentials } from '../../types/server';
 import { ConnectionBanner } from './components/ConnectionBanner';
+import { ListenerBanner } from './components/ListenerBanner';
 import { ServerHeader } from './components/ServerHeader';
 import { ServerLinks } from './components/ServerLinks';
 import { ServerMenu } from './components/ServerMenu';
@@ -34,7 +36,11 @@ export const ServerScreen = observer(function ServerScreen({
     <Screen hasGradient={false}>
       <ServerHeader server={server} onOpenMenu={() => setIsMenuOpen(true)} />
       <ScrollContent>
-        <ConnectionBanner server={server} />
+        {hasCredentials(server) ? (
+          <ConnectionBanner server={server} />
+        ) : (
+          <ListenerBanner />
+        )}
         {server.hasWipeNotice && <WipeBanner server={server} />}
         <ServerStatistics server={server} />
         <ListCard>

@@ -19,7 +19,7 @@ const INITIAL_CARD_COUNT = 6;
 export const ServersScreen = observer(function ServersScreen() {
   const { servers, companion, squad, backend } = useStores();
   const cardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
-  const hasServers = servers.pairedServers.length > 0;
+  const hasServers = servers.listedServers.length > 0;
   const hasGameSignIn = companion.token !== null;
   // A new player's only next step is to pair, which the guide already says.
   const isAwaitingFirstPairing =
@@ -34,8 +34,8 @@ export const ServersScreen = observer(function ServersScreen() {
       {!isAwaitingFirstPairing && <ReadinessCard />}
       <KeepAwakeCard />
       {hasServers && (
-        <Section title="Paired servers">
-          {servers.pairedServers.slice(0, cardCount).map((server) => (
+        <Section title="Your servers">
+          {servers.listedServers.slice(0, cardCount).map((server) => (
             <ServerCard key={server.id} server={server} />
           ))}
         </Section>

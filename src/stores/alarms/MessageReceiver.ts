@@ -8,6 +8,7 @@ import type { PlaybackStore } from './PlaybackStore';
 import type { AppServices } from '../../services/platform/AppServices';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Alarm, PushMessage } from '../../types/messages';
+import type { NotificationListenerStore } from '../listener/NotificationListenerStore';
 import type { PairingStore } from '../servers/PairingStore';
 
 /** Covers a held push, the notification, the write and the acknowledgement. */
@@ -21,19 +22,26 @@ interface Dependencies {
   alarmProcessor: AlarmProcessor;
   playback: PlaybackStore;
   pairings: PairingStore;
+  notificationListener: NotificationListenerStore;
 }
 
 /** The one entry point of alarms and pairings. It drops a repeated message. */
 export class MessageReceiver {
   // Separate lists, so that backend traffic cannot evict the ID of an entry
-  // that the notification history still contains.
+  // that the notification history or Android's notification shade still contains.
   private readonly historyMessageIds;
+  private readonly listenerMessageIds;
   private readonly backendMessageIds;
 
   constructor(private readonly dependencies: Dependencies) {
     const { storage } = dependencies;
     this.historyMessageIds = storage.openRecord(
       'historyMessageIds',
+      messageIdsSchema,
+      [],
+    );
+    this.listenerMessageIds = storage.openRecord(
+      'listenerMessageIds',
       messageIdsSchema,
       [],
     );
@@ -49,10 +57,7 @@ export class MessageReceiver {
   receiveMessage(message: PushMessage): Promise<boolean> {
     const { backgroundService } = this.dependencies.services;
     const { upstreamId, payload } = message;
-    const processedIds =
-      payload.origin === 'companionHistory'
-        ? this.historyMessageIds
-        : this.backendMessageIds;
+    const processedIds = this.getProcessedIds(payload.origin);
     if (upstreamId === null || !processedIds.value.includes(upstreamId)) {
       backgroundService?.acquireWakeLock(WAKE_LOCK_TIMEOUT_MS);
       this.processMessage(message);
@@ -65,11 +70,28 @@ export class MessageReceiver {
     return this.dependencies.storage.flush();
   }
 
+  private getProcessedIds(origin: Alarm['origin']) {
+    switch (origin) {
+      case 'companionHistory':
+        return this.historyMessageIds;
+      case 'notificationListener':
+        return this.listenerMessageIds;
+      default:
+        return this.backendMessageIds;
+    }
+  }
+
   private processMessage({ type, payload, isBacklog }: PushMessage): void {
-    const { alarmProcessor, pairings } = this.dependencies;
+    const { alarmProcessor, pairings, notificationListener } =
+      this.dependencies;
     switch (type) {
       case 'alarm':
-        return alarmProcessor.processAlarm(payload, { isBacklog });
+        return alarmProcessor.processAlarm(
+          payload.origin === 'notificationListener'
+            ? notificationListener.acceptAlarm(payload)
+            : payload,
+          { isBacklog },
+        );
       case 'resentAlarm':
         return alarmProcessor.processResend(payload);
       case 'testAlarm':

@@ -1,6 +1,8 @@
+import { hasCredentials } from '../../types/server';
 import { formatCount, shortenName } from '../../utils/formatText';
 import type { ConnectionStore } from './ConnectionStore';
 import type { BackendSocket } from '../../services/api/BackendSocket';
+import type { NotificationListenerStore } from '../listener/NotificationListenerStore';
 import type { ServerStore } from '../servers/ServerStore';
 import type { PhoneStore } from '../session/PhoneStore';
 
@@ -9,14 +11,17 @@ interface Dependencies {
   backend: BackendSocket;
   servers: ServerStore;
   connections: ConnectionStore;
+  notificationListener: NotificationListenerStore;
 }
 
 /** Returns the text of the foreground service's ongoing notification. */
 export function getServiceStatusText(stores: Dependencies): string {
   const { phone, backend, servers, connections } = stores;
   const { monitoredServers } = servers;
-  const failingServer = monitoredServers.find(
-    (server) => !connections.isLive(server),
+  const failingServer = monitoredServers.find((server) =>
+    hasCredentials(server)
+      ? !connections.isLive(server)
+      : !stores.notificationListener.isListening,
   );
   if (!phone.hasNetwork) {
     return 'Waiting for a network';

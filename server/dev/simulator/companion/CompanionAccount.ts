@@ -8,7 +8,7 @@ const TOKEN_LIFETIME_SECONDS = 14 * 24 * 3_600;
 // so tokens are backdated for "expire token" to appear as an expiry.
 const INITIAL_TOKEN_AGE_SECONDS = 3_600;
 const MAX_HISTORY_LENGTH = 200;
-const CHANNEL_NUMBERS = {
+export const CHANNEL_NUMBERS = {
   pairing: 1001,
   team: 1002,
   player: 1003,

@@ -8,6 +8,7 @@ import {
   playerBodySchema,
 } from './createAction';
 import { createDeviceRoutes } from './deviceRoutes';
+import { createOfficialAppRoutes } from './officialAppRoutes';
 import { createServerRoutes } from './serverRoutes';
 import { getState } from './state';
 import { createTeammateRoutes } from './teammateRoutes';
@@ -64,5 +65,6 @@ export function createControlRoutes(simulation: Simulation) {
     )
     .route('/servers', createServerRoutes(simulation))
     .route('/servers', createDeviceRoutes(simulation))
+    .route('/official-app', createOfficialAppRoutes(simulation))
     .route('/teammates', createTeammateRoutes(simulation));
 }

@@ -6,6 +6,7 @@ import { IconTile } from '../../../components/IconTile';
 import { LinkRow } from '../../../components/ListRow';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
+import { hasCredentials } from '../../../types/server';
 import { describeLastAlarm } from '../../../utils/describeLastAlarm';
 import { formatCount } from '../../../utils/formatText';
 import { formatDayAndTime } from '../../../utils/formatTime';
@@ -56,22 +57,30 @@ export const ServerLinks = observer(function ServerLinks({
     stores.squad.getMarkers(server).length;
   const markerSummary =
     markerCount > 0 ? formatCount(markerCount, 'marker') : 'No markers yet';
+  const missingRequirement =
+    stores.companion.token === null
+      ? 'Needs the Steam sign-in'
+      : 'Needs a pairing';
+  const requirement = hasCredentials(server) ? null : missingRequirement;
   return (
     <ListCard>
       <LinkRow
         leading={<IconTile icon="map-outline" tone="brand" />}
         title="Map"
         subtitle={
-          !isLive && mapSavedAt !== null
+          requirement ??
+          (!isLive && mapSavedAt !== null
             ? `Saved ${formatDayAndTime(mapSavedAt, clock)}`
-            : markerSummary
+            : markerSummary)
         }
         onPress={() => navigation.navigate('Map', { serverId })}
       />
       <LinkRow
         leading={<IconTile icon="people-outline" tone="brand" />}
         title="Team"
-        subtitle={describeTeam(stores.teams.getTeam(serverId), isLive)}
+        subtitle={
+          requirement ?? describeTeam(stores.teams.getTeam(serverId), isLive)
+        }
         onPress={() => navigation.navigate('Team', { serverId })}
       />
       <LinkRow

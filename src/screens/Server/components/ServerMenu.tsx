@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { Confirmation } from '../../../components/Confirmation';
 import { Typography } from '../../../components/Typography';
 import { useClock } from '../../../hooks/useClock';
+import { hasCredentials } from '../../../types/server';
 import { joinParts } from '../../../utils/formatText';
 import { formatDayAndTime } from '../../../utils/formatTime';
 import type { ServerProps } from '../../../navigation/withServer';
@@ -33,7 +34,9 @@ export function ServerMenu({ server, onRemove, onClose }: ServerMenuProps) {
         {server.name}
       </Typography>
       <Typography color="textSecondary">
-        {joinParts(`Paired ${pairingTime}`, getAddress(server))}
+        {hasCredentials(server)
+          ? joinParts(`Paired ${pairingTime}`, getAddress(server))
+          : "Known from the Rust+ app's notifications"}
       </Typography>
       <Button
         label="Remove server"

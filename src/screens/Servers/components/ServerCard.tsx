@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ConnectionBadge } from '../../../components/ConnectionBadge';
 import { Icon } from '../../../components/Icon';
@@ -12,6 +13,7 @@ import { Typography } from '../../../components/Typography';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { RADIUS, SPACING } from '../../../theme';
+import { hasCredentials } from '../../../types/server';
 import { describeLastAlarm } from '../../../utils/describeLastAlarm';
 import { runDetached } from '../../../utils/logError';
 import type { ServerProps } from '../../../navigation/withServer';
@@ -20,10 +22,21 @@ const THUMBNAIL_SIZE = 64;
 /** Larger than the thumbnail, which crops most of the ocean margin. */
 const IMAGE_SIZE = 88;
 
+const LISTENING_BADGE = {
+  label: 'Through Rust+',
+  tone: 'success',
+  icon: 'notifications-outline',
+} as const;
+const NOT_LISTENING_BADGE = {
+  label: 'Not listening',
+  tone: 'danger',
+  icon: 'notifications-off-outline',
+} as const;
+
 export const ServerCard = observer(function ServerCard({
   server,
 }: ServerProps) {
-  const { connections, serverInfo, maps } = useStores();
+  const { connections, serverInfo, maps, notificationListener } = useStores();
   const navigation = useNavigation();
   const clock = useClock();
   const { state } = connections.getStatus(server);
@@ -65,7 +78,15 @@ export const ServerCard = observer(function ServerCard({
             {describeLastAlarm(server, clock)}
           </Typography>
           <View style={styles.status}>
-            <ConnectionBadge state={state} />
+            {hasCredentials(server) ? (
+              <ConnectionBadge state={state} />
+            ) : (
+              <Badge
+                {...(notificationListener.isListening
+                  ? LISTENING_BADGE
+                  : NOT_LISTENING_BADGE)}
+              />
+            )}
             <Typography variant="caption" color="textSecondary">
               {server.alarmsEnabled ? population : 'Alarms off'}
             </Typography>
