@@ -11,6 +11,8 @@ const ES_MODULE_PACKAGES = [
 const BABEL_LIBRARY_PATHS = [
   // SWC's exports cannot be spied on.
   'react-native/Libraries/ReactNative/AppRegistry',
+  // It declares a variable named `module`, which only Babel renames.
+  'react-native-get-random-values/',
   // These need the worklets plugin.
   'react-native-actions-sheet/',
   'react-native-gesture-handler/.*/Reanimated',
