@@ -176,8 +176,8 @@ test('a shared marker is on a squad member’s map until its author leaves', asy
   await expect(member.getButton('Edit marker')).toBeHidden();
 
   await author.launch();
-  await author.openTab('Account');
-  await author.pressRow('Squad');
+  await author.openTab('Squad');
+  await author.pressButton('Squad settings');
   await author.pressRow('Leave squad');
   await author.confirmSheet('Leave');
 

@@ -99,13 +99,13 @@ test('a removed member loses the squad at once and gets no more of its alarms', 
 }) => {
   const { rook, kestrel } = await setUpSquad(installApp, BACKEND_HELD_SERVER);
 
+  await rook.pressButton('Squad settings');
   await rook.pressButton('Remove Kestrel');
   await rook.confirmSheet('Remove');
 
   await expect(kestrel.getButton('Join with a code')).toBeVisible();
   await rook.expectLiveAlarmToRing(BACKEND_HELD_SERVER);
   await expect.poll(() => database.readTable('raid_alarms')).toHaveLength(1);
-  await kestrel.goBack();
   await postWebhookAlarm(await kestrel.copyWebhookUrl(), 'Later alarm');
   await kestrel.expectNotifications(['Later alarm']);
 });

@@ -28,12 +28,13 @@ test('signing in later keeps the squad, History and alert link', async ({
   await postWebhookAlarm(webhookUrl, 'Before sign-in');
   await app.pressButton('Close');
   await createSquad(app, 'Rook');
-  await app.goBack();
+  await app.openTab('Account');
 
   await app.signInThroughLoginPage();
 
   await expect(app.getText('7656 •••• •••• 0042')).toBeVisible();
-  await expect(app.getRow('Squad')).toContainText('Night Watch');
+  await app.openTab('Squad');
+  await expect(app.getHeading('Night Watch')).toBeVisible();
   await postWebhookAlarm(webhookUrl, 'After sign-in');
   await app.pressButton('Close');
   await expect(await app.openHistory('Raids')).toHaveText([

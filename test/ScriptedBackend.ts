@@ -28,6 +28,7 @@ export class ScriptedBackend extends ScriptedHttpServer {
   clientEvents = [];
   handshakes = [];
   squad = null;
+  squadStatus = { members: [], alarmSources: [] };
   squadRaids = [];
   squadMarkers = [];
   routes = createBackendRoutes(this);

@@ -87,6 +87,16 @@ export function createBackendRoutes(backend) {
       const isMember = members.some(({ isSelf }) => isSelf);
       setSquad(isMember ? { ...backend.squad, members } : null);
     },
+    'PATCH /squad/members/me': ({ body: { displayName, ...changes } }) =>
+      setSquad({
+        ...backend.squad,
+        ...changes,
+        members: backend.squad.members.map((member) =>
+          member.isSelf && displayName ? { ...member, displayName } : member,
+        ),
+      }),
+    'PUT /squad/members/me/report': () => {},
+    'GET /squad/status': () => backend.squadStatus,
     'POST /squad/invite-code': () =>
       setSquad({ ...backend.squad, inviteCode: 'ZYXW9876TSRQ' }),
     'GET /squad/markers': () => ({ markers: backend.squadMarkers }),

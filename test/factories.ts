@@ -154,6 +154,18 @@ export function buildSquad({
   };
 }
 
+/** One shared server, which Moss's phone watches. */
+export function buildAlarmSource({ watchedBy = 'phone', ...fields } = {}) {
+  return {
+    gameServer: GAME_SERVERS.backend,
+    alarmCount: 2,
+    members: [
+      { displayName: 'Moss', isSelf: false, watchedBy, alarmEntityIds: [] },
+    ],
+    ...fields,
+  };
+}
+
 export function buildErrorResponse(status, code, headers) {
   return { status, body: { error: { code, message: code } }, headers };
 }

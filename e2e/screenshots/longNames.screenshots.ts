@@ -15,11 +15,9 @@ test('long names', async ({ app, simulator }) => {
     'roof-turrets': '屋顶上的所有自动炮塔和探照灯的总开关以及备用电源',
     'tool-cupboard': '🧰'.repeat(32),
   });
-  await app.openTab('Account');
-  await app.pressRow('Squad');
+  await app.openTab('Squad');
   await createSquad(app, 'WWWWWWWWWWWWWWWW 夜班小队 Ночь 🌙', ['confirmed']);
   await captureScreen(app, 'long-squad');
-  await app.pressButton('Back');
   await app.openTab('Servers');
   await app.pressRow(BACKEND_HELD_SERVER.name);
   // A live connection would restore the simulator's server name.

@@ -1,5 +1,6 @@
 import { expect } from '../support/fixtures';
 import { BACKEND_HELD_SERVER } from '../support/Simulator';
+import { getInviteCode } from '../support/squads';
 
 const DEVICE_NAMES = {
   'core-seismic': 'Core seismic',
@@ -23,9 +24,12 @@ export async function createSquad(app, squadName, responses) {
   await app.page.getByRole('textbox', { name: 'Squad name' }).fill(squadName);
   await app.page.getByRole('textbox', { name: 'Your name' }).fill('Rook');
   await app.pressButton('Create squad');
-  const inviteCode = await app.getText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+  await expect(app.getButton('Invite')).toBeVisible();
+  const inviteCode = await getInviteCode(app);
   for (const response of responses) {
     await app.simulator.sendControl('teammates', { inviteCode, response });
   }
-  await expect(app.getText(`${responses.length + 1} of 16`)).toBeVisible();
+  await expect(
+    app.getText(`of ${responses.length + 1} will wake up`),
+  ).toBeVisible();
 }

@@ -5,8 +5,7 @@ import { createSquad } from './sampleSetup';
 
 test('squad', async ({ app, simulator }) => {
   await app.setUpAlarm(BACKEND_HELD_SERVER);
-  await app.openTab('Account');
-  await app.pressRow('Squad');
+  await app.openTab('Squad');
   await captureScreen(app, 'squad-empty');
   await app.pressButton('Join with a code');
   await app.pressButton('Join squad');

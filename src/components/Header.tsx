@@ -21,7 +21,12 @@ interface TabHeaderProps {
 export function TabHeader({ title, trailing }: TabHeaderProps) {
   return (
     <HeaderBar>
-      <Typography role="heading" variant="title" style={styles.title}>
+      <Typography
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Typography>
       {trailing}

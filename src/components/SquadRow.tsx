@@ -15,14 +15,16 @@ export const SquadRow = observer(function SquadRow({
   const navigation = useNavigation();
   return (
     <LinkRow
-      leading={<IconTile icon="megaphone-outline" tone={tone} />}
+      leading={<IconTile icon="people-outline" tone={tone} />}
       title="Squad"
       subtitle={
         squad
           ? joinParts(squad.name, formatCount(squad.members.length, 'player'))
           : 'Let one alarm wake the whole team'
       }
-      onPress={() => navigation.navigate('Squad')}
+      onPress={() =>
+        navigation.navigate('Tabs', { screen: 'Squad' }, { pop: true })
+      }
     />
   );
 });

@@ -13,8 +13,8 @@ import { RaidTimelineScreen } from '../screens/RaidTimeline/RaidTimelineScreen';
 import { ReadinessScreen } from '../screens/Readiness/ReadinessScreen';
 import { ServerScreen } from '../screens/Server/ServerScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
-import { SquadScreen } from '../screens/Squad/SquadScreen';
 import { SquadFormScreen } from '../screens/SquadForm/SquadFormScreen';
+import { SquadSettingsScreen } from '../screens/SquadSettings/SquadSettingsScreen';
 import { StoredDataScreen } from '../screens/StoredData/StoredDataScreen';
 import { TeamScreen } from '../screens/Team/TeamScreen';
 import { WebhookScreen } from '../screens/Webhook/WebhookScreen';
@@ -67,7 +67,7 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
             component={NotificationListenerScreen}
           />
           <Stack.Screen name="Webhook" component={WebhookScreen} />
-          <Stack.Screen name="Squad" component={SquadScreen} />
+          <Stack.Screen name="SquadSettings" component={SquadSettingsScreen} />
           <Stack.Screen name="SquadForm" component={SquadFormScreen} />
           <Stack.Screen name="StoredData" component={StoredDataScreen} />
         </>

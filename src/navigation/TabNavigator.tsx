@@ -10,6 +10,7 @@ import { AccountScreen } from '../screens/Account/AccountScreen';
 import { AlertsScreen } from '../screens/Alerts/AlertsScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ServersScreen } from '../screens/Servers/ServersScreen';
+import { SquadScreen } from '../screens/Squad/SquadScreen';
 import { FONTS, SIZE } from '../theme';
 import { runDetached } from '../utils/logError';
 import type { TabParamList } from './routes';
@@ -72,6 +73,11 @@ export const TabNavigator = observer(function TabNavigator() {
               ? `${MAX_BADGE_COUNT}+`
               : unreadCount || undefined,
         }}
+      />
+      <Tab.Screen
+        name="Squad"
+        component={SquadScreen}
+        options={{ tabBarIcon: createTabIcon('people-outline') }}
       />
       <Tab.Screen
         name="Alerts"

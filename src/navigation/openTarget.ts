@@ -31,6 +31,8 @@ export function openTarget(
       return navigation.getCurrentRoute()?.name === 'Raid'
         ? undefined
         : navigation.navigate('KeepAwake', undefined, { pop: true });
+    case 'squad':
+      return navigation.navigate('Tabs', { screen: 'Squad' }, { pop: true });
     case 'account':
       return navigation.navigate('Tabs', { screen: 'Account' }, { pop: true });
   }

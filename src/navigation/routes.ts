@@ -5,6 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Servers: undefined;
   History: undefined;
+  Squad: undefined;
   Alerts: undefined;
   Account: undefined;
 };
@@ -29,7 +30,7 @@ export type StackParamList = {
   KeepAwake: undefined;
   NotificationListener: undefined;
   Webhook: undefined;
-  Squad: undefined;
+  SquadSettings: undefined;
   SquadForm: { mode: 'create' | 'join' };
   StoredData: undefined;
 };

@@ -42,6 +42,10 @@ import { ServerInfoStore } from './servers/ServerInfoStore';
 import { ServerStore } from './servers/ServerStore';
 import { SnoozeMonitor } from './servers/SnoozeMonitor';
 import { CompanionStore } from './session/CompanionStore';
+import { AlarmSourceMonitor } from './squad/AlarmSourceMonitor';
+import { startMembershipEffects } from './squad/membershipEffects';
+import { startPhoneReports } from './squad/phoneReports';
+import { SquadStatusStore } from './squad/SquadStatusStore';
 import { SquadStore } from './squad/SquadStore';
 import type { CompanionLockStore } from './session/CompanionLockStore';
 import type { PhoneStore } from './session/PhoneStore';
@@ -95,6 +99,7 @@ export class AccountStores {
   readonly history: HistoryStore;
   readonly raids: RaidStore;
   readonly squad: SquadStore;
+  readonly squadStatus: SquadStatusStore;
   readonly pairings: PairingStore;
   readonly notificationListener: NotificationListenerStore;
   readonly alertSettings: AlertSettingsStore;
@@ -110,6 +115,7 @@ export class AccountStores {
   private readonly suspensionMonitor: SuspensionMonitor;
   private readonly outageMonitor: OutageMonitor;
   private readonly rejectionMonitor: RejectionMonitor;
+  private readonly alarmSourceMonitor: AlarmSourceMonitor;
   private readonly raidAlerter: RaidAlerter;
   private readonly alarmAttributor: AlarmAttributor;
   private readonly alarmProcessor: AlarmProcessor;
@@ -235,6 +241,21 @@ export class AccountStores {
       alerts: this.alerts,
       servers: this.servers,
       squad: this.squad,
+    });
+    this.squadStatus = new SquadStatusStore({
+      scheduler,
+      api,
+      backend,
+      squad: this.squad,
+    });
+    this.alarmSourceMonitor = new AlarmSourceMonitor({
+      storage,
+      scheduler,
+      backend,
+      servers: this.servers,
+      alerts: this.alerts,
+      squad: this.squad,
+      squadStatus: this.squadStatus,
     });
     this.raids = new RaidStore({
       storage,
@@ -392,6 +413,10 @@ export class AccountStores {
       this.connections.start((serverId) =>
         createGameDataListener(this, serverId),
       ),
+      this.squadStatus.start(),
+      this.alarmSourceMonitor.start(),
+      startMembershipEffects(this),
+      startPhoneReports(this),
       this.maps.start(),
       this.snooze.start(),
       this.deviceMonitor.start(),

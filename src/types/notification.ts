@@ -7,7 +7,14 @@ export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('raid'), raidId: z.string() }),
   z.object({ type: z.literal('server'), serverId: z.string() }),
   z.object({
-    type: z.enum(['servers', 'history', 'account', 'testAlert', 'keepAwake']),
+    type: z.enum([
+      'servers',
+      'history',
+      'squad',
+      'account',
+      'testAlert',
+      'keepAwake',
+    ]),
   }),
   z.object({ type: z.literal('notificationListener') }),
 ]);

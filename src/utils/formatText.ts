@@ -2,6 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { ZodType } from 'zod';
 
 const MAX_SHORT_NAME_LENGTH = 28;
+const MAX_LISTED_ITEM_COUNT = 3;
 
 export function formatCount(
   count: number,
@@ -50,4 +51,18 @@ export function getFieldError(
 /** `fraction` is from 0 to 1. */
 export function formatPercentage(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
+}
+
+/** "A", "A and B", "A, B and C", or "A, B and 2 others". */
+export function formatList(items: readonly string[]): string {
+  const listedItems =
+    items.length > MAX_LISTED_ITEM_COUNT
+      ? [
+          ...items.slice(0, MAX_LISTED_ITEM_COUNT - 1),
+          `${items.length - MAX_LISTED_ITEM_COUNT + 1} others`,
+        ]
+      : items;
+  return [listedItems.slice(0, -1).join(', '), ...listedItems.slice(-1)]
+    .filter(Boolean)
+    .join(' and ');
 }

@@ -1,6 +1,5 @@
 import { inviteCodeSchema } from '@breachbell/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { formatInvitation } from '../../../src/screens/Squad/inviteText';
 import { createPairedApp } from '../../../test/createTestApp';
 import {
   buildAlarmMessage,
@@ -14,7 +13,6 @@ const JOIN_ROUTE = 'POST /squad/members';
 async function openForm(buttonLabel, fields) {
   const testApp = await renderApp(
     await createPairedApp(),
-    'Account',
     'Squad',
     buttonLabel,
   );
@@ -77,7 +75,10 @@ describe('joining a squad', () => {
   it.each([
     ['in lower case', 'abcd2345efgh'],
     ['with spaces and dashes', ' ABCD 2345–efgh\n'],
-    ['pasted with its invitation', formatInvitation(buildSquad())],
+    [
+      'pasted with its invitation',
+      'Join Night Shift on Breachbell, so a raid wakes us all. Open Account, then Squad, and enter this code: ABCD-2345-EFGH',
+    ],
   ])('accepts a code %s', async (_, text) => {
     const { pressText, backend } = await openJoinForm(text);
 

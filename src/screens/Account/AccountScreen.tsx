@@ -8,7 +8,6 @@ import { LinkRow, ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SquadRow } from '../../components/SquadRow';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useClock } from '../../hooks/useClock';
@@ -41,7 +40,6 @@ export const AccountScreen = observer(function AccountScreen() {
             />
           }
         />
-        <SquadRow />
       </ListCard>
       <Section title="Appearance">
         <SegmentedControl

@@ -24,7 +24,12 @@ export const InvitationScreen = observer(function InvitationScreen({
         title={`You're in ${squad.name}`}
         message="This invite is for your own squad, so there's nothing more to do."
       />
-      <Button label="Open squad" onPress={() => navigation.navigate('Squad')} />
+      <Button
+        label="Open squad"
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Squad' }, { pop: true })
+        }
+      />
     </ScrollScreen>
   ) : (
     <InvitationForm

@@ -36,7 +36,7 @@ export function useReadinessFix(): (fix: ReadinessFix) => void {
       case 'openSignIn':
         return navigation.navigate('SignIn');
       case 'openSquad':
-        return navigation.navigate('Squad');
+        return navigation.navigate('Tabs', { screen: 'Squad' }, { pop: true });
       case 'openServers':
         return navigation.navigate(
           'Tabs',

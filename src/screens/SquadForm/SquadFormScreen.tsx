@@ -6,12 +6,12 @@ import {
   squadNameSchema,
 } from '@breachbell/domain';
 import { useState } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { StackHeader } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
 import { SharedServerPicker } from '../../components/SharedServerList';
+import { SquadVisibilityBanner } from '../../components/SquadVisibilityBanner';
 import { TextField } from '../../components/TextField';
 import { useScreenDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRequest } from '../../hooks/useRequest';
@@ -103,12 +103,7 @@ export function SquadFormScreen({ route }: ScreenProps<'SquadForm'>) {
         privateServerIds={privateServerIds}
         onChange={setPrivateServerIds}
       />
-      <Banner
-        tone="neutral"
-        icon="eye-outline"
-        title="What the squad sees"
-        message="Your name, “Wakes me” alarms on the servers you share, your answers, and markers you choose to share. Never your Steam ID, other servers or History."
-      />
+      <SquadVisibilityBanner />
       <ErrorBanner message={errorMessage} />
       <Button
         label={isJoining ? 'Join squad' : 'Create squad'}

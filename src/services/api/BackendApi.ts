@@ -169,6 +169,20 @@ export class BackendApi {
     return this.sendRequest('POST', '/squad/members', member);
   }
 
+  updateOwnMember(
+    changes: ApiSchemas['MemberChanges'],
+  ): Promise<ResponseBody<'updateOwnMember'>> {
+    return this.sendRequest('PATCH', '/squad/members/me', changes);
+  }
+
+  getSquadStatus(): Promise<ResponseBody<'getSquadStatus'>> {
+    return this.sendRequest('GET', '/squad/status');
+  }
+
+  savePhoneReport(report: ApiSchemas['PhoneReport']) {
+    return this.sendRequest('PUT', '/squad/members/me/report', report);
+  }
+
   removeMember(memberId: string) {
     return this.sendRequest('DELETE', `/squad/members/${memberId}`);
   }
@@ -194,7 +208,7 @@ export class BackendApi {
   }
 
   private async sendRequest<Body = void>(
-    method: 'GET' | 'POST' | 'PUT' | 'DELETE',
+    method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
     url: string,
     data?: object,
   ): Promise<Body> {

@@ -23,6 +23,8 @@ const ERROR_MESSAGES: Partial<Record<BackendErrorCode, string>> = {
     'That code is wrong or has expired. Ask your teammate for a new one.',
   squadFull: `That squad already has ${MAX_SQUAD_MEMBERS} players.`,
   alreadyInSquad: "You're already in a squad. Leave it first.",
+  displayNameTaken:
+    'Someone in the squad already has that name. Choose another.',
   limitExceeded: 'Your account is full. Remove some you no longer need.',
   outsideMap: OUTSIDE_MAP_MESSAGE,
   rateLimited: 'Too many tries. Wait a moment and try again.',

@@ -114,6 +114,18 @@ export class MarkerStore {
     return marker;
   }
 
+  async unshareMarkers(serverId: string): Promise<void> {
+    const record = this.getRecord(serverId);
+    await record.load();
+    const sharedMarkers = record.value.filter(({ isShared }) => isShared);
+    if (sharedMarkers.length > 0) {
+      const unshare = (marker: UserMarker) =>
+        marker.isShared ? { ...marker, isShared: false } : marker;
+      record.update((markers) => markers.map(unshare));
+      this.uploadMarkers(sharedMarkers.map(unshare));
+    }
+  }
+
   deleteMarkers(serverId: string, markerIds: readonly string[]): void {
     const deletedIds = new Set(markerIds);
     this.getRecord(serverId).update((markers) =>

@@ -122,6 +122,10 @@ export class SquadStore {
     this.applyOwnChange(await this.dependencies.api.joinSquad(input));
   }
 
+  async updateOwnMember(changes: ApiSchemas['MemberChanges']): Promise<void> {
+    this.applyOwnChange(await this.dependencies.api.updateOwnMember(changes));
+  }
+
   async leaveSquad(): Promise<void> {
     const ownMember = this.squad?.members.find(({ isSelf }) => isSelf);
     if (!ownMember) {

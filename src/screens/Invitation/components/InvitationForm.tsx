@@ -14,6 +14,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { ScrollScreen } from '../../../components/Screen';
 import { SharedServerPicker } from '../../../components/SharedServerList';
+import { SquadVisibilityBanner } from '../../../components/SquadVisibilityBanner';
 import { TextField } from '../../../components/TextField';
 import { useScreenDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { usePressGuard } from '../../../hooks/usePressGuard';
@@ -94,6 +95,7 @@ export const InvitationForm = observer(function InvitationForm({
           onChange={setPrivateServerIds}
         />
       )}
+      <SquadVisibilityBanner />
       <ErrorBanner message={errorMessage} />
       <View style={[styles.actions, pressGuard]}>
         <Button label="Join squad" isBusy={isPending} onPress={submitForm} />

@@ -57,7 +57,8 @@ export const ConnectionBanner = observer(function ConnectionBanner({
     },
     accountLocked: {
       label: 'Get alerts from your squad',
-      onPress: () => navigation.navigate('Squad'),
+      onPress: () =>
+        navigation.navigate('Tabs', { screen: 'Squad' }, { pop: true }),
     },
   };
   const isDisconnected = state === 'disconnected';

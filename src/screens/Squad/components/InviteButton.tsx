@@ -1,38 +1,22 @@
+import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { useRequest } from '../../../hooks/useRequest';
-import { useStores } from '../../../hooks/useStores';
-import { formatInvitation } from '../inviteText';
-import type { Squad } from '../../../types/squad';
+import { InviteSheet } from './InviteSheet';
 
 interface InviteButtonProps {
-  squad: Squad;
+  label: string;
   variant: 'primary' | 'secondary';
 }
 
-/** Opens the share sheet with a valid code, replacing an expired one first. */
-export function InviteButton({ squad, variant }: InviteButtonProps) {
-  const stores = useStores();
-  const { runRequest, isPending, errorMessage } = useRequest();
-
-  async function shareInvitation(): Promise<void> {
-    const isExpired = squad.inviteCodeExpiresAt <= stores.scheduler.getTime();
-    const currentSquad = isExpired
-      ? await stores.squad.replaceInviteCode()
-      : squad;
-    await stores.services.system.shareText(formatInvitation(currentSquad));
-  }
-
+export function InviteButton(buttonProps: InviteButtonProps) {
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ErrorBanner message={errorMessage} />
       <Button
-        label="Invite a teammate"
+        {...buttonProps}
         icon="person-add-outline"
-        variant={variant}
-        isBusy={isPending}
-        onPress={() => runRequest(shareInvitation)}
+        onPress={() => setIsOpen(true)}
       />
+      <InviteSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

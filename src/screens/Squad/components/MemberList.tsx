@@ -1,63 +1,62 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
 import { Avatar } from '../../../components/Avatar';
-import { Badge } from '../../../components/Badge';
-import { BottomSheet } from '../../../components/BottomSheet';
 import { ListCard } from '../../../components/Card';
-import { Confirmation } from '../../../components/Confirmation';
-import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
+import { ActionRow, ListRow } from '../../../components/ListRow';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
-import { formatDay } from '../../../utils/formatTime';
+import { joinParts } from '../../../utils/formatText';
+import { describeMemberStatus, willWakeUp } from '../describeSquadStatus';
+import { StatusBadge } from './StatusBadge';
 import type { Squad, SquadMember } from '../../../types/squad';
 
-export function MemberList({ squad }: { squad: Squad }) {
-  const stores = useStores();
+const MemberRow = observer(function MemberRow({
+  memberId,
+  displayName,
+  isSelf,
+}: SquadMember) {
+  const { squadStatus } = useStores();
+  const navigation = useNavigation();
   const clock = useClock();
-  const [selectedMember, setSelectedMember] = useState<SquadMember | null>(
-    null,
+  const status = squadStatus.members?.find(
+    (member) => member.memberId === memberId,
   );
-  const closeSheet = () => setSelectedMember(null);
+  const description = status && describeMemberStatus(status, clock);
+  const rowProps = {
+    leading: (
+      <Avatar
+        name={displayName}
+        isSelf={isSelf}
+        isActive={status?.isConnected}
+      />
+    ),
+    title: displayName,
+    isTitleTruncated: true,
+    trailing: description && <StatusBadge {...description.badge} />,
+  };
+  return isSelf ? (
+    <ActionRow
+      {...rowProps}
+      subtitle={joinParts(
+        'You',
+        status && !willWakeUp(status) && description?.detail,
+      )}
+      onPress={() => navigation.navigate('Readiness')}
+    />
+  ) : (
+    <ListRow {...rowProps} subtitle={description?.detail} />
+  );
+});
+
+export function MemberList({ squad: { members } }: { squad: Squad }) {
+  const sortedMembers = [...members].sort(
+    (first, second) => Number(second.isSelf) - Number(first.isSelf),
+  );
   return (
-    <>
-      <ListCard>
-        {squad.members.map((member) => (
-          <ListRow
-            key={member.memberId}
-            leading={
-              <Avatar name={member.displayName} isSelf={member.isSelf} />
-            }
-            title={member.displayName}
-            isTitleTruncated
-            subtitle={`Joined ${formatDay(member.joinedAt, clock)}`}
-            trailing={
-              member.isSelf ? (
-                <Badge label="You" tone="neutral" />
-              ) : (
-                <IconButton
-                  icon="remove-circle-outline"
-                  label={`Remove ${member.displayName}`}
-                  onPress={() => setSelectedMember(member)}
-                />
-              )
-            }
-          />
-        ))}
-      </ListCard>
-      <BottomSheet onClose={closeSheet}>
-        {selectedMember && (
-          <Confirmation
-            title={`Remove ${selectedMember.displayName}?`}
-            message="They stop getting your raids, and their markers leave your map. The invite code is replaced."
-            confirmLabel="Remove"
-            onCancel={closeSheet}
-            onConfirm={async () => {
-              await stores.squad.removeMember(selectedMember.memberId);
-              closeSheet();
-            }}
-          />
-        )}
-      </BottomSheet>
-    </>
+    <ListCard>
+      {sortedMembers.map((member) => (
+        <MemberRow key={member.memberId} {...member} />
+      ))}
+    </ListCard>
   );
 }

@@ -13,7 +13,7 @@ export const SquadCard = observer(function SquadCard() {
       <SquadRow tone="brand" />
       {squad && (
         <View style={styles.invitation}>
-          <InviteButton squad={squad} variant="secondary" />
+          <InviteButton label="Invite a teammate" variant="secondary" />
         </View>
       )}
     </Card>

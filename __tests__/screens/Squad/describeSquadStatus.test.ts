@@ -1,0 +1,106 @@
+import {
+  describeAlarmSource,
+  describeMemberStatus,
+  getSquadVerdict,
+} from '../../../src/screens/Squad/describeSquadStatus';
+import { HOUR_MS } from '../../../src/utils/durations';
+import { buildAlarmSource, START_TIME } from '../../../test/factories';
+
+function buildMember(displayName, fields) {
+  return {
+    displayName,
+    isSelf: false,
+    isConnected: true,
+    lastContactAt: START_TIME - 3 * HOUR_MS,
+    readinessCode: 'ready',
+    ...fields,
+  };
+}
+
+it.each([
+  [{}, 'Ready', 'Connected now'],
+  [
+    { readinessCode: 'notificationsOff' },
+    "Won't ring",
+    'Notifications are off',
+  ],
+  [
+    { readinessCode: 'foregroundOnly' },
+    'While open',
+    'Rings only while the app is open',
+  ],
+  [{ readinessCode: null }, 'Unknown', 'No status from their app yet'],
+  [{ isConnected: false }, 'Offline', 'Last connected 3 h ago'],
+])('describes the member %o as %s', (fields, label, detail) => {
+  expect(
+    describeMemberStatus(buildMember('Moss', fields), {
+      currentTime: START_TIME,
+    }),
+  ).toMatchObject({ badge: { label }, detail });
+});
+
+it.each([
+  [[null], 'Nobody is watching', 'warning'],
+  [['phone'], 'Only your phone', 'warning'],
+  [['service'], "Breachbell's service", 'success'],
+  [['phone', 'phone'], "Your phone and Moss's phone", 'success'],
+  [['service', 'phone'], "Breachbell's service and Moss's phone", 'success'],
+])('describes the watchers %o', (watchers, detail, tone) => {
+  const members = watchers.map((watchedBy, index) => ({
+    displayName: 'Moss',
+    isSelf: index === 0,
+    watchedBy,
+  }));
+
+  expect(describeAlarmSource(buildAlarmSource({ members }))).toMatchObject({
+    detail,
+    badge: { label: '2 alarms', tone },
+  });
+});
+
+it.each([
+  [{}, [{}], true, '2 of 2 will wake up', 'A raid rings every phone.'],
+  [
+    { isConnected: false },
+    [{}],
+    false,
+    '1 of 2 will wake up',
+    'Moss would miss a raid.',
+  ],
+  [
+    { readinessCode: 'foregroundOnly' },
+    [{}],
+    false,
+    '1 of 2 will wake up',
+    'Moss could miss a raid.',
+  ],
+  [{}, [], false, 'No alarm is being watched', 'Nobody shares a server yet.'],
+  [
+    {},
+    [{ watchedBy: null }],
+    false,
+    'No alarm is being watched',
+    'Nobody is watching Ironwood EU Main.',
+  ],
+  [
+    {},
+    [{}, { alarmCount: 0 }],
+    false,
+    '2 of 2 will wake up',
+    'No alarm is set up on Ironwood EU Main.',
+  ],
+])(
+  'judges the teammate %o with the sources %o',
+  (fields, sources, isCovered, title, message) => {
+    const members = [
+      buildMember('Rook', { isSelf: true }),
+      buildMember('Moss', fields),
+    ];
+
+    expect(getSquadVerdict(members, sources.map(buildAlarmSource))).toEqual({
+      isCovered,
+      title,
+      message,
+    });
+  },
+);

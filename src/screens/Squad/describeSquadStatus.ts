@@ -1,0 +1,167 @@
+import { isSourceWatched } from '../../stores/squad/alarmSourceRules';
+import {
+  capitalizeText,
+  formatCount,
+  formatList,
+  shortenName,
+} from '../../utils/formatText';
+import { formatAge } from '../../utils/formatTime';
+import type { BadgeProps } from '../../components/Badge';
+import type { AlarmSource, MemberStatus } from '../../types/squad';
+import type { Clock } from '../../utils/formatTime';
+import type { ReadinessCode } from '@breachbell/domain';
+
+export interface StatusDescription {
+  detail: string;
+  badge: BadgeProps;
+}
+
+export interface SquadVerdict {
+  isCovered: boolean;
+  title: string;
+  message: string;
+}
+
+const BADGES = {
+  ready: { label: 'Ready', tone: 'success', icon: 'shield-checkmark-outline' },
+  foregroundOnly: {
+    label: 'While open',
+    tone: 'warning',
+    icon: 'phone-portrait-outline',
+  },
+  silent: {
+    label: "Won't ring",
+    tone: 'warning',
+    icon: 'notifications-off-outline',
+  },
+  offline: { label: 'Offline', tone: 'warning', icon: 'cloud-offline-outline' },
+  unknown: { label: 'Unknown', tone: 'neutral', icon: 'help-circle-outline' },
+} satisfies Record<string, BadgeProps>;
+
+const READINESS_DESCRIPTIONS: Record<ReadinessCode, StatusDescription> = {
+  ready: { detail: 'Connected now', badge: BADGES.ready },
+  foregroundOnly: {
+    detail: 'Rings only while the app is open',
+    badge: BADGES.foregroundOnly,
+  },
+  notificationsOff: { detail: 'Notifications are off', badge: BADGES.silent },
+  soundOff: { detail: 'Sound is off', badge: BADGES.silent },
+  volumeLow: { detail: 'Volume is too low', badge: BADGES.silent },
+  quietHours: { detail: 'Quiet hours silence raids', badge: BADGES.silent },
+  backgroundRestricted: {
+    detail: 'The phone can pause the app',
+    badge: BADGES.silent,
+  },
+  alarmsOff: { detail: "A server's alarms are off", badge: BADGES.silent },
+  snoozed: { detail: "A server's alarms are snoozed", badge: BADGES.silent },
+};
+
+export function willWakeUp({ isConnected, readinessCode }: MemberStatus) {
+  return isConnected && readinessCode === 'ready';
+}
+
+export function describeMemberStatus(
+  { isConnected, lastContactAt, readinessCode }: MemberStatus,
+  clock: Clock,
+): StatusDescription {
+  if (!isConnected) {
+    return {
+      detail: lastContactAt
+        ? `Last connected ${formatAge(lastContactAt, clock)}`
+        : 'Not connected',
+      badge: BADGES.offline,
+    };
+  }
+  return readinessCode
+    ? READINESS_DESCRIPTIONS[readinessCode]
+    : { detail: 'No status from their app yet', badge: BADGES.unknown };
+}
+
+function describeWatchers({ members }: AlarmSource): string {
+  const hasService = members.some(({ watchedBy }) => watchedBy === 'service');
+  const phoneNames = members
+    .filter(({ watchedBy }) => watchedBy === 'phone')
+    .map(({ isSelf, displayName }) =>
+      isSelf ? 'your phone' : `${displayName}'s phone`,
+    );
+  if (!hasService && phoneNames.length <= 1) {
+    return phoneNames[0] ? `Only ${phoneNames[0]}` : 'Nobody is watching';
+  }
+  const watchers = hasService
+    ? ["Breachbell's service", ...phoneNames]
+    : phoneNames;
+  return capitalizeText(formatList(watchers));
+}
+
+export function describeAlarmSource(source: AlarmSource): StatusDescription {
+  const { alarmCount, members } = source;
+  const watchers = members.filter(({ watchedBy }) => watchedBy !== null);
+  // A single phone stops watching when it is off or offline.
+  const isReliable =
+    watchers.length > 1 || watchers[0]?.watchedBy === 'service';
+  return {
+    detail: describeWatchers(source),
+    badge: {
+      label: alarmCount === 0 ? 'No alarms' : formatCount(alarmCount, 'alarm'),
+      tone: isReliable && alarmCount > 0 ? 'success' : 'warning',
+    },
+  };
+}
+
+function describeGap(sources: AlarmSource[]): string | null {
+  const listNames = (items: AlarmSource[]) =>
+    formatList(items.map(({ gameServer }) => shortenName(gameServer.name)));
+  const unwatchedSources = sources.filter((source) => !isSourceWatched(source));
+  const emptySources = sources.filter(({ alarmCount }) => alarmCount === 0);
+  if (sources.length === 0) {
+    return 'Nobody shares a server yet.';
+  }
+  if (unwatchedSources.length > 0) {
+    return `Nobody is watching ${listNames(unwatchedSources)}.`;
+  }
+  return emptySources.length > 0
+    ? `No alarm is set up on ${listNames(emptySources)}.`
+    : null;
+}
+
+function describeAbsence(members: MemberStatus[]): string | null {
+  const absentMembers = members.filter((member) => !willWakeUp(member));
+  const isCertain = absentMembers.every(
+    ({ isConnected, readinessCode }) =>
+      !isConnected ||
+      (readinessCode !== null && readinessCode !== 'foregroundOnly'),
+  );
+  const names = [
+    ...absentMembers.filter(({ isSelf }) => isSelf).map(() => 'You'),
+    ...absentMembers
+      .filter(({ isSelf }) => !isSelf)
+      .map(({ displayName }) => displayName),
+  ];
+  return names.length > 0
+    ? `${formatList(names)} ${isCertain ? 'would' : 'could'} miss a raid.`
+    : null;
+}
+
+export function getSquadVerdict(
+  members: MemberStatus[],
+  sources: AlarmSource[],
+): SquadVerdict {
+  const problems = [describeGap(sources), describeAbsence(members)].filter(
+    (problem) => problem !== null,
+  );
+  const canRing = sources.some(
+    (source) => isSourceWatched(source) && source.alarmCount > 0,
+  );
+  const readyCount = members.filter(willWakeUp).length;
+  return {
+    isCovered: problems.length === 0,
+    title: canRing
+      ? `${readyCount} of ${members.length} will wake up`
+      : 'No alarm is being watched',
+    message:
+      problems.join(' ') ||
+      (members.length > 1
+        ? 'A raid rings every phone.'
+        : 'Invite your team, so a raid wakes them too.'),
+  };
+}

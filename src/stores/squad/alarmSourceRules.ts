@@ -1,0 +1,5 @@
+import type { AlarmSource } from '../../types/squad';
+
+export function isSourceWatched({ members }: AlarmSource): boolean {
+  return members.some(({ watchedBy }) => watchedBy !== null);
+}

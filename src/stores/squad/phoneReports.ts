@@ -1,0 +1,121 @@
+import { DEATH_ALARM_TITLE } from '@breachbell/companion';
+import { getAlarmPriority } from '@breachbell/domain';
+import { compareStructural, createAtom, reaction } from 'mobx';
+import { isDeviceUnavailable } from '../../services/devices/deviceRules';
+import { Timer } from '../../services/time/Timer';
+import { MINUTE_MS } from '../../utils/durations';
+import { isBeforeWipe } from '../../utils/isBeforeWipe';
+import { getReadinessCode } from '../readiness/getReadiness';
+import { SquadTask } from './SquadTask';
+import type { ApiSchemas } from '../../services/api/apiTypes';
+import type { BackendApi } from '../../services/api/BackendApi';
+import type { Server } from '../../types/server';
+import type { TitleAlarmStore } from '../devices/TitleAlarmStore';
+import type { NotificationListenerStore } from '../listener/NotificationListenerStore';
+import type { ReadinessSources } from '../readiness/ReadinessSources';
+import type { Scheduler } from '@breachbell/companion';
+
+/** The phone has no event for a change of volume or the end of a snooze. */
+const CHECK_INTERVAL_MS = MINUTE_MS;
+
+type PhoneReport = ApiSchemas['PhoneReport'];
+
+interface Dependencies extends ReadinessSources {
+  scheduler: Scheduler;
+  api: BackendApi;
+  notificationListener: NotificationListenerStore;
+  titleAlarms: TitleAlarmStore;
+}
+
+function getServerReport(
+  {
+    connections,
+    notificationListener,
+    devices,
+    titleAlarms,
+    scheduler,
+  }: Dependencies,
+  server: Server,
+): PhoneReport['servers'][number] {
+  return {
+    serverId: server.id,
+    isWatching:
+      notificationListener.isListening || connections.canReceiveAlarms(server),
+    wipeTime: server.wipeTime,
+    missingEntityIds: devices
+      .getActiveDevices(server.id)
+      .filter(
+        (device) => device.type === 'alarm' && isDeviceUnavailable(device),
+      )
+      .map(({ entityId }) => entityId),
+    titleAlarmCount: titleAlarms
+      .getAlarms(server.id)
+      .filter(
+        (alarm) =>
+          alarm.alarmTitle !== DEATH_ALARM_TITLE &&
+          !isBeforeWipe(alarm.lastAlarmAt, server) &&
+          getAlarmPriority([alarm], scheduler.getTime()) === 'high',
+      ).length,
+  };
+}
+
+/** Returns `null` without a squad, and while the phone is being checked. */
+function getPhoneReport(stores: Dependencies): PhoneReport | null {
+  // The clock's format affects only the checks' texts.
+  const clock = {
+    currentTime: stores.scheduler.getTime(),
+    uses24HourClock: true,
+  };
+  const readinessCode = stores.squad.squad && getReadinessCode(stores, clock);
+  return (
+    readinessCode && {
+      readinessCode,
+      servers: stores.servers.listedServers
+        .filter(({ isShared }) => isShared)
+        .map((server) => getServerReport(stores, server)),
+    }
+  );
+}
+
+/**
+ * Tells the squad whether this phone would ring and which servers it watches,
+ * whenever that changes. Returns the function that stops the reports.
+ */
+export function startPhoneReports(stores: Dependencies): () => void {
+  const { api, phone, scheduler, squad } = stores;
+  const checkTimer = new Timer(scheduler);
+  const checkSignal = createAtom('checkSignal');
+  const uploadTask = new SquadTask(stores, async () => {
+    const report = getPhoneReport(stores);
+    if (report) {
+      await api.savePhoneReport(report);
+    }
+  });
+
+  function scheduleCheck(): void {
+    checkTimer.start(CHECK_INTERVAL_MS, () => {
+      phone.refreshStatus();
+      checkSignal.reportChanged();
+      scheduleCheck();
+    });
+  }
+
+  uploadTask.start();
+  const disposers = [
+    reaction(
+      () => {
+        checkSignal.reportObserved();
+        return [squad.squad?.id, getPhoneReport(stores)];
+      },
+      () => uploadTask.run(),
+      { equals: compareStructural },
+    ),
+    reaction(
+      () => squad.squad !== null,
+      (hasSquad) => (hasSquad ? scheduleCheck() : checkTimer.cancel()),
+      { fireImmediately: true },
+    ),
+    () => checkTimer.cancel(),
+  ];
+  return () => disposers.forEach((dispose) => dispose());
+}
