@@ -20,3 +20,20 @@ it('deletes nothing when the confirmation is cancelled', async () => {
   expect(app.account).not.toBeNull();
   expect(backend.getRequests('DELETE /account')).toEqual([]);
 });
+
+it('says what Facepunch keeps after a deletion', async () => {
+  await renderApp(await createSignedInApp(), 'Account', 'Delete my data');
+
+  expect(screen.getByText(/Facepunch keeps/)).toBeVisible();
+});
+
+it('says until when a sign-out during a lock blocks the sign-in', async () => {
+  const testApp = await createSignedInApp();
+  testApp.app.companionLock.startLock();
+
+  await renderApp(testApp, 'Account', 'Sign out');
+
+  expect(
+    screen.getByText(/nobody can sign in with Steam on this phone until .*\d/),
+  ).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { createTestApp } from '../../../test/createTestApp';
+import { createSignedInApp, createTestApp } from '../../../test/createTestApp';
+import { PLATFORM_ID } from '../../../test/factories';
 import { renderApp } from '../support/renderApp';
 
 function LoginView(props) {
@@ -72,3 +73,56 @@ it.each`
     expect(choices.at(-2)).toHaveTextContent(/support has mentioned bans/);
   },
 );
+
+it('stays on Welcome after Cancel during a slow sign-in', async () => {
+  const testApp = await createTestApp();
+  const releaseRequests = testApp.backend.holdRoute('POST /auth/session');
+  const { app, performAction } = await renderApp(
+    testApp,
+    'Sign in',
+    'Continue without Steam',
+    'Cancel',
+  );
+
+  await performAction(releaseRequests);
+
+  expect(app.account).toBeNull();
+});
+
+describe('Renew with another Steam account', () => {
+  const OTHER_PLATFORM_ID = '76561198000000043';
+
+  async function renewAsOtherPlayer() {
+    const testApp = await renderApp(
+      await createSignedInApp({ services: { LoginView } }),
+      'Account',
+      'Renew',
+      'Continue to Steam',
+    );
+    const { loginOrigin } = testApp.app.services.config;
+    await testApp.performAction(() =>
+      screen
+        .getByTestId('login-view')
+        .props.shouldLoadUrl(
+          `${loginOrigin}/?steamId=${OTHER_PLATFORM_ID}&token=token`,
+        ),
+    );
+    return testApp;
+  }
+
+  it('keeps the player if the switch is declined', async () => {
+    const { app, pressText } = await renewAsOtherPlayer();
+
+    await pressText("Don't switch");
+
+    expect(app.account.platformId).toBe(PLATFORM_ID);
+  });
+
+  it('switches after a confirmation', async () => {
+    const { app, pressText } = await renewAsOtherPlayer();
+
+    await pressText('Switch');
+
+    expect(app.account.platformId).toBe(OTHER_PLATFORM_ID);
+  });
+});

@@ -12,7 +12,9 @@ import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useClock } from '../../hooks/useClock';
 import { useAppStore, useStores } from '../../hooks/useStores';
+import { formatBackendUrl } from '../../services/api/backendUrl';
 import { IdentityCard } from './components/IdentityCard';
+import { describeDeletion, describeSignOut } from './describeAccountActions';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -23,6 +25,8 @@ const THEME_OPTIONS = [
 export const AccountScreen = observer(function AccountScreen() {
   const app = useAppStore();
   const { companion, platformId } = useStores();
+  const { backendUrl } = app.signIn;
+  const { lockedUntil } = app.companionLock;
   const navigation = useNavigation();
   const clock = useClock();
   return (
@@ -37,6 +41,17 @@ export const AccountScreen = observer(function AccountScreen() {
             <TextButton
               label={platformId ? 'Renew' : 'Sign in'}
               onPress={() => navigation.navigate('SignIn')}
+            />
+          }
+        />
+        <ListRow
+          leading={<IconTile icon="server-outline" />}
+          title="Service"
+          subtitle={backendUrl ? formatBackendUrl(backendUrl) : 'Not set'}
+          trailing={
+            <TextButton
+              label="Change"
+              onPress={() => navigation.navigate('BackendAddress')}
             />
           }
         />
@@ -61,7 +76,7 @@ export const AccountScreen = observer(function AccountScreen() {
               icon="log-out-outline"
               label="Sign out"
               title="Sign out?"
-              message="All alerts stop, and so does your alert link. Sign in again on this phone to get your servers and History back."
+              message={describeSignOut(lockedUntil, clock)}
               confirmLabel="Sign out"
               onConfirm={() => app.signOut()}
             />
@@ -71,7 +86,14 @@ export const AccountScreen = observer(function AccountScreen() {
             label="Delete my data"
             isDestructive
             title="Delete all your data?"
-            message="This erases everything Breachbell keeps on this phone and on its service: servers, devices, markers, History and your place in your squad. All alerts stop. It can't be undone."
+            message={describeDeletion(
+              {
+                hasGameSignIn: platformId !== null,
+                hasOtherPlayers: app.session.signedOutUsers.length > 0,
+                lockedUntil,
+              },
+              clock,
+            )}
             confirmLabel="Delete"
             onConfirm={() => app.deleteAllData()}
           />
