@@ -1,11 +1,11 @@
+import { useAlarmSettings } from '../hooks/useAlarmSettings';
 import { useClock } from '../hooks/useClock';
-import { useStores } from '../hooks/useStores';
 import { formatShortTime } from '../utils/formatTime';
 import { Banner } from './Banner';
-import type { Device } from '../types/device';
+import type { AlarmSource } from '../types/device';
 
-export function MutedBanner({ device }: { device: Device }) {
-  const { devices } = useStores();
+export function MutedBanner({ device }: { device: AlarmSource }) {
+  const { unmuteSource } = useAlarmSettings();
   const clock = useClock();
   const { mutedUntil } = device;
   const end =
@@ -18,7 +18,7 @@ export function MutedBanner({ device }: { device: Device }) {
       message={`${device.name} only goes to History.`}
       inlineAction={{
         label: 'Unmute',
-        onPress: () => devices.unmuteDevice(device.id),
+        onPress: () => unmuteSource(device),
       }}
     />
   );

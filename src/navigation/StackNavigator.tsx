@@ -3,6 +3,7 @@ import { AlarmTestScreen } from '../screens/AlarmTest/AlarmTestScreen';
 import { BackendAddressScreen } from '../screens/BackendAddress/BackendAddressScreen';
 import { DeviceScreen } from '../screens/Device/DeviceScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
+import { UnpairedDevicesScreen } from '../screens/Devices/UnpairedDevicesScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { InvitationScreen } from '../screens/Invitation/InvitationScreen';
 import { KeepAwakeScreen } from '../screens/KeepAwake/KeepAwakeScreen';
@@ -17,6 +18,7 @@ import { SquadFormScreen } from '../screens/SquadForm/SquadFormScreen';
 import { SquadSettingsScreen } from '../screens/SquadSettings/SquadSettingsScreen';
 import { StoredDataScreen } from '../screens/StoredData/StoredDataScreen';
 import { TeamScreen } from '../screens/Team/TeamScreen';
+import { TitleAlarmScreen } from '../screens/TitleAlarm/TitleAlarmScreen';
 import { WebhookScreen } from '../screens/Webhook/WebhookScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { TabNavigator } from './TabNavigator';
@@ -49,6 +51,11 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           <Stack.Screen name="Team" component={TeamRoute} />
           <Stack.Screen name="Devices" component={DevicesRoute} />
           <Stack.Screen name="Device" component={DeviceRoute} />
+          <Stack.Screen
+            name="UnpairedDevices"
+            component={UnpairedDevicesScreen}
+          />
+          <Stack.Screen name="TitleAlarm" component={TitleAlarmScreen} />
           <Stack.Screen
             name="Raid"
             component={RaidScreen}

@@ -23,6 +23,8 @@ export type StackParamList = {
   Team: { serverId: string };
   Devices: { serverId: string };
   Device: { serverId: string; deviceId: string };
+  UnpairedDevices: { serverId: string };
+  TitleAlarm: { alarmId: string };
   Raid: { raidId: string };
   RaidTimeline: { raidId: string };
   Readiness: undefined;

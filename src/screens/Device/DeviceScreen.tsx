@@ -18,6 +18,7 @@ import { describeDevice } from '../Devices/describeDevice';
 import { MuteSection } from './components/MuteSection';
 import { PrioritySection } from './components/PrioritySection';
 import { RenameForm } from './components/RenameForm';
+import { SharedTitleBanner } from './components/SharedTitleBanner';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ServerProps } from '../../navigation/withServer';
 
@@ -45,7 +46,10 @@ export const DeviceScreen = observer(function DeviceScreen({
   return (
     <ScrollScreen header={<StackHeader title={device.name} subtitle={state} />}>
       {!isWiped && device.type === 'alarm' && (
-        <PrioritySection device={device} />
+        <>
+          <SharedTitleBanner device={device} />
+          <PrioritySection device={device} />
+        </>
       )}
       {!isWiped && <MuteSection device={device} />}
       <Section title="Device">
@@ -64,7 +68,7 @@ export const DeviceScreen = observer(function DeviceScreen({
             title={`Remove ${device.name}?`}
             message={
               device.type === 'alarm' && !isWiped
-                ? 'While it stays wired in the game, the game can still send its alarms, up to 2 minutes late. To silence it, mute it instead.'
+                ? 'If it still trips, it only goes to History while the server is live. Without a live connection it may ring. You can pair it again in the game.'
                 : 'You can pair it again in the game.'
             }
             confirmLabel="Remove"

@@ -18,6 +18,7 @@ import { AlarmRow } from './components/AlarmRow';
 import { WipedDeviceRow } from './components/DeviceLinkRow';
 import { StorageRow } from './components/StorageRow';
 import { SwitchRow } from './components/SwitchRow';
+import { TitleAlarmSection } from './components/TitleAlarmSection';
 import type { ServerProps } from '../../navigation/withServer';
 
 const DEVICE_SECTIONS = [
@@ -29,7 +30,7 @@ const DEVICE_SECTIONS = [
 export const DevicesScreen = observer(function DevicesScreen({
   server,
 }: ServerProps) {
-  const { devices, connections, serverInfo } = useStores();
+  const { devices, titleAlarms, connections, serverInfo } = useStores();
   const isLive = connections.isLive(server);
   const activeDevices = devices.getActiveDevices(server.id);
   const sections = [
@@ -71,9 +72,10 @@ export const DevicesScreen = observer(function DevicesScreen({
           </ListCard>
         </Section>
       ))}
+      <TitleAlarmSection serverId={server.id} />
       {!hasCredentials(server) ? (
         <PairingRequiredNotice subject="Switches and monitors" />
-      ) : sections.length > 0 ? (
+      ) : sections.length > 0 || titleAlarms.getAlarms(server.id).length > 0 ? (
         <Hint text="To add a device, hold E on it in the game with a wire tool in hand and choose Pair." />
       ) : (
         <>

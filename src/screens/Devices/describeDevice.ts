@@ -1,7 +1,7 @@
 import { isDeviceMuted } from '@breachbell/domain';
 import { joinParts } from '../../utils/formatText';
 import { formatShortTime } from '../../utils/formatTime';
-import type { Device } from '../../types/device';
+import type { Device, TitleAlarm } from '../../types/device';
 import type { Clock } from '../../utils/formatTime';
 
 function describeAlarm(device: Device, clock: Clock): string {
@@ -39,4 +39,11 @@ export function describeDevice(device: Device, clock: Clock): string {
   return storage?.capacity
     ? `${storage.usedSlotCount} of ${storage.capacity} slots used`
     : 'No reading. Check its power';
+}
+
+export function describeTitleAlarm(alarm: TitleAlarm, clock: Clock): string {
+  const { mutedUntil, lastAlarmAt } = alarm;
+  return isDeviceMuted(alarm, clock.currentTime) && mutedUntil !== null
+    ? `Muted until ${formatShortTime(mutedUntil, clock)}`
+    : `Tripped ${formatShortTime(lastAlarmAt, clock)}`;
 }

@@ -85,7 +85,7 @@ export function getSetupSummary(
         icon: 'notifications-outline',
         title: REMAINING_STEP_TITLES[remainingCount] ?? '',
         message:
-          'When Rust+ shows an alarm, Breachbell rings until you answer and wakes your squad.',
+          'When Rust+ shows an alarm, Breachbell rings like an alarm clock and wakes your squad.',
       };
     }
   }

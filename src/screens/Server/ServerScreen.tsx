@@ -17,6 +17,8 @@ import { ServerHeader } from './components/ServerHeader';
 import { ServerLinks } from './components/ServerLinks';
 import { ServerMenu } from './components/ServerMenu';
 import { ServerStatistics } from './components/ServerStatistics';
+import { SnoozeOptions } from './components/SnoozeOptions';
+import { SnoozeRow } from './components/SnoozeRow';
 import type { ServerProps } from '../../navigation/withServer';
 
 const POLLING_TOPICS = ['info', 'team'] as const;
@@ -28,13 +30,14 @@ export const ServerScreen = observer(function ServerScreen({
   const { servers } = stores;
   const { squad } = stores.squad;
   const navigation = useNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'snooze' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   useCachedServerData(server.id);
   usePolling(server.id, POLLING_TOPICS);
 
   return (
     <Screen hasGradient={false}>
-      <ServerHeader server={server} onOpenMenu={() => setIsMenuOpen(true)} />
+      <ServerHeader server={server} onOpenMenu={() => setOpenSheet('menu')} />
       <ScrollContent>
         {hasCredentials(server) ? (
           <ConnectionBanner server={server} />
@@ -53,6 +56,12 @@ export const ServerScreen = observer(function ServerScreen({
               servers.setAlarmsEnabled(server.id, value)
             }
           />
+          {server.alarmsEnabled && (
+            <SnoozeRow
+              server={server}
+              onOpenOptions={() => setOpenSheet('snooze')}
+            />
+          )}
           {squad && (
             <ToggleRow
               leading={<IconTile icon="megaphone-outline" />}
@@ -67,11 +76,14 @@ export const ServerScreen = observer(function ServerScreen({
         </ListCard>
         <ServerLinks server={server} />
       </ScrollContent>
-      <BottomSheet onClose={() => setIsMenuOpen(false)}>
-        {isMenuOpen && (
+      <BottomSheet onClose={closeSheet}>
+        {openSheet === 'snooze' && (
+          <SnoozeOptions server={server} onClose={closeSheet} />
+        )}
+        {openSheet === 'menu' && (
           <ServerMenu
             server={server}
-            onClose={() => setIsMenuOpen(false)}
+            onClose={closeSheet}
             onRemove={() => {
               navigation.goBack();
               removeServer(stores, server);

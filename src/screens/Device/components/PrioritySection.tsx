@@ -2,15 +2,15 @@ import { ListCard } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { RadioRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { useStores } from '../../../hooks/useStores';
-import type { Device } from '../../../types/device';
+import { useAlarmSettings } from '../../../hooks/useAlarmSettings';
+import type { AlarmSource } from '../../../types/device';
 
 const PRIORITY_OPTIONS = [
   {
     alertPriority: 'high',
     icon: 'alarm-outline',
     title: 'Wakes me',
-    subtitle: 'Rings until you answer, even on silent',
+    subtitle: 'Rings for up to 10 minutes, even on silent',
   },
   {
     alertPriority: 'normal',
@@ -20,8 +20,8 @@ const PRIORITY_OPTIONS = [
   },
 ] as const;
 
-export function PrioritySection({ device }: { device: Device }) {
-  const { devices } = useStores();
+export function PrioritySection({ device }: { device: AlarmSource }) {
+  const { setPriority } = useAlarmSettings();
   return (
     <Section title="When it trips">
       <ListCard>
@@ -35,9 +35,7 @@ export function PrioritySection({ device }: { device: Device }) {
                 <IconTile icon={icon} tone={isSelected ? 'brand' : 'neutral'} />
               }
               isSelected={isSelected}
-              onPress={() =>
-                devices.updateAndUploadDevice(device.id, { alertPriority })
-              }
+              onPress={() => setPriority(device, alertPriority)}
             />
           );
         })}

@@ -2,6 +2,7 @@ import { isDeviceMuted } from '@breachbell/domain';
 import { useClock } from '../../../hooks/useClock';
 import { DeviceLinkRow } from './DeviceLinkRow';
 import type { DeviceRowProps } from './DeviceLinkRow';
+import type { AlarmSource } from '../../../types/device';
 
 const BADGES = {
   high: { label: 'Wakes me', tone: 'success' },
@@ -9,9 +10,13 @@ const BADGES = {
   muted: { label: 'Muted', tone: 'warning' },
 } as const;
 
+export function useAlarmBadge(alarm: AlarmSource) {
+  const isMuted = isDeviceMuted(alarm, useClock().currentTime);
+  return { isMuted, badge: BADGES[isMuted ? 'muted' : alarm.alertPriority] };
+}
+
 export function AlarmRow({ device, isLive }: DeviceRowProps) {
-  const isMuted = isDeviceMuted(device, useClock().currentTime);
-  const badge = BADGES[isMuted ? 'muted' : device.alertPriority];
+  const { isMuted, badge } = useAlarmBadge(device);
   return (
     <DeviceLinkRow
       device={device}

@@ -2,6 +2,7 @@ import { isDeviceMuted } from '@breachbell/domain';
 import { observer } from 'mobx-react-lite';
 import { Banner } from '../../../components/Banner';
 import { MutedBanner } from '../../../components/MutedBanner';
+import { useAlarmSettings } from '../../../hooks/useAlarmSettings';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { HOUR_MS } from '../../../utils/durations';
@@ -12,9 +13,12 @@ export const FalseAlarmBanner = observer(function FalseAlarmBanner({
 }: {
   raid: Raid;
 }) {
-  const { devices } = useStores();
+  const { devices, titleAlarms } = useStores();
+  const { muteSource } = useAlarmSettings();
   const { currentTime } = useClock();
-  const device = devices.findDevice(raid.lastAlarm.deviceId);
+  const { deviceId } = raid.lastAlarm;
+  const device =
+    devices.findDevice(deviceId) ?? titleAlarms.findAlarm(deviceId);
   if (device && isDeviceMuted(device, currentTime)) {
     return <MutedBanner device={device} />;
   }
@@ -27,7 +31,7 @@ export const FalseAlarmBanner = observer(function FalseAlarmBanner({
       primaryAction={
         device && {
           label: 'Mute it for 1 hour',
-          onPress: () => devices.muteDevice(device.id, HOUR_MS),
+          onPress: () => muteSource(device, HOUR_MS),
         }
       }
     />

@@ -20,11 +20,23 @@ const DEVICE_NOUNS = [
   { type: 'storage', singular: 'monitor', plural: 'monitors' },
 ];
 
-function describeDevices(devices: readonly Device[]): string {
+function describeDevices(
+  devices: readonly Device[],
+  titleAlarmCount: number,
+): string {
+  const presentDevices = devices.filter(
+    ({ availability }) => availability !== 'missing',
+  );
+  const missingCount = devices.length - presentDevices.length;
   const counts = DEVICE_NOUNS.flatMap(({ type, singular, plural }) => {
-    const count = devices.filter((device) => device.type === type).length;
+    const count =
+      presentDevices.filter((device) => device.type === type).length +
+      (type === 'alarm' ? titleAlarmCount : 0);
     return count > 0 ? [formatCount(count, singular, plural)] : [];
   });
+  if (missingCount > 0) {
+    counts.push(`${missingCount} missing`);
+  }
   return counts.join(', ') || 'No alarm is paired';
 }
 
@@ -86,7 +98,10 @@ export const ServerLinks = observer(function ServerLinks({
       <LinkRow
         leading={<IconTile icon="hardware-chip-outline" tone="brand" />}
         title="Devices"
-        subtitle={describeDevices(stores.devices.getActiveDevices(serverId))}
+        subtitle={describeDevices(
+          stores.devices.getActiveDevices(serverId),
+          stores.titleAlarms.getAlarms(serverId).length,
+        )}
         onPress={() => navigation.navigate('Devices', { serverId })}
       />
       <LinkRow

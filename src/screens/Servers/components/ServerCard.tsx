@@ -12,6 +12,7 @@ import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
+import { describeSnoozeEnd } from '../../../services/alerts/snooze';
 import { RADIUS, SPACING } from '../../../theme';
 import { hasCredentials } from '../../../types/server';
 import { describeLastAlarm } from '../../../utils/describeLastAlarm';
@@ -46,6 +47,8 @@ export const ServerCard = observer(function ServerCard({
     state === 'live' && info
       ? `${info.playerCount} / ${info.maxPlayerCount} players`
       : '';
+  const snoozeEnd = describeSnoozeEnd(server, clock);
+  const statusText = snoozeEnd ? `Snoozed until ${snoozeEnd}` : population;
 
   useEffect(
     () => runDetached('loadCachedMap', maps.loadCachedMap(server.id)),
@@ -88,7 +91,7 @@ export const ServerCard = observer(function ServerCard({
               />
             )}
             <Typography variant="caption" color="textSecondary">
-              {server.alarmsEnabled ? population : 'Alarms off'}
+              {server.alarmsEnabled ? statusText : 'Alarms off'}
             </Typography>
           </View>
         </View>

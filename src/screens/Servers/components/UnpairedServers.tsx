@@ -1,14 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { ListCard } from '../../../components/Card';
 import { Hint } from '../../../components/Hint';
+import { LinkRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { ToggleRow } from '../../../components/Toggle';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { describeLastAlarm } from '../../../utils/describeLastAlarm';
+import { formatCount } from '../../../utils/formatText';
 
 export const UnpairedServers = observer(function UnpairedServers() {
-  const { servers } = useStores();
+  const { servers, titleAlarms } = useStores();
+  const navigation = useNavigation();
   const clock = useClock();
   const serversWithAlarms = servers.unpairedServers.filter(
     ({ lastAlarmAt }) => lastAlarmAt !== null,
@@ -16,20 +20,33 @@ export const UnpairedServers = observer(function UnpairedServers() {
   return (
     serversWithAlarms.length > 0 && (
       <Section title="Other servers">
-        <ListCard>
-          {serversWithAlarms.map((server) => (
-            <ToggleRow
-              key={server.id}
-              title={server.name}
-              isTitleTruncated
-              subtitle={describeLastAlarm(server, clock)}
-              value={server.alarmsEnabled}
-              onValueChange={(value) =>
-                servers.setAlarmsEnabled(server.id, value)
-              }
-            />
-          ))}
-        </ListCard>
+        {serversWithAlarms.map((server) => {
+          const alarmCount = titleAlarms.getAlarms(server.id).length;
+          return (
+            <ListCard key={server.id}>
+              <ToggleRow
+                title={server.name}
+                isTitleTruncated
+                subtitle={describeLastAlarm(server, clock)}
+                value={server.alarmsEnabled}
+                onValueChange={(value) =>
+                  servers.setAlarmsEnabled(server.id, value)
+                }
+              />
+              {alarmCount > 0 && (
+                <LinkRow
+                  title="Devices"
+                  subtitle={formatCount(alarmCount, 'alarm')}
+                  onPress={() =>
+                    navigation.navigate('UnpairedDevices', {
+                      serverId: server.id,
+                    })
+                  }
+                />
+              )}
+            </ListCard>
+          );
+        })}
         <Hint text="These aren't paired, but alarms arrived for them. Turn one off and its alarms only go to History." />
       </Section>
     )

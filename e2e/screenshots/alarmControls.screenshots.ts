@@ -1,0 +1,40 @@
+import { expect, test } from '../support/fixtures';
+import { BACKEND_HELD_SERVER, PHONE_HELD_SERVER } from '../support/Simulator';
+import { captureScreen } from './captureScreen';
+
+const server = BACKEND_HELD_SERVER;
+
+async function closeAsFalseAlarm(app) {
+  await app.pressButton('False alarm');
+  await app.pressButton('Back');
+}
+
+test('Snooze', async ({ app }) => {
+  await app.setUpAlarm(server);
+  await app.pressRow(server.name);
+  await app.pressRow('Snooze');
+  await expect(app.getText('Snooze alarms')).toBeVisible();
+  await captureScreen(app, 'snooze-options');
+  await app.pressRow('For 4 hours');
+  await expect(app.getButton('End')).toBeVisible();
+  await captureScreen(app, 'server-snoozed');
+});
+
+test('alarms known by title', async ({ app, simulator }) => {
+  await app.setUpAlarm(server);
+  await simulator.controlServer(server, 'kill-player', { killerName: 'Mal' });
+  await expect(app.getButton('False alarm')).toBeVisible();
+  await captureScreen(app, 'raid-killed-while-asleep');
+  await closeAsFalseAlarm(app);
+  await simulator.sendPluginAlarm(PHONE_HELD_SERVER, 'Cargo is here');
+  await closeAsFalseAlarm(app);
+  await captureScreen(app, 'servers-unpaired-alarms');
+  await app.pressRow('Devices');
+  await captureScreen(app, 'devices-unpaired');
+  await app.pressButton('Back');
+  await app.pressRow(server.name);
+  await app.pressRow('Devices');
+  await captureScreen(app, 'devices-title-alarms');
+  await app.pressRow('Killed while asleep');
+  await captureScreen(app, 'title-alarm');
+});
