@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { selectPhone } from '../realtime/phones';
 import { updateLastSeenTimes, type LastSeenTimes } from './lastSeenTimes';
 import { SendThrottle } from './SendThrottle';
@@ -20,6 +20,8 @@ import type {
 // watched.
 const TEAM_LIFETIME_MS = 30_000;
 const MARKERS_LIFETIME_MS = 3_000;
+// Lets the other alarms of a burst go first.
+const DEVICE_DELAY_AFTER_ALARM_MS = 250;
 /** The throttle's other keys are entity IDs, which are numeric. */
 const TEAM_KEY = 'team';
 
@@ -129,8 +131,7 @@ export class StateForwarder {
   ): Promise<void> {
     this.deferredEntityIds.add(entityId);
     await alarmDelivery;
-    // Lets the write of the next batch of alarms start first.
-    await setImmediate();
+    await setTimeout(DEVICE_DELAY_AFTER_ALARM_MS);
     this.deferredEntityIds.delete(entityId);
     this.throttle.requestSend(entityId);
   }
