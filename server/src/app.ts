@@ -26,11 +26,12 @@ import { webhookRouter } from './webhook/handlers';
 import type { MiddlewareHandler } from 'hono';
 
 const PUBLIC_PATHS = ['/health', '/auth/session', '/push/*', INVITE_PATH];
-// These wait for a game server instead of the database.
-const GAME_REQUEST_PATHS = [
+// These wait for another host instead of the database.
+const OUTBOUND_PATHS = [
   '/servers/:serverId/map',
   '/servers/:serverId/team',
   '/servers/:serverId/devices/:entityId/value',
+  '/forwarding/test',
 ];
 
 export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
@@ -41,7 +42,7 @@ export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
     limitAddressRate,
     limitBodySize,
     except(PUBLIC_PATHS, requireSession),
-    except([...PUBLIC_PATHS, ...GAME_REQUEST_PATHS], createRequestQueue()),
+    except([...PUBLIC_PATHS, ...OUTBOUND_PATHS], createRequestQueue()),
   );
 
   app.route('/', healthRouter);

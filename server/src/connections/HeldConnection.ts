@@ -26,6 +26,9 @@ const ALARM_RATE_LIMIT = {
   capacity: 30,
   refillPerSecond: 1000 / DUPLICATE_WINDOW_MS,
 };
+// With the scheduler's jitter and a handshake, a connection is then live within
+// 30 s of its game server's return.
+const RETRY_DELAY_RATIO = 0.9;
 
 export interface HeldConnectionDependencies extends Pick<
   CoreServices,
@@ -53,6 +56,7 @@ export class HeldConnection {
     this.storedState = { id, status: initialStatus, wipeTime };
     this.session = new GameSession({
       transport: 'direct',
+      retryDelayRatio: RETRY_DELAY_RATIO,
       scheduler,
       platformId: this.row.platformId,
       playerToken,

@@ -9,6 +9,12 @@ export function serializeStatus(
   status: ConnectionStatus,
   isAtConnectionLimit: boolean,
 ): Omit<ServerPayloads['state'], 'serverId'> {
+  if (status.state === 'rejected' && status.reason === 'playerBanned') {
+    return {
+      status: { ...status, reason: 'playerTokenRefused' },
+      detail: 'playerBanned',
+    };
+  }
   return isAtConnectionLimit
     ? { status, detail: 'connectionLimit' }
     : { status };

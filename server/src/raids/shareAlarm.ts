@@ -11,6 +11,7 @@ import {
 import { lockMembership } from '../squads/membership';
 import { isWakingAlarm, type OwnAlarm } from './isWakingAlarm';
 import { recordRaidAlarm } from './recordRaidAlarm';
+import { hasReachedSharingLimit } from './sharingLimit';
 import { storeSquadAlarms, type RaidUpdate } from './squadAlarms';
 import type { AlarmInput } from './schemas';
 
@@ -46,7 +47,10 @@ export async function shareAlarm(
     return null;
   }
   const membership = await lockMembership(transaction, server.accountId);
-  if (!membership) {
+  if (
+    !membership ||
+    (await hasReachedSharingLimit(transaction, membership, gameServerKey))
+  ) {
     return null;
   }
   const { id, kind, entityId, message, occurredAt, isPolled } = alarm;

@@ -1,4 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { serializeStatus } from '../../src/connections/serializeStatus';
 import { setUpBackend } from '../support/backend';
 import {
   ALARM_ID,
@@ -249,4 +250,13 @@ it("tells the sixth player of a game server about the game's limit per address",
       status: { state: 'offline', reason: 'gameServerUnreachable' },
       detail: 'connectionLimit',
     });
+});
+
+it('reports a ban as the detail of a rejected token', () => {
+  expect(
+    serializeStatus({ state: 'rejected', reason: 'playerBanned' }, false),
+  ).toEqual({
+    status: { state: 'rejected', reason: 'playerTokenRefused' },
+    detail: 'playerBanned',
+  });
 });

@@ -36,6 +36,7 @@ it('sends a live alarm with its device and game server', async () => {
     raidId: null,
     senderName: null,
     isResend: false,
+    isPolled: false,
   });
 });
 

@@ -4,6 +4,7 @@ import { setUpBackend } from '../support/backend';
 import {
   createLivePlayer,
   createPairedPlayer,
+  CREDENTIALS,
   SWITCH_ID,
   waitForRequestCount,
 } from '../support/game';
@@ -125,6 +126,38 @@ describe('while nothing is watched', () => {
     await probeGame(livePlayer);
 
     expect(livePlayer.phone.received.info).toHaveLength(2);
+  });
+
+  async function logOffAda({ game, player, server, phone }) {
+    game.updateTeamMember(CREDENTIALS.platformId, { isOnline: true });
+    game.updateTeamMember(CREDENTIALS.platformId, { isOnline: false });
+    await getMap(player, server);
+    await phone.flushSocket();
+  }
+
+  it('a team broadcast is not sent', async () => {
+    const livePlayer = await createLivePlayer(backend);
+
+    await logOffAda(livePlayer);
+
+    expect(livePlayer.phone.received.team).toEqual([]);
+  });
+
+  it('the time of a logoff is kept for the next watch', async () => {
+    const livePlayer = await createLivePlayer(backend);
+    const { server, phone } = livePlayer;
+    const startTime = Date.now();
+    await logOffAda(livePlayer);
+
+    await phone.emitEvent('server:watch', {
+      serverId: server.id,
+      topics: ['team'],
+    });
+
+    const { lastSeenTimes } = await phone.waitForEvent('team');
+    expect(lastSeenTimes[CREDENTIALS.platformId]).toBeGreaterThanOrEqual(
+      startTime,
+    );
   });
 });
 

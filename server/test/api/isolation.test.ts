@@ -93,6 +93,32 @@ describe('while slow requests are pending', () => {
 });
 
 describe('a member who floods the squad', () => {
+  async function uploadAlarms(player, server, count) {
+    for (let index = 0; index < count; index++) {
+      await uploadAlarm(player, server, { entityId: String(index + 1) });
+    }
+  }
+
+  it('shares 20 alarms of one game server a minute', async () => {
+    const { owner, teammate, server } = await createSquadOfTwo(backend);
+
+    await uploadAlarms(owner, server, 21);
+    await teammate.phone.flushSocket();
+
+    expect(teammate.phone.listAlarms()).toHaveLength(20);
+  });
+
+  it('shares 60 alarms a minute in all', async () => {
+    const { owner, teammate } = await createSquadOfTwo(backend);
+
+    for (const count of [20, 20, 19, 2]) {
+      await uploadAlarms(owner, await saveServer(owner), count);
+    }
+    await teammate.phone.flushSocket();
+
+    expect(teammate.phone.listAlarms()).toHaveLength(60);
+  });
+
   it("displaces neither a teammate's own pending alarm nor another member's", async () => {
     const { squad, owner, teammate } = await createSquadOfTwo(backend);
     const otherMember = await addMember(backend, squad, 'Cleo');

@@ -1,4 +1,5 @@
 import { reaction } from 'mobx';
+import { getDetailedStatus } from './getDetailedStatus';
 import type { LiveConnection, LiveConnectionListener } from './LiveConnection';
 import type { Device } from '../../types/device';
 import type { PairedServer } from '../../types/server';
@@ -177,7 +178,7 @@ export class BackendConnection implements LiveConnection {
     }
     switch (name) {
       case 'state':
-        return this.handleState(payload.status);
+        return this.handleState(getDetailedStatus(payload));
       case 'info':
         return listener.onInfo(payload.info);
       case 'team':

@@ -11,6 +11,7 @@ import { MapImage } from '../../../components/MapImage';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import { useClock } from '../../../hooks/useClock';
+import { usePolling } from '../../../hooks/useServerData';
 import { useStores } from '../../../hooks/useStores';
 import { describeSnoozeEnd } from '../../../services/alerts/snooze';
 import { RADIUS, SPACING } from '../../../theme';
@@ -19,6 +20,7 @@ import { describeLastAlarm } from '../../../utils/describeLastAlarm';
 import { runDetached } from '../../../utils/logError';
 import type { ServerProps } from '../../../navigation/withServer';
 
+const POLLING_TOPICS = ['info'] as const;
 const THUMBNAIL_SIZE = 64;
 /** Larger than the thumbnail, which crops most of the ocean margin. */
 const IMAGE_SIZE = 88;
@@ -50,6 +52,7 @@ export const ServerCard = observer(function ServerCard({
   const snoozeEnd = describeSnoozeEnd(server, clock);
   const statusText = snoozeEnd ? `Snoozed until ${snoozeEnd}` : population;
 
+  usePolling(server.id, POLLING_TOPICS);
   useEffect(
     () => runDetached('loadCachedMap', maps.loadCachedMap(server.id)),
     [maps, server.id],

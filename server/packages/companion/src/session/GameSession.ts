@@ -43,6 +43,8 @@ interface GameSessionOptions {
   playerToken: number;
   /** Selects the backoff and the meaning of handshake statuses. */
   transport: GameTransport;
+  /** Scales the backoff. The default is 1. */
+  retryDelayRatio?: number;
 }
 
 function getErrorCode(response: AppResponse): string {
@@ -212,7 +214,9 @@ export class GameSession extends SessionEmitter {
       this.options.scheduler.getTime(),
     );
     if (status.state === 'offline') {
-      const delayMs = this.reconnectPolicy.getRetryDelayMs();
+      const delayMs =
+        this.reconnectPolicy.getRetryDelayMs() *
+        (this.options.retryDelayRatio ?? 1);
       this.retryTimers.scheduleTimer(delayMs, () => this.openConnection());
     }
     this.setStatus(status);
