@@ -69,8 +69,14 @@ export function createBackendRoutes(backend) {
     'POST /push-route/token': ({ account }) =>
       setRouteToken(account, randomUUID()),
     'DELETE /push-route': ({ account }) => account.deleteWebhook(),
-    'POST /push/:routeToken': ({ body }) => {
-      backend.emitAlarm(body);
+    'POST /push/:routeToken': ({ body: { serverName = '', ...fields } }) => {
+      const gameServer = {
+        gameServerId: null,
+        ip: null,
+        port: null,
+        name: serverName,
+      };
+      backend.emitAlarm({ gameServer, ...fields });
     },
     'POST /markers': () => {},
     'DELETE /markers/:markerId': () => {},

@@ -4,6 +4,7 @@ import { recordContact } from './accounts/queries';
 import { getDatabaseTime } from './db/expressions';
 import {
   accounts,
+  alarmTests,
   events,
   markerTombstones,
   raids,
@@ -49,6 +50,9 @@ async function deleteExpiredRows(db: Queryable): Promise<void> {
   await db
     .delete(raids)
     .where(lt(raids.lastAlarmAt, getDatabaseTime(-RAID_RETENTION_MS)));
+  await db
+    .delete(alarmTests)
+    .where(lt(alarmTests.expiresAt, getDatabaseTime(-DAY_MS)));
   await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
   await deleteEventsOverQuota(db);
   await deleteExcessTombstones(db);

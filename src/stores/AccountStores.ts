@@ -19,6 +19,8 @@ import { MessageReceiver } from './alarms/MessageReceiver';
 import { PlaybackStore } from './alarms/PlaybackStore';
 import { RaidAlerter } from './alarms/RaidAlerter';
 import { RaidStore } from './alarms/RaidStore';
+import { WebhookTestAlerter } from './alarms/WebhookTestAlerter';
+import { AlarmTestStore } from './alarmTest/AlarmTestStore';
 import { ConnectionStore } from './connections/ConnectionStore';
 import { createGameDataListener } from './connections/createGameDataListener';
 import { getServiceStatusText } from './connections/getServiceStatusText';
@@ -37,7 +39,7 @@ import { MarkerStore } from './map/MarkerStore';
 import { TeamStore } from './map/TeamStore';
 import { PairingStore } from './servers/PairingStore';
 import { PresenceChecker } from './servers/PresenceChecker';
-import { uploadMissingServers } from './servers/serverActions';
+import { reconcileServers } from './servers/reconcileServers';
 import { ServerInfoStore } from './servers/ServerInfoStore';
 import { ServerStore } from './servers/ServerStore';
 import { SnoozeMonitor } from './servers/SnoozeMonitor';
@@ -101,6 +103,7 @@ export class AccountStores {
   readonly squad: SquadStore;
   readonly squadStatus: SquadStatusStore;
   readonly pairings: PairingStore;
+  readonly alarmTest: AlarmTestStore;
   readonly notificationListener: NotificationListenerStore;
   readonly alertSettings: AlertSettingsStore;
   readonly alerts: AlertStore;
@@ -266,6 +269,7 @@ export class AccountStores {
       squad: this.squad,
     });
     this.pairings = new PairingStore({
+      ui,
       storage,
       scheduler,
       phone,
@@ -297,7 +301,20 @@ export class AccountStores {
       titleAlarms: this.titleAlarms,
       connections: this.connections,
     });
+    this.alarmTest = new AlarmTestStore({
+      api,
+      storage,
+      scheduler,
+      phone,
+      servers: this.servers,
+      devices: this.devices,
+      titleAlarms: this.titleAlarms,
+      raids: this.raids,
+      alerts: this.alerts,
+      eventReporter: this.eventReporter,
+    });
     const uploader = new AlarmUploader({
+      alarmTest: this.alarmTest,
       scheduler,
       syncQueue,
       servers: this.servers,
@@ -317,12 +334,17 @@ export class AccountStores {
       presence,
       attributor: this.alarmAttributor,
       dispatcher,
+      alarmTest: this.alarmTest,
     });
     this.messageReceiver = new MessageReceiver({
       services,
       storage,
       alarmProcessor: this.alarmProcessor,
-      playback: this.playback,
+      webhookTestAlerter: new WebhookTestAlerter({
+        attributor: this.alarmAttributor,
+        alerts: this.alerts,
+        playback: this.playback,
+      }),
       pairings: this.pairings,
       notificationListener: this.notificationListener,
     });
@@ -378,7 +400,7 @@ export class AccountStores {
     if (this.api.backendUrl === UNKNOWN_BACKEND_URL) {
       backend.markRejected();
     }
-    this.syncQueue.start(() => uploadMissingServers(this));
+    this.syncQueue.start(() => reconcileServers(this));
     this.markers.start();
     this.squad.start();
     this.disposers.push(
@@ -422,6 +444,7 @@ export class AccountStores {
       this.deviceMonitor.start(),
       this.outageMonitor.start(),
       this.notificationListener.start(),
+      this.alarmTest.start(),
       this.keepAwake.start(),
       this.suspensionMonitor.start(),
       this.rejectionMonitor.start(),

@@ -23,6 +23,13 @@ export function formatTimeOfDay(
   return dayjs(time).format(clock.uses24HourClock ? 'HH:mm' : 'h:mm A');
 }
 
+export function formatTimeWithSeconds(
+  time: number,
+  clock: Pick<Clock, 'uses24HourClock'>,
+): string {
+  return dayjs(time).format(clock.uses24HourClock ? 'HH:mm:ss' : 'h:mm:ss A');
+}
+
 export function formatMinuteOfDay(
   minuteOfDay: number,
   clock: Pick<Clock, 'uses24HourClock'>,

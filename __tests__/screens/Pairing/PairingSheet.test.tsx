@@ -1,10 +1,15 @@
-import { screen } from '@testing-library/react-native';
-import { createSignedInApp } from '../../../test/createTestApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  createPairedApp,
+  createSignedInApp,
+} from '../../../test/createTestApp';
+import {
+  ALARM_DEVICE,
   buildAlarmMessage,
   buildPairing,
   buildPairingMessage,
   buildSquad,
+  START_TIME,
 } from '../../../test/factories';
 import { renderApp } from '../support/renderApp';
 
@@ -42,4 +47,56 @@ it.each([
   await pressText(...pressedTexts, 'Accept');
 
   expect(stores.servers.pairedServers).toMatchObject([{ isShared }]);
+});
+
+describe('on wipe day', () => {
+  const occurredAt = START_TIME + 5_000;
+
+  async function receiveTwoRequests() {
+    const testApp = await createPairedApp({
+      name: 'Gate',
+      alertPriority: 'normal',
+    });
+    const { stores, server, pushChannel } = testApp;
+    stores.servers.updateAndUploadServer(server.id, { wipeTime: occurredAt });
+    for (const entityId of ['51', '52']) {
+      const device = { ...ALARM_DEVICE, entityId };
+      await pushChannel.deliverMessage(
+        buildPairingMessage({ device, occurredAt }),
+      );
+    }
+    return renderApp(testApp);
+  }
+
+  it("shows each request's position and time", async () => {
+    const { pressText } = await receiveTwoRequests();
+
+    await pressText('Decline');
+
+    expect(
+      screen.getByText('Request 2 of 2 · today, 04:00:05'),
+    ).toBeOnTheScreen();
+  });
+
+  it('decides only one request on a double tap', async () => {
+    const { stores } = await receiveTwoRequests();
+
+    await act(async () => fireEvent.press(screen.getByText('Accept')));
+    await act(async () => fireEvent.press(screen.getByText('Accept')));
+
+    expect(stores.pairings.pendingRequests).toHaveLength(1);
+  });
+
+  it.each([
+    ['Gate · notifies', 'Gate'],
+    ['Notifies me', 'Smart Alarm'],
+  ])('applies the choice "%s"', async (choice, name) => {
+    const { pressText, stores, server } = await receiveTwoRequests();
+
+    await pressText(choice, 'Accept');
+
+    expect(stores.devices.getActiveDevices(server.id)).toMatchObject([
+      { name, alertPriority: 'normal' },
+    ]);
+  });
 });

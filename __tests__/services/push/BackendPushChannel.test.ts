@@ -227,6 +227,27 @@ describe('the alert link', () => {
     );
   });
 
+  it('is the new one if the answer to the replacement is lost', async () => {
+    const { stores, backend } = await createSignedInApp();
+    backend.account.routeToken = 'replaced';
+    backend.overrideRoute('POST /push-route/token', { status: 504 });
+
+    await stores.backendChannel.replaceWebhookUrl();
+
+    expect(stores.backendChannel.webhookUrl).toBe(
+      `${backend.url}/push/replaced`,
+    );
+  });
+
+  it('is hidden while the result of a replacement is unknown', async () => {
+    const { stores, backend } = await createSignedInApp();
+    backend.isReachable = false;
+
+    await expect(stores.backendChannel.replaceWebhookUrl()).rejects.toThrow();
+
+    expect(stores.backendChannel.webhookUrl).toBeNull();
+  });
+
   it('is created after a failed attempt', async () => {
     const { backend, restartApp } = await createSignedInApp();
     backend.account.deleteWebhook();

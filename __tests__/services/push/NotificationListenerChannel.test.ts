@@ -114,10 +114,9 @@ it.each([
 ])('stops the service and erases what it holds on %s', async (_, action) => {
   const testApp = await createListeningApp();
   const { notificationListener } = testApp.phone;
-  notificationListener.state = {
-    isEnabled: true,
-    pendingNotifications: [buildPostedNotification()],
-  };
+  testApp.storage.isFull = true;
+  await testApp.postNotification();
+  testApp.storage.isFull = false;
 
   await action(testApp);
 

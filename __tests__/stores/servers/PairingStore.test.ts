@@ -87,7 +87,7 @@ describe('requests', () => {
       );
 
       stores.pairings.acceptRequest(stores.pairings.pendingRequests[0], {
-        deviceName,
+        deviceChoices: { name: deviceName },
       });
 
       expect(stores.devices.allDevices[1].name).toBe(expectedName);
@@ -336,4 +336,14 @@ describe('pairings around a wipe', () => {
       { title: 'Server wiped', body: 'No alarm is paired for this wipe' },
     ]);
   });
+});
+
+it('reconnects a disconnected server that is paired again, and says so', async () => {
+  const { stores, server, pairServer, getStatus } = await createPairedApp();
+  stores.servers.setConnectionEnabled(server.id, false);
+
+  await pairServer(GAME_SERVERS.backend);
+
+  expect(getStatus().state).toBe('live');
+  expect(stores.ui.toast.message).toBe('Ironwood EU Main is paired again');
 });

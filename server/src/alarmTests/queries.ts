@@ -1,5 +1,6 @@
 import {
   ALARM_TEST_LEASE_MS,
+  getAlarmKey,
   MAX_ALARM_TEST_DURATION_MS,
 } from '@breachbell/domain';
 import { and, arrayContains, eq, gte, lte, ne, not, sql } from 'drizzle-orm';
@@ -7,6 +8,7 @@ import { runAccountTransaction } from '../accounts/queries';
 import { alarmTests } from '../db/schema';
 import { matchServerKey, requireServer } from '../servers/queries';
 import type { Database, Queryable } from '../db/database';
+import type { AlarmContent } from '../events/storedEvent';
 import type { ServerKey } from '../servers/schemas';
 
 interface AlarmTestKey extends ServerKey {
@@ -60,8 +62,10 @@ export async function endAlarmTest(
 export async function claimTestTrip(
   db: Queryable,
   key: ServerKey,
-  { alarmKey, occurredAt }: { alarmKey: string; occurredAt: number },
+  alarm: AlarmContent,
 ): Promise<boolean> {
+  const { occurredAt } = alarm;
+  const alarmKey = getAlarmKey(alarm);
   const { trippedAlarmKeys, startedAt } = alarmTests;
   const claimedRows = await db
     .update(alarmTests)

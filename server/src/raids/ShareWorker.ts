@@ -1,5 +1,6 @@
 import { findServerForAlarm } from '@breachbell/domain';
 import { eq, sql } from 'drizzle-orm';
+import { claimTestTrip } from '../alarmTests/queries';
 import { runTransaction, type Queryable } from '../db/database';
 import { events, pendingShares } from '../db/schema';
 import { forwardOwnAlarm } from '../forwarding/forwardOwnAlarm';
@@ -46,7 +47,15 @@ async function shareStoredAlarm(
 ): Promise<RaidUpdate | null> {
   const servers = await listServerRows(transaction, accountId);
   const server = findServerForAlarm(servers, alarm.gameServer);
-  if (alarm.isTest) {
+  const isTest =
+    alarm.isTest ||
+    (server &&
+      (await claimTestTrip(
+        transaction,
+        { accountId, serverId: server.id },
+        alarm,
+      )));
+  if (isTest) {
     return null;
   }
   const ownAlarm = { ...alarm, id: alarm.eventId };

@@ -1,79 +1,66 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
-import { Hint } from '../../components/Hint';
+import { IconTile } from '../../components/IconTile';
+import { LinkRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
-import { StepList } from '../../components/StepList';
+import { Section } from '../../components/Section';
 import { useStores } from '../../hooks/useStores';
+import { getOnlyItem } from '../../utils/collections';
+import { AlarmChecklist } from './components/AlarmChecklist';
 import type { ScreenProps } from '../../navigation/routes';
-
-const OWN_ALARM_STEPS = [
-  {
-    title: 'Go to your alarm in the game',
-    subtitle: 'Keep this phone next to you',
-  },
-  {
-    title: 'Trip it',
-    subtitle: 'Set off its sensor, or power it from a switch for a moment',
-  },
-  { title: 'Listen', subtitle: 'Your phone should ring within seconds' },
-];
-
-const SHARED_ALARM_STEPS = [
-  {
-    title: 'Have an alarm sent',
-    subtitle:
-      'Ask a squad member to trip theirs, or trigger the tool that uses your alert link',
-  },
-  { title: 'Listen', subtitle: 'Your phone should ring within seconds' },
-];
+import type { Server } from '../../types/server';
 
 export const AlarmTestScreen = observer(function AlarmTestScreen({
   navigation,
+  route,
 }: ScreenProps<'AlarmTest'>) {
-  const { servers, squad } = useStores();
-  const [initialAlarmTime] = useState(servers.lastAlarmAt);
-  const { monitoredServers } = servers;
-  const isSharedWithSquad =
-    squad.squad && monitoredServers.some(({ isShared }) => isShared);
-  const header = <StackHeader title="Test in the game" />;
+  const { servers, alarmTest } = useStores();
+  const serverId = route.params?.serverId;
+  const testableServers = servers.listedServers.filter(
+    ({ id }) => (serverId ?? id) === id && alarmTest.getAlarms(id).length > 0,
+  );
+  const server = getOnlyItem(testableServers);
 
-  if (servers.lastAlarmAt !== initialAlarmTime) {
-    return (
-      <ScrollScreen header={header}>
-        <EmptyState
-          icon="checkmark-outline"
-          title="It arrived."
-          message="A real alarm reached this phone. Test again after every wipe."
-        />
-        <Button label="Done" onPress={navigation.goBack} />
-      </ScrollScreen>
+  function describeProgress({ id }: Server): string {
+    const alarms = alarmTest.getAlarms(id);
+    const arrivedAlarms = alarms.filter(
+      (alarm) => alarmTest.getArrivalTime(alarm) !== null,
     );
+    return `${arrivedAlarms.length} of ${alarms.length} arrived`;
   }
+
   return (
-    <ScrollScreen header={header}>
-      <EmptyState
-        icon="radio-outline"
-        title="Waiting for your alarm…"
-        message="Only a real alarm proves the whole way from the game to this phone."
-      />
-      <StepList
-        steps={
-          monitoredServers.length > 0 ? OWN_ALARM_STEPS : SHARED_ALARM_STEPS
-        }
-      />
-      {isSharedWithSquad && (
-        <Banner
-          tone="warning"
-          icon="megaphone-outline"
-          title="This also wakes your squad"
-          message="Warn them, or turn off “Share with squad” on the server first."
+    <ScrollScreen
+      header={<StackHeader title="Test in the game" subtitle={server?.name} />}
+    >
+      {server && <AlarmChecklist key={server.id} server={server} />}
+      {testableServers.length > 1 && (
+        <Section title="Choose a server">
+          <ListCard>
+            {testableServers.map((item) => (
+              <LinkRow
+                key={item.id}
+                leading={<IconTile icon="globe-outline" tone="brand" />}
+                title={item.name}
+                isTitleTruncated
+                subtitle={describeProgress(item)}
+                onPress={() =>
+                  navigation.push('AlarmTest', { serverId: item.id })
+                }
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      {testableServers.length === 0 && (
+        <EmptyState
+          icon="radio-outline"
+          title="No alarm of yours to test."
+          message="An alarm is listed here once it's paired or has tripped. To test your squad's alarms, run a drill under Squad. Your alert link has its own test."
         />
       )}
-      <Hint text="Nothing rang? Check that the alarm lights up in the game and is listed under Devices." />
     </ScrollScreen>
   );
 });

@@ -1,8 +1,10 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { ModalSheet } from '../../components/BottomSheet';
 import { useStores } from '../../hooks/useStores';
 import { getRequestKey } from '../../stores/servers/PairingStore';
 import { PairingPrompt } from './components/PairingPrompt';
+import type { DeviceChoices } from '../../stores/servers/DevicePresetStore';
 
 export const PairingSheet = observer(function PairingSheet({
   isAllowed,
@@ -10,14 +12,24 @@ export const PairingSheet = observer(function PairingSheet({
   isAllowed: boolean;
 }) {
   const { pairings } = useStores();
-  const [request, ...laterRequests] = pairings.pendingRequests;
+  const { pendingRequests, decidedCount } = pairings;
+  const [request] = pendingRequests;
+  const requestKey = request ? getRequestKey(request) + request.occurredAt : '';
+  // Kept here, so that closing the sheet does not discard a typed name.
+  const [drafts, setDrafts] = useState<Record<string, DeviceChoices>>({});
+  const choices = drafts[requestKey] ?? {};
   return (
     <ModalSheet onClose={() => pairings.setPostponed(true)}>
       {isAllowed && !pairings.isPostponed && request && (
         <PairingPrompt
-          key={getRequestKey(request) + request.occurredAt}
+          key={requestKey}
           request={request}
-          laterRequestCount={laterRequests.length}
+          position={decidedCount + 1}
+          requestCount={decidedCount + pendingRequests.length}
+          choices={choices}
+          onChange={(changes) =>
+            setDrafts({ ...drafts, [requestKey]: { ...choices, ...changes } })
+          }
         />
       )}
     </ModalSheet>

@@ -17,8 +17,9 @@ const STEPS = [
     subtitle: 'Wherever it asks for a webhook address',
   },
   {
-    title: 'Have it send a “title” field',
-    subtitle: '“message” and “serverName” are optional',
+    title: 'Have it POST a “title” field',
+    subtitle:
+      'It must be a POST request, not a GET. “message” and “serverName” are optional.',
   },
 ];
 
@@ -49,7 +50,7 @@ export const WebhookScreen = observer(function WebhookScreen() {
       <Section title="How to use it">
         <StepList steps={STEPS} />
       </Section>
-      {webhookUrl && <ReplaceWebhookRow />}
+      <ReplaceWebhookRow />
     </ScrollScreen>
   );
 });

@@ -4,6 +4,7 @@ import {
   DUPLICATE_WINDOW_MS,
   getDuplicateWindowMs,
   isHigherPriority,
+  isStaleAlarm,
 } from '@breachbell/domain';
 import { z } from 'zod';
 import { messageOriginSchema } from '../../types/messages';
@@ -17,6 +18,8 @@ export const COUNTERPART_DELAY_MS = 3 * SECOND_MS;
 export const POLLED_WINDOW_MS = HOUR_MS;
 /** The game's default for the time between two pushes of one alarm. */
 const PUSH_COOLDOWN_MS = 30 * SECOND_MS;
+/** After an outage, the origins deliver within this time of each other. */
+const RECONNECTION_WINDOW_MS = 30 * SECOND_MS;
 
 /** One broadcast or one push, however many origins delivered it. */
 export const logEntrySchema = z.object({
@@ -26,12 +29,13 @@ export const logEntrySchema = z.object({
   /** For a broadcast, its device's stored title, or '' if that is unknown. */
   title: z.string(),
   occurredAt: z.number(),
+  receivedAt: z.number().default(0),
   priority: alarmPrioritySchema,
   /** A broadcast and its push have the same `eventId`. */
   eventId: z.string(),
   origins: z.array(messageOriginSchema).default([]),
   isPolled: z.boolean().default(false),
-  /** It repeats an alarm of the last 10 s, and so has no event. */
+  /** It has no event: it repeats an alarm of the last 10 s, or is a test. */
   isRepeat: z.boolean().default(false),
   /** Its event may be shared with the squad, and so may the event's text. */
   isShareable: z.boolean().default(false),
@@ -58,12 +62,27 @@ function sortByInterval(entry: LogEntry, others: LogEntry[]): LogEntry[] {
   );
 }
 
+// The Rust+ app's notification has the time at which the phone showed it. After
+// an outage that is later than the trip, whose time the other origins report.
+function isDelayedPosting(posting: LogEntry, earlier: LogEntry): boolean {
+  return (
+    posting.origins[0] === 'notificationListener' &&
+    posting.title === earlier.title &&
+    earlier.receivedAt - earlier.occurredAt > DUPLICATE_WINDOW_MS &&
+    earlier.receivedAt >= posting.occurredAt - RECONNECTION_WINDOW_MS &&
+    !isStaleAlarm(earlier.occurredAt, posting.occurredAt)
+  );
+}
+
 function areConcurrent(entry: LogEntry, other: LogEntry): boolean {
-  const later = entry.occurredAt > other.occurredAt ? entry : other;
+  const [earlier, later] =
+    entry.occurredAt > other.occurredAt ? [other, entry] : [entry, other];
   const windowMs = later.isPolled
     ? POLLED_WINDOW_MS
     : getDuplicateWindowMs(entry.kind);
-  return getIntervalMs(entry, other) <= windowMs;
+  return (
+    getIntervalMs(entry, other) <= windowMs || isDelayedPosting(later, earlier)
+  );
 }
 
 function haveSameContent(entry: LogEntry, other: LogEntry): boolean {

@@ -35,6 +35,8 @@ export class BackendPushChannel implements PushChannel {
   private readonly webhookToken;
   /** The token through which the last real alarm arrived. */
   private readonly usedWebhookToken;
+  /** What decided whether that alarm rang. */
+  private readonly lastWebhookPost;
   private readonly retryTimer;
   private offsetMeasurement: Promise<unknown> | null = null;
   private handler: PushMessageHandler | null = null;
@@ -47,6 +49,11 @@ export class BackendPushChannel implements PushChannel {
       'usedRouteToken',
       tokenSchema,
       null,
+    );
+    this.lastWebhookPost = storage.openRecord(
+      'lastWebhookPost',
+      z.object({ title: z.string(), serverName: z.string().optional() }),
+      { title: 'Alert link test' },
     );
     this.retryTimer = new Timer(services.scheduler);
   }
@@ -96,14 +103,25 @@ export class BackendPushChannel implements PushChannel {
   }
 
   async replaceWebhookUrl(): Promise<void> {
-    const { routeToken } = await this.dependencies.api.replaceWebhookToken();
-    this.webhookToken.set(routeToken);
+    try {
+      const { routeToken } = await this.dependencies.api.replaceWebhookToken();
+      this.webhookToken.set(routeToken);
+    } catch (error) {
+      // The backend may have replaced the token and lost only its response.
+      const previousToken = this.webhookToken.value;
+      this.forgetWebhook();
+      await this.createWebhook(1);
+      if ([null, previousToken].includes(this.webhookToken.value)) {
+        throw error;
+      }
+    }
   }
 
+  /** Repeats the last real post, so that the same mutes and switches apply. */
   async sendTestAlarm(): Promise<void> {
     await this.dependencies.api.postWebhook(this.webhookToken.value ?? '', {
-      title: 'Alert link test',
-      message: 'Your alert link reaches this phone.',
+      ...this.lastWebhookPost.value,
+      message: 'A test. Your alert link reaches this phone.',
       isTest: true,
     });
   }
@@ -141,6 +159,10 @@ export class BackendPushChannel implements PushChannel {
     const occurredAt = await this.convertEventTime(alarm.occurredAt);
     if (alarm.origin === 'webhook' && !alarm.isTest) {
       this.usedWebhookToken.set(this.webhookToken.value);
+      this.lastWebhookPost.set({
+        title: alarm.title,
+        serverName: alarm.gameServer.name,
+      });
     }
     return this.deliverMessage({
       type: getAlarmMessageType(alarm),

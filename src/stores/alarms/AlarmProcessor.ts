@@ -22,6 +22,7 @@ import type { RaidStore } from './RaidStore';
 import type { LogEntry } from '../../services/alerts/alarmMatching';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Alarm } from '../../types/messages';
+import type { AlarmTestStore } from '../alarmTest/AlarmTestStore';
 import type { PresenceChecker } from '../servers/PresenceChecker';
 import type { Scheduler } from '@breachbell/companion';
 
@@ -32,13 +33,14 @@ interface Dependencies {
   presence: PresenceChecker;
   attributor: AlarmAttributor;
   dispatcher: AlarmDispatcher;
+  alarmTest: AlarmTestStore;
 }
 
 function isOwnDeath({ kind, origin }: Alarm): boolean {
   return kind === 'death' && origin !== 'squad';
 }
 
-function createLogEntry(alarm: AttributedAlarm): LogEntry {
+function createLogEntry(alarm: AttributedAlarm, receivedAt: number): LogEntry {
   const { kind, origin, source } = alarm;
   const storedTitle = source && isDevice(source) ? source.alarmTitle : null;
   return {
@@ -47,6 +49,7 @@ function createLogEntry(alarm: AttributedAlarm): LogEntry {
     entityId: alarm.entityId,
     title: kind === 'live' ? (storedTitle ?? '') : alarm.title,
     occurredAt: alarm.occurredAt,
+    receivedAt,
     priority: alarm.priority,
     eventId: createUuid(),
     // Both are the player's one connection, whether phone or backend holds it.
@@ -137,7 +140,7 @@ export class AlarmProcessor {
 
   /** A push waits only if its broadcast can arrive and change the outcome. */
   private shouldWaitForBroadcast(alarm: AttributedAlarm): boolean {
-    const { attributor, raids, scheduler } = this.dependencies;
+    const { attributor, raids, scheduler, alarmTest } = this.dependencies;
     const { server, title, occurredAt } = alarm;
     const currentTime = scheduler.getTime();
     if (
@@ -149,7 +152,7 @@ export class AlarmProcessor {
       return false;
     }
     const liveAlarms = attributor.getLiveAlarms(server.id);
-    const entry = createLogEntry(alarm);
+    const entry = createLogEntry(alarm, currentTime);
     const broadcast = this.findCounterpart(entry);
     if (broadcast) {
       // The device that is known by this title may be about to broadcast too.
@@ -163,7 +166,9 @@ export class AlarmProcessor {
     const isCovered = Boolean(raid?.respondedAt ?? raid?.silencedAt);
     return liveAlarms.some(
       (device) =>
-        isCovered || getAlarmPriority([device], occurredAt) !== 'high',
+        isCovered ||
+        alarmTest.isTesting(server.id) ||
+        getAlarmPriority([device], occurredAt) !== 'high',
     );
   }
 
@@ -178,7 +183,8 @@ export class AlarmProcessor {
   }
 
   private applyAlarm(alarm: AttributedAlarm): void {
-    const newEntry = createLogEntry(alarm);
+    const { scheduler, attributor, alarmTest } = this.dependencies;
+    const newEntry = createLogEntry(alarm, scheduler.getTime());
     const log = this.log.getRelatedEntries(newEntry);
     const copy = findCopy(newEntry, log);
     if (copy) {
@@ -195,9 +201,15 @@ export class AlarmProcessor {
           : isRepeat(alarm, newEntry, log) ||
             (alarm.kind !== 'live' && counterpart !== undefined),
     };
+    const isNewTrip = !entry.isRepeat && counterpart?.isRepeat !== false;
+    const isTestTrip = isNewTrip && alarmTest.claimTrip(alarm, entry.eventId);
+    // Without an event, a test trip cannot make the next trip a repeat.
+    entry.isRepeat ||= isTestTrip;
     this.log.addEntry(entry);
     this.updateAlarmTitles(entry, [entry, ...log]);
-    if (!entry.isRepeat) {
+    if (isTestTrip) {
+      attributor.recordTrip(alarm);
+    } else if (!entry.isRepeat) {
       this.dispatchAlarm(alarm, entry, counterpart);
     }
   }

@@ -4,6 +4,7 @@ import { isDevice } from '../../types/device';
 import type { AttributedAlarm } from './AlarmAttributor';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
 import type { MessageOrigin } from '../../types/messages';
+import type { AlarmTestStore } from '../alarmTest/AlarmTestStore';
 import type { ServerStore } from '../servers/ServerStore';
 import type { SquadStore } from '../squad/SquadStore';
 import type { Scheduler } from '@breachbell/companion';
@@ -21,6 +22,7 @@ interface Dependencies {
   syncQueue: SyncQueue;
   servers: ServerStore;
   squad: SquadStore;
+  alarmTest: AlarmTestStore;
 }
 
 /** Offers "Wakes me" alarms to the backend, which decides on sharing. */
@@ -32,7 +34,7 @@ export class AlarmUploader {
     const { server, source } = alarm;
     if (
       !alarm.isShareable ||
-      !UPLOADED_ORIGINS.includes(alarm.origin) ||
+      !this.needsUpload(alarm) ||
       !squad.squad ||
       !servers.findServer(server.id) ||
       isStaleAlarm(alarm.occurredAt, scheduler.getTime())
@@ -49,5 +51,19 @@ export class AlarmUploader {
         alertPriority: 'high',
       },
     });
+  }
+
+  // The backend withholds what it takes for the first trip of a test, which it
+  // can misjudge after an outage. It drops the upload of an alarm that it shared.
+  private needsUpload({
+    origin,
+    server,
+    occurredAt,
+  }: AttributedAlarm): boolean {
+    const { lease } = this.dependencies.alarmTest;
+    return (
+      UPLOADED_ORIGINS.includes(origin) ||
+      (origin !== 'squad' && lease.coversAlarm(server.id, occurredAt))
+    );
   }
 }

@@ -66,6 +66,16 @@ export class AlertStore {
     return this.showAlert(content, getAlarmConditions(level));
   }
 
+  /** Confirms a test that the player is waiting for, also in quiet hours. */
+  showChime(content: AlertContent): void {
+    const notification: AppNotification = {
+      ...content,
+      style: { type: 'standard', sound: true, vibration: true },
+    };
+    void this.displayNotification(notification);
+    this.trackNotification(notification);
+  }
+
   /** Does nothing if the notification has been cancelled. */
   updateText({ id, title, body, subtitle }: AlertContent): void {
     this.displayedAlerts = updateById(this.displayedAlerts, id, {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { MAX_PROCESSED_MESSAGE_IDS } from '../../services/push/PushChannel';
 import { SECOND_MS } from '../../utils/durations';
 import type { AlarmProcessor } from './AlarmProcessor';
-import type { PlaybackStore } from './PlaybackStore';
+import type { WebhookTestAlerter } from './WebhookTestAlerter';
 import type { AppServices } from '../../services/platform/AppServices';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Alarm, PushMessage } from '../../types/messages';
@@ -20,7 +20,7 @@ interface Dependencies {
   storage: RecordStorage;
   services: Pick<AppServices, 'scheduler' | 'backgroundService'>;
   alarmProcessor: AlarmProcessor;
-  playback: PlaybackStore;
+  webhookTestAlerter: WebhookTestAlerter;
   pairings: PairingStore;
   notificationListener: NotificationListenerStore;
 }
@@ -28,7 +28,7 @@ interface Dependencies {
 /** The one entry point of alarms and pairings. It drops a repeated message. */
 export class MessageReceiver {
   // Separate lists, so that backend traffic cannot evict the ID of an entry
-  // that the notification history or Android's notification shade still contains.
+  // that the notification history or Android's shade still contains.
   private readonly historyMessageIds;
   private readonly listenerMessageIds;
   private readonly backendMessageIds;
@@ -101,10 +101,10 @@ export class MessageReceiver {
     }
   }
 
-  private processTestAlarm({ title, message, occurredAt }: Alarm): void {
-    const { playback, services } = this.dependencies;
-    if (!isStaleAlarm(occurredAt, services.scheduler.getTime())) {
-      playback.showTestAlert(title, message);
+  private processTestAlarm(alarm: Alarm): void {
+    const { webhookTestAlerter, services } = this.dependencies;
+    if (!isStaleAlarm(alarm.occurredAt, services.scheduler.getTime())) {
+      webhookTestAlerter.alertForTest(alarm);
     }
   }
 }

@@ -1,4 +1,5 @@
 import {
+  findServerByIdentity,
   getGameServerKey,
   MAX_DEVICES_PER_ACCOUNT,
   MAX_SERVERS_PER_ACCOUNT,
@@ -6,12 +7,15 @@ import {
 import { makeAutoObservable } from 'mobx';
 import { z } from 'zod';
 import { pairingRequestSchema } from '../../types/messages';
+import { shortenName } from '../../utils/formatText';
 import { isBeforeWipe } from '../../utils/isBeforeWipe';
 import {
   applyDeviceDecline,
   applyDevicePairing,
   findPairedDevice,
 } from './devicePairing';
+import { DevicePresetStore } from './DevicePresetStore';
+import type { DeviceChoices } from './DevicePresetStore';
 import type { ServerStore } from './ServerStore';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { PairingRequest } from '../../types/messages';
@@ -20,6 +24,7 @@ import type { EventReporter } from '../alarms/EventReporter';
 import type { ConnectionStore } from '../connections/ConnectionStore';
 import type { DeviceStore } from '../devices/DeviceStore';
 import type { PhoneStore } from '../session/PhoneStore';
+import type { UiStore } from '../session/UiStore';
 import type { GameServer, Scheduler } from '@breachbell/companion';
 
 const MAX_PENDING_REQUESTS = 200;
@@ -39,10 +44,16 @@ const dismissalSchema = z.object({
   dismissedAt: z.number(),
 });
 
+interface AcceptOptions {
+  isShared?: boolean;
+  deviceChoices?: DeviceChoices;
+}
+
 interface Dependencies {
   storage: RecordStorage;
   scheduler: Scheduler;
   phone: PhoneStore;
+  ui: UiStore;
   servers: ServerStore;
   devices: DeviceStore;
   connections: ConnectionStore;
@@ -58,6 +69,9 @@ export function getRequestKey({ gameServer, device }: PairingRequest): string {
 export class PairingStore {
   /** The player closed the sheet without deciding. A new request resets it. */
   isPostponed = false;
+  /** The decisions since the queue was last empty. */
+  decidedCount = 0;
+  readonly devicePresets;
   private readonly requests;
   private readonly dismissals;
 
@@ -73,6 +87,7 @@ export class PairingStore {
       z.array(dismissalSchema),
       [],
     );
+    this.devicePresets = new DevicePresetStore(dependencies);
     makeAutoObservable(this);
   }
 
@@ -93,11 +108,14 @@ export class PairingStore {
   }
 
   processRequest(request: PairingRequest, { isBacklog = false } = {}): void {
-    const { servers } = this.dependencies;
+    const { servers, ui } = this.dependencies;
     // Anybody who has the alert link can send a request through it.
     const isTrusted = request.origin !== 'webhook';
     if (isTrusted && servers.findPairedServer(request.gameServer)) {
       const server = servers.applyPairing(request);
+      if (!request.device && !isBacklog) {
+        ui.showToast(`${shortenName(server.name)} is paired again`);
+      }
       if (!this.hasNewDevice(request)) {
         applyDevicePairing(this.dependencies, server.id, request);
         return;
@@ -114,7 +132,10 @@ export class PairingStore {
   /** Returns why `request` cannot be accepted, in the player's words. */
   getLimitMessage(request: PairingRequest): string | null {
     const { servers, devices } = this.dependencies;
-    if (servers.isFull && !servers.findPairedServer(request.gameServer)) {
+    if (
+      servers.isFull &&
+      !findServerByIdentity(servers.listedServers, request.gameServer)
+    ) {
       return `You can pair up to ${MAX_SERVERS_PER_ACCOUNT} servers. Remove one first.`;
     }
     if (devices.isFull && this.hasNewDevice(request)) {
@@ -126,7 +147,7 @@ export class PairingStore {
   /** The options apply only to a server or a device that is not paired yet. */
   acceptRequest(
     request: PairingRequest,
-    { isShared = false, deviceName = '' } = {},
+    { isShared = false, deviceChoices }: AcceptOptions = {},
   ): void {
     const { servers, eventReporter } = this.dependencies;
     const isNewServer = !servers.findPairedServer(request.gameServer);
@@ -142,7 +163,7 @@ export class PairingStore {
         message: 'Its map, team and devices are ready',
       });
     }
-    applyDevicePairing(this.dependencies, serverId, request, deviceName);
+    applyDevicePairing(this.dependencies, serverId, request, deviceChoices);
   }
 
   declineRequest(request: PairingRequest): void {
@@ -218,6 +239,9 @@ export class PairingStore {
     const otherRequests = this.requests.value.filter(
       (other) => getRequestKey(other) !== key && !this.isObsolete(other),
     );
+    if (this.pendingRequests.length === 0) {
+      this.decidedCount = 0;
+    }
     this.requests.set([...otherRequests, request].slice(-MAX_PENDING_REQUESTS));
     this.isPostponed = false;
   }
@@ -226,6 +250,7 @@ export class PairingStore {
     this.requests.update((requests) =>
       requests.filter((other) => other !== request),
     );
+    this.decidedCount += 1;
     this.dependencies.alerts.cancelNotifications([NOTIFICATION_ID]);
   }
 

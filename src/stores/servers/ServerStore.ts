@@ -159,6 +159,16 @@ export class ServerStore {
     this.saveListedServer({ ...NEW_SERVER_FIELDS, ...knownServer, isShared });
   }
 
+  /** Makes the next pairing of `server` reuse its ID, and so its devices. */
+  restoreServer(server: GameServer & { id: string }): void {
+    const knownServer = knownServerSchema.parse({
+      ...server,
+      alarmsEnabled: true,
+      lastAlarmAt: null,
+    });
+    this.unpairedRecord.update((servers) => [knownServer, ...servers]);
+  }
+
   /** Keeps the server's identity with its alarms off, and so its History. */
   unpairServer(server: Server): void {
     this.listedRecord.update((servers) => removeById(servers, server.id));

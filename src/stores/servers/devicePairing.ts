@@ -1,4 +1,5 @@
 import { getUniqueDeviceName } from '../../services/devices/deviceRules';
+import type { DeviceChoices } from './DevicePresetStore';
 import type { ServerStore } from './ServerStore';
 import type { Device } from '../../types/device';
 import type { PairingRequest } from '../../types/messages';
@@ -33,7 +34,7 @@ export function applyDevicePairing(
   dependencies: Dependencies,
   serverId: string,
   request: PairingRequest,
-  deviceName = '',
+  { name, alertPriority = 'high', muted = false }: DeviceChoices = {},
 ): void {
   const { devices, eventReporter } = dependencies;
   const { pairedAt } = request;
@@ -42,11 +43,11 @@ export function applyDevicePairing(
     const otherDevices = devices.getActiveDevices(serverId);
     const device = devices.addDevice({
       ...request.device,
-      name:
-        deviceName || getUniqueDeviceName(request.device.name, otherDevices),
+      name: name || getUniqueDeviceName(request.device.name, otherDevices),
       serverId,
       pairedAt,
     });
+    devices.updateAndUploadDevice(device.id, { alertPriority, muted });
     eventReporter.recordEvent({
       ...PAIRED_DEVICE_DESCRIPTIONS[device.type],
       type: 'pairing',

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { ListCard } from '../../../components/Card';
+import { FilterChip } from '../../../components/FilterChip';
 import { RadioRow } from '../../../components/ListRow';
 import { Typography } from '../../../components/Typography';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
-import { FilterChip } from './FilterChip';
 import type { HistoryFilter } from '../../../stores/alarms/HistoryStore';
 import type { EventType } from '../../../types/historyEvent';
 

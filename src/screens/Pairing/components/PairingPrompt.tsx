@@ -1,7 +1,6 @@
 import {
   deviceNameSchema,
   getAddress,
-  MAX_DEVICE_NAME_LENGTH,
   normalizeText,
 } from '@breachbell/domain';
 import { observer } from 'mobx-react-lite';
@@ -14,36 +13,45 @@ import { ListCard } from '../../../components/Card';
 import { DEVICE_ICONS } from '../../../components/deviceIcons';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { IconTile } from '../../../components/IconTile';
-import { TextField } from '../../../components/TextField';
 import { ToggleRow } from '../../../components/Toggle';
 import { Typography } from '../../../components/Typography';
+import { usePressGuard } from '../../../hooks/usePressGuard';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { getFieldError, joinParts } from '../../../utils/formatText';
-import { formatAge } from '../../../utils/formatTime';
+import { formatDay, formatTimeWithSeconds } from '../../../utils/formatTime';
+import { DeviceFields } from './DeviceFields';
+import type { DeviceChoices } from '../../../stores/servers/DevicePresetStore';
 import type { PairingRequest } from '../../../types/messages';
 
 const ACCEPT_EFFECTS = {
   server: 'get its alarms and see its map, team and devices',
-  alarm: 'be woken when it trips',
+  alarm: 'be alerted when it trips',
   switch: 'turn it on and off from here',
   storage: 'see how full it is, and its upkeep',
 };
 
 interface PairingPromptProps {
   request: PairingRequest;
-  laterRequestCount: number;
+  /** Starts at 1, and counts the requests decided since the queue was empty. */
+  position: number;
+  requestCount: number;
+  choices: DeviceChoices;
+  onChange: (changes: DeviceChoices) => void;
 }
 
 export const PairingPrompt = observer(function PairingPrompt({
   request,
-  laterRequestCount,
+  position,
+  requestCount,
+  choices,
+  onChange,
 }: PairingPromptProps) {
-  const { pairings, servers, squad, scheduler } = useStores();
+  const { pairings, servers, squad, scheduler, services } = useStores();
   const { gameServer, device } = request;
   const [isShared, setIsShared] = useState(true);
-  const [nameInput, setNameInput] = useState('');
-  const deviceName = normalizeText(nameInput);
+  const pressGuard = usePressGuard();
+  const deviceName = normalizeText(choices.name ?? '');
   const nameError = deviceName
     ? getFieldError(deviceNameSchema, deviceName, 'name')
     : null;
@@ -52,16 +60,18 @@ export const PairingPrompt = observer(function PairingPrompt({
   const serverName = gameServer.name || 'Unnamed server';
   const address = getAddress(gameServer);
   const limitMessage = pairings.getLimitMessage(request);
-  const age = formatAge(request.occurredAt, {
+  const clock = {
     currentTime: scheduler.getTime(),
-  });
+    uses24HourClock: services.system.uses24HourClock(),
+  };
+  const time = `${formatDay(request.occurredAt, clock)}, ${formatTimeWithSeconds(request.occurredAt, clock)}`;
 
   function decideRequest(isAccepted: boolean): void {
     setIsDecided(true);
     if (isAccepted) {
       pairings.acceptRequest(request, {
         isShared: squad.squad !== null && isShared,
-        deviceName,
+        deviceChoices: { ...choices, name: deviceName },
       });
     } else {
       pairings.declineRequest(request);
@@ -69,7 +79,7 @@ export const PairingPrompt = observer(function PairingPrompt({
   }
 
   return (
-    <>
+    <View style={[styles.prompt, pressGuard]}>
       <View style={styles.header}>
         <IconTile
           icon={device ? DEVICE_ICONS[device.type] : 'link-outline'}
@@ -79,9 +89,10 @@ export const PairingPrompt = observer(function PairingPrompt({
         <View style={styles.headerText}>
           <Typography variant="caption" color="textSecondary">
             {joinParts(
-              'Pairing request',
-              age,
-              laterRequestCount > 0 && `${laterRequestCount} more`,
+              requestCount > 1
+                ? `Request ${position} of ${requestCount}`
+                : 'Pairing request',
+              time,
             )}
           </Typography>
           <Typography role="heading" variant="heading" numberOfLines={2}>
@@ -96,13 +107,12 @@ export const PairingPrompt = observer(function PairingPrompt({
         Accept to {ACCEPT_EFFECTS[device?.type ?? 'server']}.
       </Typography>
       {device && (
-        <TextField
-          label="Name (optional)"
-          placeholder={device.name}
-          maxCharacterCount={MAX_DEVICE_NAME_LENGTH}
-          value={nameInput}
-          errorMessage={nameError}
-          onChangeText={setNameInput}
+        <DeviceFields
+          gameServer={gameServer}
+          device={device}
+          choices={choices}
+          nameError={nameError}
+          onChange={onChange}
         />
       )}
       {request.origin === 'webhook' && (
@@ -137,11 +147,12 @@ export const PairingPrompt = observer(function PairingPrompt({
           onPress={() => decideRequest(true)}
         />
       </ButtonRow>
-    </>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  prompt: { gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   headerText: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
-import { useTheme } from '../../../hooks/useTheme';
-import { RADIUS, SIZE, SPACING } from '../../../theme';
+import { useTheme } from '../hooks/useTheme';
+import { RADIUS, SIZE, SPACING } from '../theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
 
 interface FilterChipProps {
   label: string;

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+import { createPairedApp } from '../../../test/createTestApp';
+import { buildLiveAlarmMessage } from '../../../test/factories';
+import { renderApp } from '../support/renderApp';
+
+async function openTest() {
+  const testApp = await createPairedApp();
+  await testApp.pairDevice({ entityId: '42', muted: true });
+  return renderApp(testApp, 'Alerts', 'Readiness check', 'Test it in the game');
+}
+
+it('counts the alarms that have arrived', async () => {
+  const { deliverMessage } = await openTest();
+
+  await deliverMessage(buildLiveAlarmMessage());
+
+  expect(screen.getByText('1 of 2 arrived')).toBeVisible();
+  expect(screen.getByText(/Waiting · muted/)).toBeVisible();
+});
+
+it('ends the test when the screen closes', async () => {
+  const { pressButton, stores, phone } = await openTest();
+
+  await pressButton('Back');
+
+  expect(stores.alarmTest.runningTest).toBeNull();
+  expect(phone.output.isKeptAwake).toBe(false);
+});
