@@ -1,7 +1,7 @@
 import { applyRaidResponse } from '../forwarding/assignAlarms';
 import { createRouter } from '../http/router';
 import { listRaids } from './queries';
-import { resendAlert, saveRaidResponse } from './responses';
+import { resendAlert, saveRaidReport, saveRaidResponse } from './responses';
 import * as routes from './routes';
 import { shareUploadedAlarm } from './shareAlarm';
 import { publishRaidUpdate } from './squadAlarms';
@@ -33,8 +33,22 @@ raidsRouter.openapi(routes.saveRaidResponse, async (c) => {
 
 raidsRouter.openapi(routes.resendAlert, async (c) => {
   const { services } = c.env;
+  const update = await resendAlert(services.db, c.var.accountId, c.req.valid('param'));
+  publishRaidUpdate(services, update);
+  return c.body(null, 204);
+});
+
+raidsRouter.openapi(routes.resendAlertToMember, async (c) => {
+  const { services } = c.env;
+  const update = await resendAlert(services.db, c.var.accountId, c.req.valid('param'));
+  publishRaidUpdate(services, update);
+  return c.body(null, 204);
+});
+
+raidsRouter.openapi(routes.saveRaidReport, async (c) => {
+  const { services } = c.env;
   const { raidId } = c.req.valid('param');
-  const update = await resendAlert(services.db, c.var.accountId, raidId);
+  const update = await saveRaidReport(services.db, c.var.accountId, raidId, c.req.valid('json'));
   publishRaidUpdate(services, update);
   return c.body(null, 204);
 });

@@ -69,9 +69,8 @@ export async function listRaids(
   if (!membership) {
     return [];
   }
-  const { id, gameServerKey, startedAt, lastAlarmAt, lastResendAt } = raids;
   const raidRows = await db
-    .select({ id, gameServerKey, startedAt, lastAlarmAt, lastResendAt })
+    .select()
     .from(raids)
     .where(matchVisibleRaids(membership.self))
     .orderBy(desc(raids.lastAlarmAt))
@@ -82,7 +81,12 @@ export async function listRaids(
   const responses = await listStandingResponses(db, raidIds);
 
   return raidRows.map((raid) => ({
-    ...raid,
+    id: raid.id,
+    gameServerKey: raid.gameServerKey,
+    gameServer: raid.lastAlarm.gameServer,
+    startedAt: raid.startedAt,
+    lastAlarmAt: raid.lastAlarmAt,
+    lastResendAt: raid.lastResendAt,
     closedAt: getClosedAt(raid.id, responses),
     members: membership.members.map((member) => {
       const report = reports.get(`${raid.id}/${member.id}`);
@@ -97,6 +101,8 @@ export async function listRaids(
         deliveredAt: getEarliestTime([acknowledgedAt, report?.reportedAt]),
         response: response?.response ?? null,
         respondedAt: response?.respondedAt ?? null,
+        alertOutcome: report?.alertOutcome ?? null,
+        note: report?.note ?? null,
       };
     }),
   }));

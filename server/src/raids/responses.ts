@@ -5,14 +5,15 @@ import {
   RESEND_ALERT_INTERVAL_MS,
 } from '@breachbell/domain';
 import { and, eq, isNull, lte, notInArray, or } from 'drizzle-orm';
-import { runTransaction, type Database } from '../db/database';
+import { runTransaction, type Database, type Queryable } from '../db/database';
 import { raidMembers, raids, squadMembers } from '../db/schema';
 import { ApiError } from '../errors';
-import { requireLockedMembership } from '../squads/membership';
+import { assertIntervalElapsed } from '../limits/assertIntervalElapsed';
+import { requireLockedMembership, type Member } from '../squads/membership';
 import { matchVisibleRaids } from './queries';
 import { storeSquadAlarms, type RaidUpdate } from './squadAlarms';
 import { listStandingResponses } from './standingResponses';
-import type { RaidResponseInput } from './schemas';
+import type { RaidReport, RaidResponseInput } from './schemas';
 
 type Raid = typeof raids.$inferSelect;
 
@@ -73,51 +74,55 @@ export function saveRaidResponse(
   });
 }
 
-function assertResendAllowed(
-  { lastResendAt }: Raid,
-  currentTime: number,
-): void {
-  const retryAfterMs =
-    (lastResendAt ?? 0) + RESEND_ALERT_INTERVAL_MS - currentTime;
-  if (retryAfterMs > 0) {
-    throw new ApiError(
-      'rateLimited',
-      `The limit is 1 resend per raid in ${RESEND_ALERT_INTERVAL_MS / 1000} s`,
-      { retryAfterMs },
-    );
+async function requireRaid(db: Queryable, self: Member, raidId: string): Promise<Raid> {
+  const [raid] = await db
+    .select()
+    .from(raids)
+    .where(and(matchVisibleRaids(self), eq(raids.id, raidId)));
+  if (!raid) {
+    throw new ApiError('notFound', `Raid ${raidId} does not exist`, { field: 'raidId' });
   }
+  return raid;
 }
 
+export function saveRaidReport(db: Database, accountId: string, raidId: string, report: RaidReport): Promise<RaidUpdate> {
+  return runTransaction(db, async (transaction) => {
+    const membership = await requireLockedMembership(transaction, accountId);
+    await requireRaid(transaction, membership.self, raidId);
+    await transaction
+      .insert(raidMembers)
+      .values({ raidId, memberId: membership.self.id, ...report })
+      .onConflictDoUpdate({ target: [raidMembers.raidId, raidMembers.memberId], set: report });
+    return { raidId, membership, storedAlarms: [] };
+  });
+}
+
+/** Alerts the member with `memberId`, or else all, unless they have responded. */
 export function resendAlert(
   db: Database,
   accountId: string,
-  raidId: string,
+  { raidId, memberId }: { raidId: string; memberId?: string },
 ): Promise<RaidUpdate> {
   return runTransaction(db, async (transaction) => {
     const membership = await requireLockedMembership(transaction, accountId);
-    const [raid] = await transaction
-      .select()
-      .from(raids)
-      .where(and(matchVisibleRaids(membership.self), eq(raids.id, raidId)));
-    if (!raid) {
-      throw new ApiError('notFound', `Raid ${raidId} does not exist`, {
-        field: 'raidId',
-      });
+    const raid = await requireRaid(transaction, membership.self, raidId);
+    if (memberId && !membership.members.some(({ id }) => id === memberId)) {
+      throw new ApiError('notFound', `Member ${memberId} does not exist`, { field: 'memberId' });
     }
+    assertIntervalElapsed('resend per raid', raid.lastResendAt, RESEND_ALERT_INTERVAL_MS);
     const currentTime = Date.now();
-    assertResendAllowed(raid, currentTime);
     await transaction
       .update(raids)
       .set({ lastResendAt: currentTime })
       .where(eq(raids.id, raidId));
     const respondentIds = (await listStandingResponses(transaction, [raidId]))
       .filter((response) => isResponseValid(response, currentTime))
-      .map(({ memberId }) => memberId);
+      .map((response) => response.memberId);
     const storedAlarms = await storeSquadAlarms(
       transaction,
       membership.self,
       { ...raid.lastAlarm, occurredAt: currentTime, raidId, isResend: true },
-      notInArray(squadMembers.id, respondentIds),
+      and(notInArray(squadMembers.id, respondentIds), memberId ? eq(squadMembers.id, memberId) : undefined),
     );
     return { raidId, membership, storedAlarms };
   });

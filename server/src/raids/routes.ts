@@ -8,6 +8,7 @@ import {
 import { idSchema } from '../schemas';
 import {
   alarmInputSchema,
+  raidReportSchema,
   raidResponseInputSchema,
   squadRaidSchema,
 } from './schemas';
@@ -50,4 +51,22 @@ export const resendAlert = createRoute({
   responses: describeEmptyResponse(
     'The other members without a response are alerted again',
   ),
+});
+
+export const resendAlertToMember = createRoute({
+  operationId: 'resendAlertToMember',
+  method: 'post',
+  path: '/squad/raids/{raidId}/members/{memberId}/resend',
+  request: { params: z.object({ raidId: idSchema, memberId: idSchema }) },
+  responses: describeEmptyResponse(
+    "The member is alerted again unless they have responded. It shares the raid's resend limit",
+  ),
+});
+
+export const saveRaidReport = createRoute({
+  operationId: 'saveRaidReport',
+  method: 'patch',
+  path: '/squad/raids/{raidId}/members/me',
+  request: { params: z.object({ raidId: idSchema }), body: describeJsonBody(raidReportSchema) },
+  responses: describeEmptyResponse('The given fields are shown to the squad'),
 });

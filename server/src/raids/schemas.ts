@@ -5,17 +5,19 @@ import {
 } from '@breachbell/companion';
 import {
   alarmKindSchema,
+  alertOutcomeSchema,
   alertPrioritySchema,
+  raidNoteSchema,
   raidResponseSchema,
 } from '@breachbell/domain';
 import { z } from 'zod';
-import { isPolledSchema } from '../events/schemas';
+import { alarmPayloadSchema, isPolledSchema } from '../events/schemas';
 import { createGameTextSchema, idSchema, timeSchema } from '../schemas';
 import { memberSchema } from '../squads/schemas';
 
 const gameServerKeySchema = z
   .string()
-  .regex(/^[\da-fA-F.:-]{1,64}$/, 'must be a UUID or ip:port');
+  .regex(/^([\da-fA-F.:-]{1,64}|name:[^\0]{1,1024})$/, 'must be a UUID, ip:port or name:<server name>');
 
 export const alarmInputSchema = z
   .object({
@@ -42,10 +44,17 @@ export const raidResponseInputSchema = z
   })
   .meta({ id: 'RaidResponseInput' });
 
+export const raidReportSchema = z
+  .object({ alertOutcome: alertOutcomeSchema, note: raidNoteSchema })
+  .partial()
+  .refine((report) => Object.keys(report).length > 0, 'must not be empty')
+  .meta({ id: 'RaidReport' });
+
 export const squadRaidSchema = z
   .object({
     id: idSchema,
     gameServerKey: gameServerKeySchema,
+    gameServer: alarmPayloadSchema.shape.gameServer,
     startedAt: timeSchema,
     lastAlarmAt: timeSchema,
     lastResendAt: timeSchema.nullable(),
@@ -57,6 +66,8 @@ export const squadRaidSchema = z
           .nullable()
           .describe('Null again once an alarm has rung the member'),
         respondedAt: timeSchema.nullable(),
+        alertOutcome: alertOutcomeSchema.nullable().describe('Null until the phone has reported'),
+        note: z.string().nullable(),
       }),
     ),
   })
@@ -64,4 +75,5 @@ export const squadRaidSchema = z
 
 export type AlarmInput = z.infer<typeof alarmInputSchema>;
 export type RaidResponseInput = z.infer<typeof raidResponseInputSchema>;
+export type RaidReport = z.infer<typeof raidReportSchema>;
 export type SquadRaid = z.infer<typeof squadRaidSchema>;

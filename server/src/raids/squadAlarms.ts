@@ -41,7 +41,7 @@ function describeKind({ kind }: AlarmContent) {
 export async function storeSquadAlarms(
   transaction: Queryable,
   sender: Member,
-  alarm: AlarmContent & { raidId: string; isResend: boolean },
+  alarm: AlarmContent & { raidId: string; isResend: boolean; isTest?: boolean },
   recipientCondition?: SQL,
 ): Promise<StoredAlarm[]> {
   const recipients = await transaction
@@ -73,7 +73,8 @@ export async function storeSquadAlarms(
       storedAlarms.map((event) => ({
         ...event,
         id: event.payload.eventId,
-        raidId: alarm.raidId,
+        // The `raidId` of a test is that of a drill.
+        raidId: alarm.isTest ? null : alarm.raidId,
         senderId: sender.id,
         payload: JSON.stringify(event.payload),
       })),
@@ -82,7 +83,7 @@ export async function storeSquadAlarms(
   const forwardingAccountIds = recipients.flatMap(
     ({ forwardingAccountId }) => forwardingAccountId ?? [],
   );
-  if (forwardingAccountIds.length > 0 && !alarm.isResend) {
+  if (forwardingAccountIds.length > 0 && !alarm.isResend && !alarm.isTest) {
     await enqueueForward(transaction, forwardingAccountIds, {
       ...alarm,
       squadRaidId: alarm.raidId,

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { getGameServerKey, raidResponseSchema } from '@breachbell/domain';
+import { getRaidServerKey, raidResponseSchema } from '@breachbell/domain';
 import { z } from 'zod';
 import { idSchema } from '../../../src/schemas';
 import { ISLAND } from '../game/maps';
 import { scheduleAction } from '../scheduleAction';
 import type { BackendClient } from './BackendClient';
+import type { DrillReport } from '../../../src/drills/schemas';
 import type { AlarmPayload } from '../../../src/events/schemas';
 import type { MarkerInput } from '../../../src/markers/schemas';
-import type { AlarmInput, RaidResponseInput } from '../../../src/raids/schemas';
+import type { AlarmInput, RaidReport, RaidResponseInput } from '../../../src/raids/schemas';
 import type { ServerInput } from '../../../src/servers/schemas';
 import type { PhoneReport } from '../../../src/squads/phoneReport';
 import type { SampleServer } from '../SampleServer';
+import type { RaidResponse } from '@breachbell/domain';
 import type { Socket } from 'socket.io-client';
 
 const DEFAULT_MARKER_POSITION = { x: 1_500, y: 2_150 };
@@ -110,34 +112,52 @@ export class SimulatedTeammate {
     } satisfies MarkerInput);
   }
 
-  private handleAlarm({ eventId, gameServer, occurredAt }: AlarmPayload): void {
+  private handleAlarm(alarm: AlarmPayload): void {
+    const { eventId, gameServer, occurredAt, raidId, isTest } = alarm;
     this.socket?.emit('event:ack', { eventId });
     this.receivedEventIds.add(eventId);
-    const gameServerKey = getGameServerKey(gameServer);
-    if (gameServerKey) {
-      this.scheduleResponse(gameServerKey, occurredAt);
+    if (isTest) {
+      this.handleDrill(`/squad/drills/${raidId}/members/me`);
+    } else {
+      this.sendDetached('PATCH', `/squad/raids/${raidId}/members/me`, { alertOutcome: 'ringing' } satisfies RaidReport);
+      this.scheduleResponse(getRaidServerKey(gameServer), occurredAt);
     }
   }
 
-  private scheduleResponse(
-    gameServerKey: string,
-    alarmOccurredAt: number,
-  ): void {
+  private handleDrill(reportPath: string): void {
+    const sendReport = (report: DrillReport) => this.sendDetached('PUT', reportPath, report);
+    // A concurrent report without `respondedAt` could overwrite the response.
+    void sendReport({ alertOutcome: 'ringing', respondedAt: null }).then(() =>
+      this.runAfterResponseDelay(() => sendReport({ alertOutcome: 'rang', respondedAt: Date.now() })),
+    );
+  }
+
+  private scheduleResponse(gameServerKey: string, alarmOccurredAt: number): void {
+    this.runAfterResponseDelay((response) =>
+      this.sendDetached('POST', '/squad/responses', {
+        gameServerKey,
+        alarmOccurredAt,
+        response,
+        respondedAt: Date.now(),
+      } satisfies RaidResponseInput),
+    );
+  }
+
+  private runAfterResponseDelay(respond: (response: RaidResponse) => void): void {
     scheduleAction(this.settings.responseDelayMs, () => {
       const { response } = this.settings;
-      if (response === 'none' || !this.socket) {
-        return;
+      if (response !== 'none' && this.socket) {
+        respond(response);
       }
-      this.client
-        .sendRequest('POST', '/squad/responses', {
-          gameServerKey,
-          alarmOccurredAt,
-          response,
-          respondedAt: Date.now(),
-        } satisfies RaidResponseInput)
-        .catch((error) =>
-          console.error(`Raid response of ${this.name} failed: ${error}`),
-        );
     });
+  }
+
+  /** Logs a failure instead of rejecting. */
+  private async sendDetached(method: string, path: string, body: object): Promise<void> {
+    try {
+      await this.client.sendRequest(method, path, body);
+    } catch (error) {
+      console.error(`${method} ${path} of ${this.name} failed: ${error}`);
+    }
   }
 }

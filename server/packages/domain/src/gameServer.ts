@@ -1,4 +1,7 @@
-import { isSameText } from './text';
+import { isSameText, normalizeText } from './text';
+
+/** The game server of an alarm that names none. */
+export const UNNAMED_SERVER_NAME = 'Unnamed server';
 
 export interface GameServerIdentity {
   /** The UUID that the game assigns. Row IDs differ between accounts. */
@@ -18,6 +21,12 @@ export function getAddress({ ip, port }: GameServerIdentity): string | null {
 /** Returns the value that identifies a game server across accounts. */
 export function getGameServerKey(identity: GameServerIdentity): string | null {
   return identity.gameServerId ?? getAddress(identity);
+}
+
+/** Like `getGameServerKey`, but a webhook's server can have only a name. */
+export function getRaidServerKey(gameServer: NamedGameServer): string {
+  const name = normalizeText(gameServer.name || UNNAMED_SERVER_NAME);
+  return getGameServerKey(gameServer) ?? `name:${name.toLowerCase()}`;
 }
 
 // Two servers with different UUIDs are different, whatever else they share.

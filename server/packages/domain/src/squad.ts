@@ -49,11 +49,13 @@ export const inviteCodeSchema = z
 
 /**
  * What a member's phone did with an alarm. `rang` follows `ringing` when the
- * sound stops, `silent` is a notification without sound, and `hidden` is none.
+ * sound stops. `notified` is an ordinary notification, `silent` an alarm without
+ * sound, and `hidden` nothing at all.
  */
 export const alertOutcomeSchema = z.enum([
   'ringing',
   'rang',
+  'notified',
   'silent',
   'hidden',
 ]);
