@@ -4,6 +4,7 @@ import { accountsRouter } from './accounts/handlers';
 import { alarmTestsRouter } from './alarmTests/handlers';
 import { connectionsRouter } from './connections/handlers';
 import { devicesRouter } from './devices/handlers';
+import { drillsRouter } from './drills/handlers';
 import { ApiError } from './errors';
 import { forwardingRouter } from './forwarding/handlers';
 import { healthRouter } from './health/handlers';
@@ -57,6 +58,7 @@ export function createApp(extraMiddleware: MiddlewareHandler[] = []) {
   app.route('/', markersRouter);
   app.route('/', squadsRouter);
   app.route('/', raidsRouter);
+  app.route('/', drillsRouter);
   app.route('/', invitationsRouter);
 
   app.onError(handleError);

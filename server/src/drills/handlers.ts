@@ -12,7 +12,9 @@ drillsRouter.openapi(routes.getDrill, async (c) => {
 
 drillsRouter.openapi(routes.startDrill, async (c) => {
   const { services } = c.env;
-  services.eventDelivery.sendNewEvents(await startDrill(services.db, c.var.accountId));
+  services.eventDelivery.sendNewEvents(
+    await startDrill(services.db, c.var.accountId),
+  );
   await notifySquad(services, c.var.accountId, 'drill');
   return c.body(null, 204);
 });
@@ -20,7 +22,14 @@ drillsRouter.openapi(routes.startDrill, async (c) => {
 drillsRouter.openapi(routes.saveDrillReport, async (c) => {
   const { services } = c.env;
   const { drillId } = c.req.valid('param');
-  if (await saveDrillReport(services.db, c.var.accountId, drillId, c.req.valid('json'))) {
+  if (
+    await saveDrillReport(
+      services.db,
+      c.var.accountId,
+      drillId,
+      c.req.valid('json'),
+    )
+  ) {
     await notifySquad(services, c.var.accountId, 'drill');
   }
   return c.body(null, 204);

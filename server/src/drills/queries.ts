@@ -4,13 +4,20 @@ import { runTransaction, type Database, type Queryable } from '../db/database';
 import { drillMembers, drills, squadMembers } from '../db/schema';
 import { assertIntervalElapsed } from '../limits/assertIntervalElapsed';
 import { storeSquadAlarms } from '../raids/squadAlarms';
-import { describeMember, findMembership, requireLockedMembership } from '../squads/membership';
+import {
+  describeMember,
+  findMembership,
+  requireLockedMembership,
+} from '../squads/membership';
 import type { Drill, DrillReport } from './schemas';
 import type { StoredAlarm } from '../events/storedEvent';
 
 const MIN_DRILL_INTERVAL_MS = 60_000;
 
-export async function findDrill(db: Queryable, accountId: string): Promise<Drill | null> {
+export async function findDrill(
+  db: Queryable,
+  accountId: string,
+): Promise<Drill | null> {
   const membership = await findMembership(db, accountId);
   if (!membership) {
     return null;
@@ -32,18 +39,33 @@ export async function findDrill(db: Queryable, accountId: string): Promise<Drill
 }
 
 /** Replaces the squad's drill, and returns the alarms to send. */
-export function startDrill(db: Database, accountId: string): Promise<StoredAlarm[]> {
+export function startDrill(
+  db: Database,
+  accountId: string,
+): Promise<StoredAlarm[]> {
   return runTransaction(db, async (transaction) => {
-    const { squadId, self, members } = await requireLockedMembership(transaction, accountId);
-    const [previousDrill] = await transaction.delete(drills).where(eq(drills.squadId, squadId)).returning();
-    assertIntervalElapsed('drill per squad', previousDrill?.startedAt ?? null, MIN_DRILL_INTERVAL_MS);
+    const { squadId, self, members } = await requireLockedMembership(
+      transaction,
+      accountId,
+    );
+    const [previousDrill] = await transaction
+      .delete(drills)
+      .where(eq(drills.squadId, squadId))
+      .returning();
+    assertIntervalElapsed(
+      'drill per squad',
+      previousDrill?.startedAt ?? null,
+      MIN_DRILL_INTERVAL_MS,
+    );
     const drill = { id: randomUUID(), squadId, startedAt: Date.now() };
     const teammates = members.filter(({ id }) => id !== self.id);
     if (teammates.length === 0) {
       return [];
     }
     await transaction.insert(drills).values(drill);
-    await transaction.insert(drillMembers).values(teammates.map(({ id }) => ({ drillId: drill.id, memberId: id })));
+    await transaction
+      .insert(drillMembers)
+      .values(teammates.map(({ id }) => ({ drillId: drill.id, memberId: id })));
     return storeSquadAlarms(transaction, self, {
       kind: 'plugin',
       gameServer: { gameServerId: null, ip: null, port: null, name: '' },
@@ -65,11 +87,22 @@ export async function saveDrillReport(
   drillId: string,
   { alertOutcome, respondedAt }: DrillReport,
 ): Promise<boolean> {
-  const memberId = db.select({ id: squadMembers.id }).from(squadMembers).where(eq(squadMembers.accountId, accountId));
+  const memberId = db
+    .select({ id: squadMembers.id })
+    .from(squadMembers)
+    .where(eq(squadMembers.accountId, accountId));
   const rows = await db
     .update(drillMembers)
-    .set({ alertOutcome, respondedAt: respondedAt && Math.min(respondedAt, Date.now()) })
-    .where(and(eq(drillMembers.drillId, drillId), inArray(drillMembers.memberId, memberId)))
+    .set({
+      alertOutcome,
+      respondedAt: respondedAt && Math.min(respondedAt, Date.now()),
+    })
+    .where(
+      and(
+        eq(drillMembers.drillId, drillId),
+        inArray(drillMembers.memberId, memberId),
+      ),
+    )
     .returning({ drillId: drillMembers.drillId });
   return rows.length > 0;
 }

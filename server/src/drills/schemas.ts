@@ -8,13 +8,21 @@ export const drillSchema = z
     id: idSchema,
     startedAt: timeSchema,
     members: z
-      .array(memberSchema.extend({ alertOutcome: alertOutcomeSchema.nullable(), respondedAt: timeSchema.nullable() }))
+      .array(
+        memberSchema.extend({
+          alertOutcome: alertOutcomeSchema.nullable(),
+          respondedAt: timeSchema.nullable(),
+        }),
+      )
       .describe('The members that it rang, which excludes its sender'),
   })
   .meta({ id: 'Drill' });
 
 export const drillReportSchema = z
-  .object({ alertOutcome: alertOutcomeSchema, respondedAt: timeSchema.nullable() })
+  .object({
+    alertOutcome: alertOutcomeSchema,
+    respondedAt: timeSchema.nullable(),
+  })
   .meta({ id: 'DrillReport' });
 
 export type Drill = z.infer<typeof drillSchema>;

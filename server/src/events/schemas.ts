@@ -32,7 +32,11 @@ export const alarmPayloadSchema = z
       .optional()
       .describe("The sender's name for the device"),
     isTest: z.boolean(),
-    raidId: idSchema.nullable().describe("Set for the origin `squad`. With `isTest`, it is a drill's ID"),
+    raidId: idSchema
+      .nullable()
+      .describe(
+        "Set for the origin `squad`. With `isTest`, it is a drill's ID",
+      ),
     senderName: z.string().nullable().describe('Set for the origin `squad`'),
     isResend: z.boolean(),
   })

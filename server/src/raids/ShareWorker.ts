@@ -6,7 +6,7 @@ import { events, pendingShares } from '../db/schema';
 import { forwardOwnAlarm } from '../forwarding/forwardOwnAlarm';
 import { getGameServer, listServerRows } from '../servers/queries';
 import { BatchQueue } from '../utils/BatchQueue';
-import { shareAlarm } from './shareAlarm';
+import { shareAlarm, shareWebhookAlarm } from './shareAlarm';
 import { publishRaidUpdate, type RaidUpdate } from './squadAlarms';
 import type { CoreServices } from '../coreServices';
 import type { EventDelivery } from '../events/EventDelivery';
@@ -61,7 +61,7 @@ async function shareStoredAlarm(
   const ownAlarm = { ...alarm, id: alarm.eventId };
   const update = server
     ? await shareAlarm(transaction, server, ownAlarm)
-    : null;
+    : await shareWebhookAlarm(transaction, accountId, ownAlarm);
   await forwardOwnAlarm(
     transaction,
     { accountId, serverId: server?.id },

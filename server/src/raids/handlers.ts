@@ -33,14 +33,22 @@ raidsRouter.openapi(routes.saveRaidResponse, async (c) => {
 
 raidsRouter.openapi(routes.resendAlert, async (c) => {
   const { services } = c.env;
-  const update = await resendAlert(services.db, c.var.accountId, c.req.valid('param'));
+  const update = await resendAlert(
+    services.db,
+    c.var.accountId,
+    c.req.valid('param'),
+  );
   publishRaidUpdate(services, update);
   return c.body(null, 204);
 });
 
 raidsRouter.openapi(routes.resendAlertToMember, async (c) => {
   const { services } = c.env;
-  const update = await resendAlert(services.db, c.var.accountId, c.req.valid('param'));
+  const update = await resendAlert(
+    services.db,
+    c.var.accountId,
+    c.req.valid('param'),
+  );
   publishRaidUpdate(services, update);
   return c.body(null, 204);
 });
@@ -48,7 +56,12 @@ raidsRouter.openapi(routes.resendAlertToMember, async (c) => {
 raidsRouter.openapi(routes.saveRaidReport, async (c) => {
   const { services } = c.env;
   const { raidId } = c.req.valid('param');
-  const update = await saveRaidReport(services.db, c.var.accountId, raidId, c.req.valid('json'));
+  const update = await saveRaidReport(
+    services.db,
+    c.var.accountId,
+    raidId,
+    c.req.valid('json'),
+  );
   publishRaidUpdate(services, update);
   return c.body(null, 204);
 });

@@ -74,25 +74,39 @@ export function saveRaidResponse(
   });
 }
 
-async function requireRaid(db: Queryable, self: Member, raidId: string): Promise<Raid> {
+async function requireRaid(
+  db: Queryable,
+  self: Member,
+  raidId: string,
+): Promise<Raid> {
   const [raid] = await db
     .select()
     .from(raids)
     .where(and(matchVisibleRaids(self), eq(raids.id, raidId)));
   if (!raid) {
-    throw new ApiError('notFound', `Raid ${raidId} does not exist`, { field: 'raidId' });
+    throw new ApiError('notFound', `Raid ${raidId} does not exist`, {
+      field: 'raidId',
+    });
   }
   return raid;
 }
 
-export function saveRaidReport(db: Database, accountId: string, raidId: string, report: RaidReport): Promise<RaidUpdate> {
+export function saveRaidReport(
+  db: Database,
+  accountId: string,
+  raidId: string,
+  report: RaidReport,
+): Promise<RaidUpdate> {
   return runTransaction(db, async (transaction) => {
     const membership = await requireLockedMembership(transaction, accountId);
     await requireRaid(transaction, membership.self, raidId);
     await transaction
       .insert(raidMembers)
       .values({ raidId, memberId: membership.self.id, ...report })
-      .onConflictDoUpdate({ target: [raidMembers.raidId, raidMembers.memberId], set: report });
+      .onConflictDoUpdate({
+        target: [raidMembers.raidId, raidMembers.memberId],
+        set: report,
+      });
     return { raidId, membership, storedAlarms: [] };
   });
 }
@@ -107,9 +121,15 @@ export function resendAlert(
     const membership = await requireLockedMembership(transaction, accountId);
     const raid = await requireRaid(transaction, membership.self, raidId);
     if (memberId && !membership.members.some(({ id }) => id === memberId)) {
-      throw new ApiError('notFound', `Member ${memberId} does not exist`, { field: 'memberId' });
+      throw new ApiError('notFound', `Member ${memberId} does not exist`, {
+        field: 'memberId',
+      });
     }
-    assertIntervalElapsed('resend per raid', raid.lastResendAt, RESEND_ALERT_INTERVAL_MS);
+    assertIntervalElapsed(
+      'resend per raid',
+      raid.lastResendAt,
+      RESEND_ALERT_INTERVAL_MS,
+    );
     const currentTime = Date.now();
     await transaction
       .update(raids)
@@ -122,7 +142,10 @@ export function resendAlert(
       transaction,
       membership.self,
       { ...raid.lastAlarm, occurredAt: currentTime, raidId, isResend: true },
-      and(notInArray(squadMembers.id, respondentIds), memberId ? eq(squadMembers.id, memberId) : undefined),
+      and(
+        notInArray(squadMembers.id, respondentIds),
+        memberId ? eq(squadMembers.id, memberId) : undefined,
+      ),
     );
     return { raidId, membership, storedAlarms };
   });

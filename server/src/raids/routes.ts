@@ -67,6 +67,9 @@ export const saveRaidReport = createRoute({
   operationId: 'saveRaidReport',
   method: 'patch',
   path: '/squad/raids/{raidId}/members/me',
-  request: { params: z.object({ raidId: idSchema }), body: describeJsonBody(raidReportSchema) },
+  request: {
+    params: z.object({ raidId: idSchema }),
+    body: describeJsonBody(raidReportSchema),
+  },
   responses: describeEmptyResponse('The given fields are shown to the squad'),
 });

@@ -17,7 +17,10 @@ import { memberSchema } from '../squads/schemas';
 
 const gameServerKeySchema = z
   .string()
-  .regex(/^([\da-fA-F.:-]{1,64}|name:[^\0]{1,1024})$/, 'must be a UUID, ip:port or name:<server name>');
+  .regex(
+    /^([\da-fA-F.:-]{1,64}|name:[^\0]{1,1024})$/,
+    'must be a UUID, ip:port or name:<server name>',
+  );
 
 export const alarmInputSchema = z
   .object({
@@ -66,7 +69,9 @@ export const squadRaidSchema = z
           .nullable()
           .describe('Null again once an alarm has rung the member'),
         respondedAt: timeSchema.nullable(),
-        alertOutcome: alertOutcomeSchema.nullable().describe('Null until the phone has reported'),
+        alertOutcome: alertOutcomeSchema
+          .nullable()
+          .describe('Null until the phone has reported'),
         note: z.string().nullable(),
       }),
     ),

@@ -1,6 +1,10 @@
-import { getGameServerKey, isStaleAlarm } from '@breachbell/domain';
+import {
+  findServerForAlarm,
+  getRaidServerKey,
+  isStaleAlarm,
+} from '@breachbell/domain';
 import { runTransaction, type Database, type Queryable } from '../db/database';
-import { raidMembers } from '../db/schema';
+import { raidMembers, servers } from '../db/schema';
 import { listAlarmDevices } from '../devices/queries';
 import { forwardOwnAlarm } from '../forwarding/forwardOwnAlarm';
 import {
@@ -8,45 +12,36 @@ import {
   requireServer,
   type ServerRow,
 } from '../servers/queries';
-import { lockMembership } from '../squads/membership';
+import { matchSharedServers } from '../squads/alarmSources';
+import { findMembership, lockMembership } from '../squads/membership';
 import { isWakingAlarm, type OwnAlarm } from './isWakingAlarm';
 import { recordRaidAlarm } from './recordRaidAlarm';
 import { hasReachedSharingLimit } from './sharingLimit';
 import { storeSquadAlarms, type RaidUpdate } from './squadAlarms';
 import type { AlarmInput } from './schemas';
+import type { Device } from '../devices/schemas';
+import type { AlarmPayload } from '../events/schemas';
+import type { GameServer } from '@breachbell/companion';
 
-/**
- * Shares an alarm of `server` with its owner's squad, if the settings allow.
- */
-export async function shareAlarm(
+interface SharedAlarm extends OwnAlarm {
+  gameServer: GameServer;
+}
+
+async function shareWithSquad(
   transaction: Queryable,
-  server: ServerRow,
-  alarm: OwnAlarm,
+  accountId: string,
+  alarm: SharedAlarm,
+  devices: Device[],
 ): Promise<RaidUpdate | null> {
-  const gameServerKey = getGameServerKey(server);
+  const { gameServer } = alarm;
+  const gameServerKey = getRaidServerKey(gameServer);
   if (
-    !gameServerKey ||
-    !server.isShared ||
-    isStaleAlarm(alarm.occurredAt, Date.now())
+    isStaleAlarm(alarm.occurredAt, Date.now()) ||
+    !(await isWakingAlarm(transaction, accountId, alarm, devices))
   ) {
     return null;
   }
-  const devices = await listAlarmDevices(transaction, {
-    accountId: server.accountId,
-    serverId: server.id,
-  });
-  const gameServer = getGameServer(server);
-  if (
-    !(await isWakingAlarm(
-      transaction,
-      server.accountId,
-      { ...alarm, gameServer },
-      devices,
-    ))
-  ) {
-    return null;
-  }
-  const membership = await lockMembership(transaction, server.accountId);
+  const membership = await lockMembership(transaction, accountId);
   if (
     !membership ||
     (await hasReachedSharingLimit(transaction, membership, gameServerKey))
@@ -82,6 +77,47 @@ export async function shareAlarm(
         isResend: false,
       });
   return { raidId, membership, storedAlarms };
+}
+
+/** Shares an alarm of `server` with its owner's squad, if the settings allow. */
+export async function shareAlarm(
+  transaction: Queryable,
+  server: ServerRow,
+  alarm: OwnAlarm,
+): Promise<RaidUpdate | null> {
+  if (!server.isShared) {
+    return null;
+  }
+  const { accountId, id: serverId } = server;
+  const devices = await listAlarmDevices(transaction, { accountId, serverId });
+  return shareWithSquad(
+    transaction,
+    accountId,
+    { ...alarm, gameServer: getGameServer(server) },
+    devices,
+  );
+}
+
+/** Shares a webhook alarm that names none of the account's servers. */
+export async function shareWebhookAlarm(
+  transaction: Queryable,
+  accountId: string,
+  alarm: SharedAlarm & Pick<AlarmPayload, 'origin'>,
+): Promise<RaidUpdate | null> {
+  const membership = await findMembership(transaction, accountId);
+  if (alarm.origin !== 'webhook' || !membership?.self.isWebhookShared) {
+    return null;
+  }
+  // A teammate's server of that name supplies the identity, so that its own
+  // alarms and this one form one raid.
+  const sharedServers = await transaction
+    .select()
+    .from(servers)
+    .where(matchSharedServers(membership.members));
+  const gameServer = getGameServer(
+    findServerForAlarm(sharedServers, alarm.gameServer) ?? alarm.gameServer,
+  );
+  return shareWithSquad(transaction, accountId, { ...alarm, gameServer }, []);
 }
 
 export function shareUploadedAlarm(

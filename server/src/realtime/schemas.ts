@@ -59,7 +59,7 @@ export const serverEventsSchema = z
     alarm: alarmPayloadSchema,
     pairing: pairingPayloadSchema,
     squad: z.object({
-      change: z.enum(['members', 'raids', 'markers', 'status']),
+      change: z.enum(['members', 'raids', 'markers', 'status', 'drill']),
     }),
   })
   .meta({ id: 'ServerEvents' });

@@ -22,7 +22,7 @@ interface SharedServer extends GameServer {
   titleAlarmCount: number;
 }
 
-function matchSharedServers(members: Member[]) {
+export function matchSharedServers(members: Member[]) {
   const accountIds = members.map(({ accountId }) => accountId);
   return and(
     isAnyOf(servers.accountId, accountIds),

@@ -1,6 +1,7 @@
 import {
   findServerForAlarm,
   MAX_DEVICES_PER_ACCOUNT,
+  UNNAMED_SERVER_NAME,
 } from '@breachbell/domain';
 import { and, eq } from 'drizzle-orm';
 import { runAccountTransaction } from '../accounts/queries';
@@ -24,7 +25,10 @@ export async function listTitleAlarms(
     .select()
     .from(titleAlarms)
     .where(eq(titleAlarms.accountId, accountId));
-  return rows.filter((row) => findServerForAlarm([row.gameServer], gameServer));
+  const name = gameServer.name || UNNAMED_SERVER_NAME;
+  return rows.filter((row) =>
+    findServerForAlarm([row.gameServer], { ...gameServer, name }),
+  );
 }
 
 export function saveTitleAlarm(

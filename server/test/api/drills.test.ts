@@ -16,14 +16,23 @@ async function startDrill() {
 }
 
 function reportResponse(player, drill) {
-  return player.sendRequest('PUT', `/squad/drills/${drill.id}/members/me`, { alertOutcome: 'rang', respondedAt: drill.startedAt });
+  return player.sendRequest('PUT', `/squad/drills/${drill.id}/members/me`, {
+    alertOutcome: 'rang',
+    respondedAt: drill.startedAt,
+  });
 }
 
 it('rings the other members with a test that is labelled as a drill', async () => {
   const { teammate, drill } = await startDrill();
 
   expect(await teammate.phone.waitForAlarms(1)).toMatchObject([
-    { origin: 'squad', isTest: true, raidId: drill.id, title: 'Drill, not a raid', senderName: 'Ada' },
+    {
+      origin: 'squad',
+      isTest: true,
+      raidId: drill.id,
+      title: 'Drill, not a raid',
+      senderName: 'Ada',
+    },
   ]);
 });
 
@@ -32,7 +41,13 @@ it('shows who has responded', async () => {
 
   await reportResponse(teammate, drill);
 
-  expect((await getDrill(owner)).members).toMatchObject([{ displayName: 'Boris', alertOutcome: 'rang', respondedAt: drill.startedAt }]);
+  expect((await getDrill(owner)).members).toMatchObject([
+    {
+      displayName: 'Boris',
+      alertOutcome: 'rang',
+      respondedAt: drill.startedAt,
+    },
+  ]);
 });
 
 it('ignores the report of a member of another squad', async () => {
@@ -60,5 +75,10 @@ it('leaves a raid that follows it unanswered', async () => {
 
   await reportResponse(teammate, drill);
 
-  expect(await listRaids(owner)).toMatchObject([{ startedAt: occurredAt, members: [{}, { response: null, alertOutcome: null }] }]);
+  expect(await listRaids(owner)).toMatchObject([
+    {
+      startedAt: occurredAt,
+      members: [{}, { response: null, alertOutcome: null }],
+    },
+  ]);
 });

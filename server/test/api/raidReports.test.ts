@@ -1,7 +1,12 @@
 import { expect, it } from 'vitest';
 import { setUpBackend } from '../support/backend';
 import { expectError } from '../support/player';
-import { addMember, createSquadOfTwo, listRaids, uploadAlarm } from '../support/squad';
+import {
+  addMember,
+  createSquadOfTwo,
+  listRaids,
+  uploadAlarm,
+} from '../support/squad';
 
 const backend = setUpBackend();
 
@@ -15,16 +20,28 @@ async function startRaid() {
 it("shows a member's alert outcome and note, which are saved apart", async () => {
   const { owner, teammate, raidPath } = await startRaid();
 
-  await teammate.sendRequest('PATCH', `${raidPath}/members/me`, { note: ' North side,  4 of them ' });
-  await teammate.sendRequest('PATCH', `${raidPath}/members/me`, { alertOutcome: 'silent' });
+  await teammate.sendRequest('PATCH', `${raidPath}/members/me`, {
+    note: ' North side,  4 of them ',
+  });
+  await teammate.sendRequest('PATCH', `${raidPath}/members/me`, {
+    alertOutcome: 'silent',
+  });
 
-  expect((await listRaids(owner))[0].members[1]).toMatchObject({ alertOutcome: 'silent', note: 'North side, 4 of them', response: null });
+  expect((await listRaids(owner))[0].members[1]).toMatchObject({
+    alertOutcome: 'silent',
+    note: 'North side, 4 of them',
+    response: null,
+  });
 });
 
 it('rejects a note of 81 characters', async () => {
   const { teammate, raidPath } = await startRaid();
 
-  const response = await teammate.tryRequest('PATCH', `${raidPath}/members/me`, { note: '🔥'.repeat(81) });
+  const response = await teammate.tryRequest(
+    'PATCH',
+    `${raidPath}/members/me`,
+    { note: '🔥'.repeat(81) },
+  );
 
   expectError(response, 400, { code: 'validationFailed', field: 'note' });
 });
@@ -33,7 +50,11 @@ it("rejects a report for another squad's raid", async () => {
   const { raidPath } = await startRaid();
   const { owner: outsider } = await createSquadOfTwo(backend);
 
-  const response = await outsider.tryRequest('PATCH', `${raidPath}/members/me`, { note: 'Hello' });
+  const response = await outsider.tryRequest(
+    'PATCH',
+    `${raidPath}/members/me`,
+    { note: 'Hello' },
+  );
 
   expectError(response, 404, { field: 'raidId' });
 });
@@ -42,7 +63,10 @@ it('resends the alert to one member only', async () => {
   const { squad, owner, teammate, raidPath } = await startRaid();
   const other = await addMember(backend, squad, 'Chen');
 
-  await owner.sendRequest('POST', `${raidPath}/members/${teammate.memberId}/resend`);
+  await owner.sendRequest(
+    'POST',
+    `${raidPath}/members/${teammate.memberId}/resend`,
+  );
 
   expect((await teammate.phone.waitForAlarms(2))[1].isResend).toBe(true);
   await other.phone.flushSocket();
@@ -51,7 +75,10 @@ it('resends the alert to one member only', async () => {
 
 it("counts a resend to one member against the raid's limit", async () => {
   const { owner, teammate, raidPath } = await startRaid();
-  await owner.sendRequest('POST', `${raidPath}/members/${teammate.memberId}/resend`);
+  await owner.sendRequest(
+    'POST',
+    `${raidPath}/members/${teammate.memberId}/resend`,
+  );
 
   const response = await owner.tryRequest('POST', `${raidPath}/resend`);
 

@@ -8,7 +8,11 @@ import type { BackendClient } from './BackendClient';
 import type { DrillReport } from '../../../src/drills/schemas';
 import type { AlarmPayload } from '../../../src/events/schemas';
 import type { MarkerInput } from '../../../src/markers/schemas';
-import type { AlarmInput, RaidReport, RaidResponseInput } from '../../../src/raids/schemas';
+import type {
+  AlarmInput,
+  RaidReport,
+  RaidResponseInput,
+} from '../../../src/raids/schemas';
 import type { ServerInput } from '../../../src/servers/schemas';
 import type { PhoneReport } from '../../../src/squads/phoneReport';
 import type { SampleServer } from '../SampleServer';
@@ -119,20 +123,28 @@ export class SimulatedTeammate {
     if (isTest) {
       this.handleDrill(`/squad/drills/${raidId}/members/me`);
     } else {
-      this.sendDetached('PATCH', `/squad/raids/${raidId}/members/me`, { alertOutcome: 'ringing' } satisfies RaidReport);
+      this.sendDetached('PATCH', `/squad/raids/${raidId}/members/me`, {
+        alertOutcome: 'ringing',
+      } satisfies RaidReport);
       this.scheduleResponse(getRaidServerKey(gameServer), occurredAt);
     }
   }
 
   private handleDrill(reportPath: string): void {
-    const sendReport = (report: DrillReport) => this.sendDetached('PUT', reportPath, report);
+    const sendReport = (report: DrillReport) =>
+      this.sendDetached('PUT', reportPath, report);
     // A concurrent report without `respondedAt` could overwrite the response.
     void sendReport({ alertOutcome: 'ringing', respondedAt: null }).then(() =>
-      this.runAfterResponseDelay(() => sendReport({ alertOutcome: 'rang', respondedAt: Date.now() })),
+      this.runAfterResponseDelay(() =>
+        sendReport({ alertOutcome: 'rang', respondedAt: Date.now() }),
+      ),
     );
   }
 
-  private scheduleResponse(gameServerKey: string, alarmOccurredAt: number): void {
+  private scheduleResponse(
+    gameServerKey: string,
+    alarmOccurredAt: number,
+  ): void {
     this.runAfterResponseDelay((response) =>
       this.sendDetached('POST', '/squad/responses', {
         gameServerKey,
@@ -143,7 +155,9 @@ export class SimulatedTeammate {
     );
   }
 
-  private runAfterResponseDelay(respond: (response: RaidResponse) => void): void {
+  private runAfterResponseDelay(
+    respond: (response: RaidResponse) => void,
+  ): void {
     scheduleAction(this.settings.responseDelayMs, () => {
       const { response } = this.settings;
       if (response !== 'none' && this.socket) {
@@ -153,7 +167,11 @@ export class SimulatedTeammate {
   }
 
   /** Logs a failure instead of rejecting. */
-  private async sendDetached(method: string, path: string, body: object): Promise<void> {
+  private async sendDetached(
+    method: string,
+    path: string,
+    body: object,
+  ): Promise<void> {
     try {
       await this.client.sendRequest(method, path, body);
     } catch (error) {
