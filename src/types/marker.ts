@@ -12,6 +12,8 @@ export const markerFieldsSchema = z.object({
   note: z.string(),
   createdAt: z.number(),
   updatedAt: z.number(),
+  /** Of the map that it was last saved on. `null` if an older app saved it. */
+  wipeTime: z.number().nullable().default(null),
 });
 
 export const markerInputSchema = markerFieldsSchema.extend({

@@ -32,6 +32,17 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
     ]);
   });
 
+  it('keeps the map when a restart shifts the wipe time by 30 s', async () => {
+    const { game, server, stores, imageCache } = await createMapApp({}, route);
+    game.wipeTime += 30_000;
+    imageCache.files.clear();
+    await stores.maps.refreshMap(server);
+
+    await stores.maps.refreshMap(server);
+
+    expect(game.getRequests('getMap')).toHaveLength(2);
+  });
+
   it('stores a hidden map without an image', async () => {
     const { stores, server } = await createMapApp(
       { getMap: () => ({ error: { error: 'no_map' } }) },

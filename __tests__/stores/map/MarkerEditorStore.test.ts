@@ -1,4 +1,6 @@
-import { createMapApp } from './support';
+import { DAY_MS, MINUTE_MS } from '../../../src/utils/durations';
+import { START_TIME } from '../../../test/factories';
+import { buildDraft, createMapApp } from './support';
 
 async function openEditor(content) {
   const { stores, server, screen } = await createMapApp();
@@ -106,4 +108,54 @@ it('turns the layer of a saved marker on', async () => {
   expect(getEntries()).toContainEqual(
     expect.objectContaining({ title: 'Loot' }),
   );
+});
+
+describe('after a wipe', () => {
+  function saveInEditor({ screen }, draft) {
+    screen.editMarker(draft);
+    screen.sheet.editor.saveMarker(screen.server);
+  }
+
+  async function wipeServer({ game, phone, advanceTime }) {
+    game.wipeTime = START_TIME;
+    phone.updateSettings({ hasNetwork: true });
+    await advanceTime(2 * MINUTE_MS);
+  }
+
+  function getWipedMarkers({ stores, screen }) {
+    return stores.markers.getWipedMarkers(screen.server);
+  }
+
+  it("counts an old marker as the current wipe's once it is edited", async () => {
+    const testApp = await createMapApp();
+    saveInEditor(testApp, buildDraft());
+    await wipeServer(testApp);
+    const [marker] = getWipedMarkers(testApp);
+
+    saveInEditor(testApp, { ...marker, label: 'Stash' });
+
+    expect(marker.label).toBe('Loot');
+    expect(getWipedMarkers(testApp)).toEqual([]);
+  });
+
+  it("counts a marker placed on the old cached map as the last wipe's", async () => {
+    const testApp = await createMapApp();
+    testApp.phone.updateSettings({ hasNetwork: false });
+    testApp.scheduler.skipTime(10 * MINUTE_MS);
+    saveInEditor(testApp, buildDraft());
+
+    await wipeServer(testApp);
+
+    expect(getWipedMarkers(testApp)).toHaveLength(1);
+  });
+
+  it("ignores a phone clock that is behind the wipe's time", async () => {
+    const testApp = await createMapApp();
+    await wipeServer(testApp);
+    testApp.phoneClock.offsetMs = -DAY_MS;
+
+    saveInEditor(testApp, buildDraft());
+
+    expect(getWipedMarkers(testApp)).toEqual([]);
+  });
 });

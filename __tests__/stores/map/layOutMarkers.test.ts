@@ -58,6 +58,22 @@ it('keeps the dot of a monument whose name has no room', () => {
   ]);
 });
 
+it.each([
+  [4, 0],
+  [2, 20],
+])(
+  'at %d units per point, labels %d of 20 train tunnels',
+  (unitsPerPoint, expectedCount) => {
+    const tunnels = Array.from({ length: 20 }, (_, index) =>
+      buildItem({ kind: 'monument', title: 'Train Tunnel', y: index * 200 }),
+    );
+
+    const markers = layOutMarkers(tunnels, unitsPerPoint);
+
+    expect(markers.filter(({ label }) => label)).toHaveLength(expectedCount);
+  },
+);
+
 it('reserves more room for a label at a larger text size', () => {
   const [{ label }] = layOutMarkers([buildItem()], 1);
 

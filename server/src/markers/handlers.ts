@@ -33,6 +33,10 @@ markersRouter.openapi(routes.deleteMarker, async (c) => {
 });
 
 markersRouter.openapi(routes.listSquadMarkers, async (c) => {
-  const markers = await listSquadMarkers(c.env.services.db, c.var.accountId);
-  return c.json({ markers }, 200);
+  const { db } = c.env.services;
+  const knownVersions = c.req.valid('query').versions.split(',');
+  return c.json(
+    await listSquadMarkers(db, c.var.accountId, knownVersions),
+    200,
+  );
 });

@@ -24,6 +24,7 @@ export const MARKER_COLUMNS = {
   note: markers.note,
   createdAt: markers.createdAt,
   updatedAt: markers.updatedAt,
+  wipeTime: markers.wipeTime,
 };
 
 function matchMarker(

@@ -6,7 +6,11 @@ import {
   describeJsonResponse,
 } from '../http/openapi';
 import { idSchema } from '../schemas';
-import { markerInputSchema, squadMarkerSchema } from './schemas';
+import {
+  markerInputSchema,
+  squadMarkerListSchema,
+  squadMarkersQuerySchema,
+} from './schemas';
 
 export const listMarkers = createRoute({
   operationId: 'listMarkers',
@@ -39,8 +43,9 @@ export const listSquadMarkers = createRoute({
   operationId: 'listSquadMarkers',
   method: 'get',
   path: '/squad/markers',
+  request: { query: squadMarkersQuerySchema },
   responses: describeJsonResponse(
-    z.object({ markers: z.array(squadMarkerSchema) }),
+    squadMarkerListSchema,
     "Other members' shared markers on game servers that the caller has paired",
   ),
 });

@@ -11,6 +11,10 @@ export const markerInputSchema = z
     ...markerContentSchema.shape,
     createdAt: timeSchema,
     updatedAt: timeSchema,
+    wipeTime: timeSchema
+      .nullable()
+      .default(null)
+      .describe('The wipe of the map that the marker was last saved on'),
   })
   .meta({ id: 'MarkerInput' });
 
@@ -22,5 +26,24 @@ export const squadMarkerSchema = z
   })
   .meta({ id: 'SquadMarker' });
 
+export const squadMarkersQuerySchema = z.object({
+  versions: z
+    .string()
+    .regex(/^[\da-f,]*$/, 'must be comma-separated versions')
+    .default('')
+    .describe("The previous response's `versions`, joined by commas"),
+});
+
+export const squadMarkerListSchema = z.object({
+  markers: z
+    .array(squadMarkerSchema)
+    .describe('The markers of each group whose version the request lacked'),
+  versions: z
+    .array(z.string())
+    .describe(
+      'The version of every group. A group has the markers whose IDs start with the same two characters as its version',
+    ),
+});
+
+export type SquadMarkerList = z.infer<typeof squadMarkerListSchema>;
 export type MarkerInput = z.infer<typeof markerInputSchema>;
-export type SquadMarker = z.infer<typeof squadMarkerSchema>;

@@ -1,13 +1,19 @@
-import { findServerByIdentity, getGameServerKey } from '@breachbell/domain';
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import {
+  findServerByIdentity,
+  getGameServerKey,
+  MARKER_GROUP_PREFIX_LENGTH,
+} from '@breachbell/domain';
+import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { runTransaction } from '../db/database';
 import { markers, servers, squadMembers } from '../db/schema';
 import { listServerRows } from '../servers/queries';
 import { matchSquadOfAccount } from '../squads/membership';
 import { MARKER_COLUMNS } from './queries';
-import type { SquadMarker } from './schemas';
-import type { Queryable } from '../db/database';
+import type { SquadMarkerList } from './schemas';
+import type { Database, Queryable } from '../db/database';
 
 const MAX_SQUAD_MARKER_COUNT = 5_000;
+const DIGEST_LENGTH = 10;
 
 /** Lists other members' servers that the account has paired too. */
 async function listCommonServers(db: Queryable, accountId: string) {
@@ -35,16 +41,16 @@ async function listCommonServers(db: Queryable, accountId: string) {
   });
 }
 
-export async function listSquadMarkers(
+/** Selects the most recently edited markers that the account may see. */
+function selectVisibleMarkers(
   db: Queryable,
-  accountId: string,
-): Promise<SquadMarker[]> {
-  const commonServers = await listCommonServers(db, accountId);
+  commonServers: Awaited<ReturnType<typeof listCommonServers>>,
+) {
   return db
     .select({
       ...MARKER_COLUMNS,
-      gameServerKey: sql<string>`common."gameServerKey"`,
-      authorName: sql<string>`common."authorName"`,
+      gameServerKey: sql<string>`common."gameServerKey"`.as('game_server_key'),
+      authorName: sql<string>`common."authorName"`.as('author_name'),
     })
     .from(markers)
     .innerJoin(
@@ -55,5 +61,46 @@ export async function listSquadMarkers(
     )
     .where(eq(markers.isShared, true))
     .orderBy(desc(markers.updatedAt), markers.id)
-    .limit(MAX_SQUAD_MARKER_COUNT);
+    .limit(MAX_SQUAD_MARKER_COUNT)
+    .as('visible');
+}
+
+/**
+ * A group's version is a digest of its rows. It therefore covers every cause of
+ * a change, such as a departure or a new name, and needs no stored state.
+ */
+export function listSquadMarkers(
+  db: Database,
+  accountId: string,
+  knownVersions: readonly string[],
+): Promise<SquadMarkerList> {
+  return runTransaction(db, async (transaction) => {
+    // The versions and the markers must come from one snapshot.
+    await transaction.execute(
+      sql`set transaction isolation level repeatable read`,
+    );
+    const visible = selectVisibleMarkers(
+      transaction,
+      await listCommonServers(transaction, accountId),
+    );
+    const prefix = sql`left(${visible.id}::text, ${sql.raw(String(MARKER_GROUP_PREFIX_LENGTH))})`;
+    const digest = sql`md5(string_agg(visible::text, '' order by ${visible.id}))`;
+    const groups = await transaction
+      .select({
+        prefix: prefix.mapWith(String),
+        version: sql<string>`${prefix} || left(${digest}, ${DIGEST_LENGTH})`,
+      })
+      .from(visible)
+      .groupBy(prefix);
+    const changedPrefixes = groups
+      .filter(({ version }) => !knownVersions.includes(version))
+      .map((group) => group.prefix);
+    return {
+      markers: await transaction
+        .select()
+        .from(visible)
+        .where(inArray(prefix, changedPrefixes)),
+      versions: groups.map(({ version }) => version),
+    };
+  });
 }

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpBackend } from '../support/backend';
 import { saveMarker, saveServer } from '../support/player';
 import { createSquadOfTwo, listSquadMarkers } from '../support/squad';
@@ -98,3 +98,44 @@ it.each([
     expect(await listSquadMarkers(teammate)).toEqual([]);
   },
 );
+
+it('accepts a marker without a wipe time, as an older app sends it', async () => {
+  await saveMarker(owner, server, { ...marker, wipeTime: undefined });
+
+  expect(await listSquadMarkers(teammate)).toMatchObject([{ wipeTime: null }]);
+});
+
+describe('with the versions of an earlier response', () => {
+  let otherMarker, listChanges;
+
+  beforeEach(async () => {
+    const prefix = marker.id.startsWith('00') ? '11' : '00';
+    const id = prefix + marker.id.slice(2);
+    otherMarker = await saveMarker(owner, server, { id, isShared: true });
+    const { versions } = await teammate.sendRequest('GET', '/squad/markers');
+    listChanges = () =>
+      teammate.sendRequest('GET', `/squad/markers?versions=${versions}`);
+  });
+
+  it('returns no marker while nothing has changed', async () => {
+    expect(await listChanges()).toEqual({
+      markers: [],
+      versions: [expect.any(String), expect.any(String)],
+    });
+  });
+
+  it('returns only the group of an edited marker', async () => {
+    await saveMarker(owner, server, { ...marker, label: 'Stash' });
+
+    expect((await listChanges()).markers).toMatchObject([{ label: 'Stash' }]);
+  });
+
+  it('omits the version of a group whose last marker is deleted', async () => {
+    await owner.sendRequest('DELETE', `/markers/${marker.id}`);
+
+    expect(await listChanges()).toEqual({
+      markers: [],
+      versions: [expect.stringMatching(`^${otherMarker.id.slice(0, 2)}`)],
+    });
+  });
+});

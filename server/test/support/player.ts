@@ -129,6 +129,7 @@ export function buildMarker(server, overrides) {
     isShared: false,
     createdAt: 1_800_000_000_001,
     updatedAt: 1_800_000_000_001,
+    wipeTime: 1_799_000_000_000,
     ...overrides,
   };
 }

@@ -1,4 +1,8 @@
-import { gameMapSchema, gameMarkerSchema } from '@breachbell/companion';
+import {
+  gameMapSchema,
+  gameMarkerSchema,
+  isSameWipe,
+} from '@breachbell/companion';
 import { makeAutoObservable, reaction } from 'mobx';
 import { z } from 'zod';
 import { reuseEqualItems } from '../../utils/collections';
@@ -195,7 +199,7 @@ export class MapStore {
     isRetrying: boolean,
   ): boolean {
     const map = this.getMap(serverId);
-    if (map?.wipeTime !== wipeTime) {
+    if (!map || !isSameWipe(map.wipeTime, wipeTime)) {
       return false;
     }
     const ageMs =

@@ -90,7 +90,11 @@ export class MarkerEditorStore {
     }
     const { maps, markers } = this.dependencies;
     // With its ID, a second press during the closing animation is an edit.
-    this.draft = markers.saveMarker(server, this.draft);
+    this.draft = markers.saveMarker(
+      server,
+      this.draft,
+      maps.getMap(server.id)?.wipeTime,
+    );
     maps.setLayerVisible('ownMarker', true);
     this.closeEditor();
   }

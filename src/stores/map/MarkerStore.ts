@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { describeBackendError } from '../../services/api/describeBackendError';
 import { userMarkerSchema } from '../../types/marker';
 import { removeById, updateById } from '../../utils/collections';
-import { isBeforeWipe } from '../../utils/isBeforeWipe';
+import { isFromLastWipe } from './isFromLastWipe';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { SyncOperation } from '../../services/sync/syncOperations';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
@@ -77,13 +77,20 @@ export class MarkerStore {
   }
 
   getWipedMarkers(server: Server): UserMarker[] {
-    return this.getMarkers(server.id).filter(({ createdAt }) =>
-      isBeforeWipe(createdAt, server),
+    return this.getMarkers(server.id).filter((marker) =>
+      isFromLastWipe(marker, server),
     );
   }
 
-  /** Throws if `draft` has invalid content or is outside the map. */
-  saveMarker(server: Server, draft: MarkerDraft): UserMarker {
+  /**
+   * `wipeTime` is that of the displayed map. Throws if `draft` has invalid
+   * content or is outside the map.
+   */
+  saveMarker(
+    server: Server,
+    draft: MarkerDraft,
+    wipeTime = server.wipeTime,
+  ): UserMarker {
     const { x, y } = draft;
     const { mapSize } = server;
     if (mapSize === null || !isInsideMap(draft, mapSize)) {
@@ -104,6 +111,7 @@ export class MarkerStore {
       createdAt: previous?.createdAt ?? currentTime,
       // The backend ignores a version that is older than the stored one.
       updatedAt: Math.max(currentTime, previous?.updatedAt ?? 0),
+      wipeTime,
       refusalMessage: null,
     };
     this.getRecord(server.id).update((markers) => [

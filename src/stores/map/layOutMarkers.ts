@@ -1,3 +1,4 @@
+import { TRAIN_TUNNEL_NAME } from '@breachbell/companion';
 import { joinParts } from '../../utils/formatText';
 import { ZOOM_STEP_FACTOR } from './camera';
 import { estimateTextWidth, truncateToWidth } from './labelText';
@@ -12,6 +13,8 @@ const LABEL_HEIGHT = 17;
 const LABEL_GAP = 2;
 const MAX_TITLE_WIDTH = 170;
 const MAX_QUALIFIER_WIDTH = 110;
+/** A map has dozens of tunnels, whose one name would hide other labels. */
+const MAX_TUNNEL_LABEL_UNITS_PER_POINT = 2;
 
 export type MapEntry = MapItem | Cluster;
 
@@ -100,6 +103,14 @@ function getLabelCandidates(
   );
 }
 
+function isDistantTunnel({ kind, title }: MapItem, unitsPerPoint: number) {
+  return (
+    kind === 'monument' &&
+    title === TRAIN_TUNNEL_NAME &&
+    unitsPerPoint > MAX_TUNNEL_LABEL_UNITS_PER_POINT
+  );
+}
+
 /**
  * Labels `entries` where the label covers no symbol and no other label, at any
  * zoom of the step that starts at `unitsPerPoint`. Returns them in drawing order.
@@ -121,7 +132,9 @@ export function layOutMarkers(
   const markers: PlacedMarker[] = [];
   for (const entry of sortedEntries) {
     const candidates =
-      entry.kind === 'cluster' ? [] : getLabelCandidates(entry, labelScale);
+      entry.kind === 'cluster' || isDistantTunnel(entry, unitsPerPoint)
+        ? []
+        : getLabelCandidates(entry, labelScale);
     const label = candidates.find(isFree) ?? null;
     if (label) {
       occupiedBoxes.push(label);

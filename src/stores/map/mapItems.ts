@@ -1,4 +1,4 @@
-import { isBeforeWipe } from '../../utils/isBeforeWipe';
+import { isFromLastWipe } from './isFromLastWipe';
 import type { MarkerDraft } from './MarkerStore';
 import type { MemberStatus, TeamMember } from './TeamStore';
 import type { UserMarker } from '../../types/marker';
@@ -52,7 +52,7 @@ function getOwnMarkerStatus(
   if (marker.refusalMessage !== null) {
     return 'rejected';
   }
-  return isBeforeWipe(marker.createdAt, server) ? 'wiped' : null;
+  return isFromLastWipe(marker, server) ? 'wiped' : null;
 }
 
 export function createOwnMarkerItem(
@@ -85,7 +85,7 @@ export function createSquadMarkerItem(
 ): MapItem {
   const { x, y, label: title } = marker;
   const id = `squad/${marker.id}`;
-  const status = isBeforeWipe(marker.createdAt, server) ? 'wiped' : null;
+  const status = isFromLastWipe(marker, server) ? 'wiped' : null;
   return { kind: 'squadMarker', id, x, y, title, status, marker };
 }
 

@@ -13,3 +13,9 @@ export const markerContentSchema = z.object({
 });
 
 export type MarkerContent = z.infer<typeof markerContentSchema>;
+
+/**
+ * Teammates' markers are synchronised in groups with the same first characters
+ * of the ID. A group's version starts with those characters too.
+ */
+export const MARKER_GROUP_PREFIX_LENGTH = 2;
