@@ -31,6 +31,7 @@ export class ScriptedBackend extends ScriptedHttpServer {
   squadStatus = { members: [], alarmSources: [] };
   squadRaids = [];
   squadMarkers = [];
+  sentSquadMarkerCount = 0;
   routes = createBackendRoutes(this);
 
   constructor(scheduler, getGame) {

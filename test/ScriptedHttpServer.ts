@@ -5,7 +5,8 @@ import { text } from 'node:stream/consumers';
 /** `route` is like "PUT /servers/:serverId". Returns its parameters or null. */
 function matchRoute(route, { method, path }) {
   const pattern = route.replace(/:(\w+)/g, '(?<$1>[^/]+)');
-  const match = new RegExp(`^${pattern}$`).exec(`${method} ${path}`);
+  const [pathname] = path.split('?');
+  const match = new RegExp(`^${pattern}$`).exec(`${method} ${pathname}`);
   return match && { ...match.groups };
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { API_VERSION, SERVICE_NAME } from '@breachbell/domain';
 import { buildSquad } from './factories';
+import { listSquadMarkers } from './listSquadMarkers';
 
 /** The REST routes of `ScriptedBackend`. An empty handler only records. */
 export function createBackendRoutes(backend) {
@@ -105,7 +106,11 @@ export function createBackendRoutes(backend) {
     'GET /squad/status': () => backend.squadStatus,
     'POST /squad/invite-code': () =>
       setSquad({ ...backend.squad, inviteCode: 'ZYXW9876TSRQ' }),
-    'GET /squad/markers': () => ({ markers: backend.squadMarkers }),
+    'GET /squad/markers': ({ path }) => {
+      const response = listSquadMarkers(backend.squadMarkers, path);
+      backend.sentSquadMarkerCount += response.markers.length;
+      return response;
+    },
     'GET /squad/raids': () => ({ raids: backend.squadRaids }),
     'POST /squad/responses': () => {},
     'POST /squad/raids/:raidId/resend': () => {},

@@ -16,7 +16,7 @@ export function usePolling(serverId: string, topics: readonly PollingTopic[]) {
 
 /** Loads a server's cached map, team and markers. Returns whether it is done. */
 export function useCachedServerData(serverId: string): boolean {
-  const { maps, teams, markers, squad } = useStores();
+  const { maps, teams, markers, squadMarkers } = useStores();
   const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {
     void Promise.allSettled([
@@ -24,8 +24,8 @@ export function useCachedServerData(serverId: string): boolean {
       maps.loadGameMarkers(serverId),
       teams.loadTeam(serverId),
       markers.loadMarkers(serverId),
-      squad.loadMarkers(),
+      squadMarkers.loadMarkers(),
     ]).then(() => setIsLoaded(true));
-  }, [maps, teams, markers, squad, serverId]);
+  }, [maps, teams, markers, squadMarkers, serverId]);
   return isLoaded;
 }

@@ -36,6 +36,7 @@ import { SuspensionMonitor } from './keepAwake/SuspensionMonitor';
 import { NotificationListenerStore } from './listener/NotificationListenerStore';
 import { MapStore } from './map/MapStore';
 import { MarkerStore } from './map/MarkerStore';
+import { SquadMarkerStore } from './map/SquadMarkerStore';
 import { TeamStore } from './map/TeamStore';
 import { PairingStore } from './servers/PairingStore';
 import { PresenceChecker } from './servers/PresenceChecker';
@@ -98,6 +99,7 @@ export class AccountStores {
   readonly teams: TeamStore;
   readonly maps: MapStore;
   readonly markers: MarkerStore;
+  readonly squadMarkers: SquadMarkerStore;
   readonly history: HistoryStore;
   readonly raids: RaidStore;
   readonly squad: SquadStore;
@@ -236,6 +238,13 @@ export class AccountStores {
       api,
       backend,
       servers: this.servers,
+    });
+    this.squadMarkers = new SquadMarkerStore({
+      storage,
+      scheduler,
+      api,
+      backend,
+      squad: this.squad,
     });
     this.notificationListener = new NotificationListenerStore({
       services,
@@ -404,6 +413,7 @@ export class AccountStores {
     this.markers.start();
     this.squad.start();
     this.disposers.push(
+      this.squadMarkers.start(),
       this.raids.start(),
       this.playback.start(),
       this.raidAlerter.start(),

@@ -16,8 +16,9 @@ async function loadFixture() {
   const testApp = await launchApp(environment, {
     phone: { hasNetwork: false },
   });
-  const { servers, history, squad, maps, teams, markers } = testApp.stores;
-  await Promise.all([history.loadEvents(), squad.loadMarkers()]);
+  const { servers, history, squadMarkers, maps, teams, markers } =
+    testApp.stores;
+  await Promise.all([history.loadEvents(), squadMarkers.loadMarkers()]);
   for (const { id } of servers.knownServers) {
     await Promise.all([
       maps.loadCachedMap(id),

@@ -191,8 +191,13 @@ export class BackendApi {
     return this.sendRequest('POST', '/squad/invite-code');
   }
 
-  listSquadMarkers(): Promise<ResponseBody<'listSquadMarkers'>> {
-    return this.sendRequest('GET', '/squad/markers');
+  listSquadMarkers(
+    knownVersions: readonly string[],
+  ): Promise<ResponseBody<'listSquadMarkers'>> {
+    return this.sendRequest(
+      'GET',
+      `/squad/markers?versions=${knownVersions.join()}`,
+    );
   }
 
   listRaids(): Promise<ResponseBody<'listRaids'>> {

@@ -20,14 +20,14 @@ import type { MapEntry, PlacedMarker } from './layOutMarkers';
 import type { MapItem } from './mapItems';
 import type { MapStore } from './MapStore';
 import type { MarkerDraft, MarkerStore } from './MarkerStore';
+import type { SquadMarkerStore } from './SquadMarkerStore';
 import type { TeamStore } from './TeamStore';
 import type { Server } from '../../types/server';
-import type { SquadStore } from '../squad/SquadStore';
 
 export interface ContentDependencies {
   maps: MapStore;
   markers: MarkerStore;
-  squad: SquadStore;
+  squadMarkers: SquadMarkerStore;
   teams: TeamStore;
 }
 
@@ -157,7 +157,7 @@ export class MapContentStore {
   }
 
   private get markerItems(): MapItem[] {
-    const { markers, squad } = this.dependencies;
+    const { markers, squadMarkers } = this.dependencies;
     const { queuedMarkerIds } = markers;
     const { server } = this.screen;
     return [
@@ -167,7 +167,7 @@ export class MapContentStore {
         .map((marker) =>
           createOwnMarkerItem(marker, server, queuedMarkerIds.has(marker.id)),
         ),
-      ...squad
+      ...squadMarkers
         .getMarkers(server)
         .map((marker) => createSquadMarkerItem(marker, server)),
     ];

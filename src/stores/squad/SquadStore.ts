@@ -1,15 +1,14 @@
 import { getGameServerKey, RAID_GAP_MS } from '@breachbell/domain';
 import { makeAutoObservable, observableRef } from 'mobx';
 import { z } from 'zod';
-import { squadMarkerSchema, squadSchema } from '../../types/squad';
+import { squadSchema } from '../../types/squad';
 import { SquadTask } from './SquadTask';
 import type { ApiSchemas } from '../../services/api/apiTypes';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { BackendSocket } from '../../services/api/BackendSocket';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Raid } from '../../types/raid';
-import type { Server } from '../../types/server';
-import type { Squad, SquadMarker, SquadRaid } from '../../types/squad';
+import type { Squad, SquadRaid } from '../../types/squad';
 import type { ServerStore } from '../servers/ServerStore';
 import type { Scheduler } from '@breachbell/companion';
 
@@ -26,10 +25,8 @@ export class SquadStore {
   private raids: SquadRaid[] = [];
   private readonly squadRecord;
   private readonly removalRecord;
-  private readonly markerRecord;
   private readonly squadTask;
   private readonly raidsTask;
-  private readonly markersTask;
   /** Counts the player's own changes, which outdate a fetch in progress. */
   private changeCount = 0;
   /** The squad that the player is leaving, which is not a removal. */
@@ -42,11 +39,6 @@ export class SquadStore {
       squadSchema.nullable(),
       null,
     );
-    this.markerRecord = storage.createRecord(
-      'squadMarkers',
-      z.array(squadMarkerSchema),
-      [],
-    );
     this.removalRecord = storage.openRecord(
       'removedSquadName',
       z.string().nullable(),
@@ -54,7 +46,6 @@ export class SquadStore {
     );
     this.squadTask = new SquadTask(dependencies, () => this.fetchSquad());
     this.raidsTask = new SquadTask(dependencies, () => this.fetchRaids());
-    this.markersTask = new SquadTask(dependencies, () => this.fetchMarkers());
     makeAutoObservable<this, 'raids' | 'changeCount' | 'leftSquadId'>(this, {
       raids: observableRef,
       changeCount: false,
@@ -65,7 +56,6 @@ export class SquadStore {
   start(): void {
     this.squadTask.start('members');
     this.raidsTask.start('members', 'raids');
-    this.markersTask.start('members', 'markers');
   }
 
   get squad(): Squad | null {
@@ -79,18 +69,6 @@ export class SquadStore {
 
   dismissRemoval(): void {
     this.removalRecord.set(null);
-  }
-
-  loadMarkers(): Promise<void> {
-    return this.markerRecord.load();
-  }
-
-  /** Returns the markers that other members share on `server`. */
-  getMarkers(server: Server): SquadMarker[] {
-    const gameServerKey = getGameServerKey(server);
-    return this.markerRecord.value.filter(
-      (marker) => marker.gameServerKey === gameServerKey,
-    );
   }
 
   /** Returns the latest squad raid that overlaps the local `raid`. */
@@ -175,7 +153,6 @@ export class SquadStore {
     }
     if (isOtherSquad) {
       void this.raidsTask.run();
-      void this.markersTask.run();
     }
   }
 
@@ -189,12 +166,6 @@ export class SquadStore {
       this.removalRecord.set(this.squad.name);
     }
     this.setSquad(squad);
-  }
-
-  private async fetchMarkers(): Promise<void> {
-    const { api } = this.dependencies;
-    const markers = this.squad ? (await api.listSquadMarkers()).markers : [];
-    this.markerRecord.set(markers);
   }
 
   private async fetchRaids(): Promise<void> {

@@ -113,6 +113,7 @@ export class SimulatedTeammate {
       isShared: true,
       createdAt,
       updatedAt: createdAt,
+      wipeTime: null,
     } satisfies MarkerInput);
   }
 

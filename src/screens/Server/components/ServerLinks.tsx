@@ -66,7 +66,7 @@ export const ServerLinks = observer(function ServerLinks({
   const unreadCount = stores.history.getUnreadCount(serverId);
   const markerCount =
     stores.markers.getMarkers(serverId).length +
-    stores.squad.getMarkers(server).length;
+    stores.squadMarkers.getMarkers(server).length;
   const markerSummary =
     markerCount > 0 ? formatCount(markerCount, 'marker') : 'No markers yet';
   const missingRequirement =
