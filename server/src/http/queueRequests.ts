@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { createMiddleware } from 'hono/factory';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { ApiError } from '../errors';
@@ -8,6 +9,7 @@ const MAX_CONCURRENT_READS = 3;
 const MAX_CONCURRENT_READS_PER_ACCOUNT = 1;
 const MAX_CONCURRENT_WRITES_PER_ACCOUNT = 3;
 const MAX_WAITING_REQUESTS_PER_QUEUE = 200;
+const MAX_READ_PAUSE_MS = 250;
 const RETRY_AFTER_MS = 1_000;
 
 type Task = () => Promise<void>;
@@ -49,9 +51,26 @@ export function createRequestQueue() {
   const runAccountRead = createAccountQueue(MAX_CONCURRENT_READS_PER_ACCOUNT);
   const runAccountWrite = createAccountQueue(MAX_CONCURRENT_WRITES_PER_ACCOUNT);
 
-  return createMiddleware<AppEnv>((c, next) =>
-    ['GET', 'HEAD'].includes(c.req.method)
-      ? runAccountRead(c.var.accountId, () => runRead(next))
-      : runAccountWrite(c.var.accountId, next),
-  );
+  // Encoding a large response blocks the event loop. The account's next read
+  // waits for as long as this one took, so that other work can run.
+  async function runReadAndPause(next: Task, finishRequest: () => void) {
+    const startTime = performance.now();
+    await runRead(next);
+    finishRequest();
+    await setTimeout(
+      Math.min(performance.now() - startTime, MAX_READ_PAUSE_MS),
+    );
+  }
+
+  return createMiddleware<AppEnv>((c, next) => {
+    const { accountId } = c.var;
+    if (!['GET', 'HEAD'].includes(c.req.method)) {
+      return runAccountWrite(accountId, next);
+    }
+    return new Promise<void>((resolve, reject) => {
+      runAccountRead(accountId, () => runReadAndPause(next, resolve)).catch(
+        reject,
+      );
+    });
+  });
 }
