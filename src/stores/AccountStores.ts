@@ -488,6 +488,12 @@ export class AccountStores {
   async leaveBackend(): Promise<void> {
     this.stopActivity();
     this.backendChannel.forgetWebhook();
+    this.squad.forgetSquad();
+    await Promise.all(
+      this.servers.pairedServers.map(({ id }) =>
+        this.markers.unshareMarkers(id),
+      ),
+    );
     await this.storage.close();
   }
 

@@ -8,6 +8,7 @@ import {
   buildAlarmMessage,
   buildErrorResponse,
   buildLogin,
+  buildSquad,
 } from '../../../test/factories';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 
@@ -66,6 +67,43 @@ describe('changing the backend', () => {
     const restartedApp = (await restartApp()).app;
 
     expect(restartedApp.signIn.backendUrl).toBe(getOtherUrl(backend));
+  });
+});
+
+describe("a squad member's change of backend", () => {
+  async function changeBackend() {
+    const testApp = await createPairedApp();
+    const { app, backend, stores, waitUntilIdle } = testApp;
+    backend.updateSquad({ squad: buildSquad() });
+    await waitUntilIdle();
+    stores.markers.saveMarker(stores.servers.pairedServers[0], {
+      id: null,
+      x: 1,
+      y: 1,
+      label: 'Loot',
+      colour: 0,
+      icon: 0,
+      note: '',
+      isShared: true,
+    });
+    backend.squad = null;
+    await app.changeBackend(getOtherUrl(backend));
+    await waitUntilIdle();
+    return testApp;
+  }
+
+  it('is not reported as a removal', async () => {
+    expect((await changeBackend()).stores.squad.removedSquadName).toBeNull();
+  });
+
+  it('gives the new backend no marker as shared', async () => {
+    const { backend } = await changeBackend();
+
+    const uploads = backend
+      .getRequests('POST /markers')
+      .filter(({ headers }) => headers.host.startsWith('localhost'));
+
+    expect(uploads).toMatchObject([{ body: { isShared: false } }]);
   });
 });
 
