@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 import {
   performDoubleTap,
   performDrag,
+  performLongPress,
   performPinch,
   performSwipe,
 } from './support/gestures';
@@ -12,6 +13,7 @@ import {
   EMPTY_POINT,
   expectStoredMarkers,
   openMap,
+  seedMarkers,
   setUpMap,
   tapMarker,
   waitForCamera,
@@ -102,12 +104,42 @@ test('tapping a cluster zooms in until its markers are separate', async ({
 test('markers at the same position are listed to choose from', async ({
   app,
 }) => {
-  for (const label of ['Ground floor', 'First floor', 'Second floor', 'Roof']) {
-    await addMarker(app, label, EMPTY_POINT);
-  }
+  const position = await getWorldPosition(app, EMPTY_POINT);
+  const labels = ['Ground floor', 'First floor', 'Second floor', 'Roof'];
+  await seedMarkers(
+    app,
+    labels.map((label) => ({ label, ...position })),
+  );
 
-  await app.page.touchscreen.tap(EMPTY_POINT.x, EMPTY_POINT.y);
+  await tapMarker(app, '4 markers');
   await app.pressRow('First floor');
 
   await expect(app.getHeading('First floor')).toBeVisible();
+});
+
+test('a marker beside teammates can be tapped', async ({ app }) => {
+  await seedMarkers(app, [{ label: 'Base', x: 2200, y: 2150 }]);
+
+  await tapMarker(app, 'Base');
+
+  await expect(app.getButton('Edit marker')).toBeVisible();
+});
+
+test('"Centre on me" returns to the player after a pan', async ({ app }) => {
+  await performDrag(app.page, { x: 30, y: 200 }, { x: 330 });
+  await expect(app.getButton('You')).not.toBeInViewport();
+
+  await app.pressButton('Centre on me');
+
+  await expect(app.getButton('You')).toBeInViewport();
+});
+
+test('a long press outside the map opens no editor', async ({ app }) => {
+  await app.pressButton('Zoom out');
+  await waitForCamera(app);
+
+  await performLongPress(app.page, { x: 40, y: 130 });
+
+  await expect(app.getText('That spot is outside the map.')).toBeVisible();
+  await expect(app.getField('Label')).toBeHidden();
 });

@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { recordTraffic } from './support/recordTraffic';
 import { BACKEND_HELD_SERVER, PHONE_HELD_SERVER } from './support/Simulator';
+import { createSquad } from './support/squads';
 
 const BASE64_GROUP_LENGTH = 4;
 
@@ -70,4 +71,21 @@ test('no companion token reaches the backend during sign-in and pairing', async 
   expect(findTokenCarriers(backendTraffic, [sessionToken])).toEqual(
     new Set(['request', 'frame']),
   );
+});
+
+test('an account without Steam is alerted without any request to Facepunch', async ({
+  app,
+  simulator,
+}) => {
+  const companionTraffic = await recordTraffic(app.page, simulator.url);
+  await app.continueWithoutSteam();
+  const inviteCode = await createSquad(app, 'Rook');
+  await simulator.sendControl('teammates', { inviteCode });
+  await app.launch();
+
+  await simulator.sendControl('teammates/Moss/alarm', { title: 'Back wall' });
+
+  await app.expectNotifications(['Back wall']);
+  expect(companionTraffic).toEqual([]);
+  expect((await simulator.readControl('requests')).requests).toEqual([]);
 });

@@ -49,6 +49,21 @@ export async function addMarker(app, label, point) {
   await waitForCamera(app);
 }
 
+/** Saves markers on the first server without the editor. */
+export function seedMarkers(app, drafts) {
+  return app.page.evaluate((overrides) => {
+    const { markers, servers } = window.preview.app.account;
+    for (const fields of overrides) {
+      markers.saveMarker(servers.pairedServers[0], {
+        id: null,
+        colour: 0,
+        icon: 0,
+        ...fields,
+      });
+    }
+  }, drafts);
+}
+
 /** Unlike `click`, this never scrolls the map's container. */
 export async function tapMarker(app, name) {
   const { x, y } = await getStableCenter(app.getButton(name));

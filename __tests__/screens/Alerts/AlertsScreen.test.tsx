@@ -85,3 +85,35 @@ it('says why a test alert is silent', async () => {
 
   expect(screen.getByText('Silent, because sound is off')).toBeVisible();
 });
+
+it('uses the sound and vibration chosen before a restart for a test alert', async () => {
+  const { pressText, restartApp } = await openAlerts();
+  await pressText('Vibration', 'Alarm sound', 'Klaxon', 'Done');
+  await screen.unmountAsync();
+
+  const { phone } = await renderApp(await restartApp(), 'Alerts', 'Test alert');
+
+  expect(phone.output.playback).toMatchObject({
+    soundId: 'klaxon',
+    vibration: false,
+  });
+});
+
+describe('the alert link', () => {
+  it('rings on "Send a test"', async () => {
+    const { phone, pressText } = await openAlerts();
+
+    await pressText('Alert link', 'Send a test');
+
+    expect(phone.output.playback).not.toBeNull();
+  });
+
+  it('is replaced after a confirmation', async () => {
+    const { stores, pressText } = await openAlerts();
+    const previousUrl = stores.backendChannel.webhookUrl;
+
+    await pressText('Alert link', 'Replace link', 'Replace');
+
+    expect(screen.getByText(/^http/)).not.toHaveTextContent(previousUrl);
+  });
+});

@@ -1,7 +1,8 @@
 import { MAX_DEVICE_NAME_LENGTH } from '@breachbell/domain';
 import { screen } from '@testing-library/react-native';
+import { HOUR_MS, SECOND_MS } from '../../../src/utils/durations';
 import { createPairedApp } from '../../../test/createTestApp';
-import { buildLiveAlarmMessage } from '../../../test/factories';
+import { buildLiveAlarmMessage, START_TIME } from '../../../test/factories';
 import { renderApp, typeText } from '../support/renderApp';
 
 async function openDevice(deviceFields) {
@@ -62,4 +63,43 @@ it.each([
   await deliverMessage(buildLiveAlarmMessage());
 
   expect(notifier.displayedNotifications).toMatchObject([{ style: { type } }]);
+});
+
+it('notifies under the new name after a rename', async () => {
+  const { pressText, performAction, game, device, notifier } =
+    await openDevice();
+  await pressText('Rename');
+  typeText('Name', '  Ядро 🔥 ');
+  await pressText('Save');
+
+  await performAction(() => game.triggerAlarm(device.entityId));
+
+  expect(notifier.displayedNotifications).toMatchObject([{ title: 'Ядро 🔥' }]);
+});
+
+it('removes the device after a confirmation', async () => {
+  const { pressText } = await openDevice();
+
+  await pressText('Remove device', 'Remove');
+
+  expect(screen.getByText('No devices yet.')).toBeVisible();
+});
+
+it("lists a tool cupboard's slots and upkeep", async () => {
+  const testApp = await createPairedApp();
+  testApp.game.updateEntity('50', {
+    items: [{ itemId: 1, quantity: 1 }],
+    capacity: 29,
+    protectionExpiry: (START_TIME + 30.5 * HOUR_MS) / SECOND_MS,
+  });
+  await testApp.pairDevice({
+    entityId: '50',
+    type: 'storage',
+    name: 'Cupboard',
+  });
+
+  await renderApp(testApp, testApp.server.name, 'Devices');
+
+  expect(screen.getByText(/1 of 29 slots/)).toBeVisible();
+  expect(screen.getByText(/1 day 6 h of upkeep/)).toBeVisible();
 });

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { SECOND_MS } from '../../../src/utils/durations';
 import { createPairedApp } from '../../../test/createTestApp';
-import { buildAlarmMessage, GAME_SERVERS } from '../../../test/factories';
+import {
+  buildAlarmMessage,
+  buildLiveAlarmMessage,
+  GAME_SERVERS,
+} from '../../../test/factories';
 import { renderApp } from '../support/renderApp';
 
 /** Its alarm only notifies, so that the Raid screen stays closed. */
@@ -12,14 +17,20 @@ async function createAppWithAlarms() {
   await testApp.pushChannel.deliverMessage(
     buildAlarmMessage({ title: 'Gate' }),
   );
+  // A push waits this long for the broadcast that names its device.
+  await testApp.advanceTime(3 * SECOND_MS);
   return testApp;
 }
 
 it("shows an event's title, time, message, server and device", async () => {
-  await renderApp(await createAppWithAlarms(), 'History');
+  const testApp = await createPairedApp({ alertPriority: 'normal' });
+  await testApp.pushChannel.deliverMessage(buildLiveAlarmMessage());
+  await testApp.pushChannel.deliverMessage(buildAlarmMessage());
+
+  await renderApp(testApp, 'History');
 
   expect(screen.getByRole('listitem', { name: /Roof/ })).toHaveTextContent(
-    /Roof.*04:00.*Your base is under attack!.*Ironwood EU Main · Smart Alarm/,
+    /Roof.*04:00.*Your base is under attack!.*Ironwood EU Main · Roof/,
   );
 });
 
@@ -114,4 +125,36 @@ it('deletes an opened event', async () => {
   );
 
   expect(await getEvents()).toMatchObject([{ title: 'Gate' }]);
+});
+
+it('lists only the events of the server that the filter names', async () => {
+  const testApp = await createAppWithAlarms();
+  await testApp.pairServer(GAME_SERVERS.other);
+  const { pressElement } = await renderApp(testApp, 'History', 'All servers');
+
+  await pressElement(
+    screen.getByRole('radio', { name: GAME_SERVERS.other.name }),
+  );
+
+  expect(screen.getByRole('listitem')).toHaveTextContent(/Server paired/);
+});
+
+it('deletes nothing when "Clear all" is cancelled', async () => {
+  const { getEvents } = await renderApp(
+    await createAppWithAlarms(),
+    'History',
+    'Clear all',
+    'Cancel',
+  );
+
+  expect(await getEvents()).toHaveLength(2);
+});
+
+it('marks unread alarms on the tab and in the list', async () => {
+  const { pressText } = await renderApp(await createAppWithAlarms());
+  expect(screen.getByLabelText(/^History/)).toHaveTextContent(/2/);
+
+  await pressText('History');
+
+  expect(screen.getAllByRole('listitem', { name: /^Unread/ })).toHaveLength(2);
 });

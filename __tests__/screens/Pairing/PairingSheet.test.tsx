@@ -9,6 +9,7 @@ import {
   buildPairing,
   buildPairingMessage,
   buildSquad,
+  GAME_SERVERS,
   START_TIME,
 } from '../../../test/factories';
 import { renderApp } from '../support/renderApp';
@@ -99,4 +100,32 @@ describe('on wipe day', () => {
       { name, alertPriority: 'normal' },
     ]);
   });
+});
+
+it('offers several requests one after another', async () => {
+  const { deliverMessage, pressText, stores } = await renderApp(
+    await createSignedInApp(),
+  );
+  await deliverMessage(buildPairingMessage());
+  await deliverMessage(buildPairingMessage({ gameServer: GAME_SERVERS.other }));
+  expect(screen.getByText(/^Request 1 of 2/)).toBeOnTheScreen();
+
+  await pressText('Accept', 'Accept');
+
+  expect(stores.servers.pairedServers).toHaveLength(2);
+});
+
+it('does not offer a declined request again after a restart', async () => {
+  const { deliverMessage, pressText, restartApp } = await renderApp(
+    await createSignedInApp(),
+  );
+  await deliverMessage(buildPairingMessage());
+  await pressText('Decline');
+  await screen.unmountAsync();
+
+  const { stores, pushChannel } = await restartApp();
+  await pushChannel.deliverMessage(buildPairingMessage());
+
+  expect(stores.pairings.pendingRequests).toEqual([]);
+  expect(stores.servers.pairedServers).toEqual([]);
 });

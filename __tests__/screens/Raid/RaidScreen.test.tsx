@@ -73,6 +73,39 @@ describe('an alarm in the open app', () => {
     expect(phone.output.playback).toBeNull();
   });
 
+  it('lists the alarm and the response in the timeline that History opens', async () => {
+    const { pressButton, pressText } = await receiveAlarm();
+    await pressButton("It's real, I'm on it");
+    await pressButton('Close');
+
+    await pressText('History', 'Confirmed');
+
+    expect(screen.getByRole('heading', { name: 'Timeline' })).toBeVisible();
+    expect(screen.getByText('Roof')).toBeVisible();
+    expect(screen.getByText("It's real, I'm on it")).toBeVisible();
+  });
+
+  it('offers a mute after "False alarm", which keeps the next alarm silent', async () => {
+    const {
+      pressButton,
+      performAction,
+      advanceTime,
+      game,
+      device,
+      notifier,
+      getEvents,
+    } = await renderApp(await createPairedApp());
+    await performAction(() => game.triggerAlarm(device.entityId));
+    await pressButton('False alarm');
+    await pressButton('Mute it for 1 hour');
+
+    await performAction(() => advanceTime(MINUTE_MS));
+    await performAction(() => game.triggerAlarm(device.entityId));
+
+    expect(await getEvents()).toHaveLength(2);
+    expect(notifier.displayedNotifications).toHaveLength(1);
+  });
+
   it('dismisses the keyboard, which would cover the answers', async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 

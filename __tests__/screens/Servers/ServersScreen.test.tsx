@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../../src/utils/durations';
 import {
   createPairedApp,
   createSignedInApp,
@@ -122,4 +123,19 @@ it("lets the player turn off an unpaired server's alarms", async () => {
   await deliverMessage(buildAlarmMessage({ title: 'Gate' }));
 
   expect(notifier.displayedNotifications).toMatchObject([{ title: 'Roof' }]);
+});
+
+it('reports a full disk until it has space again', async () => {
+  const { storage, performAction, advanceTime, stores, server } =
+    await renderApp(await createPairedApp());
+  storage.isFull = true;
+
+  await performAction(() =>
+    stores.servers.setConnectionEnabled(server.id, false),
+  );
+  expect(screen.getByText("Can't save on this phone")).toBeVisible();
+
+  storage.isFull = false;
+  await performAction(() => advanceTime(MINUTE_MS));
+  expect(screen.queryByText("Can't save on this phone")).toBeNull();
 });

@@ -8,12 +8,16 @@ function LoginView(props) {
   return <View testID="login-view" {...props} />;
 }
 
-async function failLoginPage(httpStatus) {
-  const testApp = await renderApp(
+async function openLoginPage() {
+  return renderApp(
     await createTestApp({ services: { LoginView } }),
     'Sign in',
     'Continue to Steam',
   );
+}
+
+async function failLoginPage(httpStatus) {
+  const testApp = await openLoginPage();
   await testApp.performAction(() =>
     fireEvent(screen.getByTestId('login-view'), 'loadError', httpStatus),
   );
@@ -34,11 +38,7 @@ it.each([
 );
 
 it('says why a link on the login page does not open', async () => {
-  const { performAction } = await renderApp(
-    await createTestApp({ services: { LoginView } }),
-    'Sign in',
-    'Continue to Steam',
-  );
+  const { performAction } = await openLoginPage();
   const { shouldLoadUrl } = screen.getByTestId('login-view').props;
 
   await performAction(() => shouldLoadUrl('https://store.example.com/'));
@@ -124,4 +124,64 @@ describe('Renew with another Steam account', () => {
 
     expect(app.account.platformId).toBe(OTHER_PLATFORM_ID);
   });
+});
+
+it('warns of the lock before the login page, and returns to Welcome on Cancel', async () => {
+  const { pressText } = await renderApp(
+    await createTestApp({ services: { LoginView } }),
+    'Sign in',
+  );
+  expect(screen.getByText(/locked Rust\+ for about a day/)).toBeVisible();
+  expect(screen.queryByTestId('login-view')).toBeNull();
+
+  await pressText('Cancel');
+
+  expect(screen.getByRole('heading', { name: 'Breachbell' })).toBeVisible();
+});
+
+it('leaves no account when the login page is cancelled', async () => {
+  const { backend, pressButton } = await openLoginPage();
+  expect(backend.accounts).toHaveLength(1);
+
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('heading', { name: 'Breachbell' })).toBeVisible();
+  expect(backend.accounts).toEqual([]);
+});
+
+it('explains an abandoned login and opens the page again', async () => {
+  const { companion, performAction, pressText } = await openLoginPage();
+  const { shouldLoadUrl } = screen.getByTestId('login-view').props;
+
+  await performAction(() => shouldLoadUrl(`${companion.url}/login-failed`));
+  expect(screen.getByText("You're not signed in.")).toBeVisible();
+
+  await pressText('Try again');
+  expect(screen.getByTestId('login-view')).toBeVisible();
+});
+
+it('opens the login page only once the backend is reachable', async () => {
+  const { backend, pressText } = await renderApp(
+    await createTestApp({ services: { LoginView } }),
+    'Sign in',
+  );
+  backend.setReachable(false);
+
+  await pressText('Continue to Steam');
+  expect(screen.getByText(/Can't reach/)).toBeVisible();
+
+  backend.setReachable(true);
+  await pressText('Continue to Steam');
+  expect(screen.getByTestId('login-view')).toBeVisible();
+});
+
+it('reaches Servers through "Continue without Steam"', async () => {
+  const { app } = await renderApp(
+    await createTestApp(),
+    'Sign in',
+    'Continue without Steam',
+  );
+
+  expect(screen.getByRole('heading', { name: 'Servers' })).toBeVisible();
+  expect(app.session.user.platformId).toBeNull();
 });

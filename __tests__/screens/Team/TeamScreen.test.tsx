@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { MINUTE_MS } from '../../../src/utils/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/utils/durations';
+import { buildSquad, START_TIME } from '../../../test/factories';
 import {
   buildMember,
   createMapApp,
@@ -54,4 +55,50 @@ it('says that no team is saved when offline', async () => {
   await openTeam(testApp);
 
   expect(screen.getByText('No saved team yet.')).toBeVisible();
+});
+
+it.each([
+  [
+    { spawnTime: (START_TIME - 2 * HOUR_MS) / SECOND_MS },
+    /G17.*Alive for 2 h.*Online/,
+  ],
+  [
+    { isAlive: false, deathTime: (START_TIME - MINUTE_MS) / SECOND_MS },
+    /G17.*Died 1 min ago.*Dead/,
+  ],
+  [{ isOnline: false }, /G17.*Not seen online yet.*Offline/],
+])(
+  'shows the grid cell and status of a member with %j',
+  async (member, expectedText) => {
+    await openTeam(
+      await createMapApp({ getTeamInfo: respondWithMoss(member) }, 'companion'),
+    );
+
+    expect(screen.getByRole('button', { name: /^Moss/ })).toHaveTextContent(
+      expectedText,
+    );
+  },
+);
+
+it('shows the saved team and its age after an offline start', async () => {
+  const { server, restartApp } = await createMapApp({
+    getTeamInfo: respondWithMoss(),
+  });
+
+  await openTeam(
+    Object.assign(await restartApp({ hasNetwork: false }), { server }),
+  );
+
+  expect(screen.getByText('Offline · Saved today, 04:00')).toBeVisible();
+  expect(screen.getByText('Moss')).toBeVisible();
+});
+
+it("shows the squad's invite code", async () => {
+  const testApp = await createMapApp();
+  testApp.backend.updateSquad({ squad: buildSquad() });
+  const { pressText } = await openTeam(testApp);
+
+  await pressText('Invite a teammate');
+
+  expect(screen.getByText('ABCD-2345-EFGH')).toBeOnTheScreen();
 });

@@ -58,6 +58,7 @@ export async function renderApp(testApp, ...texts) {
   await pressText(...texts);
   return Object.assign(testApp, {
     performAction,
+    pressElement,
     pressText,
     deliverMessage: (message) =>
       performAction(() => testApp.pushChannel.deliverMessage(message)),

@@ -312,3 +312,20 @@ describe('the first read after the first sign-in', () => {
     expect(notifier.displayedNotifications).toMatchObject([{ title: 'Gate' }]);
   });
 });
+
+it('reads an alarm again if the app was killed before it stored it', async () => {
+  const { companion, storage, advanceTime, restartApp } = await createPairedApp(
+    { route: 'companion' },
+  );
+  storage.isFull = true;
+  companion.addHistoryEntry(buildAlarmEntry());
+  await advanceTime(3 * MINUTE_MS);
+
+  const restart = restartApp();
+  storage.isFull = false;
+  const secondRun = await restart;
+  await secondRun.advanceTime(3 * MINUTE_MS);
+
+  expect(await secondRun.getEvents()).toHaveLength(1);
+  expect(secondRun.notifier.displayedNotifications).toHaveLength(1);
+});

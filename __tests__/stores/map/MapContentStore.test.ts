@@ -116,3 +116,24 @@ it('does not rebuild the cluster index when only a teammate moves', async () => 
   expect(getEntries()).toMatchObject([{ x: 900, y: 900 }]);
   expect(handleRebuild).not.toHaveBeenCalled();
 });
+
+it('bounds the mounted markers by the viewport at every zoom', async () => {
+  // The mounted area, 678 by 1,132 points, holds this many 50-point squares.
+  const maxMountedCount = 307;
+  const markers = Array.from({ length: 45 * 45 }, (_, index) => ({
+    id: index + 1,
+    type: AppMarkerType.VENDING_MACHINE,
+    x: (index % 45) * 83,
+    y: Math.floor(index / 45) * 83,
+  }));
+  const { screen, getEntries } = await createMapApp({
+    getMapMarkers: respondWithMarkers(...markers),
+  });
+
+  for (const unitsPerPoint of [0.5, 1, 2, 4, 8]) {
+    screen.content.setCamera({ x: 1024, y: 1024, unitsPerPoint });
+
+    expect(getEntries().length).toBeGreaterThan(5);
+    expect(getEntries().length).toBeLessThan(maxMountedCount);
+  }
+});
