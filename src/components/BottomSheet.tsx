@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { Children, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useAppStore } from '../hooks/useStores';
@@ -27,6 +27,11 @@ interface SheetProps {
   backdropOpacity?: number;
 }
 
+/** Several conditional children are a truthy array even if all are `false`. */
+function hasContent(children: ReactNode): boolean {
+  return Children.toArray(children).some(Boolean);
+}
+
 /** A controlled wrapper around the imperative `ActionSheet`. */
 export function ModalSheet({
   children,
@@ -38,7 +43,7 @@ export function ModalSheet({
   const { width, height } = useWindowDimensions();
   const windowSize = `${width}x${height}`;
   const sheetRef = useRef<ActionSheetRef>(null);
-  const isOpen = Boolean(children);
+  const isOpen = hasContent(children);
   // The last children stay mounted during the closing animation.
   const [mountedChildren, setMountedChildren] = useState(children);
   // Reruns the effect if the sheet was reopened during that animation.
@@ -87,7 +92,7 @@ export function ModalSheet({
  */
 export function BottomSheet({ children, ...sheetProps }: SheetProps) {
   const { ui } = useAppStore();
-  const isOpen = useIsFocused() && Boolean(children);
+  const isOpen = useIsFocused() && hasContent(children);
   useEffect(() => (isOpen ? ui.registerOpenSheet() : undefined), [isOpen, ui]);
   return <ModalSheet {...sheetProps}>{isOpen && children}</ModalSheet>;
 }

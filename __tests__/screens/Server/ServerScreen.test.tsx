@@ -58,6 +58,12 @@ it('shows the players, game time and wipe age of a live server', async () => {
   expect(screen.getByText('2 days')).toBeVisible();
 });
 
+it('opens without a sheet', async () => {
+  await openServer('backend');
+
+  expect(screen.queryByLabelText('Close sheet')).toBeNull();
+});
+
 it('warns that alarms of a disconnected server arrive late', async () => {
   const { pressText } = await openServer('backend');
 
