@@ -37,7 +37,9 @@ function joinTexts(texts: string[]): string {
 
 // A constant title would make the phone drop different messages as duplicates.
 function splitFirstLine([firstText = '', ...otherTexts]: string[]) {
-  const [title = '', ...otherLines] = firstText.split('\n').filter(isVisible);
+  const [title = '', ...otherLines] = firstText
+    .split(/[\r\n]/)
+    .filter(isVisible);
   const isTruncated = sanitizeText(title).length > MAX_ALARM_TITLE_LENGTH;
   const remainder = isTruncated ? firstText : otherLines.join(' ');
   return { title, message: joinTexts([remainder, ...otherTexts]) };

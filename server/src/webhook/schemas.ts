@@ -1,9 +1,11 @@
+import { stripVTControlCharacters } from 'node:util';
 import { z } from 'zod';
 
-// Home automation templates render a numeric value as a JSON number.
+// Home automation templates render a numeric value as a JSON number, and
+// the output of a script can contain terminal colour codes.
 const textSchema = z
   .union([z.string(), z.number()], 'must be text')
-  .transform(String);
+  .transform((value) => stripVTControlCharacters(String(value)));
 
 const embedSchema = z.object({
   title: textSchema.nullish(),

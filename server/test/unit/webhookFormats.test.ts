@@ -28,7 +28,8 @@ function encodeLatin1(text) {
 
 it.each([
   [{ content: 'Raid' }, 'Raid', ''],
-  [{ text: 'Raid\r\n\r\nGate down\nK7' }, 'Raid', 'Gate down K7'],
+  [{ text: 'Raid\rGate down\r\n\nK7' }, 'Raid', 'Gate down K7'],
+  [{ text: '\x1b[31mRaid\x1b[0m' }, 'Raid', ''],
   [{ title: null, message: 'Gate down' }, 'Gate down', ''],
   [{ title: 'Raid', body: 'Gate down' }, 'Raid', 'Gate down'],
   [{ title: 'Raid', body: { grid: 'K7' } }, 'Raid', '{"grid":"K7"}'],
