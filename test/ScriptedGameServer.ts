@@ -73,7 +73,10 @@ export class ScriptedGameServer {
 
   updateEntity(entityId, payload) {
     this.payloads.set(entityId, payload);
-    const broadcast = { entityChanged: { entityId, payload } };
+    this.sendBroadcast({ entityChanged: { entityId, payload } });
+  }
+
+  sendBroadcast(broadcast) {
     for (const handlers of [...this.sockets]) {
       handlers.onFrame(encodeMessage({ broadcast }));
     }

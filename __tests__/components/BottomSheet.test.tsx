@@ -14,7 +14,7 @@ jest.mock('react-native-gesture-handler', () => {
 it("scrolls simultaneously with the sheet's pan gesture", async () => {
   await renderApp(await createSignedInApp(), 'History', 'All servers');
 
-  expect(screen.getByTestId('legacy').props.simultaneousHandlers).toMatchObject([
-    { current: { handlerName: 'PanGestureHandler' } },
-  ]);
+  expect(screen.getByTestId('legacy').props.simultaneousHandlers).toMatchObject(
+    [{ current: { handlerName: 'PanGestureHandler' } }],
+  );
 });

@@ -1,4 +1,5 @@
-import { SECOND_MS } from '../../../src/utils/durations';
+import { MINUTE_MS, SECOND_MS } from '../../../src/utils/durations';
+import { createPairedApp } from '../../../test/createTestApp';
 import { START_TIME } from '../../../test/factories';
 import {
   buildMember,
@@ -64,6 +65,39 @@ it('keeps the time at which it last saw a member online across a restart', async
     isOnline: false,
     lastSeenAt: START_TIME,
   });
+});
+
+it('takes the time at which the backend saw a member while no screen was open', async () => {
+  const { stores, server, backend, scheduler, waitUntilIdle } =
+    await createMapApp({ getTeamInfo: respondWithMoss({ isOnline: false }) });
+  scheduler.skipTime(10 * SECOND_MS);
+  const seenAt = START_TIME + 5 * SECOND_MS;
+
+  backend.account.emit('team', {
+    serverId: server.id,
+    team: stores.teams.getTeam(server.id),
+    lastSeenTimes: { [MOSS_ID]: seenAt },
+  });
+  await waitUntilIdle();
+
+  expect(stores.teams.findMember(server.id, MOSS_ID).lastSeenAt).toBe(seenAt);
+});
+
+it('notes when a member logs off on a connection that the phone holds', async () => {
+  const { stores, server, game, advanceTime } = await createPairedApp({
+    route: 'companion',
+  });
+  const broadcastMoss = (isOnline) =>
+    game.sendBroadcast({ teamChanged: respondWithMoss({ isOnline })() });
+  broadcastMoss(true);
+  await advanceTime(5 * MINUTE_MS);
+
+  broadcastMoss(false);
+  await advanceTime(MINUTE_MS);
+
+  expect(stores.teams.findMember(server.id, MOSS_ID).lastSeenAt).toBe(
+    START_TIME + 5 * MINUTE_MS,
+  );
 });
 
 it('moves a member to their player marker between team polls', async () => {

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
+import { updateLastSeenTimes, type LastSeenTimes } from '@breachbell/companion';
 import { selectPhone } from '../realtime/phones';
-import { updateLastSeenTimes, type LastSeenTimes } from './lastSeenTimes';
 import { SendThrottle } from './SendThrottle';
 import { serializeStatus } from './serializeStatus';
 import type { ConnectionRow } from './leaseQueries';

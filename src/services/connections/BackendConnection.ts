@@ -150,6 +150,14 @@ export class BackendConnection implements LiveConnection {
     this.listener.onStatus(isOutdated ? { state: 'connecting' } : status);
   }
 
+  private handleTeam({ team, lastSeenTimes = {} }: ServerPayloads['team']) {
+    const { clock } = this.dependencies.api;
+    const localTimes = Object.entries(lastSeenTimes).map(
+      ([platformId, time]) => [platformId, clock.convertToLocalTime(time)],
+    );
+    this.listener.onTeam(team, Object.fromEntries(localTimes));
+  }
+
   private isConnectionRequest({ type, serverId }: SyncOperation): boolean {
     return type === 'connectServer' && serverId === this.server.id;
   }
@@ -182,7 +190,7 @@ export class BackendConnection implements LiveConnection {
       case 'info':
         return listener.onInfo(payload.info);
       case 'team':
-        return listener.onTeam(payload.team);
+        return this.handleTeam(payload);
       case 'markers':
         return listener.onMarkers(payload.markers);
       case 'device':

@@ -1,4 +1,4 @@
-import { GameSession } from '@breachbell/companion';
+import { GameSession, updateLastSeenTimes } from '@breachbell/companion';
 import { encodeURI as encodeBase64Url } from 'js-base64';
 import { logError } from '../../utils/logError';
 import { isTokenExpired } from '../companion/companionToken';
@@ -29,6 +29,8 @@ export class CompanionConnection implements LiveConnection {
   private readonly session: GameSession;
   private isStarted = false;
   private isLive = false;
+  /** `null` after an interruption, during which members came and went unseen. */
+  private team: Team | null = null;
   private canOpenSocket = true;
   /** The companion token of the latest handshake. */
   private socketToken: string | null = null;
@@ -47,7 +49,7 @@ export class CompanionConnection implements LiveConnection {
     });
     this.session.on('state', (status) => this.handleStatus(status));
     this.session.on('info', listener.onInfo);
-    this.session.on('team', listener.onTeam);
+    this.session.on('team', (team) => this.handleTeam(team));
     this.session.on('markers', listener.onMarkers);
     this.session.on('device', listener.onDevice);
     this.session.on('alarm', listener.onAlarm);
@@ -122,6 +124,7 @@ export class CompanionConnection implements LiveConnection {
 
   private handleStatus(status: ConnectionStatus): void {
     this.isLive = status.state === 'live';
+    this.team = this.isLive ? this.team : null;
     if (status.state === 'rejected') {
       this.handleRejection(status.reason);
       return;
@@ -130,6 +133,13 @@ export class CompanionConnection implements LiveConnection {
       this.session.stop();
     }
     this.listener.onStatus(status);
+  }
+
+  private handleTeam(team: Team): void {
+    const currentTime = this.dependencies.services.scheduler.getTime();
+    const lastSeenTimes = updateLastSeenTimes({}, this.team, team, currentTime);
+    this.team = team;
+    this.listener.onTeam(team, lastSeenTimes);
   }
 
   private handleRejection(reason: RejectionReason): void {

@@ -4,6 +4,7 @@ import type {
   DeviceState,
   GameMap,
   GameMarker,
+  LastSeenTimes,
   LiveAlarm,
   PollingTopic,
   ServerInfo,
@@ -12,7 +13,7 @@ import type {
 
 export interface GameDataListener {
   onInfo(info: ServerInfo): void;
-  onTeam(team: Team): void;
+  onTeam(team: Team, lastSeenTimes: LastSeenTimes): void;
   onMarkers(markers: GameMarker[]): void;
   onDevice(state: DeviceState): void;
   /** Alarms of a backend-held connection arrive through its push channel. */

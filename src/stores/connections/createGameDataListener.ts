@@ -29,7 +29,8 @@ export function createGameDataListener(
         stores.serverInfo.applyInfo(server, info);
       }
     },
-    onTeam: (team) => stores.teams.applyTeam(serverId, team),
+    onTeam: (team, lastSeenTimes) =>
+      stores.teams.applyTeam(serverId, team, lastSeenTimes),
     onMarkers: (markers) => stores.maps.setGameMarkers(serverId, markers),
     onDevice: (state) => stores.deviceMonitor.applyState(serverId, state),
     onAlarm: ({ entityId, occurredAt, isPolled }) => {

@@ -2,12 +2,17 @@ import { teamSchema } from '@breachbell/companion';
 import { z } from 'zod';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Server } from '../../types/server';
-import type { GameMarker, Scheduler, Team } from '@breachbell/companion';
+import type {
+  GameMarker,
+  LastSeenTimes,
+  Scheduler,
+  Team,
+} from '@breachbell/companion';
 
 const FALLBACK_NAME_DIGIT_COUNT = 4;
 
 const storedMemberSchema = teamSchema.shape.members.element.extend({
-  /** When this phone last saw the member online. The game sends no such time. */
+  /** When the member was last seen online. The game sends no such time. */
   lastSeenAt: z.number().nullable(),
 });
 
@@ -93,7 +98,12 @@ export class TeamStore {
     ];
   }
 
-  applyTeam(serverId: string, team: Team): void {
+  /** `lastSeenTimes` is what the connection has seen since earlier snapshots. */
+  applyTeam(
+    serverId: string,
+    team: Team,
+    lastSeenTimes: LastSeenTimes = {},
+  ): void {
     const currentTime = this.dependencies.scheduler.getTime();
     this.getRecord(serverId).update((previousTeam) => ({
       ...team,
@@ -102,8 +112,12 @@ export class TeamStore {
         const previousMember = previousTeam?.members.find(
           ({ platformId }) => platformId === member.platformId,
         );
-        const previousTime = previousMember?.lastSeenAt ?? null;
-        const lastSeenAt = member.isOnline ? currentTime : previousTime;
+        const lastSeenAt = member.isOnline
+          ? currentTime
+          : Math.max(
+              previousMember?.lastSeenAt ?? 0,
+              lastSeenTimes[member.platformId] ?? 0,
+            ) || null;
         return { ...member, lastSeenAt };
       }),
     }));

@@ -6,6 +6,7 @@ export * from './GameSocket';
 export * from './generated/companion';
 export * from './grid';
 export * from './identifiers';
+export * from './lastSeenTimes';
 export * from './pairing';
 export * from './parseNotification';
 export * from './Scheduler';

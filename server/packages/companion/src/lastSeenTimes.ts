@@ -1,4 +1,4 @@
-import type { Team } from '@breachbell/companion';
+import type { Team } from './gameData';
 
 /** When each member of the team was last online, by platform ID. */
 export type LastSeenTimes = Record<string, number>;

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { updateLastSeenTimes } from '../../src/connections/lastSeenTimes';
+import { updateLastSeenTimes } from '../src/lastSeenTimes';
 
 const ONLINE = { members: [{ platformId: 'ada', isOnline: true }] };
 const OFFLINE = { members: [{ platformId: 'ada', isOnline: false }] };
