@@ -31,6 +31,7 @@ import { DeviceMonitor } from './devices/DeviceMonitor';
 import { DeviceStore } from './devices/DeviceStore';
 import { SwitchStore } from './devices/SwitchStore';
 import { TitleAlarmStore } from './devices/TitleAlarmStore';
+import { UpkeepMonitor } from './devices/UpkeepMonitor';
 import { KeepAwakeStore } from './keepAwake/KeepAwakeStore';
 import { SuspensionMonitor } from './keepAwake/SuspensionMonitor';
 import { NotificationListenerStore } from './listener/NotificationListenerStore';
@@ -38,6 +39,7 @@ import { MapStore } from './map/MapStore';
 import { MarkerStore } from './map/MarkerStore';
 import { SquadMarkerStore } from './map/SquadMarkerStore';
 import { TeamStore } from './map/TeamStore';
+import { DeliveryLog } from './readiness/DeliveryLog';
 import { PairingStore } from './servers/PairingStore';
 import { PresenceChecker } from './servers/PresenceChecker';
 import { reconcileServers } from './servers/reconcileServers';
@@ -78,7 +80,6 @@ interface Dependencies {
  */
 export class AccountStores {
   readonly userId: string;
-  readonly userCreatedAt: number;
   readonly platformId: string | null;
   readonly services: AppServices;
   readonly scheduler: Scheduler;
@@ -113,11 +114,13 @@ export class AccountStores {
   readonly messageReceiver: MessageReceiver;
   readonly eventReporter: EventReporter;
   readonly deviceMonitor: DeviceMonitor;
+  readonly deliveries: DeliveryLog;
   readonly keepAwake: KeepAwakeStore;
   readonly backendChannel: BackendPushChannel;
   /** `null` without a game sign-in. */
   readonly companionChannel: CompanionPushChannel | null;
   private readonly suspensionMonitor: SuspensionMonitor;
+  private readonly upkeepMonitor: UpkeepMonitor;
   private readonly outageMonitor: OutageMonitor;
   private readonly rejectionMonitor: RejectionMonitor;
   private readonly alarmSourceMonitor: AlarmSourceMonitor;
@@ -140,7 +143,6 @@ export class AccountStores {
     const api = new BackendApi(services, user, () => backend.reportTimeout());
     const syncQueue = new SyncQueue({ api, backend, scheduler, storage });
     this.userId = user.id;
-    this.userCreatedAt = user.createdAt;
     this.platformId = user.platformId;
     this.services = services;
     this.scheduler = scheduler;
@@ -303,7 +305,14 @@ export class AccountStores {
       squad: this.squad,
       ui,
     });
+    this.deliveries = new DeliveryLog({
+      storage,
+      scheduler,
+      alertSettings: this.alertSettings,
+    });
     this.alarmAttributor = new AlarmAttributor({
+      squadStatus: this.squadStatus,
+      deliveries: this.deliveries,
       scheduler,
       servers: this.servers,
       devices: this.devices,
@@ -346,6 +355,7 @@ export class AccountStores {
       alarmTest: this.alarmTest,
     });
     this.messageReceiver = new MessageReceiver({
+      deliveries: this.deliveries,
       services,
       storage,
       alarmProcessor: this.alarmProcessor,
@@ -365,8 +375,14 @@ export class AccountStores {
         presence,
         messageReceiver: this.messageReceiver,
       }),
+      devices: this.devices,
+      connections: this.connections,
+      eventReporter: this.eventReporter,
+    });
+    this.upkeepMonitor = new UpkeepMonitor({
       scheduler,
       devices: this.devices,
+      deviceMonitor: this.deviceMonitor,
       connections: this.connections,
       eventReporter: this.eventReporter,
     });
@@ -452,6 +468,7 @@ export class AccountStores {
       this.maps.start(),
       this.snooze.start(),
       this.deviceMonitor.start(),
+      this.upkeepMonitor.start(),
       this.outageMonitor.start(),
       this.notificationListener.start(),
       this.alarmTest.start(),

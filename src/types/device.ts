@@ -23,6 +23,9 @@ export const deviceSchema = deviceInputSchema.extend({
   availability: deviceStateSchema.shape.availability.nullable(),
   storage: deviceStateSchema.shape.storage,
   isLowUpkeepReported: z.boolean(),
+  isDecayReported: z.boolean().default(false),
+  /** An upkeep warning fell due during a mute, and notifies when that ends. */
+  isUpkeepNoticePending: z.boolean().default(false),
   lastAlarmAt: z.number().nullable(),
   /**
    * A removed or declined alarm is hidden and muted, and stays subscribed: only

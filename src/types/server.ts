@@ -13,6 +13,11 @@ import { connectionRouteSchema } from './connectionRoute';
 export const knownServerSchema = gameServerSchema.extend({
   id: z.string(),
   alarmsEnabled: z.boolean(),
+  /**
+   * `alarmsEnabled` is off only because the player declined or removed the
+   * server, so it still rings while the squad shares it.
+   */
+  isDismissed: z.boolean().default(false),
   /** The end of Snooze. */
   mutedUntil: z.number().nullable().default(null),
   /** `mutedUntil` is extended for as long as the player is in the game. */

@@ -103,3 +103,13 @@ it("lists a tool cupboard's slots and upkeep", async () => {
   expect(screen.getByText(/1 of 29 slots/)).toBeVisible();
   expect(screen.getByText(/1 day 6 h of upkeep/)).toBeVisible();
 });
+
+it('offers Back when its device has been cleared', async () => {
+  const { stores, device, performAction, pressButton } = await openDevice();
+  await performAction(() => stores.devices.removeDevices([device]));
+  expect(screen.getByText('This device is gone.')).toBeVisible();
+
+  await pressButton('Back');
+
+  expect(screen.getByText('No devices yet.')).toBeVisible();
+});

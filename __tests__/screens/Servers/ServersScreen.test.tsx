@@ -4,7 +4,10 @@ import {
   createPairedApp,
   createSignedInApp,
 } from '../../../test/createTestApp';
-import { buildAlarmMessage } from '../../../test/factories';
+import {
+  buildAlarmMessage,
+  buildLiveAlarmMessage,
+} from '../../../test/factories';
 import { renderApp } from '../support/renderApp';
 
 describe('the "Alerts are off" banner', () => {
@@ -138,4 +141,16 @@ it('reports a full disk until it has space again', async () => {
   storage.isFull = false;
   await performAction(() => advanceTime(MINUTE_MS));
   expect(screen.queryByText("Can't save on this phone")).toBeNull();
+});
+
+it('shows an active raid in place of the verdict', async () => {
+  const { deliverMessage, pressButton } = await renderApp(
+    await createPairedApp(),
+  );
+
+  await deliverMessage(buildLiveAlarmMessage());
+  await pressButton('Close');
+
+  expect(screen.getByText('Raid on Ironwood EU Main')).toBeVisible();
+  expect(screen.queryByText('Ready to wake you')).toBeNull();
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListCard } from '../../components/Card';
 import { ConfirmedActionRow } from '../../components/ConfirmedActionRow';
+import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
 import { IconTile } from '../../components/IconTile';
 import { LinkRow } from '../../components/ListRow';
@@ -38,10 +39,22 @@ export const DeviceScreen = observer(function DeviceScreen({
     closeSheet,
   );
   if (!device) {
-    return null;
+    return (
+      <ScrollScreen
+        header={<StackHeader title="Device" subtitle={server.name} />}
+      >
+        <EmptyState
+          icon="hardware-chip-outline"
+          title="This device is gone."
+          message="It was removed, or cleared after a wipe. You can pair it again in the game."
+        />
+      </ScrollScreen>
+    );
   }
   const isWiped = isBeforeWipe(device.pairedAt, server);
-  const state = isWiped ? 'From the last wipe' : describeDevice(device, clock);
+  const state = isWiped
+    ? 'From the last wipe'
+    : describeDevice(stores.deviceMonitor.getDisplayedDevice(device), clock);
 
   return (
     <ScrollScreen header={<StackHeader title={device.name} subtitle={state} />}>

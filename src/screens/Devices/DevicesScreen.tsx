@@ -30,9 +30,12 @@ const DEVICE_SECTIONS = [
 export const DevicesScreen = observer(function DevicesScreen({
   server,
 }: ServerProps) {
-  const { devices, titleAlarms, connections, serverInfo } = useStores();
+  const { devices, deviceMonitor, titleAlarms, connections, serverInfo } =
+    useStores();
   const isLive = connections.isLive(server);
-  const activeDevices = devices.getActiveDevices(server.id);
+  const activeDevices = devices
+    .getActiveDevices(server.id)
+    .map((device) => deviceMonitor.getDisplayedDevice(device));
   const sections = [
     ...DEVICE_SECTIONS.map(({ type, title, Row }) => ({
       title,

@@ -1,26 +1,39 @@
-import { isDeviceMuted } from '@breachbell/domain';
+import { isDeviceMuted, RAID_GAP_MS } from '@breachbell/domain';
 import { joinParts } from '../../utils/formatText';
-import { formatShortTime } from '../../utils/formatTime';
+import { formatAge, formatShortTime } from '../../utils/formatTime';
 import type { Device, TitleAlarm } from '../../types/device';
 import type { Clock } from '../../utils/formatTime';
 
 function describeAlarm(device: Device, clock: Clock): string {
-  const { lastValue, mutedUntil, lastAlarmAt } = device;
-  const state = lastValue ? 'Tripped' : 'Idle';
-  if (isDeviceMuted(device, clock.currentTime) && mutedUntil !== null) {
-    return `${state} · muted until ${formatShortTime(mutedUntil, clock)}`;
+  const { lastValue, lastAlarmAt } = device;
+  if (lastValue) {
+    return 'Tripped';
   }
-  return joinParts(
-    state,
-    !lastValue &&
-      lastAlarmAt !== null &&
-      `tripped ${formatShortTime(lastAlarmAt, clock)}`,
-  );
+  if (lastAlarmAt === null) {
+    return 'Idle';
+  }
+  // Most sensors send a pulse, so the alarm is off again within a second.
+  return clock.currentTime - lastAlarmAt < RAID_GAP_MS
+    ? `Tripped ${formatAge(lastAlarmAt, clock)}`
+    : `Idle · tripped ${formatShortTime(lastAlarmAt, clock)}`;
+}
+
+function describeValue(device: Device, clock: Clock): string {
+  const { type, lastValue, storage } = device;
+  if (type === 'alarm') {
+    return describeAlarm(device, clock);
+  }
+  if (type === 'switch') {
+    return lastValue ? 'On' : 'Off';
+  }
+  return storage?.capacity
+    ? `${storage.usedSlotCount} of ${storage.capacity} slots used`
+    : 'No power';
 }
 
 /** Returns the last known state of `device`, in the player's words. */
 export function describeDevice(device: Device, clock: Clock): string {
-  const { availability, type, lastValue, storage } = device;
+  const { availability, mutedUntil } = device;
   if (availability === 'missing') {
     return 'Not found. It may have been destroyed';
   }
@@ -30,15 +43,12 @@ export function describeDevice(device: Device, clock: Clock): string {
   if (availability === null) {
     return 'Waiting for the server';
   }
-  if (type === 'alarm') {
-    return describeAlarm(device, clock);
-  }
-  if (type === 'switch') {
-    return lastValue ? 'On' : 'Off';
-  }
-  return storage?.capacity
-    ? `${storage.usedSlotCount} of ${storage.capacity} slots used`
-    : 'No reading. Check its power';
+  return joinParts(
+    describeValue(device, clock),
+    isDeviceMuted(device, clock.currentTime) &&
+      mutedUntil !== null &&
+      `muted until ${formatShortTime(mutedUntil, clock)}`,
+  );
 }
 
 export function describeTitleAlarm(alarm: TitleAlarm, clock: Clock): string {

@@ -5,6 +5,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { useReadiness } from '../../hooks/useReadiness';
 import { VERDICTS } from '../../stores/readiness/getReadiness';
 import { CheckSection } from './components/CheckSection';
+import { describeCoverage } from './describeCoverage';
 import { STATUS_APPEARANCES } from './statusAppearances';
 import { useReadinessFix } from './useReadinessFix';
 
@@ -21,7 +22,10 @@ export const ReadinessScreen = observer(function ReadinessScreen() {
         icon={verdictIcon}
         isTitleLarge
         title={VERDICTS[readinessStatus]}
-        message={worstCheck?.detail ?? 'Every check passed. Sleep well.'}
+        message={
+          worstCheck?.detail ??
+          `${describeCoverage(readiness.coverages)} will ring. Sleep well.`
+        }
         primaryAction={
           fix && { label: fix.label, onPress: () => applyFix(fix) }
         }

@@ -24,16 +24,21 @@ export const STATUS_APPEARANCES: Record<
   untested: {
     tone: 'warning',
     checkIcon: 'help-outline',
-    verdictIcon: 'shield-half-outline',
+    verdictIcon: 'help-circle-outline',
   },
   foregroundOnly: {
     tone: 'warning',
     checkIcon: 'phone-portrait-outline',
-    verdictIcon: 'shield-half-outline',
+    verdictIcon: 'phone-portrait-outline',
   },
   passed: {
     tone: 'success',
     checkIcon: 'checkmark-outline',
     verdictIcon: 'shield-checkmark-outline',
+  },
+  info: {
+    tone: 'neutral',
+    checkIcon: 'information-outline',
+    verdictIcon: 'shield-outline',
   },
 };

@@ -29,8 +29,21 @@ export function useReadinessFix(): (fix: ReadinessFix) => void {
         return backend.connect();
       case 'retryRejectedRequests':
         return stores.retryRejectedRequests();
+      case 'enableAlarms':
+        return stores.servers.setAlarmsEnabled(fix.serverId, true);
+      case 'endSnooze':
+        return stores.snooze.endSnooze(fix.serverId);
       case 'openAlarmTest':
-        return navigation.navigate('AlarmTest');
+        return navigation.navigate(
+          'AlarmTest',
+          fix.serverId ? { serverId: fix.serverId } : undefined,
+        );
+      case 'openNotificationListener':
+        return navigation.navigate('NotificationListener');
+      case 'openRaid':
+        return navigation.navigate('Raid', { raidId: fix.raidId });
+      case 'openWebhook':
+        return navigation.navigate('Webhook');
       case 'openKeepAwake':
         return navigation.navigate('KeepAwake');
       case 'openSignIn':

@@ -5,9 +5,11 @@ import { KeepAwakeCard } from '../../components/KeepAwakeCard';
 import { PairingCheckButton } from '../../components/PairingCheckButton';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useClock } from '../../hooks/useClock';
 import { useStores } from '../../hooks/useStores';
 import { AlarmSources } from './components/AlarmSources';
 import { PairingGuide } from './components/PairingGuide';
+import { RaidBanner } from './components/RaidBanner';
 import { ReadinessCard } from './components/ReadinessCard';
 import { ServerCard } from './components/ServerCard';
 import { StatusBanners } from './components/StatusBanners';
@@ -17,7 +19,8 @@ import { UnpairedServers } from './components/UnpairedServers';
 const INITIAL_CARD_COUNT = 6;
 
 export const ServersScreen = observer(function ServersScreen() {
-  const { servers, companion, squad, backend } = useStores();
+  const { servers, companion, squad, backend, raids } = useStores();
+  const activeRaids = raids.getActiveRaids(useClock().currentTime);
   const cardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
   const hasServers = servers.listedServers.length > 0;
   const hasGameSignIn = companion.token !== null;
@@ -30,8 +33,11 @@ export const ServersScreen = observer(function ServersScreen() {
     backend.status !== 'rejected';
   return (
     <ScrollScreen header={<TabHeader title="Servers" />}>
+      {activeRaids.map((raid) => (
+        <RaidBanner key={raid.id} raid={raid} />
+      ))}
       <StatusBanners />
-      {!isAwaitingFirstPairing && <ReadinessCard />}
+      {activeRaids.length === 0 && !isAwaitingFirstPairing && <ReadinessCard />}
       <KeepAwakeCard />
       {hasServers && (
         <Section title="Your servers">

@@ -8,15 +8,6 @@ export const LOW_UPKEEP_MS = 6 * HOUR_MS;
 
 const GENERIC_ALARM_NAME_PATTERN = /^Smart Alarm( \d+)?$/;
 
-/** Returns when upkeep becomes low, or `null` if `device` reports no upkeep. */
-export function getLowUpkeepTime({ storage }: Device): number | null {
-  if (!storage?.isToolCupboard) {
-    return null;
-  }
-  // A cupboard without an expiry is already decaying.
-  return (storage.upkeepExpiresAt ?? 0) - LOW_UPKEEP_MS;
-}
-
 export function isDeviceUnavailable({ availability }: Device): boolean {
   return availability === 'missing' || availability === 'refused';
 }

@@ -5,6 +5,10 @@ const version1RaidsSchema = z.array(
   z.looseObject({ answer: z.looseObject({}).nullable() }),
 );
 
+const version1UnpairedServersSchema = z.array(
+  z.looseObject({ alarmsEnabled: z.boolean() }),
+);
+
 /**
  * Converts the data of a version 1 record to version 2. The key is the record's
  * name without a server ID. A record that only gained fields with defaults
@@ -12,6 +16,11 @@ const version1RaidsSchema = z.array(
  */
 export const VERSION_1_MIGRATIONS: Record<string, (data: unknown) => unknown> =
   {
+    // Version 1 cannot tell a declined server from one that was turned off.
+    unpairedServers: (data) =>
+      version1UnpairedServersSchema
+        .parse(data)
+        .map((server) => ({ ...server, isDismissed: !server.alarmsEnabled })),
     raids: (data) =>
       version1RaidsSchema
         .parse(data)

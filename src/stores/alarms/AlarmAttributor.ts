@@ -4,7 +4,10 @@ import {
   getAlarmKey,
 } from '@breachbell/domain';
 import { reaction } from 'mobx';
-import { isServerSilenced } from '../../services/alerts/snooze';
+import {
+  isServerSilenced,
+  isServerSnoozed,
+} from '../../services/alerts/snooze';
 import { getNameForAlarmTitle } from '../../services/devices/deviceRules';
 import { isDevice } from '../../types/device';
 import { getOnlyItem, removeById } from '../../utils/collections';
@@ -19,7 +22,9 @@ import type { KnownServer } from '../../types/server';
 import type { ConnectionStore } from '../connections/ConnectionStore';
 import type { DeviceStore } from '../devices/DeviceStore';
 import type { TitleAlarmStore } from '../devices/TitleAlarmStore';
+import type { DeliveryLog } from '../readiness/DeliveryLog';
 import type { ServerStore } from '../servers/ServerStore';
+import type { SquadStatusStore } from '../squad/SquadStatusStore';
 import type { Scheduler } from '@breachbell/companion';
 import type { AlarmPriority } from '@breachbell/domain';
 
@@ -47,6 +52,8 @@ interface Dependencies {
   devices: DeviceStore;
   titleAlarms: TitleAlarmStore;
   connections: ConnectionStore;
+  squadStatus: SquadStatusStore;
+  deliveries: DeliveryLog;
 }
 
 /** A teammate's device is listed under their name for it, as it broadcasts. */
@@ -106,7 +113,7 @@ export class AlarmAttributor {
       sources,
       source,
       alarmKey: getAlarmKey({ ...alarm, entityId }),
-      priority: isServerSilenced(server, occurredAt) ? 'muted' : priority,
+      priority: this.isSilenced(server, alarm) ? 'muted' : priority,
       isShareable: priority === 'high',
       isBacklog,
     };
@@ -134,19 +141,10 @@ export class AlarmAttributor {
 
   /** Records the time of a trip, and lists an alarm that has no device. */
   recordTrip(alarm: AttributedAlarm): AlarmSource | undefined {
-    const { servers, devices, titleAlarms } = this.dependencies;
-    const { server, source, sources, occurredAt } = alarm;
-    servers.recordAlarmTime(server, occurredAt);
-    if (sources.length === 0 || (source && !isDevice(source))) {
-      return titleAlarms.recordTrip(
-        server.id,
-        getListedTitle(alarm),
-        occurredAt,
-      );
-    }
-    if (source && occurredAt > (source.lastAlarmAt ?? 0)) {
-      devices.updateDeviceLocally(source.id, { lastAlarmAt: occurredAt });
-    }
+    const { servers, deliveries } = this.dependencies;
+    servers.recordAlarmTime(alarm.server, alarm.occurredAt);
+    const source = this.updateSource(alarm);
+    deliveries.recordDelivery({ ...alarm, source });
     return source;
   }
 
@@ -183,6 +181,37 @@ export class AlarmAttributor {
     if (titleAlarm) {
       titleAlarms.removeUnchangedAlarm(titleAlarm);
     }
+  }
+
+  private updateSource(alarm: AttributedAlarm): AlarmSource | undefined {
+    const { devices, titleAlarms } = this.dependencies;
+    const { server, source, sources, occurredAt } = alarm;
+    if (sources.length === 0 || (source && !isDevice(source))) {
+      return titleAlarms.recordTrip(
+        server.id,
+        getListedTitle(alarm),
+        occurredAt,
+      );
+    }
+    if (source && occurredAt > (source.lastAlarmAt ?? 0)) {
+      devices.updateDeviceLocally(source.id, { lastAlarmAt: occurredAt });
+    }
+    return source;
+  }
+
+  // The player's own copy of a squad's alarm can arrive first, and the squad's
+  // is then dropped as a duplicate. So the origin alone cannot decide.
+  private isSilenced(
+    server: KnownServer,
+    { origin, occurredAt }: Alarm,
+  ): boolean {
+    const ringsForSquad =
+      server.isDismissed &&
+      (origin === 'squad' ||
+        this.dependencies.squadStatus.findTeammateSource(server) !== undefined);
+    return ringsForSquad
+      ? isServerSnoozed(server, occurredAt)
+      : isServerSilenced(server, occurredAt);
   }
 
   private findSources(serverId: string, alarm: AlarmIdentity): AlarmSource[] {

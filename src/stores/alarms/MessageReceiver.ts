@@ -9,6 +9,7 @@ import type { AppServices } from '../../services/platform/AppServices';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Alarm, PushMessage } from '../../types/messages';
 import type { NotificationListenerStore } from '../listener/NotificationListenerStore';
+import type { DeliveryLog } from '../readiness/DeliveryLog';
 import type { PairingStore } from '../servers/PairingStore';
 
 /** Covers a held push, the notification, the write and the acknowledgement. */
@@ -22,6 +23,7 @@ interface Dependencies {
   alarmProcessor: AlarmProcessor;
   webhookTestAlerter: WebhookTestAlerter;
   pairings: PairingStore;
+  deliveries: DeliveryLog;
   notificationListener: NotificationListenerStore;
 }
 
@@ -102,7 +104,10 @@ export class MessageReceiver {
   }
 
   private processTestAlarm(alarm: Alarm): void {
-    const { webhookTestAlerter, services } = this.dependencies;
+    const { webhookTestAlerter, deliveries, services } = this.dependencies;
+    if (alarm.origin === 'squad') {
+      deliveries.recordDrill(alarm.occurredAt);
+    }
     if (!isStaleAlarm(alarm.occurredAt, services.scheduler.getTime())) {
       webhookTestAlerter.alertForTest(alarm);
     }

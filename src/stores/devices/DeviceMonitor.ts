@@ -1,13 +1,10 @@
-import { action, makeObservable, reaction } from 'mobx';
-import { getLowUpkeepTime } from '../../services/devices/deviceRules';
-import { Timer } from '../../services/time/Timer';
-import { HOUR_MS } from '../../utils/durations';
+import { action, makeObservable, observable, reaction } from 'mobx';
 import type { DestructionDetector } from './DestructionDetector';
 import type { DeviceStore } from './DeviceStore';
 import type { Device } from '../../types/device';
 import type { EventReporter } from '../alarms/EventReporter';
 import type { ConnectionStore } from '../connections/ConnectionStore';
-import type { DeviceState, Scheduler } from '@breachbell/companion';
+import type { DeviceState } from '@breachbell/companion';
 
 const UNAVAILABILITY_DESCRIPTIONS = {
   missing: {
@@ -21,32 +18,50 @@ const UNAVAILABILITY_DESCRIPTIONS = {
 };
 
 interface Dependencies {
-  scheduler: Scheduler;
   devices: DeviceStore;
   connections: ConnectionStore;
   eventReporter: EventReporter;
   destructionDetector: DestructionDetector;
 }
 
-/** Applies live device states, and reports missing devices and low upkeep. */
+/** Applies live device states, and reports devices that become unavailable. */
 export class DeviceMonitor {
-  private readonly upkeepTimer;
+  /** Device ID to server ID, since that server was last not live. */
+  private readonly answeredDevices = observable.map<string, string>();
 
   constructor(private readonly dependencies: Dependencies) {
-    this.upkeepTimer = new Timer(dependencies.scheduler);
     makeObservable(this, { applyState: action });
   }
 
   /** Returns the function that stops the monitor. */
   start(): () => void {
-    const disposeReaction = reaction(
-      () => this.getNextLowUpkeepTime(),
-      () => this.scheduleUpkeepCheck(),
+    return reaction(
+      () =>
+        new Set(this.dependencies.connections.liveServers.map(({ id }) => id)),
+      (liveServerIds) =>
+        this.answeredDevices.replace(
+          [...this.answeredDevices].filter(([, serverId]) =>
+            liveServerIds.has(serverId),
+          ),
+        ),
     );
-    return () => {
-      disposeReaction();
-      this.upkeepTimer.cancel();
-    };
+  }
+
+  /** Until it has, the stored state of `device` may be outdated. */
+  hasAnswered(device: Device): boolean {
+    return this.answeredDevices.has(device.id);
+  }
+
+  /** A live server's stored state would look current, so it is left out. */
+  getDisplayedDevice(device: Device): Device {
+    const { liveServers } = this.dependencies.connections;
+    const isOutdated =
+      device.availability === 'available' &&
+      !this.hasAnswered(device) &&
+      liveServers.some(({ id }) => id === device.serverId);
+    return isOutdated
+      ? { ...device, availability: null, storage: null }
+      : device;
   }
 
   applyState(serverId: string, state: DeviceState): void {
@@ -56,11 +71,16 @@ export class DeviceMonitor {
     if (!device) {
       return;
     }
-    const changes = { availability, storage, lastValue: value };
-    devices.updateDeviceLocally(device.id, changes);
+    devices.updateDeviceLocally(device.id, {
+      availability,
+      storage,
+      lastValue: value,
+    });
+    this.answeredDevices.set(device.id, serverId);
     if (availability === 'available') {
-      this.checkUpkeep({ ...device, ...changes });
-    } else if (device.isRemoved && availability === 'missing') {
+      return;
+    }
+    if (device.isRemoved && availability === 'missing') {
       devices.removeDevices([device]);
     } else if (!device.isRemoved && availability !== device.availability) {
       void this.reportUnavailability(device, availability);
@@ -77,55 +97,6 @@ export class DeviceMonitor {
       (await destructionDetector.raiseIfDestroyed(device));
     if (!isRaised) {
       this.reportProblem(device, UNAVAILABILITY_DESCRIPTIONS[availability]);
-    }
-  }
-
-  // Without a live connection, the stored expiry may predate a refill.
-  private getLiveDevices(): Device[] {
-    const { connections, devices } = this.dependencies;
-    return connections.liveServers.flatMap(({ id }) =>
-      devices.getActiveDevices(id),
-    );
-  }
-
-  private getNextLowUpkeepTime(): number {
-    const currentTime = this.dependencies.scheduler.getTime();
-    const futureTimes = this.getLiveDevices()
-      .map((device) => getLowUpkeepTime(device) ?? 0)
-      .filter((time) => time > currentTime);
-    return Math.min(...futureTimes);
-  }
-
-  // The game does not always broadcast the consumption of upkeep.
-  private scheduleUpkeepCheck(): void {
-    const currentTime = this.dependencies.scheduler.getTime();
-    const delayMs = this.getNextLowUpkeepTime() - currentTime;
-    this.upkeepTimer.cancel();
-    if (Number.isFinite(delayMs)) {
-      // Upkeep can last longer than the maximum delay of a timer.
-      this.upkeepTimer.start(Math.min(delayMs, HOUR_MS), () => {
-        this.getLiveDevices().forEach((device) => this.checkUpkeep(device));
-        this.scheduleUpkeepCheck();
-      });
-    }
-  }
-
-  private checkUpkeep(device: Device): void {
-    const { devices, scheduler } = this.dependencies;
-    const lowUpkeepTime = getLowUpkeepTime(device);
-    const isLow =
-      lowUpkeepTime !== null && lowUpkeepTime <= scheduler.getTime();
-    if (isLow === device.isLowUpkeepReported) {
-      return;
-    }
-    devices.updateDeviceLocally(device.id, { isLowUpkeepReported: isLow });
-    if (isLow) {
-      this.reportProblem(device, {
-        title: 'Upkeep is running low',
-        message: device.storage?.upkeepExpiresAt
-          ? 'Under 6 hours left'
-          : 'The base is decaying',
-      });
     }
   }
 

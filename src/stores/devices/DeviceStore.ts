@@ -118,6 +118,8 @@ export class DeviceStore {
       availability: null,
       storage: null,
       isLowUpkeepReported: false,
+      isDecayReported: false,
+      isUpkeepNoticePending: false,
       lastAlarmAt: null,
       isRemoved: false,
     };

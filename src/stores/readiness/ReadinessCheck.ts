@@ -6,23 +6,29 @@ export type ReadinessFix = { label: string } & (
       type:
         | 'enableNotifications'
         | 'enableSound'
-        | 'openAlarmTest'
         | 'openAppSettings'
         | 'openKeepAwake'
+        | 'openNotificationListener'
         | 'openServers'
         | 'openSignIn'
         | 'openSoundSettings'
         | 'openSquad'
+        | 'openWebhook'
         | 'overrideQuietHours'
         | 'reconnectBackend'
         | 'requestBatteryExemption'
         | 'retryRejectedRequests'
         | 'startService';
     }
-  | { type: 'openServer' | 'openDevices'; serverId: string }
+  | {
+      type: 'enableAlarms' | 'endSnooze' | 'openDevices' | 'openServer';
+      serverId: string;
+    }
+  | { type: 'openAlarmTest'; serverId?: string }
+  | { type: 'openRaid'; raidId: string }
 );
 
-/** From worst to best. */
+/** From worst to best. `info` does not affect the verdict. */
 export const CHECK_STATUSES = [
   'failed',
   'warning',
@@ -30,9 +36,15 @@ export const CHECK_STATUSES = [
   'untested',
   'foregroundOnly',
   'passed',
+  'info',
 ] as const;
 
 export type CheckStatus = (typeof CHECK_STATUSES)[number];
+
+export interface Coverage {
+  serverName: string;
+  alarmCount: number;
+}
 
 export interface ReadinessCheck {
   status: CheckStatus;
@@ -42,4 +54,6 @@ export interface ReadinessCheck {
   fix?: ReadinessFix;
   /** What the squad is told. Set only if its alarms are affected too. */
   code?: ReadinessCode;
+  /** The alarms that this check found able to wake the player. */
+  coverage?: Coverage;
 }

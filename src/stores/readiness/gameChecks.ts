@@ -1,21 +1,12 @@
-import { isDeviceMuted } from '@breachbell/domain';
-import {
-  describeProblem,
-  STATE_LABELS,
-} from '../../services/connections/describeStatus';
-import { isDeviceUnavailable } from '../../services/devices/deviceRules';
+import { describeProblem } from '../../services/connections/describeStatus';
 import { DAY_MS } from '../../utils/durations';
-import {
-  capitalizeText,
-  formatCount,
-  joinParts,
-  shortenName,
-} from '../../utils/formatText';
-import { formatDayAndTime, formatDuration } from '../../utils/formatTime';
+import { formatDuration } from '../../utils/formatTime';
+import { isCoveredByListener } from './senderChecks';
+import { checkServer } from './serverChecks';
+import { getServerCoverages } from './serverCoverage';
 import type { ReadinessCheck, ReadinessFix } from './ReadinessCheck';
 import type { ReadinessSources } from './ReadinessSources';
 import type { CompanionRejection } from '../../services/companion/CompanionAccess';
-import type { Server } from '../../types/server';
 import type { Clock } from '../../utils/formatTime';
 
 const REJECTION_FIXES: Record<CompanionRejection, ReadinessFix> = {
@@ -86,152 +77,90 @@ function checkHistory({
   ];
 }
 
-function checkConnection(
-  stores: ReadinessSources,
-  server: Server,
-): ReadinessCheck {
-  const { state } = stores.connections.getStatus(server);
-  const title = shortenName(server.name);
-  if (state === 'live') {
-    return { status: 'passed', title, detail: STATE_LABELS.live };
-  }
-  if (state === 'connecting') {
-    return { status: 'pending', title, detail: `Connecting to ${title}.` };
-  }
-  return {
-    status: 'failed',
-    title,
-    detail:
-      state === 'rejected'
-        ? `The connection to ${title} was rejected.`
-        : `${title} is ${state}.`,
-    fix: { type: 'openServer', serverId: server.id, label: 'Open the server' },
-  };
-}
-
-function checkAlarms(
-  { devices }: ReadinessSources,
-  server: Server,
-  { currentTime }: Clock,
-): ReadinessCheck {
-  const name = shortenName(server.name);
-  const alarms = devices.getActiveAlarms(server.id);
-  const effectiveAlarms = alarms.filter(
-    (alarm) =>
-      alarm.alertPriority === 'high' &&
-      !isDeviceMuted(alarm, currentTime) &&
-      !isDeviceUnavailable(alarm),
-  );
-  const fix = { type: 'openDevices', serverId: server.id } as const;
-  if (alarms.length === 0) {
-    return {
-      status: 'failed',
-      title: 'No alarm paired this wipe',
-      detail: `No alarm is paired on ${name}.`,
-      fix: { ...fix, label: 'Pair an alarm' },
-    };
-  }
-  if (effectiveAlarms.length === 0) {
-    return {
-      status: 'failed',
-      title: 'No alarm wakes you',
-      detail: `Every alarm on ${name} is muted, missing or only notifies you.`,
-      fix: { ...fix, label: 'Check your alarms' },
-    };
-  }
-  const title = `${formatCount(alarms.length, 'alarm')} paired this wipe`;
-  if (effectiveAlarms.some(({ availability }) => availability === null)) {
-    const detail = `Waiting for the alarms on ${name} to answer.`;
-    return { status: 'pending', title, detail };
-  }
-  const silentCount = alarms.length - effectiveAlarms.length;
-  const detail = joinParts(
-    name,
-    silentCount > 0 && `${silentCount} won't wake you`,
-  );
-  return { status: 'passed', title, detail };
-}
-
-/** Applies when no paired server has its alarms on. */
-function checkOtherSources(stores: ReadinessSources): ReadinessCheck {
-  const { servers, companion, backendChannel } = stores;
+/** Applies when the player expects alarms from no server. */
+function describeAbsentSenders(stores: ReadinessSources): ReadinessCheck {
+  const { companion, backendChannel, notificationListener, squadStatus } =
+    stores;
   const { squad } = stores.squad;
-  if (servers.pairedServers.length > 0) {
+  const squadFix = { type: 'openSquad', label: 'Open Squad' } as const;
+  if (squad && squadStatus.alarmSources === null) {
+    const detail = "Checking who watches your squad's servers.";
+    return { status: 'pending', title: squad.name, detail };
+  }
+  if (notificationListener.isListening) {
     return {
-      status: 'failed',
-      code: 'alarmsOff',
-      title: 'Alarms are off',
-      detail: 'Alarms are off on all your servers.',
-      fix: { type: 'openServers', label: 'Open Servers' },
+      status: 'untested',
+      title: 'No alarm from Rust+ yet',
+      detail: 'Trip an alarm once to prove that it wakes you.',
+      fix: { type: 'openAlarmTest', label: 'Test it in the game' },
     };
   }
+  const failure = {
+    status: 'failed',
+    title: 'Nothing sends you alarms',
+  } as const;
   if (squad && squad.members.length > 1) {
+    const detail = 'Nobody in your squad shares a server yet.';
+    return { ...failure, detail, fix: squadFix };
+  }
+  if (backendChannel.hasWebhookDelivered) {
     return {
-      status: 'passed',
-      title: `In ${squad.name}`,
-      detail: 'The raids that your squad shares reach you',
+      status: 'untested',
+      title: 'Not tested this wipe',
+      detail: 'No alarm has come through your alert link this wipe.',
+      fix: { type: 'openWebhook', label: 'Open the alert link' },
     };
   }
-  if (
-    backendChannel.hasWebhookDelivered &&
-    servers.unpairedServers.some(({ alarmsEnabled }) => alarmsEnabled)
-  ) {
-    return {
-      status: 'passed',
-      title: 'Alarms without pairing',
-      detail: 'Your alert link can reach you',
-    };
-  }
-  const title = 'Nothing sends you alarms';
   return companion.token === null
     ? {
-        status: 'failed',
-        title,
+        ...failure,
         detail: 'Join a squad or set up your alert link to get alarms.',
-        fix: { type: 'openSquad', label: 'Open Squad' },
+        fix: squadFix,
       }
     : {
-        status: 'failed',
-        title,
+        ...failure,
         detail: 'No server is paired yet.',
         fix: { type: 'openServers', label: 'Pair a server' },
       };
 }
 
-function checkLastAlarm(
+function checkServers(
   stores: ReadinessSources,
   clock: Clock,
-): ReadinessCheck {
-  const { lastAlarmAt } = stores.servers;
-  // An older alarm is from the backlog, which never alerted.
-  if (lastAlarmAt === null || lastAlarmAt < stores.userCreatedAt) {
-    return {
-      status: 'untested',
-      title: 'No real alarm yet',
-      detail: 'Trip an alarm once to prove that it reaches this phone.',
-      fix: { type: 'openAlarmTest', label: 'Test it in the game' },
-    };
-  }
-  return {
-    status: 'passed',
-    title: 'Real alarm received',
-    detail: capitalizeText(formatDayAndTime(lastAlarmAt, clock)),
-    fix: { type: 'openAlarmTest', label: 'Test again' },
-  };
+): ReadinessCheck[] {
+  const coverages = getServerCoverages(stores, clock.currentTime);
+  const hasOwnServer = coverages.some(
+    ({ listedServer, squadSource }) => listedServer || !squadSource,
+  );
+  return coverages.flatMap((coverage) =>
+    checkServer(stores, coverage, clock).map((check): ReadinessCheck => {
+      // Only a teammate can resolve this, and may have stopped playing there.
+      const isTeammateProblem =
+        hasOwnServer &&
+        !coverage.listedServer &&
+        check.status === 'failed' &&
+        check.fix?.type === 'openSquad';
+      return isTeammateProblem ? { ...check, status: 'info' } : check;
+    }),
+  );
 }
 
 export function getGameChecks(
   stores: ReadinessSources,
   clock: Clock,
 ): ReadinessCheck[] {
-  const serverChecks = stores.servers.monitoredServers.flatMap((server) => [
-    checkConnection(stores, server),
-    checkAlarms(stores, server, clock),
-  ]);
+  const serverChecks = checkServers(stores, clock);
+  const signInProblem = stores.companion.getSignInProblem(clock.currentTime);
+  const isSignInOptional = isCoveredByListener(stores, signInProblem);
+  const signInChecks = [...checkSignIn(stores, clock), ...checkHistory(stores)];
   return [
-    ...checkSignIn(stores, clock),
-    ...checkHistory(stores),
-    ...(serverChecks.length > 0 ? serverChecks : [checkOtherSources(stores)]),
-    checkLastAlarm(stores, clock),
+    ...signInChecks.map((check): ReadinessCheck =>
+      isSignInOptional && check.status !== 'passed'
+        ? { ...check, status: 'info' }
+        : check,
+    ),
+    ...(serverChecks.length > 0
+      ? serverChecks
+      : [describeAbsentSenders(stores)]),
   ];
 }

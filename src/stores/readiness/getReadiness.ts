@@ -1,28 +1,38 @@
 import { getGameChecks } from './gameChecks';
 import { getPhoneChecks } from './phoneChecks';
 import { CHECK_STATUSES } from './ReadinessCheck';
-import type { CheckStatus, ReadinessCheck } from './ReadinessCheck';
+import type { CheckStatus, Coverage, ReadinessCheck } from './ReadinessCheck';
 import type { ReadinessSources } from './ReadinessSources';
 import type { Clock } from '../../utils/formatTime';
 import type { ReadinessCode } from '@breachbell/domain';
 
-export const VERDICTS: Record<CheckStatus, string> = {
+export type ReadinessStatus = Exclude<CheckStatus, 'info'>;
+
+export const VERDICTS: Record<ReadinessStatus, string> = {
   failed: 'You might miss a raid',
   warning: 'You might miss a raid',
   pending: 'Checking…',
   untested: 'Set up, not tested yet',
-  foregroundOnly: 'Ready while the app is open',
+  foregroundOnly: 'Rings only while the app is open',
   passed: 'Ready to wake you',
 };
 
 export interface Readiness {
   /** The status of the worst check. */
-  readinessStatus: CheckStatus;
+  readinessStatus: ReadinessStatus;
   /** `undefined` if every check passed. */
   worstCheck: ReadinessCheck | undefined;
   problemCount: number;
+  /** The servers that a verdict of `passed` is about. */
+  coverages: Coverage[];
   phoneChecks: ReadinessCheck[];
   gameChecks: ReadinessCheck[];
+}
+
+function isBlockingCheck(
+  check: ReadinessCheck,
+): check is ReadinessCheck & { status: ReadinessStatus } {
+  return check.status !== 'passed' && check.status !== 'info';
 }
 
 function sortWorstFirst(checks: ReadinessCheck[]): ReadinessCheck[] {
@@ -40,7 +50,7 @@ export function getReadiness(
   const phoneChecks = sortWorstFirst(getPhoneChecks(stores, clock));
   const gameChecks = sortWorstFirst(getGameChecks(stores, clock));
   const checks = sortWorstFirst([...phoneChecks, ...gameChecks]);
-  const worstCheck = checks.find(({ status }) => status !== 'passed');
+  const worstCheck = checks.find(isBlockingCheck);
   const problems = checks.filter(
     ({ status }) => status === 'failed' || status === 'warning',
   );
@@ -48,6 +58,7 @@ export function getReadiness(
     readinessStatus: worstCheck?.status ?? 'passed',
     worstCheck,
     problemCount: problems.length,
+    coverages: gameChecks.flatMap(({ coverage }) => coverage ?? []),
     phoneChecks,
     gameChecks,
   };

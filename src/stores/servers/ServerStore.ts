@@ -140,6 +140,7 @@ export class ServerStore {
       ...knownServer,
       isConnectionEnabled: true,
       alarmsEnabled: existingServer?.alarmsEnabled ?? true,
+      isDismissed: false,
       gameServerId: gameServer.gameServerId ?? knownServer.gameServerId,
       name: gameServer.name || knownServer.name,
       // A player token is only ever sent to the address that came with it.
@@ -177,6 +178,7 @@ export class ServerStore {
       {
         ...knownServerSchema.parse(server),
         alarmsEnabled: false,
+        isDismissed: true,
         lastAlarmAt: null,
       },
     ]);
@@ -187,11 +189,14 @@ export class ServerStore {
   }
 
   declineServer(gameServer: GameServer): void {
-    this.setAlarmsEnabled(this.findOrAddUnpairedServer(gameServer).id, false);
+    const { id, alarmsEnabled } = this.findOrAddUnpairedServer(gameServer);
+    if (alarmsEnabled) {
+      this.updateKnownServer(id, { alarmsEnabled: false, isDismissed: true });
+    }
   }
 
   setAlarmsEnabled(serverId: string, alarmsEnabled: boolean): void {
-    this.updateKnownServer(serverId, { alarmsEnabled });
+    this.updateKnownServer(serverId, { alarmsEnabled, isDismissed: false });
     this.uploadServer(serverId);
   }
 
@@ -294,6 +299,7 @@ export class ServerStore {
       id: createUuid(),
       alarmsEnabled: true,
       mutedUntil: null,
+      isDismissed: false,
       isSnoozedUntilLogoff: false,
       lastAlarmAt: null,
     };

@@ -1,10 +1,11 @@
+import { findServerForAlarm } from '@breachbell/domain';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { SquadTask } from './SquadTask';
 import type { SquadStore } from './SquadStore';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { BackendSocket } from '../../services/api/BackendSocket';
 import type { AlarmSource, MemberStatus, SquadStatus } from '../../types/squad';
-import type { Scheduler } from '@breachbell/companion';
+import type { GameServer, Scheduler } from '@breachbell/companion';
 
 interface Dependencies {
   scheduler: Scheduler;
@@ -47,6 +48,19 @@ export class SquadStatusStore {
   /** One per shared game server. `null` whenever `members` is. */
   get alarmSources(): AlarmSource[] | null {
     return this.status?.alarmSources ?? null;
+  }
+
+  /** The game servers that another member shares. */
+  get teammateSources(): AlarmSource[] {
+    return (this.alarmSources ?? []).filter(({ members }) =>
+      members.some(({ isSelf }) => !isSelf),
+    );
+  }
+
+  findTeammateSource(server: GameServer): AlarmSource | undefined {
+    return this.teammateSources.find(({ gameServer }) =>
+      findServerForAlarm([server], gameServer),
+    );
   }
 
   /** The backend does not announce the end of a device's timed mute. */

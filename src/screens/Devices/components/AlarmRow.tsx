@@ -17,12 +17,14 @@ export function useAlarmBadge(alarm: AlarmSource) {
 
 export function AlarmRow({ device, isLive }: DeviceRowProps) {
   const { isMuted, badge } = useAlarmBadge(device);
+  const tone = isLive ? badge.tone : 'neutral';
+  const hasAnswered = device.availability !== null;
   return (
     <DeviceLinkRow
       device={device}
-      isHighlighted={isLive && !isMuted}
+      isHighlighted={isLive && hasAnswered && !isMuted}
       icon={isMuted ? 'notifications-off-outline' : undefined}
-      badge={isLive ? badge : { ...badge, tone: 'neutral' }}
+      badge={hasAnswered || isMuted ? { ...badge, tone } : undefined}
     />
   );
 }

@@ -6,6 +6,7 @@ import { LOW_UPKEEP_MS } from '../../../services/devices/deviceRules';
 import { RADIUS, SPACING } from '../../../theme';
 import { DAY_MS, HOUR_MS } from '../../../utils/durations';
 import { formatDayAndTime, formatDuration } from '../../../utils/formatTime';
+import { useAlarmBadge } from './AlarmRow';
 import { DeviceLinkRow } from './DeviceLinkRow';
 import type { DeviceRowProps } from './DeviceLinkRow';
 
@@ -55,9 +56,14 @@ function UpkeepBar(props: { expiresAt: number; isLive: boolean }) {
 
 export function StorageRow({ device, isLive }: DeviceRowProps) {
   const { storage } = device;
+  const { isMuted, badge } = useAlarmBadge(device);
   return (
     <>
-      <DeviceLinkRow device={device} isHighlighted={isLive} />
+      <DeviceLinkRow
+        device={device}
+        isHighlighted={isLive}
+        badge={isMuted ? badge : undefined}
+      />
       {storage?.isToolCupboard && (
         <UpkeepBar expiresAt={storage.upkeepExpiresAt ?? 0} isLive={isLive} />
       )}

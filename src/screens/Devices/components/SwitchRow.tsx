@@ -1,10 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge';
 import { ActionRow } from '../../../components/ListRow';
 import { Toggle } from '../../../components/Toggle';
 import { useStores } from '../../../hooks/useStores';
 import { isDeviceUnavailable } from '../../../services/devices/deviceRules';
 import { SPACING } from '../../../theme';
+import { useAlarmBadge } from './AlarmRow';
 import { DeviceLinkRow, useDeviceRow } from './DeviceLinkRow';
 import type { DeviceRowProps } from './DeviceLinkRow';
 
@@ -17,6 +19,7 @@ export const SwitchRow = observer(function SwitchRow({
   const isPending = switches.isPending(device);
   const icon = isOn ? 'flash-outline' : 'flash-off-outline';
   const row = useDeviceRow(device, isLive && isOn, icon);
+  const { isMuted, badge } = useAlarmBadge(device);
   if (isDeviceUnavailable(device)) {
     return <DeviceLinkRow device={device} isHighlighted={false} />;
   }
@@ -26,6 +29,7 @@ export const SwitchRow = observer(function SwitchRow({
         <ActionRow
           {...row}
           subtitle={isPending ? 'Switching…' : row.subtitle}
+          trailing={isMuted && <Badge {...badge} />}
         />
       </View>
       <Toggle

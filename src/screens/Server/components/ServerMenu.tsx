@@ -21,7 +21,7 @@ export function ServerMenu({ server, onRemove, onClose }: ServerMenuProps) {
     return (
       <Confirmation
         title={`Remove ${server.name}?`}
-        message="Its alarms stop, and its devices and markers are erased. History stays. You can pair it again in the game."
+        message="Its alarms stop unless your squad shares it, and its devices and markers are erased. History stays. You can pair it again in the game."
         confirmLabel="Remove"
         onConfirm={onRemove}
         onCancel={onClose}

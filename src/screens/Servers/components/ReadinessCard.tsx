@@ -12,22 +12,19 @@ import { useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { VERDICTS } from '../../../stores/readiness/getReadiness';
 import { RADIUS, SPACING } from '../../../theme';
-import { capitalizeText, formatCount } from '../../../utils/formatText';
+import { capitalizeText } from '../../../utils/formatText';
 import { formatAge, formatDuration } from '../../../utils/formatTime';
+import { describeCoverage } from '../../Readiness/describeCoverage';
 import { STATUS_APPEARANCES } from '../../Readiness/statusAppearances';
 import type { Statistic } from '../../../components/StatisticsRow';
 import type { AccountStores } from '../../../stores/AccountStores';
 import type { Clock } from '../../../utils/formatTime';
 
-function describeCoverage({ servers, devices }: AccountStores): string {
-  const { monitoredServers } = servers;
-  const alarms = monitoredServers.flatMap(({ id }) =>
-    devices.getActiveAlarms(id),
-  );
-  return monitoredServers.length > 0
-    ? `${formatCount(alarms.length, 'alarm')} on ${formatCount(monitoredServers.length, 'server')}`
-    : 'Through your squad and alert link';
-}
+const CARD_COLORS = {
+  passed: { title: 'onAccent', text: 'onAccent', surface: 'accent' },
+  pending: { title: 'textPrimary', text: 'textSecondary', surface: 'surface' },
+  other: { title: 'warning', text: 'textPrimary', surface: 'warningSurface' },
+} as const;
 
 function getStatistics(stores: AccountStores, clock: Clock): Statistic[] {
   const { lastAlarmAt } = stores.servers;
@@ -41,7 +38,7 @@ function getStatistics(stores: AccountStores, clock: Clock): Statistic[] {
         lastAlarmAt === null
           ? 'Never'
           : capitalizeText(formatAge(lastAlarmAt, clock)),
-      label: 'Last real test',
+      label: 'Last alarm',
     },
     isSignedIn
       ? {
@@ -58,37 +55,40 @@ export const ReadinessCard = observer(function ReadinessCard() {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const clock = useClock();
-  const { readinessStatus, worstCheck, problemCount } = useReadiness();
-  const hasProblem = problemCount > 0;
-  const titleColor = hasProblem ? 'warning' : 'onAccent';
+  const { readinessStatus, worstCheck, coverages } = useReadiness();
+  const isReady = readinessStatus === 'passed';
+  const cardColors =
+    isReady || readinessStatus === 'pending'
+      ? CARD_COLORS[readinessStatus]
+      : CARD_COLORS.other;
   return (
     <Touchable
       accessibilityHint="Opens the readiness check"
       onPress={() => navigation.navigate('Readiness')}
-      style={[styles.card, { backgroundColor: colors.warningSurface }]}
+      style={[styles.card, { backgroundColor: colors[cardColors.surface] }]}
     >
-      {!hasProblem && <CardGradientFill />}
+      {isReady && <CardGradientFill />}
       <View style={styles.verdict}>
         <Icon
           name={STATUS_APPEARANCES[readinessStatus].verdictIcon}
           size={42}
-          color={titleColor}
+          color={cardColors.title}
         />
         <View style={styles.verdictText}>
-          <Typography variant="heading" color={titleColor}>
+          <Typography variant="heading" color={cardColors.title}>
             {VERDICTS[readinessStatus]}
           </Typography>
           <Typography
             variant="caption"
-            color={hasProblem ? 'textPrimary' : 'onAccent'}
+            color={cardColors.text}
             numberOfLines={3}
           >
-            {worstCheck?.detail ?? describeCoverage(stores)}
+            {worstCheck?.detail ?? describeCoverage(coverages)}
           </Typography>
         </View>
-        <Icon name="chevron-forward" size={18} color={titleColor} />
+        <Icon name="chevron-forward" size={18} color={cardColors.title} />
       </View>
-      {!hasProblem && (
+      {isReady && (
         <View
           style={[styles.statistics, { borderColor: colors.onAccentDivider }]}
         >

@@ -1,32 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { Banner } from '../../../components/Banner';
-import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { formatCount } from '../../../utils/formatText';
 import { runDetached } from '../../../utils/logError';
 
 export const StatusBanners = observer(function StatusBanners() {
-  const { phone, raids, pairings, servers, storage } = useStores();
-  const navigation = useNavigation();
-  const activeRaids = raids.getActiveRaids(useClock().currentTime);
+  const { phone, pairings, storage } = useStores();
   const requestCount = pairings.pendingRequests.length;
   const canAsk = phone.notificationPermission === 'undetermined';
   return (
     <>
-      {activeRaids.map(({ id, serverId }) => (
-        <Banner
-          key={id}
-          tone="danger"
-          icon="flame-outline"
-          title={`Raid on ${servers.findKnownServer(serverId)?.name}`}
-          isTitleTruncated
-          inlineAction={{
-            label: 'Open',
-            onPress: () => navigation.navigate('Raid', { raidId: id }),
-          }}
-        />
-      ))}
       {phone.areNotificationsOff && (
         <Banner
           tone="warning"

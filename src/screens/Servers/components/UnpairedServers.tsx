@@ -11,24 +11,32 @@ import { describeLastAlarm } from '../../../utils/describeLastAlarm';
 import { formatCount } from '../../../utils/formatText';
 
 export const UnpairedServers = observer(function UnpairedServers() {
-  const { servers, titleAlarms } = useStores();
+  const { servers, titleAlarms, squadStatus } = useStores();
   const navigation = useNavigation();
   const clock = useClock();
   const serversWithAlarms = servers.unpairedServers.filter(
-    ({ lastAlarmAt }) => lastAlarmAt !== null,
+    (server) =>
+      server.lastAlarmAt !== null || squadStatus.findTeammateSource(server),
   );
   return (
     serversWithAlarms.length > 0 && (
       <Section title="Other servers">
         {serversWithAlarms.map((server) => {
           const alarmCount = titleAlarms.getAlarms(server.id).length;
+          const ringsForSquad =
+            server.isDismissed &&
+            squadStatus.findTeammateSource(server) !== undefined;
           return (
             <ListCard key={server.id}>
               <ToggleRow
                 title={server.name}
                 isTitleTruncated
-                subtitle={describeLastAlarm(server, clock)}
-                value={server.alarmsEnabled}
+                subtitle={
+                  ringsForSquad
+                    ? 'Rings while your squad shares it'
+                    : describeLastAlarm(server, clock)
+                }
+                value={server.alarmsEnabled || ringsForSquad}
                 onValueChange={(value) =>
                   servers.setAlarmsEnabled(server.id, value)
                 }
@@ -47,7 +55,7 @@ export const UnpairedServers = observer(function UnpairedServers() {
             </ListCard>
           );
         })}
-        <Hint text="These aren't paired, but alarms arrived for them. Turn one off and its alarms only go to History." />
+        <Hint text="These aren't paired, but alarms can arrive for them. Turn one off and its alarms only go to History." />
       </Section>
     )
   );

@@ -51,6 +51,15 @@ export class DeviceTracker {
     this.subscriptions.forEach((subscription) => subscription.confirmRemoval());
   }
 
+  /** Reports again each device that has answered on this connection. */
+  repeatStates(): void {
+    for (const { isFound, device } of this.subscriptions.values()) {
+      if (isFound) {
+        device.repeatState();
+      }
+    }
+  }
+
   handleBroadcast({ entityId, payload }: AppEntityChanged): void {
     this.subscriptions
       .get(entityId)

@@ -252,6 +252,8 @@ export class GameSession extends SessionEmitter {
     this.deviceTracker.handleInfo(serverInfo.wipeTime);
     if (this.state !== 'live' && this.connection?.isLive) {
       this.setStatus({ state: 'live' });
+      // Listeners discard device states while the session is offline.
+      this.deviceTracker.repeatStates();
     }
     this.publish('info', serverInfo);
   }

@@ -54,6 +54,12 @@ export class TrackedDevice {
     this.reportState('available', isStorage ? convertStorage(payload) : null);
   }
 
+  repeatState(): void {
+    if (this.reportedState) {
+      this.listener.onDeviceState(this.reportedState);
+    }
+  }
+
   markUnavailable(availability: 'missing' | 'refused'): void {
     this.reportState(availability, null);
   }

@@ -195,6 +195,17 @@ describe('liveness', () => {
     expect(events.state.at(-1).state).toBe('offline');
   });
 
+  it('repeats the device states when the same socket answers again', async () => {
+    const { session, server, events } = await startSession();
+    server.responders.getMapMarkers = () => null;
+
+    session.setPollingTopics(['markers']);
+    await advanceTime(8 * SECOND_MS);
+
+    expect(events.state.at(-1)).toEqual({ state: 'live' });
+    expect(events.device).toEqual([events.device[0], events.device[0]]);
+  });
+
   it('replaces a half-open socket', async () => {
     const { server } = await startSession();
 

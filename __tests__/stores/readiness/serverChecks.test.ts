@@ -1,0 +1,296 @@
+import { getReadinessCode } from '../../../src/stores/readiness/getReadiness';
+import { getForcedWipeTime } from '../../../src/stores/readiness/serverCoverage';
+import { removeServer } from '../../../src/stores/servers/serverActions';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../../src/utils/durations';
+import { createListeningApp, enableListener } from '../../../test/companionApp';
+import {
+  createPairedApp,
+  createSignedInApp,
+} from '../../../test/createTestApp';
+import {
+  buildAlarmMessage,
+  buildAlarmSource,
+  buildLiveAlarmMessage,
+  GAME_SERVERS,
+  START_TIME,
+} from '../../../test/factories';
+import { createMemberApp, createPairedMemberApp } from '../squad/support';
+import { buildSquadStatus, readReadiness } from './support';
+
+function readStatus(testApp, currentTime) {
+  return readReadiness(testApp, currentTime).readinessStatus;
+}
+
+function readDetail(testApp) {
+  return readReadiness(testApp).worstCheck?.detail;
+}
+
+describe('a paired server', () => {
+  async function createTestedApp(options) {
+    const testApp = await createPairedApp(options);
+    await testApp.pushChannel.deliverMessage(buildLiveAlarmMessage());
+    return testApp;
+  }
+
+  it('is named when its alarms are off, although another server works', async () => {
+    const testApp = await createTestedApp();
+    const { id } = await testApp.pairServer(GAME_SERVERS.other);
+
+    testApp.stores.servers.setAlarmsEnabled(id, false);
+
+    expect(readDetail(testApp)).toBe('Alarms are off for Saltflats Monthly.');
+  });
+
+  it('is named with the end of its snooze', async () => {
+    const testApp = await createTestedApp();
+
+    testApp.stores.snooze.snoozeServer(testApp.server.id, HOUR_MS);
+
+    expect(readDetail(testApp)).toBe(
+      'Ironwood EU Main is snoozed until 05:00.',
+    );
+  });
+
+  it.each([
+    ['muted', { muted: true }],
+    ['set to notify', { alertPriority: 'normal' }],
+  ])('is untested if its only trip came while %s', async (_, fields) => {
+    const testApp = await createTestedApp(fields);
+
+    testApp.stores.devices.updateDeviceLocally(testApp.device.id, {
+      muted: false,
+      alertPriority: 'high',
+    });
+
+    expect(readStatus(testApp)).toBe('untested');
+  });
+
+  it('is untested if its only trip came while sound was off', async () => {
+    const testApp = await createPairedApp();
+    const { alertSettings } = testApp.stores;
+    alertSettings.updateSettings({ sound: false });
+    await testApp.pushChannel.deliverMessage(buildLiveAlarmMessage());
+
+    alertSettings.updateSettings({ sound: true });
+
+    expect(readStatus(testApp)).toBe('untested');
+  });
+
+  it('is untested again after a wipe', async () => {
+    const testApp = await createTestedApp();
+    testApp.game.wipeTime = START_TIME + 30 * SECOND_MS;
+    await testApp.advanceTime(2 * MINUTE_MS);
+
+    await testApp.pairDevice();
+
+    expect(readStatus(testApp)).toBe('untested');
+  });
+
+  it('does not count a missing alarm', async () => {
+    const testApp = await createTestedApp();
+    const { id } = await testApp.pairDevice({ entityId: '42' });
+
+    testApp.stores.devices.updateDeviceLocally(id, { availability: 'missing' });
+
+    expect(readReadiness(testApp).coverages).toEqual([
+      { serverName: 'Ironwood EU Main', alarmCount: 1 },
+    ]);
+  });
+
+  it.each([
+    ['companionTokenExpired', 'passed'],
+    ['accountLocked', 'failed'],
+  ])(
+    'with the Rust+ app and the rejection %s gives %s',
+    async (rejection, expectedStatus) => {
+      const testApp = await enableListener(
+        await createTestedApp({ route: 'companion' }),
+      );
+      await testApp.postNotification();
+
+      testApp.stores.companion.reportRejection(rejection);
+      testApp.game.closeSockets();
+
+      expect(readStatus(testApp)).toBe(expectedStatus);
+    },
+  );
+});
+
+describe('a player with only the Rust+ app', () => {
+  it('is untested before the first alarm', async () => {
+    expect(readStatus(await createListeningApp())).toBe('untested');
+  });
+
+  it('is ready after it', async () => {
+    const testApp = await createListeningApp();
+
+    await testApp.postNotification();
+
+    expect(readStatus(testApp)).toBe('passed');
+  });
+
+  it("is untested again after the next month's wipe", async () => {
+    const testApp = await createListeningApp();
+
+    await testApp.postNotification();
+
+    expect(readStatus(testApp, START_TIME + 30 * DAY_MS)).toBe('untested');
+  });
+});
+
+describe('a player with only the webhook', () => {
+  async function createWebhookApp() {
+    const testApp = await createSignedInApp({ login: null });
+    testApp.backend.emitAlarm();
+    await testApp.waitUntilIdle();
+    return testApp;
+  }
+
+  it('is ready after an alarm', async () => {
+    expect(readStatus(await createWebhookApp())).toBe('passed');
+  });
+
+  it('is not ready once that alarm is muted', async () => {
+    const testApp = await createWebhookApp();
+    const { servers, titleAlarms } = testApp.stores;
+    const [alarm] = titleAlarms.getAlarms(servers.unpairedServers[0].id);
+
+    titleAlarms.updateAlarm(alarm, { muted: true });
+
+    expect(readReadiness(testApp).worstCheck.title).toBe('No alarm wakes you');
+  });
+});
+
+describe('a player with only the squad', () => {
+  async function createDrilledApp(...alarmSources) {
+    const testApp = await createMemberApp();
+    await testApp.updateSquad(buildSquadStatus(...alarmSources));
+    testApp.backend.emitAlarm({
+      origin: 'squad',
+      isTest: true,
+      senderName: 'Moss',
+    });
+    await testApp.waitUntilIdle();
+    return testApp;
+  }
+
+  it('is untested before an alarm or a drill', async () => {
+    const testApp = await createMemberApp();
+
+    await testApp.updateSquad(buildSquadStatus(buildAlarmSource()));
+
+    expect(readStatus(testApp)).toBe('untested');
+  });
+
+  it('is ready after a drill', async () => {
+    expect(readStatus(await createDrilledApp(buildAlarmSource()))).toBe(
+      'passed',
+    );
+  });
+
+  it.each([
+    ['Nobody in your squad shares a server yet.', []],
+    [
+      'Nobody in your squad is watching Ironwood EU Main.',
+      [buildAlarmSource({ watchedBy: null })],
+    ],
+    [
+      'Your squad has no alarm on Ironwood EU Main this wipe.',
+      [buildAlarmSource({ alarmCount: 0 })],
+    ],
+  ])('is told "%s"', async (expectedDetail, alarmSources) => {
+    expect(readDetail(await createDrilledApp(...alarmSources))).toBe(
+      expectedDetail,
+    );
+  });
+});
+
+it("stays ready if nobody watches a teammate's other server", async () => {
+  const testApp = await createPairedMemberApp();
+  await testApp.pushChannel.deliverMessage(buildLiveAlarmMessage());
+
+  await testApp.updateSquad(
+    buildSquadStatus(
+      buildAlarmSource({ gameServer: GAME_SERVERS.other, watchedBy: null }),
+    ),
+  );
+
+  expect(readReadiness(testApp)).toMatchObject({
+    readinessStatus: 'passed',
+    coverages: [{ serverName: 'Ironwood EU Main' }],
+  });
+});
+
+describe.each([
+  [
+    'declined',
+    ({ stores }) => stores.servers.declineServer(GAME_SERVERS.backend),
+  ],
+  [
+    'removed',
+    async (testApp) =>
+      removeServer(
+        testApp.stores,
+        await testApp.pairServer(GAME_SERVERS.backend),
+      ),
+  ],
+])('a server that the player %s', (_, dismissServer) => {
+  async function createDismissingApp(...alarmSources) {
+    const testApp = await createMemberApp();
+    await dismissServer(testApp);
+    await testApp.updateSquad(buildSquadStatus(...alarmSources));
+    return testApp;
+  }
+
+  it.each([
+    ['squad', true],
+    ['companionHistory', false],
+  ])('with an alarm from %s rings: %s', async (origin, shouldRing) => {
+    const { phone, pushChannel } = await createDismissingApp();
+
+    await pushChannel.deliverMessage(buildAlarmMessage({ origin }));
+
+    expect(phone.output.playback !== null).toBe(shouldRing);
+  });
+
+  it("rings if the player's own copy precedes the squad's", async () => {
+    const { phone, pushChannel } =
+      await createDismissingApp(buildAlarmSource());
+
+    await pushChannel.deliverMessage(buildAlarmMessage());
+    await pushChannel.deliverMessage(buildAlarmMessage({ origin: 'squad' }));
+
+    expect(phone.output.playback).not.toBeNull();
+  });
+
+  it('is silent, and reported to the squad, once the player turns it off', async () => {
+    const { stores, phone, pushChannel } =
+      await createDismissingApp(buildAlarmSource());
+
+    stores.servers.setAlarmsEnabled(
+      stores.servers.unpairedServers[0].id,
+      false,
+    );
+    await pushChannel.deliverMessage(buildAlarmMessage({ origin: 'squad' }));
+
+    expect(phone.output.playback).toBeNull();
+    expect(getReadinessCode(stores, { currentTime: START_TIME })).toBe(
+      'alarmsOff',
+    );
+  });
+});
+
+it.each([
+  ['2027-01-07T18:59:00Z', '2026-12-03T19:00:00Z'],
+  ['2027-01-07T19:00:00Z', '2027-01-07T19:00:00Z'],
+  ['2027-04-30T12:00:00Z', '2027-04-01T19:00:00Z'],
+])('at %s the last forced wipe was at %s', (currentTime, expectedTime) => {
+  expect(getForcedWipeTime(Date.parse(currentTime))).toBe(
+    Date.parse(expectedTime),
+  );
+});
