@@ -142,8 +142,18 @@ export class StateForwarder {
     if (status.state !== 'live') {
       this.info = null;
       this.team = null;
+      this.forgetAvailableDevices();
     }
     this.sendStatus();
+  }
+
+  // The session reports them again when they answer, unlike a missing device.
+  private forgetAvailableDevices(): void {
+    for (const { entityId, availability } of this.devices.values()) {
+      if (availability === 'available') {
+        this.devices.delete(entityId);
+      }
+    }
   }
 
   private handleInfo(info: ServerInfo): void {

@@ -28,6 +28,7 @@ export const ServersScreen = observer(function ServersScreen() {
   const isAwaitingFirstPairing =
     hasGameSignIn &&
     !hasServers &&
+    servers.lastAlarmAt === null &&
     !squad.squad &&
     !companion.rejection &&
     backend.status !== 'rejected';
