@@ -77,10 +77,7 @@ export const ServerScreen = observer(function ServerScreen({
         <ServerLinks server={server} />
       </ScrollContent>
       <BottomSheet onClose={closeSheet}>
-        {openSheet === 'snooze' && (
-          <SnoozeOptions server={server} onClose={closeSheet} />
-        )}
-        {openSheet === 'menu' && (
+        {openSheet === 'snooze' ? (<SnoozeOptions server={server} onClose={closeSheet} />) : openSheet === 'menu' && (
           <ServerMenu
             server={server}
             onClose={closeSheet}
