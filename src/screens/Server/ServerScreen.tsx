@@ -77,15 +77,19 @@ export const ServerScreen = observer(function ServerScreen({
         <ServerLinks server={server} />
       </ScrollContent>
       <BottomSheet onClose={closeSheet}>
-        {openSheet === 'snooze' ? (<SnoozeOptions server={server} onClose={closeSheet} />) : openSheet === 'menu' && (
-          <ServerMenu
-            server={server}
-            onClose={closeSheet}
-            onRemove={() => {
-              navigation.goBack();
-              removeServer(stores, server);
-            }}
-          />
+        {openSheet === 'snooze' ? (
+          <SnoozeOptions server={server} onClose={closeSheet} />
+        ) : (
+          openSheet === 'menu' && (
+            <ServerMenu
+              server={server}
+              onClose={closeSheet}
+              onRemove={() => {
+                navigation.goBack();
+                removeServer(stores, server);
+              }}
+            />
+          )
         )}
       </BottomSheet>
     </Screen>

@@ -47,7 +47,7 @@ export type LogEntry = z.infer<typeof logEntrySchema>;
 export interface PushContext {
   /** Any paired alarm that tripped at that time would have broadcast. */
   wasLive: boolean;
-  /** An alarm that would not have broadcast has the push's title. */
+  /** Another alarm, which would not have broadcast, has the push's title. */
   isTitleTaken: boolean;
 }
 
@@ -160,18 +160,31 @@ function canBeCounterparts(
   if (broadcast.isPolled) {
     return isFirstTitle && !isTitleTaken;
   }
+  // The connection that delivered it would have delivered another alarm's too.
+  const isOwnBroadcast = broadcast.origins.includes('connection');
   return (
     !isTitleTaken ||
-    (isFirstTitle && broadcast.priority === 'high') ||
+    (isFirstTitle && (broadcast.priority === 'high' || isOwnBroadcast)) ||
     (wasLive && !isInPushCooldown(broadcast, log))
   );
+}
+
+/** Each condition outweighs all of those after it. */
+function getMismatch(entry: LogEntry, other: LogEntry): number {
+  const isSameTitle = entry.title === other.title;
+  return [
+    !isSameTitle && entry.title !== '' && other.title !== '',
+    getIntervalMs(entry, other) > COUNTERPART_DELAY_MS,
+    !isSameTitle,
+    other.isRepeat,
+  ].reduce((mismatch, applies) => 2 * mismatch + Number(applies), 0);
 }
 
 /** Finds the unmatched push of a broadcast, or the broadcast of a push. */
 export function findCounterpart(
   entry: LogEntry,
   log: readonly LogEntry[],
-  getPushContext: (push: LogEntry) => PushContext,
+  getPushContext: (push: LogEntry, broadcast: LogEntry) => PushContext,
 ): LogEntry | undefined {
   const candidates = log.filter((other) => {
     const [broadcast, push] =
@@ -181,14 +194,11 @@ export function findCounterpart(
       push.kind !== 'live' &&
       areConcurrent(broadcast, push) &&
       !getCounterpart(other, log) &&
-      canBeCounterparts(broadcast, push, getPushContext(push), log)
+      canBeCounterparts(broadcast, push, getPushContext(push, broadcast), log)
     );
   });
-  // An equal title counts most, then having an event, then the interval.
-  const getRank = (other: LogEntry) =>
-    (other.title === entry.title ? 0 : 2) + (other.isRepeat ? 1 : 0);
   return sortByInterval(entry, candidates).sort(
-    (first, second) => getRank(first) - getRank(second),
+    (first, second) => getMismatch(entry, first) - getMismatch(entry, second),
   )[0];
 }
 

@@ -119,11 +119,13 @@ export class AlarmAttributor {
     };
   }
 
-  getPushContext(push: LogEntry): PushContext {
+  getPushContext(push: LogEntry, broadcast: LogEntry): PushContext {
     const { serverId, title, occurredAt } = push;
     // A push that arrives before its broadcast lists its own title.
     const isOtherAlarm = (source: AlarmSource) =>
-      isDevice(source) || source.firstAlarmAt !== occurredAt;
+      isDevice(source)
+        ? source.entityId !== broadcast.entityId
+        : source.firstAlarmAt !== occurredAt;
     return {
       wasLive: this.wasLive(serverId, occurredAt),
       isTitleTaken: this.findSources(serverId, push).some(

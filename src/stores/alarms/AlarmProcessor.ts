@@ -243,8 +243,11 @@ export class AlarmProcessor {
   }
 
   private findCounterpart(entry: LogEntry): LogEntry | undefined {
-    return findCounterpart(entry, this.log.getRelatedEntries(entry), (push) =>
-      this.dependencies.attributor.getPushContext(push),
+    return findCounterpart(
+      entry,
+      this.log.getRelatedEntries(entry),
+      (push, broadcast) =>
+        this.dependencies.attributor.getPushContext(push, broadcast),
     );
   }
 
