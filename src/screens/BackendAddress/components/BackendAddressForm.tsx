@@ -22,7 +22,7 @@ import { describeBackendChange } from '../describeBackendChange';
 
 const PROBLEM_MESSAGES = {
   empty: 'Enter an address, or paste an invite link.',
-  invalid: "That isn't an address. It looks like raids.example.com.",
+  invalid: "That isn't an address. Type it like raids.example.com.",
   insecure: 'Breachbell only connects securely. Start it with https://.',
 };
 

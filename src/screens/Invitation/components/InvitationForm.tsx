@@ -10,11 +10,11 @@ import { Confirmation } from '../../../components/Confirmation';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { StackHeader } from '../../../components/Header';
+import { Hint } from '../../../components/Hint';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { ScrollScreen } from '../../../components/Screen';
 import { SharedServerPicker } from '../../../components/SharedServerList';
-import { SquadVisibilityBanner } from '../../../components/SquadVisibilityBanner';
 import { TextField } from '../../../components/TextField';
 import { useScreenDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { usePressGuard } from '../../../hooks/usePressGuard';
@@ -95,7 +95,7 @@ export const InvitationForm = observer(function InvitationForm({
           onChange={setPrivateServerIds}
         />
       )}
-      <SquadVisibilityBanner />
+      <Hint text="The squad sees your name, whether your phone would ring, your answers and what you choose to share." />
       <ErrorBanner message={errorMessage} />
       <View style={[styles.actions, pressGuard]}>
         <Button label="Join squad" isBusy={isPending} onPress={submitForm} />
