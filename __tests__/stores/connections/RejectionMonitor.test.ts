@@ -177,7 +177,7 @@ describe('a locked account', () => {
     expect(notifier.displayedNotifications).toMatchObject([
       {
         title: 'Rust+ is locked',
-        body: expect.stringContaining('tries again tomorrow'),
+        body: expect.stringContaining('until tomorrow'),
       },
     ]);
   });

@@ -6,7 +6,13 @@ import type { ConnectionSummary } from '../../stores/connections/summarizeConnec
 import type { Clock } from '../../utils/formatTime';
 import type { RejectionReason } from '@breachbell/companion';
 
-const LATE_ALARMS_MESSAGE = 'Alarms can arrive up to 2 minutes late.';
+const OTHER_SOURCE_MESSAGES = {
+  listener: 'Alarms still arrive through the Rust+ app.',
+  history: 'Alarms can arrive up to 2 minutes late.',
+};
+
+/** No other source can deliver an alarm during these. */
+const UPSTREAM_PROBLEMS = ['noNetwork', 'gameServerUnreachable', 'companionUnreachable'];
 
 const SECOND_CAUSE_MESSAGES: Partial<Record<RejectionReason, string>> = {
   playerTokenRefused: 'Afterwards, this server needs pairing again.',
@@ -15,8 +21,8 @@ const SECOND_CAUSE_MESSAGES: Partial<Record<RejectionReason, string>> = {
 };
 
 interface ConnectionContext {
-  /** Whether the notification history delivers this server's alarms. */
-  canReceiveAlarms: boolean;
+  /** What delivers this server's alarms without a live connection. */
+  otherSource: keyof typeof OTHER_SOURCE_MESSAGES | null;
   lockedUntil: number | null;
   clock: Clock;
 }
@@ -31,16 +37,15 @@ interface ConnectionDescription {
 /** The words of the Server screen's banner. */
 export function describeConnection(
   { status, problems }: ConnectionSummary,
-  { canReceiveAlarms, lockedUntil, clock }: ConnectionContext,
+  { otherSource, lockedUntil, clock }: ConnectionContext,
 ): ConnectionDescription {
+const otherSourceMessage = otherSource && OTHER_SOURCE_MESSAGES[otherSource];
   if (!('reason' in status)) {
     const isAtLimit = problems.some(
       ({ reason }) => reason === 'connectionLimit',
     );
     const messages = {
-      disconnected: canReceiveAlarms
-        ? LATE_ALARMS_MESSAGE
-        : "Breachbell isn't watching this server.",
+      disconnected: otherSourceMessage ?? "Breachbell isn't watching this server.",
       connecting: undefined,
       live: isAtLimit
         ? `Only while this phone is on. ${describeProblem('connectionLimit', null, clock).message}`
@@ -57,13 +62,12 @@ export function describeConnection(
     problem.state === 'rejected' ? [problem.reason] : [],
   );
   const secondCause = rejections.find((reason) => reason !== status.reason);
-  const isGameServerDown = status.reason === 'gameServerUnreachable';
   const sentences = [
     message,
     secondCause &&
       (SECOND_CAUSE_MESSAGES[secondCause] ??
         describeProblem(secondCause, lockedUntil, clock).message),
-    canReceiveAlarms && !isGameServerDown && LATE_ALARMS_MESSAGE,
+    !UPSTREAM_PROBLEMS.includes(status.reason) && otherSourceMessage,
   ];
   return {
     title,

@@ -67,7 +67,7 @@ const PROBLEM_DESCRIPTIONS: Record<ProblemReason, ProblemDescription> = {
   accountLocked: {
     title: 'Rust+ is locked',
     message:
-      'Facepunch locked Rust+ for your account, usually for about a day. Your squad and alert link still ring.',
+      'Your squad and alert link still ring.',
   },
 };
 
@@ -82,7 +82,7 @@ export function describeProblem(
     return { title, message };
   }
   const lockEnd = formatDayAndTime(lockedUntil, clock);
-  return { title, message: `${message} Breachbell tries again ${lockEnd}.` };
+  return { title, message: `Facepunch locked your Rust+, so Breachbell leaves it alone until ${lockEnd}. ${message}` };
 }
 
 export const STATE_LABELS: Record<ConnectionStatus['state'], string> = {

@@ -67,14 +67,12 @@ function getKnownServerCoverage(
   const listedServer = servers.findServer(server.id);
   const wipeTime = getWipeTime(stores, listedServer, currentTime);
   const deliveries = stores.deliveries.getDeliveries(server.id, wipeTime);
+  const listedAlarms = deliveries.length > 0 ? titleAlarms.getAlarms(server.id) : [];
   const getTitleAlarms = (sender: Delivery['sender']) =>
-    titleAlarms
-      .getAlarms(server.id)
-      .filter(({ id }) =>
-        deliveries.some(
-          (item) => item.alarmId === id && item.sender === sender,
-        ),
-      );
+    listedAlarms.filter(({ id }) =>
+      deliveries.some((item) => item.alarmId === id && item.sender === sender),
+    );
+  // A failing history is reported by a check of its own.
   const canReceiveTitles =
     stores.notificationListener.isListening || stores.companionChannel !== null;
   const ringTimes = deliveries

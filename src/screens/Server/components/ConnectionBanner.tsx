@@ -7,6 +7,7 @@ import { PairingCheckButton } from '../../../components/PairingCheckButton';
 import { StepList } from '../../../components/StepList';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
+import { isCoveredByListener } from '../../../stores/readiness/senderChecks';
 import { describeConnection } from '../describeConnection';
 import type { LabeledAction } from '../../../components/Banner';
 import type { ServerProps } from '../../../navigation/withServer';
@@ -30,8 +31,10 @@ export const ConnectionBanner = observer(function ConnectionBanner({
   const [isGuideRequested, setIsGuideRequested] = useState(false);
   const summary = connections.getSummary(server);
   const { state } = summary.status;
+  const hasListener = isCoveredByListener(stores, summary.problems[0]?.reason ?? companion.rejection);
+  const historySource = connections.canReceiveAlarms(server) ? 'history' : null;
   const { title, message, rejection } = describeConnection(summary, {
-    canReceiveAlarms: connections.canReceiveAlarms(server),
+    otherSource: hasListener ? 'listener' : historySource,
     lockedUntil: companion.lockedUntil,
     clock: useClock(),
   });
