@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../../../src/utils/durations';
 import { createSignedInApp } from '../../../test/createTestApp';
+import { buildAlarmMessage } from '../../../test/factories';
 import { createMemberApp, createPairedMemberApp } from './support';
 
 function getReports({ backend }) {
@@ -46,3 +47,24 @@ it('lists a server only once it is shared', async () => {
     { serverId: server.id, isWatching: true },
   ]);
 });
+
+it.each([
+  ['companionHistory', 1],
+  ['squad', 0],
+])(
+  'counts a title from %s as %i alarms of this phone',
+  async (origin, titleAlarmCount) => {
+    const testApp = await createPairedMemberApp();
+    const { stores, server, pushChannel } = testApp;
+    stores.servers.updateAndUploadServer(server.id, { isShared: true });
+
+    await pushChannel.deliverMessage(
+      buildAlarmMessage({ origin, kind: 'plugin' }),
+    );
+    await testApp.waitUntilIdle();
+
+    expect(getReports(testApp).at(-1).servers).toMatchObject([
+      { titleAlarmCount },
+    ]);
+  },
+);

@@ -24,7 +24,7 @@ export const ReadinessScreen = observer(function ReadinessScreen() {
         title={VERDICTS[readinessStatus]}
         message={
           worstCheck?.detail ??
-          `${describeCoverage(readiness.coverages)} will ring. Sleep well.`
+          `Sleep well. ${describeCoverage(readiness.coverages)} will ring.`
         }
         primaryAction={
           fix && { label: fix.label, onPress: () => applyFix(fix) }

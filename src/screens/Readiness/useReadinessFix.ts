@@ -59,7 +59,12 @@ export function useReadinessFix(): (fix: ReadinessFix) => void {
       case 'openServer':
         return navigation.navigate('Server', { serverId: fix.serverId });
       case 'openDevices':
-        return navigation.navigate('Devices', { serverId: fix.serverId });
+        return navigation.navigate(
+          stores.servers.findServer(fix.serverId)
+            ? 'Devices'
+            : 'UnpairedDevices',
+          { serverId: fix.serverId },
+        );
     }
   };
 }

@@ -12,7 +12,11 @@ const OTHER_SOURCE_MESSAGES = {
 };
 
 /** No other source can deliver an alarm during these. */
-const UPSTREAM_PROBLEMS = ['noNetwork', 'gameServerUnreachable', 'companionUnreachable'];
+const UPSTREAM_PROBLEMS = [
+  'noNetwork',
+  'gameServerUnreachable',
+  'companionUnreachable',
+];
 
 const SECOND_CAUSE_MESSAGES: Partial<Record<RejectionReason, string>> = {
   playerTokenRefused: 'Afterwards, this server needs pairing again.',
@@ -39,13 +43,14 @@ export function describeConnection(
   { status, problems }: ConnectionSummary,
   { otherSource, lockedUntil, clock }: ConnectionContext,
 ): ConnectionDescription {
-const otherSourceMessage = otherSource && OTHER_SOURCE_MESSAGES[otherSource];
+  const otherSourceMessage = otherSource && OTHER_SOURCE_MESSAGES[otherSource];
   if (!('reason' in status)) {
     const isAtLimit = problems.some(
       ({ reason }) => reason === 'connectionLimit',
     );
     const messages = {
-      disconnected: otherSourceMessage ?? "Breachbell isn't watching this server.",
+      disconnected:
+        otherSourceMessage ?? "Breachbell isn't watching this server.",
       connecting: undefined,
       live: isAtLimit
         ? `Only while this phone is on. ${describeProblem('connectionLimit', null, clock).message}`

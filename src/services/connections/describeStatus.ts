@@ -66,8 +66,7 @@ const PROBLEM_DESCRIPTIONS: Record<ProblemReason, ProblemDescription> = {
   },
   accountLocked: {
     title: 'Rust+ is locked',
-    message:
-      'Your squad and alert link still ring.',
+    message: 'Your squad and alert link still ring.',
   },
 };
 
@@ -82,7 +81,10 @@ export function describeProblem(
     return { title, message };
   }
   const lockEnd = formatDayAndTime(lockedUntil, clock);
-  return { title, message: `Facepunch locked your Rust+, so Breachbell leaves it alone until ${lockEnd}. ${message}` };
+  return {
+    title,
+    message: `Facepunch locked your Rust+, so Breachbell leaves it alone until ${lockEnd}. ${message}`,
+  };
 }
 
 export const STATE_LABELS: Record<ConnectionStatus['state'], string> = {

@@ -132,7 +132,7 @@ function checkServers(
   const hasOwnServer = coverages.some(
     ({ listedServer, squadSource }) => listedServer || !squadSource,
   );
-  return coverages.flatMap((coverage) =>
+  const checks = coverages.flatMap((coverage) =>
     checkServer(stores, coverage, clock).map((check): ReadinessCheck => {
       // Only a teammate can resolve this, and may have stopped playing there.
       const isTeammateProblem =
@@ -143,6 +143,14 @@ function checkServers(
       return isTeammateProblem ? { ...check, status: 'info' } : check;
     }),
   );
+  // One drill tests all of the squad's servers, which then have the same check.
+  const uniqueChecks = new Map(
+    checks.map((check) => [
+      check.coverage ?? check.title + check.detail,
+      check,
+    ]),
+  );
+  return [...uniqueChecks.values()];
 }
 
 export function getGameChecks(

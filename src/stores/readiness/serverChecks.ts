@@ -66,13 +66,13 @@ function checkLastAlarm(
 ): ReadinessCheck {
   const name = shortenName(fullName);
   const describeTime = (time: number) =>
-    joinParts(name, capitalizeText(formatDayAndTime(time, clock)));
+    capitalizeText(formatDayAndTime(time, clock));
   const serverId = server?.id;
   if (lastRangAt !== null) {
     return {
       status: 'passed',
       title: 'An alarm got through',
-      detail: describeTime(lastRangAt),
+      detail: joinParts(name, describeTime(lastRangAt)),
       fix:
         sender === 'game'
           ? { type: 'openAlarmTest', serverId, label: 'Test again' }
@@ -94,7 +94,7 @@ function checkLastAlarm(
       fix: { type: 'openWebhook', label: 'Open the alert link' },
     },
     squad: {
-      detail: `Run a drill to prove that your squad can wake you for ${name}.`,
+      detail: 'Ask a teammate to run a drill, to prove that it wakes you.',
       fix: { type: 'openSquad', label: 'Open Squad' },
     },
   } as const;

@@ -58,7 +58,7 @@ function getWipeTime(
     : Math.max(reportedTime, getForcedWipeTime(currentTime));
 }
 
-function getKnownServerCoverage(
+export function getKnownServerCoverage(
   stores: ReadinessSources,
   server: KnownServer,
   currentTime: number,
@@ -67,7 +67,8 @@ function getKnownServerCoverage(
   const listedServer = servers.findServer(server.id);
   const wipeTime = getWipeTime(stores, listedServer, currentTime);
   const deliveries = stores.deliveries.getDeliveries(server.id, wipeTime);
-  const listedAlarms = deliveries.length > 0 ? titleAlarms.getAlarms(server.id) : [];
+  const listedAlarms =
+    deliveries.length > 0 ? titleAlarms.getAlarms(server.id) : [];
   const getTitleAlarms = (sender: Delivery['sender']) =>
     listedAlarms.filter(({ id }) =>
       deliveries.some((item) => item.alarmId === id && item.sender === sender),

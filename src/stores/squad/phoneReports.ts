@@ -1,17 +1,15 @@
-import { DEATH_ALARM_TITLE } from '@breachbell/companion';
 import { getAlarmPriority } from '@breachbell/domain';
 import { compareStructural, createAtom, reaction } from 'mobx';
 import { isDeviceUnavailable } from '../../services/devices/deviceRules';
 import { Timer } from '../../services/time/Timer';
+import { isDevice } from '../../types/device';
 import { MINUTE_MS } from '../../utils/durations';
-import { isBeforeWipe } from '../../utils/isBeforeWipe';
 import { getReadinessCode } from '../readiness/getReadiness';
+import { getKnownServerCoverage } from '../readiness/serverCoverage';
 import { SquadTask } from './SquadTask';
 import type { ApiSchemas } from '../../services/api/apiTypes';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { Server } from '../../types/server';
-import type { TitleAlarmStore } from '../devices/TitleAlarmStore';
-import type { NotificationListenerStore } from '../listener/NotificationListenerStore';
 import type { ReadinessSources } from '../readiness/ReadinessSources';
 import type { Scheduler } from '@breachbell/companion';
 
@@ -23,20 +21,21 @@ type PhoneReport = ApiSchemas['PhoneReport'];
 interface Dependencies extends ReadinessSources {
   scheduler: Scheduler;
   api: BackendApi;
-  notificationListener: NotificationListenerStore;
-  titleAlarms: TitleAlarmStore;
 }
 
 function getServerReport(
-  {
-    connections,
-    notificationListener,
-    devices,
-    titleAlarms,
-    scheduler,
-  }: Dependencies,
+  stores: Dependencies,
   server: Server,
 ): PhoneReport['servers'][number] {
+  const { connections, notificationListener, devices } = stores;
+  const currentTime = stores.scheduler.getTime();
+  const { gameAlarms, webhookAlarms } = getKnownServerCoverage(
+    stores,
+    server,
+    currentTime,
+  );
+  // A title that came from a teammate does not make this phone its source.
+  const ownAlarms = [...new Set([...gameAlarms, ...webhookAlarms])];
   return {
     serverId: server.id,
     isWatching:
@@ -48,14 +47,10 @@ function getServerReport(
         (device) => device.type === 'alarm' && isDeviceUnavailable(device),
       )
       .map(({ entityId }) => entityId),
-    titleAlarmCount: titleAlarms
-      .getAlarms(server.id)
-      .filter(
-        (alarm) =>
-          alarm.alarmTitle !== DEATH_ALARM_TITLE &&
-          !isBeforeWipe(alarm.lastAlarmAt, server) &&
-          getAlarmPriority([alarm], scheduler.getTime()) === 'high',
-      ).length,
+    titleAlarmCount: ownAlarms.filter(
+      (alarm) =>
+        !isDevice(alarm) && getAlarmPriority([alarm], currentTime) === 'high',
+    ).length,
   };
 }
 

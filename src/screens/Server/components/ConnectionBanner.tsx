@@ -31,7 +31,10 @@ export const ConnectionBanner = observer(function ConnectionBanner({
   const [isGuideRequested, setIsGuideRequested] = useState(false);
   const summary = connections.getSummary(server);
   const { state } = summary.status;
-  const hasListener = isCoveredByListener(stores, summary.problems[0]?.reason ?? companion.rejection);
+  const hasListener = isCoveredByListener(
+    stores,
+    summary.problems[0]?.reason ?? companion.rejection,
+  );
   const historySource = connections.canReceiveAlarms(server) ? 'history' : null;
   const { title, message, rejection } = describeConnection(summary, {
     otherSource: hasListener ? 'listener' : historySource,
