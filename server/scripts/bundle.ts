@@ -17,6 +17,8 @@ export async function bundleEntryPoints(
     absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
     entryPoints,
     outdir: outputDirectory,
+    // Otherwise esbuild also reads the app's file, whose packages may be absent.
+    tsconfig: 'tsconfig.json',
     bundle: true,
     platform: 'node',
     target: 'node20',
