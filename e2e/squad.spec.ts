@@ -44,12 +44,11 @@ test("a backend-held alarm alerts the squad while its owner's phone is off", asy
   await rook.kill();
 
   await kestrel.expectLiveAlarmToRing(BACKEND_HELD_SERVER);
-  await expect(getMemberRow(kestrel, 'Rook')).toContainText(
-    'Not delivered yet',
-  );
+  await kestrel.pressButton("It's real, I'm on it");
+  await expect(getMemberRow(kestrel, 'Rook')).toContainText('Not delivered');
 });
 
-test('Ring again alerts a member who has not answered, once a minute', async ({
+test('Ring alerts a member who has not answered, once a minute', async ({
   installApp,
 }) => {
   const { rook, kestrel } = await setUpSquad(installApp, BACKEND_HELD_SERVER);
@@ -57,14 +56,12 @@ test('Ring again alerts a member who has not answered, once a minute', async ({
   await rook.pressButton("It's real, I'm on it");
   await kestrel.pressButton('Silence');
   await kestrel.expectRinging(false);
-  await expect(getMemberRow(rook, 'Kestrel')).toContainText(
-    /Alert delivered.*No answer yet/,
-  );
+  await expect(getMemberRow(rook, 'Kestrel')).toContainText('Rang, no answer');
 
-  await rook.pressButton('Ring again');
+  await rook.pressButton('Ring Kestrel');
 
   await kestrel.expectRinging(true);
-  await expect(rook.getButton(/^Ring again in/)).toBeDisabled();
+  await expect(rook.getButton('Ring Kestrel')).toBeDisabled();
   await rook.expectNotifications(['Smart Alarm']);
 });
 
@@ -80,7 +77,23 @@ test('a response from a notification, given offline, reaches the squad later', a
 
   await kestrel.setOffline(false);
 
-  await expect(getMemberRow(rook, 'Kestrel')).toContainText("Can't come");
+  await expect(rook.getText("Kestrel can't come")).toBeVisible();
+});
+
+test('a drill rings the squad and shows who answered', async ({
+  installApp,
+}) => {
+  const { rook, kestrel } = await setUpSquad(installApp, BACKEND_HELD_SERVER);
+  await expect(rook.getHeading('2 of 2 will wake up')).toBeVisible();
+
+  await rook.pressButton('Run a drill');
+  await rook.confirmSheet('Start the drill');
+  await kestrel.expectRinging(true);
+  await expect(getMemberRow(rook, 'Kestrel')).toContainText('Ringing');
+  await kestrel.pressButton("I'm awake");
+
+  await expect(rook.getHeading('1 of 1 answered')).toBeVisible();
+  await kestrel.expectRinging(false);
 });
 
 test("a shared marker is on a member's Map, who cannot edit it", async ({

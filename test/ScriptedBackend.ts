@@ -30,6 +30,7 @@ export class ScriptedBackend extends ScriptedHttpServer {
   squad = null;
   squadStatus = { members: [], alarmSources: [] };
   squadRaids = [];
+  drill = null;
   squadMarkers = [];
   sentSquadMarkerCount = 0;
   routes = createBackendRoutes(this);

@@ -112,6 +112,17 @@ export function createBackendRoutes(backend) {
       return response;
     },
     'GET /squad/raids': () => ({ raids: backend.squadRaids }),
+    'PATCH /squad/raids/:raidId/members/me': ({ raidId, body }) => {
+      const { members } = backend.squadRaids.find(({ id }) => id === raidId);
+      Object.assign(
+        members.find(({ isSelf }) => isSelf),
+        body,
+      );
+    },
+    'POST /squad/raids/:raidId/members/:memberId/resend': () => {},
+    'GET /squad/drill': () => ({ drill: backend.drill }),
+    'POST /squad/drill': () => {},
+    'PUT /squad/drills/:drillId/members/me': () => {},
     'POST /squad/responses': () => {},
     'POST /squad/raids/:raidId/resend': () => {},
   };

@@ -154,6 +154,32 @@ export function buildSquad({
   };
 }
 
+/** A raid that the player's phone has received. `teammates` follow that player. */
+export function buildSquadRaid({ teammates = [{}], ...fields } = {}) {
+  const members = [{ displayName: 'Rook', isSelf: true }, ...teammates];
+  return {
+    id: 'raid-1',
+    gameServerKey: GAME_SERVERS.backend.gameServerId,
+    gameServer: GAME_SERVERS.backend,
+    startedAt: START_TIME,
+    lastAlarmAt: START_TIME,
+    lastResendAt: null,
+    closedAt: null,
+    members: members.map((member, index) => ({
+      memberId: `member-${index}`,
+      displayName: 'Moss',
+      isSelf: false,
+      deliveredAt: START_TIME,
+      response: null,
+      respondedAt: null,
+      alertOutcome: null,
+      note: null,
+      ...member,
+    })),
+    ...fields,
+  };
+}
+
 /** One shared server, which Moss's phone watches. */
 export function buildAlarmSource({ watchedBy = 'phone', ...fields } = {}) {
   return {

@@ -1,24 +1,86 @@
 import { expect, test } from '../support/fixtures';
 import { BACKEND_HELD_SERVER } from '../support/Simulator';
+import { getInviteCode, joinSquad } from '../support/squads';
 import { captureScreen } from './captureScreen';
-import { createSquad } from './sampleSetup';
+import { createSquad, pairNamedDevices } from './sampleSetup';
 
-test('squad', async ({ app, simulator }) => {
+async function pinSwitches(app) {
+  await app.openDevices(BACKEND_HELD_SERVER);
+  for (const name of ['Roof turrets', 'Compound lights']) {
+    await app.pressRow(name);
+    await app.getSwitch('Pin to Defences').click();
+    await app.goBack();
+  }
+  await app.goBack(2);
+}
+
+test('squad without a membership', async ({ app }) => {
   await app.setUpAlarm(BACKEND_HELD_SERVER);
   await app.openTab('Squad');
   await captureScreen(app, 'squad-empty');
   await app.pressButton('Join with a code');
   await app.pressButton('Join squad');
   await captureScreen(app, 'squad-join-error');
-  await app.pressButton('Back');
-  await createSquad(app, 'Night Shift', ['confirmed', 'unavailable', 'none']);
+});
+
+test('squad tab and drill', async ({ app, installApp }) => {
+  await app.setUpAlarm(BACKEND_HELD_SERVER);
+  await app.openTab('Squad');
+  await createSquad(app, 'Night Watch', ['confirmed']);
+  const inviteCode = await getInviteCode(app);
+  const [bramble, wren] = [await installApp(), await installApp()];
+  for (const [member, name] of [
+    [bramble, 'Bramble'],
+    [wren, 'Wren'],
+  ]) {
+    await member.continueWithoutSteam();
+    await joinSquad(member, inviteCode, name);
+  }
+  await bramble.updatePhone({ allowsNotifications: false });
+  await bramble.openTab('Servers');
+  await wren.kill();
+  await expect(app.getHeading('2 of 4 will wake up')).toBeVisible();
   await captureScreen(app, 'squad');
+
+  await app.pressButton('Run a drill');
+  await app.confirmSheet('Start the drill');
+  await expect(bramble.getButton("I'm awake")).toBeVisible();
+  await captureScreen(bramble, 'drill-ringing');
+  await expect(app.getHeading('1 of 3 answered')).toBeVisible();
+  await captureScreen(app, 'drill');
+
+  await app.goBack();
+  await app.pressButton('Squad settings');
+  await captureScreen(app, 'squad-settings');
+  await app.pressButton('Remove Bramble');
+  await app.confirmSheet('Remove');
+  await bramble.goBack();
+  await bramble.openTab('Squad');
+  await expect(bramble.getText("You're no longer in")).toBeVisible();
+  await captureScreen(bramble, 'squad-removed');
+
+  await app.goBack();
+  await app.setOffline(true);
+  await expect(app.getText("You're offline")).toBeVisible();
+  await captureScreen(app, 'squad-offline');
+});
+
+test('raid with a squad', async ({ app, simulator }) => {
+  await app.signIn();
+  await pairNamedDevices(app);
+  await pinSwitches(app);
+  await app.openTab('Squad');
+  await createSquad(app, 'Night Shift', ['confirmed', 'unavailable', 'none']);
+  await simulator.controlDevice(BACKEND_HELD_SERVER, 'gate-sensor', 'trigger');
+  await simulator.sendPluginAlarm(BACKEND_HELD_SERVER, 'North wall');
   await simulator.triggerAlarm(BACKEND_HELD_SERVER);
-  await expect(app.getText("Can't come")).toHaveCount(2);
+  await expect(app.getText("can't come · 1 ringing")).toBeVisible();
   await captureScreen(app, 'raid-squad');
   await app.pressButton("It's real, I'm on it");
-  await app.pressButton('Ring again');
+  await expect(app.getText('Turn all on')).toBeVisible();
   await captureScreen(app, 'raid-answered');
+  await app.getField('Note for the squad').fill('North side, 4 of them');
+  await app.pressButton('Send the note');
   await app.pressButton('Timeline');
   await captureScreen(app, 'raid-timeline');
 });

@@ -8,17 +8,19 @@ interface ConfirmationProps {
   title: string;
   message: string;
   confirmLabel: string;
+  confirmVariant?: 'danger' | 'primary';
   cancelLabel?: string;
   /** A returned promise shows as progress, and its rejection as an error. */
   onConfirm: () => void | Promise<void>;
   onCancel: () => void;
 }
 
-/** Sheet content that asks before a destructive action. */
+/** Sheet content that asks before a destructive or disruptive action. */
 export function Confirmation({
   title,
   message,
   confirmLabel,
+  confirmVariant = 'danger',
   cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
@@ -40,7 +42,7 @@ export function Confirmation({
         />
         <Button
           label={confirmLabel}
-          variant="danger"
+          variant={confirmVariant}
           isBusy={isPending}
           onPress={() => runRequest(async () => onConfirm())}
         />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
 import { Typography } from './Typography';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 export function SectionTitle({ title }: { title: string }) {
   return (
@@ -16,20 +16,32 @@ export function SectionTitle({ title }: { title: string }) {
   );
 }
 
-export function Section({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>) {
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  /** A text button beside the title. */
+  action?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps) {
   return (
     <View>
-      <SectionTitle title={title} />
+      <View style={styles.header}>
+        <SectionTitle title={title} />
+        {action}
+      </View>
       <View style={styles.content}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   title: {
+    flexShrink: 1,
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.sm,
     paddingBottom: 10,

@@ -3,96 +3,128 @@ import { observer } from 'mobx-react-lite';
 import { useClock } from '../hooks/useClock';
 import { useRequest } from '../hooks/useRequest';
 import { useStores } from '../hooks/useStores';
-import { RAID_RESPONSE_LABELS } from '../services/alerts/raidResponseLabels';
+import { SHORT_RESPONSE_LABELS } from '../services/alerts/raidResponseLabels';
 import { isRaidActive } from '../services/alerts/raidRules';
+import { describeAlertOutcome } from '../stores/squad/alertOutcome';
 import { SECOND_MS } from '../utils/durations';
 import { capitalizeText } from '../utils/formatText';
 import { formatAge, formatDuration } from '../utils/formatTime';
 import { Avatar } from './Avatar';
 import { Badge } from './Badge';
-import { Button } from './Button';
 import { ListCard } from './Card';
+import { ChipButton } from './ChipButton';
 import { ErrorBanner } from './ErrorBanner';
 import { Hint } from './Hint';
 import { ListRow } from './ListRow';
+import { Section } from './Section';
+import { TextButton } from './TextButton';
 import type { Raid } from '../types/raid';
 import type { SquadRaidMember } from '../types/squad';
 import type { Clock } from '../utils/formatTime';
 
-function MemberRow(props: { member: SquadRaidMember; clock: Clock }) {
-  const { displayName, response, respondedAt, deliveredAt } = props.member;
-  const delivery = deliveredAt ? 'Alert delivered' : 'Not delivered yet';
-  return (
-    <ListRow
-      leading={
-        <Avatar
-          name={displayName}
-          isSelf={false}
-          isActive={response !== null}
-        />
-      }
-      title={displayName}
-      isTitleTruncated
-      subtitle={
-        respondedAt
-          ? capitalizeText(formatAge(respondedAt, props.clock))
-          : delivery
-      }
-      trailing={
-        <Badge
-          label={response ? RAID_RESPONSE_LABELS[response] : 'No answer yet'}
-          tone={response === 'confirmed' ? 'success' : 'neutral'}
-        />
-      }
-    />
-  );
+function describeMember(
+  member: SquadRaidMember,
+  isActive: boolean,
+  clock: Clock,
+): string {
+  const { note, response, respondedAt, deliveredAt, alertOutcome } = member;
+  if (response && respondedAt) {
+    return note ? `“${note}”` : capitalizeText(formatAge(respondedAt, clock));
+  }
+  // A released app acknowledges an alarm without reporting an outcome.
+  return alertOutcome === null && deliveredAt !== null
+    ? 'Delivered'
+    : describeAlertOutcome(alertOutcome, isActive);
 }
 
-/** The other members' answers to `raid`, if it was shared. */
+/** What each teammate answered, or what their phone did, if `raid` was shared. */
 export const SquadResponses = observer(function SquadResponses({
   raid,
 }: {
   raid: Raid;
 }) {
-  const { squad, backend } = useStores();
+  const { squad, squadRaids, backend } = useStores();
   const clock = useClock(SECOND_MS);
   const { runRequest, isPending, errorMessage } = useRequest();
-  const squadRaid = squad.findSquadRaid(raid);
-  const members = squadRaid?.members.filter(({ isSelf }) => !isSelf) ?? [];
-  const canResend =
-    isRaidActive(raid, clock.currentTime) &&
-    members.some(({ response }) => response === null);
+  const squadRaid = squadRaids.findSquadRaid(raid);
+  const teammates = squadRaids.getTeammates(raid);
+  const isActive = isRaidActive(raid, clock.currentTime);
+  const offlineHint = squad.squad && backend.status !== 'connected' && (
+    <Hint text="You're offline. Your squad sees your answer once you're back." />
+  );
+  if (!squadRaid || teammates.length === 0) {
+    return offlineHint;
+  }
+  const waitingCount = isActive
+    ? teammates.filter(({ response }) => response === null).length
+    : 0;
   const cooldownMs =
-    (squadRaid?.lastResendAt ?? 0) +
+    (squadRaid.lastResendAt ?? 0) +
     RESEND_ALERT_INTERVAL_MS -
     clock.currentTime;
+  const isRingDisabled = isPending || cooldownMs > 0;
+  const ringMembers = (memberId?: string) =>
+    runRequest(() => squadRaids.resendAlert(squadRaid, memberId));
+
+  function renderTrailing({
+    memberId,
+    displayName,
+    response,
+  }: SquadRaidMember) {
+    if (response) {
+      return (
+        <Badge
+          label={SHORT_RESPONSE_LABELS[response]}
+          tone={response === 'confirmed' ? 'success' : 'neutral'}
+        />
+      );
+    }
+    return isActive ? (
+      <ChipButton
+        icon="megaphone-outline"
+        label={cooldownMs > 0 ? formatDuration(cooldownMs) : 'Ring'}
+        accessibleLabel={`Ring ${displayName}`}
+        disabled={isRingDisabled}
+        onPress={() => ringMembers(memberId)}
+      />
+    ) : (
+      <Badge label="No answer" tone="neutral" />
+    );
+  }
+
   return (
-    <>
-      {squadRaid && members.length > 0 && (
-        <ListCard>
-          {members.map((member) => (
-            <MemberRow key={member.memberId} member={member} clock={clock} />
-          ))}
-          {canResend && (
-            <Button
-              label={
-                cooldownMs > 0
-                  ? `Ring again in ${formatDuration(cooldownMs)}`
-                  : 'Ring again'
-              }
-              variant="plain"
-              icon="megaphone-outline"
-              disabled={cooldownMs > 0}
-              isBusy={isPending}
-              onPress={() => runRequest(() => squad.resendAlert(squadRaid))}
-            />
-          )}
-        </ListCard>
-      )}
+    <Section
+      title="Squad"
+      action={
+        waitingCount > 1 && (
+          <TextButton
+            label="Ring all"
+            disabled={isRingDisabled}
+            onPress={() => ringMembers()}
+          />
+        )
+      }
+    >
       <ErrorBanner message={errorMessage} />
-      {squad.squad && backend.status !== 'connected' && (
-        <Hint text="You're offline. Your squad sees your answer once you're back." />
-      )}
-    </>
+      <ListCard>
+        {teammates.map((member) => (
+          <ListRow
+            key={member.memberId}
+            leading={
+              <Avatar
+                name={member.displayName}
+                isSelf={false}
+                isActive={member.response !== null}
+              />
+            }
+            title={member.displayName}
+            isTitleTruncated
+            subtitle={describeMember(member, isActive, clock)}
+            trailing={renderTrailing(member)}
+          />
+        ))}
+      </ListCard>
+      {offlineHint}
+    </Section>
   );
 });

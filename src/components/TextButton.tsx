@@ -8,6 +8,7 @@ interface TextButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  disabled?: boolean;
   variant?: 'bodyStrong' | 'captionStrong';
 }
 
@@ -15,10 +16,15 @@ export function TextButton({
   label,
   onPress,
   color = 'accentText',
+  disabled,
   variant = 'bodyStrong',
 }: TextButtonProps) {
   return (
-    <Touchable onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <Typography variant={variant} color={color}>
         {label}
       </Typography>

@@ -6,10 +6,14 @@ import { useTheme } from '../hooks/useTheme';
 import { FONTS, RADIUS, SPACING } from '../theme';
 import { SectionTitle } from './Section';
 import { Typography } from './Typography';
+import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
+  /** Only screen readers get the label. */
+  isLabelHidden?: boolean;
+  trailing?: ReactNode;
   value: string;
   /** Shows a counter. Longer input is kept, so that a paste loses nothing. */
   maxCharacterCount?: number;
@@ -18,6 +22,8 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
+  isLabelHidden = false,
+  trailing,
   maxCharacterCount,
   errorMessage,
   onFocus,
@@ -30,7 +36,7 @@ export function TextField({
   useAnnouncement(errorMessage);
   return (
     <View>
-      <SectionTitle title={label} />
+      {!isLabelHidden && <SectionTitle title={label} />}
       <View
         style={[
           styles.frame,
@@ -68,6 +74,7 @@ export function TextField({
             {characterCount} / {maxCharacterCount}
           </Typography>
         )}
+        {trailing}
       </View>
       {errorMessage ? (
         <Typography

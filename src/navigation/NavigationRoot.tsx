@@ -16,7 +16,7 @@ import { StackNavigator } from './StackNavigator';
 import type { StackParamList } from './routes';
 import type { AccountStores } from '../stores/AccountStores';
 
-const UNINTERRUPTIBLE_ROUTES = ['Raid', 'KeepAwake', 'SignIn'];
+const UNINTERRUPTIBLE_ROUTES = ['Raid', 'Drill', 'KeepAwake', 'SignIn'];
 
 interface NavigationRootProps {
   account: AccountStores | null;
@@ -68,7 +68,9 @@ export const NavigationRoot = observer(function NavigationRoot({
           <>
             <PairingSheet isAllowed={canShowSheet} />
             {/* On the Raid screen, the test alert's banner would make a real raid look like a test. */}
-            {routeName !== 'Raid' && <TestAlertBanner />}
+            {routeName !== 'Raid' && routeName !== 'Drill' && (
+              <TestAlertBanner />
+            )}
             <ScreenFlash />
           </>
         )}

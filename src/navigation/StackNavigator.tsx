@@ -4,6 +4,7 @@ import { BackendAddressScreen } from '../screens/BackendAddress/BackendAddressSc
 import { DeviceScreen } from '../screens/Device/DeviceScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { UnpairedDevicesScreen } from '../screens/Devices/UnpairedDevicesScreen';
+import { DrillScreen } from '../screens/Drill/DrillScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { InvitationScreen } from '../screens/Invitation/InvitationScreen';
 import { KeepAwakeScreen } from '../screens/KeepAwake/KeepAwakeScreen';
@@ -75,6 +76,7 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           />
           <Stack.Screen name="Webhook" component={WebhookScreen} />
           <Stack.Screen name="SquadSettings" component={SquadSettingsScreen} />
+          <Stack.Screen name="Drill" component={DrillScreen} />
           <Stack.Screen name="SquadForm" component={SquadFormScreen} />
           <Stack.Screen name="StoredData" component={StoredDataScreen} />
         </>

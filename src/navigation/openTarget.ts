@@ -31,6 +31,8 @@ export function openTarget(
       return navigation.getCurrentRoute()?.name === 'Raid'
         ? undefined
         : navigation.navigate('KeepAwake', undefined, { pop: true });
+    case 'drill':
+      return navigation.navigate('Drill');
     case 'squad':
       return navigation.navigate('Tabs', { screen: 'Squad' }, { pop: true });
     case 'account':

@@ -33,6 +33,7 @@ export type StackParamList = {
   NotificationListener: undefined;
   Webhook: undefined;
   SquadSettings: undefined;
+  Drill: undefined;
   SquadForm: { mode: 'create' | 'join' };
   StoredData: undefined;
 };

@@ -48,8 +48,11 @@ import { ServerStore } from './servers/ServerStore';
 import { SnoozeMonitor } from './servers/SnoozeMonitor';
 import { CompanionStore } from './session/CompanionStore';
 import { AlarmSourceMonitor } from './squad/AlarmSourceMonitor';
+import { startAlertOutcomeReports } from './squad/alertOutcomeReports';
+import { DrillStore } from './squad/DrillStore';
 import { startMembershipEffects } from './squad/membershipEffects';
 import { startPhoneReports } from './squad/phoneReports';
+import { SquadRaidStore } from './squad/SquadRaidStore';
 import { SquadStatusStore } from './squad/SquadStatusStore';
 import { SquadStore } from './squad/SquadStore';
 import type { CompanionLockStore } from './session/CompanionLockStore';
@@ -104,6 +107,8 @@ export class AccountStores {
   readonly history: HistoryStore;
   readonly raids: RaidStore;
   readonly squad: SquadStore;
+  readonly squadRaids: SquadRaidStore;
+  readonly drills: DrillStore;
   readonly squadStatus: SquadStatusStore;
   readonly pairings: PairingStore;
   readonly alarmTest: AlarmTestStore;
@@ -271,7 +276,15 @@ export class AccountStores {
       squad: this.squad,
       squadStatus: this.squadStatus,
     });
+    this.squadRaids = new SquadRaidStore({
+      scheduler,
+      api,
+      backend,
+      servers: this.servers,
+      squad: this.squad,
+    });
     this.raids = new RaidStore({
+      squadRaids: this.squadRaids,
       storage,
       scheduler,
       syncQueue,
@@ -354,7 +367,21 @@ export class AccountStores {
       dispatcher,
       alarmTest: this.alarmTest,
     });
+    this.drills = new DrillStore({
+      storage,
+      scheduler,
+      api,
+      backend,
+      ui,
+      phone,
+      alertSettings: this.alertSettings,
+      alerts: this.alerts,
+      playback: this.playback,
+      raids: this.raids,
+      squad: this.squad,
+    });
     this.messageReceiver = new MessageReceiver({
+      drills: this.drills,
       deliveries: this.deliveries,
       services,
       storage,
@@ -462,6 +489,9 @@ export class AccountStores {
         createGameDataListener(this, serverId),
       ),
       this.squadStatus.start(),
+      this.squadRaids.start(),
+      this.drills.start(),
+      startAlertOutcomeReports(this),
       this.alarmSourceMonitor.start(),
       startMembershipEffects(this),
       startPhoneReports(this),

@@ -7,7 +7,7 @@ import type { NotificationInteraction } from '../types/notification';
 
 function handleInteraction(
   { action, target }: NotificationInteraction,
-  { playback, raids }: AccountStores,
+  { playback, raids, drills }: AccountStores,
   ui: UiStore,
 ): void {
   if (action === 'press') {
@@ -15,6 +15,11 @@ function handleInteraction(
   }
   if (target.type === 'testAlert') {
     playback.closeTestAlert();
+  }
+  if (target.type === 'drill') {
+    return action === 'confirmed'
+      ? drills.respondToDrill()
+      : drills.stopRinging();
   }
   if (target.type !== 'raid') {
     return;

@@ -32,6 +32,8 @@ export const deviceSchema = deviceInputSchema.extend({
    * its broadcast distinguishes its push from that of another alarm.
    */
   isRemoved: z.boolean().default(false),
+  /** A pinned switch is among the Raid screen's defences. */
+  isPinned: z.boolean().default(false),
 });
 
 export type Device = z.infer<typeof deviceSchema>;

@@ -27,6 +27,8 @@ export const alarmSchema = z.object({
   /** On the phone's clock. */
   occurredAt: z.number(),
   senderName: z.string().nullable(),
+  /** The squad's raid or, for a test alarm, its drill. */
+  raidId: z.string().nullish(),
   /** The sender's name for the device. */
   deviceName: z.string().nullish(),
   /** A read found the alarm on, so it tripped at an unknown earlier time. */

@@ -11,6 +11,7 @@ export const notificationTargetSchema = z.discriminatedUnion('type', [
       'servers',
       'history',
       'squad',
+      'drill',
       'account',
       'testAlert',
       'keepAwake',

@@ -4,6 +4,7 @@ import type { ApiSchemas } from '../services/api/apiTypes';
 
 export type Squad = ApiSchemas['Squad'];
 export type SquadMember = Squad['members'][number];
+export type Drill = ApiSchemas['Drill'];
 export type SquadStatus = ApiSchemas['SquadStatus'];
 export type MemberStatus = SquadStatus['members'][number];
 export type AlarmSource = ApiSchemas['AlarmSource'];

@@ -51,6 +51,11 @@ export function formatDay(time: number, { currentTime }: Clock): string {
   return day.format(day.isSame(currentTime, 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
+/** "3 Jan 2027", for text that is read on another day. */
+export function formatDate(time: number): string {
+  return dayjs(time).format('D MMM YYYY');
+}
+
 /** "today, 04:12". */
 export function formatDayAndTime(time: number, clock: Clock): string {
   return `${formatDay(time, clock)}, ${formatTimeOfDay(time, clock)}`;

@@ -91,14 +91,14 @@ it.each([
   ],
 ])(
   'judges the teammate %o with the sources %o',
-  (fields, sources, isCovered, title, message) => {
+  (fields, sources, isPassed, title, message) => {
     const members = [
       buildMember('Rook', { isSelf: true }),
       buildMember('Moss', fields),
     ];
 
     expect(getSquadVerdict(members, sources.map(buildAlarmSource))).toEqual({
-      isCovered,
+      isPassed,
       title,
       message,
     });

@@ -27,7 +27,7 @@ it('reports a revoked permission in the background within a minute', async () =>
   const testApp = await createMemberApp();
   testApp.phone.updateSettings({
     isForeground: false,
-    notificationPermission: 'denied',
+    allowsNotifications: false,
   });
 
   await testApp.advanceTime(MINUTE_MS);

@@ -16,6 +16,7 @@ import { useStores } from '../../hooks/useStores';
 import { removeDevice } from '../../stores/servers/serverActions';
 import { isBeforeWipe } from '../../utils/isBeforeWipe';
 import { describeDevice } from '../Devices/describeDevice';
+import { DefenceSection } from './components/DefenceSection';
 import { MuteSection } from './components/MuteSection';
 import { PrioritySection } from './components/PrioritySection';
 import { RenameForm } from './components/RenameForm';
@@ -63,6 +64,9 @@ export const DeviceScreen = observer(function DeviceScreen({
           <SharedTitleBanner device={device} />
           <PrioritySection device={device} />
         </>
+      )}
+      {!isWiped && device.type === 'switch' && (
+        <DefenceSection device={device} />
       )}
       {!isWiped && <MuteSection device={device} />}
       <Section title="Device">

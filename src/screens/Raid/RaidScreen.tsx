@@ -1,31 +1,64 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradientFill } from '../../components/GradientFill';
-import { IconButton } from '../../components/IconButton';
-import { Screen, ScrollContent } from '../../components/Screen';
-import { SquadResponses } from '../../components/SquadResponses';
+import { Screen } from '../../components/Screen';
 import { useClock } from '../../hooks/useClock';
+import { usePressGuard } from '../../hooks/usePressGuard';
 import { useStores } from '../../hooks/useStores';
 import { isRaidActive } from '../../services/alerts/raidRules';
-import { RAID_GRADIENT, SPACING, ThemeContext, THEMES } from '../../theme';
+import { RAID_GRADIENT, ThemeContext, THEMES } from '../../theme';
 import { RaidTimeline } from '../RaidTimeline/RaidTimelineScreen';
-import { RaidActions } from './components/RaidActions';
-import { RaidSummary } from './components/RaidSummary';
+import { AnsweredRaid } from './components/AnsweredRaid';
+import { UnansweredRaid } from './components/UnansweredRaid';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Raid } from '../../types/raid';
 
 const GRADIENT_STOPS = RAID_GRADIENT.map((color, index) => ({
   color,
   offset: index / (RAID_GRADIENT.length - 1),
 }));
 
+function ActiveRaid({ raid }: { raid: Raid }) {
+  const { raids } = useStores();
+  const [isChangingResponse, setIsChangingResponse] = useState(false);
+  // Held here, because a new alarm replaces the field until it is answered.
+  const [noteDraft, setNoteDraft] = useState('');
+  const response = isChangingResponse ? null : raid.response;
+  const guardStyle = usePressGuard(response === null);
+  return (
+    <ThemeContext value={THEMES.raid}>
+      <Screen hasGradient={false}>
+        <GradientFill stops={GRADIENT_STOPS} />
+        <View style={[styles.fill, guardStyle]}>
+          {response === null ? (
+            <UnansweredRaid
+              raid={raid}
+              onRespond={(newResponse) => {
+                raids.respondToRaid(raid.id, newResponse);
+                setIsChangingResponse(false);
+              }}
+            />
+          ) : (
+            <AnsweredRaid
+              raid={raid}
+              response={response}
+              noteDraft={noteDraft}
+              onNoteDraftChange={setNoteDraft}
+              onChangeResponse={() => setIsChangingResponse(true)}
+            />
+          )}
+        </View>
+      </Screen>
+    </ThemeContext>
+  );
+}
+
 export const RaidScreen = observer(function RaidScreen({
   navigation,
   route,
 }: ScreenProps<'Raid'>) {
   const { raids } = useStores();
-  const insets = useSafeAreaInsets();
   const { currentTime } = useClock();
   const { raidId } = route.params;
   const raid = raids.findRaid(raidId);
@@ -37,44 +70,11 @@ export const RaidScreen = observer(function RaidScreen({
     [navigation, raids, raidId],
   );
 
-  if (!raid || !isRaidActive(raid, currentTime)) {
-    return <RaidTimeline raidId={raidId} />;
-  }
-  return (
-    <ThemeContext value={THEMES.raid}>
-      <Screen hasGradient={false}>
-        <GradientFill stops={GRADIENT_STOPS} />
-
-        <ScrollContent>
-          <RaidSummary raid={raid} />
-          <SquadResponses raid={raid} />
-        </ScrollContent>
-        <View style={[styles.toolbar, { marginTop: insets.top }]}>
-          <IconButton
-            icon="close-outline"
-            label="Close"
-            onPress={navigation.goBack}
-          />
-          <IconButton
-            icon="list-outline"
-            label="Timeline"
-            onPress={() => navigation.navigate('RaidTimeline', { raidId })}
-          />
-        </View>
-        <RaidActions raid={raid} />
-      </Screen>
-    </ThemeContext>
+  return raid && isRaidActive(raid, currentTime) ? (
+    <ActiveRaid key={raidId} raid={raid} />
+  ) : (
+    <RaidTimeline raidId={raidId} />
   );
 });
 
-const styles = StyleSheet.create({
-  toolbar: {
-    position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
-    top: SPACING.xs,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SquadResponses } from '../../components/SquadResponses';
@@ -12,34 +13,52 @@ import { useClock } from '../../hooks/useClock';
 import { useStores } from '../../hooks/useStores';
 import { isRaidActive } from '../../services/alerts/raidRules';
 import { formatDay, formatTimeOfDay } from '../../utils/formatTime';
+import { runDetached } from '../../utils/logError';
+import { useRaidEvents } from '../Raid/useRaidEvents';
 import { FalseAlarmBanner } from './components/FalseAlarmBanner';
 import { TimelineEntries } from './components/TimelineEntries';
+import { formatTimeline, listTimelineEntries } from './timelineEntries';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Raid } from '../../types/raid';
 
-export const RaidTimeline = observer(function RaidTimeline({
-  raidId,
-}: {
-  raidId: string;
-}) {
-  const { raids, servers } = useStores();
+const SavedRaid = observer(function SavedRaid({ raid }: { raid: Raid }) {
+  const { servers, squadRaids, services } = useStores();
   const navigation = useNavigation();
   const clock = useClock();
-  const raid = raids.findRaid(raidId);
-  if (!raid) {
-    return (
-      <ScrollScreen header={<StackHeader title="Raid" />}>
-        <EmptyState
-          icon="time-outline"
-          title="This raid is no longer saved."
-          message="Its alarms may still be in History."
-        />
-      </ScrollScreen>
+  const { id: raidId, startedAt, lastAlarmAt, alarmCount } = raid;
+  const serverName = servers.findKnownServer(raid.serverId)?.name;
+  const entries = listTimelineEntries(
+    raid,
+    useRaidEvents(raid),
+    squadRaids.findSquadRaid(raid)?.members ?? [],
+  );
+
+  function shareTimeline(): void {
+    const heading = serverName ? `Raid on ${serverName}` : 'Raid';
+    runDetached(
+      'shareText',
+      services.system.shareText(formatTimeline(heading, raid, entries, clock)),
     );
   }
-  const { startedAt, lastAlarmAt, alarmCount } = raid;
-  const serverName = servers.findKnownServer(raid.serverId)?.name;
+
   return (
-    <ScrollScreen header={<StackHeader title="Raid" subtitle={serverName} />}>
+    <ScrollScreen
+      header={
+        <StackHeader
+          title="Raid"
+          subtitle={serverName}
+          trailing={
+            entries.length > 0 && (
+              <IconButton
+                icon="share-outline"
+                label="Share the timeline"
+                onPress={shareTimeline}
+              />
+            )
+          }
+        />
+      }
+    >
       {isRaidActive(raid, clock.currentTime) && (
         <Banner
           tone="danger"
@@ -70,8 +89,27 @@ export const RaidTimeline = observer(function RaidTimeline({
       </Card>
       <SquadResponses raid={raid} />
       <Section title="Timeline">
-        <TimelineEntries raid={raid} />
+        <TimelineEntries entries={entries} />
       </Section>
+    </ScrollScreen>
+  );
+});
+
+export const RaidTimeline = observer(function RaidTimeline({
+  raidId,
+}: {
+  raidId: string;
+}) {
+  const raid = useStores().raids.findRaid(raidId);
+  return raid ? (
+    <SavedRaid raid={raid} />
+  ) : (
+    <ScrollScreen header={<StackHeader title="Raid" />}>
+      <EmptyState
+        icon="time-outline"
+        title="This raid is no longer saved."
+        message="Its alarms may still be in History."
+      />
     </ScrollScreen>
   );
 });

@@ -1,13 +1,16 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
+import { ButtonRow } from '../../components/ButtonRow';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useStores } from '../../hooks/useStores';
 import { AlarmSourceList } from './components/AlarmSourceList';
+import { DrillButton } from './components/DrillButton';
 import { InviteButton } from './components/InviteButton';
+import { LastDrillRow } from './components/LastDrillRow';
 import { MemberList } from './components/MemberList';
 import { SquadIntroduction } from './components/SquadIntroduction';
 import { SquadSummary } from './components/SquadSummary';
@@ -41,13 +44,19 @@ export const SquadScreen = observer(function SquadScreen() {
           }
         />
       }
-      footer={<InviteButton label="Invite" variant="primary" />}
+      footer={
+        <ButtonRow>
+          {squad.members.length > 1 && <DrillButton squad={squad} />}
+          <InviteButton label="Invite" variant="primary" />
+        </ButtonRow>
+      }
     >
       <SquadSummary />
       <Section title="Players">
         <MemberList squad={squad} />
       </Section>
       <AlarmSourceList />
+      <LastDrillRow />
     </ScrollScreen>
   );
 });

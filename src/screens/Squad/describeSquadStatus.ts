@@ -7,6 +7,7 @@ import {
 } from '../../utils/formatText';
 import { formatAge } from '../../utils/formatTime';
 import type { BadgeProps } from '../../components/Badge';
+import type { Verdict } from '../../components/VerdictCard';
 import type { AlarmSource, MemberStatus } from '../../types/squad';
 import type { Clock } from '../../utils/formatTime';
 import type { ReadinessCode } from '@breachbell/domain';
@@ -14,12 +15,6 @@ import type { ReadinessCode } from '@breachbell/domain';
 export interface StatusDescription {
   detail: string;
   badge: BadgeProps;
-}
-
-export interface SquadVerdict {
-  isCovered: boolean;
-  title: string;
-  message: string;
 }
 
 const BADGES = {
@@ -145,7 +140,7 @@ function describeAbsence(members: MemberStatus[]): string | null {
 export function getSquadVerdict(
   members: MemberStatus[],
   sources: AlarmSource[],
-): SquadVerdict {
+): Verdict {
   const problems = [describeGap(sources), describeAbsence(members)].filter(
     (problem) => problem !== null,
   );
@@ -154,7 +149,7 @@ export function getSquadVerdict(
   );
   const readyCount = members.filter(willWakeUp).length;
   return {
-    isCovered: problems.length === 0,
+    isPassed: problems.length === 0,
     title: canRing
       ? `${readyCount} of ${members.length} will wake up`
       : 'No alarm is being watched',

@@ -9,6 +9,7 @@ import { Typography } from '../../components/Typography';
 import { useStores } from '../../hooks/useStores';
 import { ReplaceWebhookRow } from './components/ReplaceWebhookRow';
 import { WebhookCard } from './components/WebhookCard';
+import { WebhookSharingRow } from './components/WebhookSharingRow';
 
 const STEPS = [
   { title: 'Copy your link', subtitle: 'Anyone who has it can wake you' },
@@ -47,6 +48,7 @@ export const WebhookScreen = observer(function WebhookScreen() {
           />
         )}
       </Section>
+      <WebhookSharingRow />
       <Section title="How to use it">
         <StepList steps={STEPS} />
       </Section>

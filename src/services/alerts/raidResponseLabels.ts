@@ -5,3 +5,8 @@ export const RAID_RESPONSE_LABELS: Record<RaidResponse, string> = {
   unavailable: "Can't come",
   falseAlarm: 'False alarm',
 };
+
+export const SHORT_RESPONSE_LABELS: Record<RaidResponse, string> = {
+  ...RAID_RESPONSE_LABELS,
+  confirmed: 'On it',
+};

@@ -208,6 +208,37 @@ export class BackendApi {
     return this.sendRequest('POST', '/squad/responses', response);
   }
 
+  saveRaidReport(raidId: string, report: ApiSchemas['RaidReport']) {
+    return this.sendRequest(
+      'PATCH',
+      `/squad/raids/${raidId}/members/me`,
+      report,
+    );
+  }
+
+  resendAlertToMember(raidId: string, memberId: string) {
+    return this.sendRequest(
+      'POST',
+      `/squad/raids/${raidId}/members/${memberId}/resend`,
+    );
+  }
+
+  getDrill(): Promise<ResponseBody<'getDrill'>> {
+    return this.sendRequest('GET', '/squad/drill');
+  }
+
+  startDrill() {
+    return this.sendRequest('POST', '/squad/drill');
+  }
+
+  saveDrillReport(drillId: string, report: ApiSchemas['DrillReport']) {
+    return this.sendRequest(
+      'PUT',
+      `/squad/drills/${drillId}/members/me`,
+      report,
+    );
+  }
+
   resendAlert(raidId: string) {
     return this.sendRequest('POST', `/squad/raids/${raidId}/resend`);
   }

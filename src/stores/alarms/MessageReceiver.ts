@@ -11,6 +11,7 @@ import type { Alarm, PushMessage } from '../../types/messages';
 import type { NotificationListenerStore } from '../listener/NotificationListenerStore';
 import type { DeliveryLog } from '../readiness/DeliveryLog';
 import type { PairingStore } from '../servers/PairingStore';
+import type { DrillStore } from '../squad/DrillStore';
 
 /** Covers a held push, the notification, the write and the acknowledgement. */
 const WAKE_LOCK_TIMEOUT_MS = 15 * SECOND_MS;
@@ -24,6 +25,7 @@ interface Dependencies {
   webhookTestAlerter: WebhookTestAlerter;
   pairings: PairingStore;
   deliveries: DeliveryLog;
+  drills: DrillStore;
   notificationListener: NotificationListenerStore;
 }
 
@@ -104,11 +106,17 @@ export class MessageReceiver {
   }
 
   private processTestAlarm(alarm: Alarm): void {
-    const { webhookTestAlerter, deliveries, services } = this.dependencies;
+    const { webhookTestAlerter, deliveries, drills, services } =
+      this.dependencies;
     if (alarm.origin === 'squad') {
       deliveries.recordDrill(alarm.occurredAt);
     }
-    if (!isStaleAlarm(alarm.occurredAt, services.scheduler.getTime())) {
+    if (isStaleAlarm(alarm.occurredAt, services.scheduler.getTime())) {
+      return;
+    }
+    if (alarm.raidId) {
+      drills.receiveDrill(alarm.raidId, alarm);
+    } else {
       webhookTestAlerter.alertForTest(alarm);
     }
   }

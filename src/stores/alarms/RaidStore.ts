@@ -1,7 +1,7 @@
 import {
   findRaidForAlarm,
   getClosingTime,
-  getGameServerKey,
+  getRaidServerKey,
   isResponseValid,
   RAID_GAP_MS,
 } from '@breachbell/domain';
@@ -26,6 +26,7 @@ import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
 import type { AlarmSummary, Raid } from '../../types/raid';
 import type { ServerStore } from '../servers/ServerStore';
+import type { SquadRaidStore } from '../squad/SquadRaidStore';
 import type { SquadStore } from '../squad/SquadStore';
 import type { Scheduler } from '@breachbell/companion';
 import type { RaidAlertLevel, RaidResponse } from '@breachbell/domain';
@@ -45,6 +46,7 @@ interface Dependencies {
   servers: ServerStore;
   alerts: AlertStore;
   squad: SquadStore;
+  squadRaids: SquadRaidStore;
 }
 
 function createEmptyRaid({ serverId, occurredAt, summary }: RaidAlarm): Raid {
@@ -198,7 +200,8 @@ export class RaidStore {
   }
 
   respondToRaid(raidId: string, response: RaidResponse): void {
-    const { scheduler, servers, squad, syncQueue } = this.dependencies;
+    const { scheduler, servers, squad, squadRaids, syncQueue } =
+      this.dependencies;
     const raid = this.findRaid(raidId);
     this.stopRinging(raidId);
     if (!raid) {
@@ -209,13 +212,14 @@ export class RaidStore {
     this.updateRaid(raidId, { response, respondedAt, respondedSourceCount });
 
     const server = servers.findKnownServer(raid.serverId);
-    const gameServerKey = server && getGameServerKey(server);
-    if (squad.squad && gameServerKey) {
+    if (squad.squad && server) {
       syncQueue.enqueue({
         type: 'saveRaidResponse',
         serverId: raid.serverId,
         raidId,
-        gameServerKey,
+        gameServerKey:
+          squadRaids.findSquadRaid(raid)?.gameServerKey ??
+          getRaidServerKey(server),
         alarmOccurredAt: raid.lastAlarmAt,
         response,
         respondedAt,

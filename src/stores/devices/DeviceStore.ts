@@ -122,6 +122,7 @@ export class DeviceStore {
       isUpkeepNoticePending: false,
       lastAlarmAt: null,
       isRemoved: false,
+      isPinned: false,
     };
     this.record.update((devices) => [...devices, device]);
     this.uploadDevice(device);

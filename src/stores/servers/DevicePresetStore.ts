@@ -11,6 +11,7 @@ const presetSchema = deviceSchema.pick({
   name: true,
   alertPriority: true,
   muted: true,
+  isPinned: true,
 });
 
 export type DevicePreset = z.infer<typeof presetSchema>;

@@ -3,6 +3,7 @@ import {
   findServerForAlarm,
   getGameServerKey,
   MAX_SERVERS_PER_ACCOUNT,
+  UNNAMED_SERVER_NAME,
 } from '@breachbell/domain';
 import { makeAutoObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
@@ -24,7 +25,7 @@ import type { GameServer, RejectionReason } from '@breachbell/companion';
 const MAX_UNPAIRED_SERVERS = 200;
 
 const UNNAMED_SERVER: GameServer = {
-  name: 'Unnamed server',
+  name: UNNAMED_SERVER_NAME,
   gameServerId: null,
   ip: null,
   port: null,

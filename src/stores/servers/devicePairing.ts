@@ -34,7 +34,12 @@ export function applyDevicePairing(
   dependencies: Dependencies,
   serverId: string,
   request: PairingRequest,
-  { name, alertPriority = 'high', muted = false }: DeviceChoices = {},
+  {
+    name,
+    alertPriority = 'high',
+    muted = false,
+    isPinned = false,
+  }: DeviceChoices = {},
 ): void {
   const { devices, eventReporter } = dependencies;
   const { pairedAt } = request;
@@ -47,7 +52,11 @@ export function applyDevicePairing(
       serverId,
       pairedAt,
     });
-    devices.updateAndUploadDevice(device.id, { alertPriority, muted });
+    devices.updateAndUploadDevice(device.id, {
+      alertPriority,
+      muted,
+      isPinned,
+    });
     eventReporter.recordEvent({
       ...PAIRED_DEVICE_DESCRIPTIONS[device.type],
       type: 'pairing',

@@ -1,5 +1,4 @@
-import { getGameServerKey, RAID_GAP_MS } from '@breachbell/domain';
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import { z } from 'zod';
 import { squadSchema } from '../../types/squad';
 import { SquadTask } from './SquadTask';
@@ -7,8 +6,7 @@ import type { ApiSchemas } from '../../services/api/apiTypes';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { BackendSocket } from '../../services/api/BackendSocket';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
-import type { Raid } from '../../types/raid';
-import type { Squad, SquadRaid } from '../../types/squad';
+import type { Squad } from '../../types/squad';
 import type { ServerStore } from '../servers/ServerStore';
 import type { Scheduler } from '@breachbell/companion';
 
@@ -20,13 +18,11 @@ interface Dependencies {
   servers: ServerStore;
 }
 
-/** A cache of the squad's data. The backend announces each change. */
+/** A cache of the player's squad. The backend announces each change. */
 export class SquadStore {
-  private raids: SquadRaid[] = [];
   private readonly squadRecord;
   private readonly removalRecord;
-  private readonly squadTask;
-  private readonly raidsTask;
+  private readonly fetchTask;
   /** Counts the player's own changes, which outdate a fetch in progress. */
   private changeCount = 0;
   /** The squad that the player is leaving, which is not a removal. */
@@ -44,18 +40,15 @@ export class SquadStore {
       z.string().nullable(),
       null,
     );
-    this.squadTask = new SquadTask(dependencies, () => this.fetchSquad());
-    this.raidsTask = new SquadTask(dependencies, () => this.fetchRaids());
-    makeAutoObservable<this, 'raids' | 'changeCount' | 'leftSquadId'>(this, {
-      raids: observableRef,
+    this.fetchTask = new SquadTask(dependencies, () => this.fetchSquad());
+    makeAutoObservable<this, 'changeCount' | 'leftSquadId'>(this, {
       changeCount: false,
       leftSquadId: false,
     });
   }
 
   start(): void {
-    this.squadTask.start('members');
-    this.raidsTask.start('members', 'raids');
+    this.fetchTask.start('members');
   }
 
   get squad(): Squad | null {
@@ -69,18 +62,6 @@ export class SquadStore {
 
   dismissRemoval(): void {
     this.removalRecord.set(null);
-  }
-
-  /** Returns the latest squad raid that overlaps the local `raid`. */
-  findSquadRaid(raid: Raid): SquadRaid | undefined {
-    const server = this.dependencies.servers.findKnownServer(raid.serverId);
-    const gameServerKey = server && getGameServerKey(server);
-    return this.raids.find(
-      (squadRaid) =>
-        squadRaid.gameServerKey === gameServerKey &&
-        squadRaid.startedAt < raid.lastAlarmAt + RAID_GAP_MS &&
-        squadRaid.lastAlarmAt > raid.startedAt - RAID_GAP_MS,
-    );
   }
 
   shareServersExcept(privateServerIds: readonly string[]): void {
@@ -126,7 +107,7 @@ export class SquadStore {
   /** The backend also replaces the invite code. */
   async removeMember(memberId: string): Promise<void> {
     await this.dependencies.api.removeMember(memberId);
-    await this.squadTask.run();
+    await this.fetchTask.run();
   }
 
   async replaceInviteCode(): Promise<Squad> {
@@ -135,24 +116,15 @@ export class SquadStore {
     return squad;
   }
 
-  async resendAlert(squadRaid: SquadRaid): Promise<void> {
-    await this.dependencies.api.resendAlert(squadRaid.id);
-    await this.raidsTask.run();
-  }
-
   private applyOwnChange(squad: Squad | null): void {
     this.changeCount += 1;
     this.setSquad(squad);
   }
 
   private setSquad(squad: Squad | null): void {
-    const isOtherSquad = squad?.id !== this.squad?.id;
     this.squadRecord.set(squad);
-    if (isOtherSquad && squad) {
+    if (squad && this.removedSquadName !== null) {
       this.dismissRemoval();
-    }
-    if (isOtherSquad) {
-      void this.raidsTask.run();
     }
   }
 
@@ -166,28 +138,5 @@ export class SquadStore {
       this.removalRecord.set(this.squad.name);
     }
     this.setSquad(squad);
-  }
-
-  private async fetchRaids(): Promise<void> {
-    const { api } = this.dependencies;
-    this.setRaids(this.squad ? (await api.listRaids()).raids : []);
-  }
-
-  private setRaids(raids: SquadRaid[]): void {
-    const { clock } = this.dependencies.api;
-    const convertTime = (time: number | null) =>
-      time && clock.convertToLocalTime(time);
-    this.raids = raids
-      .map((raid) => ({
-        ...raid,
-        startedAt: clock.convertToLocalTime(raid.startedAt),
-        lastAlarmAt: clock.convertToLocalTime(raid.lastAlarmAt),
-        lastResendAt: convertTime(raid.lastResendAt),
-        members: raid.members.map((member) => ({
-          ...member,
-          respondedAt: convertTime(member.respondedAt),
-        })),
-      }))
-      .sort((first, second) => second.startedAt - first.startedAt);
   }
 }

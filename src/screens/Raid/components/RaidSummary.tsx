@@ -1,12 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Typography } from '../../../components/Typography';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { SECOND_MS } from '../../../utils/durations';
-import { formatCount, joinParts } from '../../../utils/formatText';
+import { joinParts } from '../../../utils/formatText';
 import { formatAge } from '../../../utils/formatTime';
 import { PulsingBell } from './PulsingBell';
 import type { Raid } from '../../../types/raid';
@@ -21,9 +20,8 @@ export const RaidSummary = observer(function RaidSummary({
 }) {
   const { servers } = useStores();
   const clock = useClock(SECOND_MS);
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.summary, { paddingTop: insets.top }]}>
+    <View style={styles.summary}>
       <PulsingBell isAnimated={raid.ringingSince !== null} />
       <Typography variant="overline" color="textSecondary" align="center">
         Raid · started {formatAge(raid.startedAt, clock)}
@@ -51,7 +49,7 @@ export const RaidSummary = observer(function RaidSummary({
       >
         {joinParts(
           servers.findKnownServer(raid.serverId)?.name,
-          formatCount(raid.alarmCount, 'alarm'),
+          raid.lastAlarm.senderName && `from ${raid.lastAlarm.senderName}`,
         )}
       </Typography>
     </View>

@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { Banner } from '../../../components/Banner';
 import { SkeletonList } from '../../../components/Skeleton';
+import { VerdictCard } from '../../../components/VerdictCard';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
 import { joinParts } from '../../../utils/formatText';
 import { formatShortTime } from '../../../utils/formatTime';
 import { getSquadVerdict } from '../describeSquadStatus';
-import { VerdictCard } from './VerdictCard';
 
 export const SquadSummary = observer(function SquadSummary() {
   const { squadStatus, backend } = useStores();

@@ -1,18 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Typography } from '../../../components/Typography';
-import { useTheme } from '../../../hooks/useTheme';
-import { RADIUS, SPACING, TONE_COLORS } from '../../../theme';
-import type { SquadVerdict } from '../describeSquadStatus';
+import { useTheme } from '../hooks/useTheme';
+import { RADIUS, SPACING, TONE_COLORS } from '../theme';
+import { Icon } from './Icon';
+import { Typography } from './Typography';
 
-export function VerdictCard({ isCovered, title, message }: SquadVerdict) {
+export interface Verdict {
+  isPassed: boolean;
+  title: string;
+  message: string;
+}
+
+export function VerdictCard({ isPassed, title, message }: Verdict) {
   const { colors } = useTheme();
   const { foreground, background } =
-    TONE_COLORS[isCovered ? 'success' : 'warning'];
+    TONE_COLORS[isPassed ? 'success' : 'warning'];
   return (
     <View style={[styles.card, { backgroundColor: colors[background] }]}>
       <Icon
-        name={isCovered ? 'shield-checkmark-outline' : 'warning-outline'}
+        name={isPassed ? 'shield-checkmark-outline' : 'warning-outline'}
         size={28}
         color={foreground}
       />
