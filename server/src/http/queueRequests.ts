@@ -3,6 +3,7 @@ import { createMiddleware } from 'hono/factory';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { ApiError } from '../errors';
 import type { AppEnv } from './router';
+import type { Next } from 'hono';
 
 // Together these leave pool connections for alarms, whatever one account sends.
 const MAX_CONCURRENT_READS = 3;
@@ -12,7 +13,7 @@ const MAX_WAITING_REQUESTS_PER_QUEUE = 200;
 const MAX_READ_PAUSE_MS = 250;
 const RETRY_AFTER_MS = 1_000;
 
-type Task = () => Promise<void>;
+type Task = (countWaitingTasks: () => number) => Promise<void>;
 
 /** Returns a function that runs up to `concurrency` tasks of each account. */
 function createAccountQueue(concurrency: number) {
@@ -33,7 +34,7 @@ function createAccountQueue(concurrency: number) {
     queues.set(accountId, queue);
     queue.taskCount++;
     try {
-      await queue.limit(task);
+      await queue.limit(task, () => queue.limit.pendingCount);
     } finally {
       if (--queue.taskCount === 0) {
         queues.delete(accountId);
@@ -51,26 +52,26 @@ export function createRequestQueue() {
   const runAccountRead = createAccountQueue(MAX_CONCURRENT_READS_PER_ACCOUNT);
   const runAccountWrite = createAccountQueue(MAX_CONCURRENT_WRITES_PER_ACCOUNT);
 
-  // Encoding a large response blocks the event loop. The account's next read
-  // waits for as long as this one took, so that other work can run.
-  async function runReadAndPause(next: Task, finishRequest: () => void) {
-    const startTime = performance.now();
-    await runRead(next);
-    finishRequest();
-    await setTimeout(
-      Math.min(performance.now() - startTime, MAX_READ_PAUSE_MS),
-    );
+  // Encoding a large response blocks the event loop. A read that waits behind
+  // it is delayed for as long again, so that other work can run.
+  function queueRead(accountId: string, next: Next): Promise<void> {
+    return new Promise((resolve, reject) => {
+      runAccountRead(accountId, async (countWaitingTasks) => {
+        const startTime = performance.now();
+        await runRead(next);
+        resolve();
+        if (countWaitingTasks() > 0) {
+          await setTimeout(
+            Math.min(performance.now() - startTime, MAX_READ_PAUSE_MS),
+          );
+        }
+      }).catch(reject);
+    });
   }
 
-  return createMiddleware<AppEnv>((c, next) => {
-    const { accountId } = c.var;
-    if (!['GET', 'HEAD'].includes(c.req.method)) {
-      return runAccountWrite(accountId, next);
-    }
-    return new Promise<void>((resolve, reject) => {
-      runAccountRead(accountId, () => runReadAndPause(next, resolve)).catch(
-        reject,
-      );
-    });
-  });
+  return createMiddleware<AppEnv>((c, next) =>
+    ['GET', 'HEAD'].includes(c.req.method)
+      ? queueRead(c.var.accountId, next)
+      : runAccountWrite(c.var.accountId, () => next()),
+  );
 }
