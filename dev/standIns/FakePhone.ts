@@ -116,7 +116,8 @@ export class FakePhone {
   private createSystemFeatures(): SystemFeatures {
     return {
       uses24HourClock: () => this.settings.uses24HourClock,
-      openAppSettings: async () => this.updateSettings({ allowsCamera: true }),
+      openAppSettings: async () =>
+        this.updateSettings({ allowsCamera: true, isAccessRestricted: false }),
       copyText: (clipboardText) => this.updateOutput({ clipboardText }),
       shareText: async (clipboardText) => this.updateOutput({ clipboardText }),
       subscribeToLinks: (listener) => this.links.subscribe(listener),

@@ -9,8 +9,8 @@ import { Section } from '../../components/Section';
 import { useStores } from '../../hooks/useStores';
 import { getOnlyItem } from '../../utils/collections';
 import { AlarmChecklist } from './components/AlarmChecklist';
+import { describeProgress } from './describeProgress';
 import type { ScreenProps } from '../../navigation/routes';
-import type { Server } from '../../types/server';
 
 export const AlarmTestScreen = observer(function AlarmTestScreen({
   navigation,
@@ -22,14 +22,6 @@ export const AlarmTestScreen = observer(function AlarmTestScreen({
     ({ id }) => (serverId ?? id) === id && alarmTest.getAlarms(id).length > 0,
   );
   const server = getOnlyItem(testableServers);
-
-  function describeProgress({ id }: Server): string {
-    const alarms = alarmTest.getAlarms(id);
-    const arrivedAlarms = alarms.filter(
-      (alarm) => alarmTest.getArrivalTime(alarm) !== null,
-    );
-    return `${arrivedAlarms.length} of ${alarms.length} arrived`;
-  }
 
   return (
     <ScrollScreen
@@ -45,7 +37,7 @@ export const AlarmTestScreen = observer(function AlarmTestScreen({
                 leading={<IconTile icon="globe-outline" tone="brand" />}
                 title={item.name}
                 isTitleTruncated
-                subtitle={describeProgress(item)}
+                subtitle={describeProgress(alarmTest.getProgress(item.id))}
                 onPress={() =>
                   navigation.push('AlarmTest', { serverId: item.id })
                 }

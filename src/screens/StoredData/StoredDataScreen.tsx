@@ -17,6 +17,12 @@ const SECTIONS = [
           'Kept in secure storage and sent only to Facepunch. Breachbell never sees your Steam password.',
       },
       {
+        icon: 'notifications-outline',
+        title: 'Rust+ app alerts',
+        subtitle:
+          "If you turn them on, Breachbell reads no other app's notifications. It keeps Rust+'s alarms and deaths like any other alarm, and discards the rest, pairings included.",
+      },
+      {
         icon: 'time-outline',
         title: 'History and settings',
         subtitle: 'With the saved maps and your team’s last positions.',

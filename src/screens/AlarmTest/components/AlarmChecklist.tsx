@@ -40,11 +40,7 @@ export const AlarmChecklist = observer(function AlarmChecklist({
   return (
     <>
       <TestProgress
-        alarmCount={alarms.length}
-        arrivedCount={
-          alarms.filter((alarm) => alarmTest.getArrivalTime(alarm) !== null)
-            .length
-        }
+        progress={alarmTest.getProgress(server.id)}
         remainingMs={
           test && test.endsAt - Math.max(clock.currentTime, test.startedAt)
         }

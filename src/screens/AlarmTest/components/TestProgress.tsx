@@ -5,27 +5,24 @@ import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../../theme';
 import { MINUTE_MS } from '../../../utils/durations';
+import { describeProgress } from '../describeProgress';
+import type { AlarmTestProgress } from '../../../stores/alarmTest/AlarmTestStore';
 
 interface TestProgressProps {
-  arrivedCount: number;
-  alarmCount: number;
+  progress: AlarmTestProgress;
   /** `null` while no test is running. */
   remainingMs: number | null;
 }
 
-export function TestProgress({
-  arrivedCount,
-  alarmCount,
-  remainingMs,
-}: TestProgressProps) {
+export function TestProgress({ progress, remainingMs }: TestProgressProps) {
   const { colors } = useTheme();
-  const title = `${arrivedCount} of ${alarmCount} arrived`;
+  const { arrivedCount, alarmCount } = progress;
   const width = `${(100 * arrivedCount) / alarmCount}%` as const;
   return (
     <Card>
       <View style={styles.header}>
         <Typography role="heading" variant="heading" aria-live="polite">
-          {title}
+          {describeProgress(progress)}
         </Typography>
         <Badge
           tone="neutral"

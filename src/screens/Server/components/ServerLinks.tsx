@@ -10,6 +10,7 @@ import { hasCredentials } from '../../../types/server';
 import { describeLastAlarm } from '../../../utils/describeLastAlarm';
 import { formatCount } from '../../../utils/formatText';
 import { formatDayAndTime } from '../../../utils/formatTime';
+import { describeProgress } from '../../AlarmTest/describeProgress';
 import type { ServerProps } from '../../../navigation/withServer';
 import type { TeamSnapshot } from '../../../stores/map/TeamStore';
 import type { Device } from '../../../types/device';
@@ -64,6 +65,7 @@ export const ServerLinks = observer(function ServerLinks({
   const isLive = stores.connections.isLive(server);
   const mapSavedAt = stores.maps.getSavedTime(serverId);
   const unreadCount = stores.history.getUnreadCount(serverId);
+  const testProgress = stores.alarmTest.getProgress(serverId);
   const markerCount =
     stores.markers.getMarkers(serverId).length +
     stores.squadMarkers.getMarkers(server).length;
@@ -115,6 +117,14 @@ export const ServerLinks = observer(function ServerLinks({
         }
         onPress={() => navigation.navigate('ServerHistory', { serverId })}
       />
+      {testProgress.alarmCount > 0 && (
+        <LinkRow
+          leading={<IconTile icon="checkmark-done-outline" tone="brand" />}
+          title="Test in the game"
+          subtitle={describeProgress(testProgress)}
+          onPress={() => navigation.navigate('AlarmTest', { serverId })}
+        />
+      )}
     </ListCard>
   );
 });
