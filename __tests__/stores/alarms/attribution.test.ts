@@ -72,6 +72,20 @@ describe('a muted alarm stays silent, with one entry,', () => {
   });
 });
 
+it('does not give the push of a repeated trip to another alarm', async () => {
+  const { alarms, sendBroadcast, sendPush, getEvents } =
+    await createAppWithAlarms([{}, { name: 'Gate' }]);
+  for (const alarm of [alarms[0], alarms[0]]) {
+    await sendBroadcast(alarm);
+  }
+  await sendPush('Roof');
+  await sendBroadcast(alarms[1]);
+
+  await sendPush('Roof');
+
+  expect(await getEvents()).toMatchObject([{ title: 'Gate' }, { title: 'Roof' }]);
+});
+
 describe('a push that arrives first', () => {
   it('rings at once if every alarm wakes the player', async () => {
     const { sendPush, isRinging } = await createAppWithAlarms();

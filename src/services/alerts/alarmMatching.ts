@@ -170,13 +170,13 @@ function canBeCounterparts(
 }
 
 /** Each condition outweighs all of those after it. */
-function getMismatch(entry: LogEntry, other: LogEntry): number {
+function getMismatch(entry: LogEntry, isRepeat: boolean, other: LogEntry): number {
   const isSameTitle = entry.title === other.title;
   return [
     !isSameTitle && entry.title !== '' && other.title !== '',
     getIntervalMs(entry, other) > COUNTERPART_DELAY_MS,
     !isSameTitle,
-    other.isRepeat,
+    other.isRepeat !== isRepeat,
   ].reduce((mismatch, applies) => 2 * mismatch + Number(applies), 0);
 }
 
@@ -197,8 +197,9 @@ export function findCounterpart(
       canBeCounterparts(broadcast, push, getPushContext(push, broadcast), log)
     );
   });
+  const isRepeat = findRepeatedEntries(entry, log).length > 0;
   return sortByInterval(entry, candidates).sort(
-    (first, second) => getMismatch(entry, first) - getMismatch(entry, second),
+    (first, second) => getMismatch(entry, isRepeat, first) - getMismatch(entry, isRepeat, second),
   )[0];
 }
 
