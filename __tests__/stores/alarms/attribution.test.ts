@@ -83,7 +83,10 @@ it('does not give the push of a repeated trip to another alarm', async () => {
 
   await sendPush('Roof');
 
-  expect(await getEvents()).toMatchObject([{ title: 'Gate' }, { title: 'Roof' }]);
+  expect(await getEvents()).toMatchObject([
+    { title: 'Gate' },
+    { title: 'Roof' },
+  ]);
 });
 
 describe('a push that arrives first', () => {

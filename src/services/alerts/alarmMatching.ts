@@ -170,7 +170,11 @@ function canBeCounterparts(
 }
 
 /** Each condition outweighs all of those after it. */
-function getMismatch(entry: LogEntry, isRepeat: boolean, other: LogEntry): number {
+function getMismatch(
+  entry: LogEntry,
+  isRepeat: boolean,
+  other: LogEntry,
+): number {
   const isSameTitle = entry.title === other.title;
   return [
     !isSameTitle && entry.title !== '' && other.title !== '',
@@ -199,7 +203,9 @@ export function findCounterpart(
   });
   const isRepeat = findRepeatedEntries(entry, log).length > 0;
   return sortByInterval(entry, candidates).sort(
-    (first, second) => getMismatch(entry, isRepeat, first) - getMismatch(entry, isRepeat, second),
+    (first, second) =>
+      getMismatch(entry, isRepeat, first) -
+      getMismatch(entry, isRepeat, second),
   )[0];
 }
 
