@@ -15,6 +15,11 @@ export function createBackendRoutes(backend) {
     return { routeToken };
   }
 
+  function setForwarding(account, forwarding) {
+    account.forwarding = forwarding;
+    return { forwarding };
+  }
+
   return {
     'GET /health': () => ({
       status: 'ok',
@@ -78,6 +83,28 @@ export function createBackendRoutes(backend) {
         name: serverName,
       };
       backend.emitAlarm({ gameServer, ...fields });
+    },
+    'GET /forwarding': ({ account }) => ({
+      forwarding: account.forwarding ?? null,
+    }),
+    'PUT /forwarding': ({ account, body }) =>
+      setForwarding(account, {
+        host: new URL(body.forwardingUrl).host,
+        lastResult: null,
+      }),
+    'POST /forwarding/test': ({ account, receivedAt }) =>
+      setForwarding(account, {
+        ...account.forwarding,
+        lastResult: {
+          outcome: 'delivered',
+          httpStatus: 200,
+          attemptedAt: receivedAt,
+          isTest: true,
+          willRetry: false,
+        },
+      }),
+    'DELETE /forwarding': ({ account }) => {
+      setForwarding(account, null);
     },
     'POST /markers': () => {},
     'DELETE /markers/:markerId': () => {},

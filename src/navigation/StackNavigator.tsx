@@ -5,6 +5,7 @@ import { DeviceScreen } from '../screens/Device/DeviceScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { UnpairedDevicesScreen } from '../screens/Devices/UnpairedDevicesScreen';
 import { DrillScreen } from '../screens/Drill/DrillScreen';
+import { ForwardingScreen } from '../screens/Forwarding/ForwardingScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { InvitationScreen } from '../screens/Invitation/InvitationScreen';
 import { KeepAwakeScreen } from '../screens/KeepAwake/KeepAwakeScreen';
@@ -75,6 +76,7 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
             component={NotificationListenerScreen}
           />
           <Stack.Screen name="Webhook" component={WebhookScreen} />
+          <Stack.Screen name="Forwarding" component={ForwardingScreen} />
           <Stack.Screen name="SquadSettings" component={SquadSettingsScreen} />
           <Stack.Screen name="Drill" component={DrillScreen} />
           <Stack.Screen name="SquadForm" component={SquadFormScreen} />

@@ -32,6 +32,7 @@ export type StackParamList = {
   KeepAwake: undefined;
   NotificationListener: undefined;
   Webhook: undefined;
+  Forwarding: undefined;
   SquadSettings: undefined;
   Drill: undefined;
   SquadForm: { mode: 'create' | 'join' };

@@ -32,6 +32,7 @@ import { DeviceStore } from './devices/DeviceStore';
 import { SwitchStore } from './devices/SwitchStore';
 import { TitleAlarmStore } from './devices/TitleAlarmStore';
 import { UpkeepMonitor } from './devices/UpkeepMonitor';
+import { ForwardingStore } from './forwarding/ForwardingStore';
 import { KeepAwakeStore } from './keepAwake/KeepAwakeStore';
 import { SuspensionMonitor } from './keepAwake/SuspensionMonitor';
 import { NotificationListenerStore } from './listener/NotificationListenerStore';
@@ -120,6 +121,7 @@ export class AccountStores {
   readonly eventReporter: EventReporter;
   readonly deviceMonitor: DeviceMonitor;
   readonly deliveries: DeliveryLog;
+  readonly forwarding: ForwardingStore;
   readonly keepAwake: KeepAwakeStore;
   readonly backendChannel: BackendPushChannel;
   /** `null` without a game sign-in. */
@@ -283,7 +285,9 @@ export class AccountStores {
       servers: this.servers,
       squad: this.squad,
     });
+    this.forwarding = new ForwardingStore({ storage, api, backend });
     this.raids = new RaidStore({
+      forwarding: this.forwarding,
       squadRaids: this.squadRaids,
       storage,
       scheduler,
@@ -345,6 +349,7 @@ export class AccountStores {
       eventReporter: this.eventReporter,
     });
     const uploader = new AlarmUploader({
+      forwarding: this.forwarding,
       alarmTest: this.alarmTest,
       scheduler,
       syncQueue,
@@ -502,6 +507,7 @@ export class AccountStores {
       this.outageMonitor.start(),
       this.notificationListener.start(),
       this.alarmTest.start(),
+      this.forwarding.start(),
       this.keepAwake.start(),
       this.suspensionMonitor.start(),
       this.rejectionMonitor.start(),
@@ -535,6 +541,7 @@ export class AccountStores {
   async leaveBackend(): Promise<void> {
     this.stopActivity();
     this.backendChannel.forgetWebhook();
+    this.forwarding.forgetState();
     this.squad.forgetSquad();
     await Promise.all(
       this.servers.pairedServers.map(({ id }) =>

@@ -15,7 +15,7 @@ import { EffectSettings } from './components/EffectSettings';
 import { QuietHoursSettings } from './components/QuietHoursSettings';
 
 export const AlertsScreen = observer(function AlertsScreen() {
-  const { playback, phone, services } = useStores();
+  const { playback, phone, forwarding, services } = useStores();
   const navigation = useNavigation();
   const { problemCount } = useReadiness();
   const showTestAlert = () =>
@@ -59,6 +59,19 @@ export const AlertsScreen = observer(function AlertsScreen() {
           title="Alert link"
           subtitle="Let other tools ring this phone"
           onPress={() => navigation.navigate('Webhook')}
+        />
+        <LinkRow
+          leading={<IconTile icon="paper-plane-outline" />}
+          title="Forward raids"
+          subtitle={
+            forwarding.host
+              ? `To ${forwarding.host}`
+              : 'Post them to a chat or another app'
+          }
+          trailing={
+            forwarding.hasFailed && <Badge label="Failed" tone="warning" />
+          }
+          onPress={() => navigation.navigate('Forwarding')}
         />
       </ListCard>
     </ScrollScreen>

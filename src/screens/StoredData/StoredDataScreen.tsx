@@ -17,6 +17,11 @@ const SECTIONS = [
           'Kept in secure storage and sent only to Facepunch. Breachbell never sees your Steam password.',
       },
       {
+        icon: 'paper-plane-outline',
+        title: 'Your forwarding address',
+        subtitle: 'Encrypted, and only if you use Forward raids.',
+      },
+      {
         icon: 'notifications-outline',
         title: 'Rust+ app alerts',
         subtitle:

@@ -141,6 +141,24 @@ export class BackendApi {
     return this.sendRequest('POST', getWebhookPath(token), message);
   }
 
+  getForwarding(): Promise<ResponseBody<'getForwarding'>> {
+    return this.sendRequest('GET', '/forwarding');
+  }
+
+  saveForwarding(
+    forwardingUrl: string,
+  ): Promise<ResponseBody<'saveForwarding'>> {
+    return this.sendRequest('PUT', '/forwarding', { forwardingUrl });
+  }
+
+  testForwarding(): Promise<ResponseBody<'testForwarding'>> {
+    return this.sendRequest('POST', '/forwarding/test');
+  }
+
+  deleteForwarding() {
+    return this.sendRequest('DELETE', '/forwarding');
+  }
+
   saveMarker(marker: ApiSchemas['MarkerInput']) {
     return this.sendRequest('POST', '/markers', marker);
   }

@@ -5,6 +5,7 @@ import type { AttributedAlarm } from './AlarmAttributor';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
 import type { MessageOrigin } from '../../types/messages';
 import type { AlarmTestStore } from '../alarmTest/AlarmTestStore';
+import type { ForwardingStore } from '../forwarding/ForwardingStore';
 import type { ServerStore } from '../servers/ServerStore';
 import type { SquadStore } from '../squad/SquadStore';
 import type { Scheduler } from '@breachbell/companion';
@@ -22,20 +23,22 @@ interface Dependencies {
   syncQueue: SyncQueue;
   servers: ServerStore;
   squad: SquadStore;
+  forwarding: ForwardingStore;
   alarmTest: AlarmTestStore;
 }
 
-/** Offers "Wakes me" alarms to the backend, which decides on sharing. */
+/** Offers "Wakes me" alarms to the backend, which shares and forwards them. */
 export class AlarmUploader {
   constructor(private readonly dependencies: Dependencies) {}
 
   uploadAlarm(alarm: AttributedAlarm): void {
-    const { scheduler, syncQueue, servers, squad } = this.dependencies;
+    const { scheduler, syncQueue, servers, squad, forwarding } =
+      this.dependencies;
     const { server, source } = alarm;
     if (
       !alarm.isShareable ||
       !this.needsUpload(alarm) ||
-      !squad.squad ||
+      !(squad.squad || forwarding.isEnabled) ||
       !servers.findServer(server.id) ||
       isStaleAlarm(alarm.occurredAt, scheduler.getTime())
     ) {

@@ -25,6 +25,7 @@ import type { RaidAlarm } from '../../services/alerts/raidRules';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
 import type { AlarmSummary, Raid } from '../../types/raid';
+import type { ForwardingStore } from '../forwarding/ForwardingStore';
 import type { ServerStore } from '../servers/ServerStore';
 import type { SquadRaidStore } from '../squad/SquadRaidStore';
 import type { SquadStore } from '../squad/SquadStore';
@@ -46,6 +47,7 @@ interface Dependencies {
   servers: ServerStore;
   alerts: AlertStore;
   squad: SquadStore;
+  forwarding: ForwardingStore;
   squadRaids: SquadRaidStore;
 }
 
@@ -200,7 +202,7 @@ export class RaidStore {
   }
 
   respondToRaid(raidId: string, response: RaidResponse): void {
-    const { scheduler, servers, squad, squadRaids, syncQueue } =
+    const { scheduler, servers, squad, squadRaids, forwarding, syncQueue } =
       this.dependencies;
     const raid = this.findRaid(raidId);
     this.stopRinging(raidId);
@@ -212,7 +214,7 @@ export class RaidStore {
     this.updateRaid(raidId, { response, respondedAt, respondedSourceCount });
 
     const server = servers.findKnownServer(raid.serverId);
-    if (squad.squad && server) {
+    if ((squad.squad || forwarding.isEnabled) && server) {
       syncQueue.enqueue({
         type: 'saveRaidResponse',
         serverId: raid.serverId,
