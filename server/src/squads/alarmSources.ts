@@ -1,16 +1,17 @@
 import { findServerByIdentity, isDeviceMuted } from '@breachbell/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../db/expressions';
 import { connections, devices, servers } from '../db/schema';
-import {
-  CONNECTION_JOIN_CONDITION,
-  getGameServer,
-  matchServerKey,
-} from '../servers/queries';
+import { CONNECTION_JOIN_CONDITION, getGameServer } from '../servers/queries';
 import { describeMember, type Member, type Membership } from './membership';
 import type { AlarmSource } from './schemas';
 import type { Queryable } from '../db/database';
 import type { GameServer } from '@breachbell/companion';
+
+type SharedAlarm = Pick<
+  typeof devices.$inferSelect,
+  'entityId' | 'muted' | 'mutedUntil' | 'pairedAt'
+>;
 
 /** One member's pairing of a shared game server. */
 interface SharedServer extends GameServer {
@@ -18,7 +19,7 @@ interface SharedServer extends GameServer {
   watchedBy: 'service' | 'phone' | null;
   /** 0 if it is unknown. */
   wipeTime: number;
-  alarms: (typeof devices.$inferSelect)[];
+  alarms: SharedAlarm[];
   titleAlarmCount: number;
 }
 
@@ -30,29 +31,18 @@ export function matchSharedServers(members: Member[]) {
   );
 }
 
-async function listSharedAlarms(db: Queryable, members: Member[]) {
-  const rows = await db
-    .select({ device: devices })
-    .from(servers)
-    .innerJoin(
-      devices,
-      matchServerKey(devices, {
-        accountId: servers.accountId,
-        serverId: servers.id,
-      }),
-    )
-    .where(
-      and(
-        matchSharedServers(members),
-        eq(devices.type, 'alarm'),
-        eq(devices.alertPriority, 'high'),
-      ),
-    );
-  const currentTime = Date.now();
-  return rows
-    .map(({ device }) => device)
-    .filter((device) => !isDeviceMuted(device, currentTime));
-}
+// A squad can have 16,000 devices; decoding them as rows would delay alarms.
+const HIGH_PRIORITY_ALARMS = sql<SharedAlarm[]>`(
+  select coalesce(json_agg(json_build_object(
+    'entityId', entity_id,
+    'muted', muted,
+    'mutedUntil', extract(epoch from muted_until) * 1000,
+    'pairedAt', extract(epoch from paired_at) * 1000
+  )), '[]')
+  from ${devices}
+  where (devices.account_id, devices.server_id) = (servers.account_id, servers.id)
+    and type = 'alarm' and alert_priority = 'high'
+)`;
 
 async function listSharedServers(
   db: Queryable,
@@ -60,16 +50,22 @@ async function listSharedServers(
 ): Promise<SharedServer[]> {
   const { status, isRequested, wipeTime } = connections;
   const rows = await db
-    .select({ server: servers, status, isRequested, wipeTime })
+    .select({
+      server: servers,
+      status,
+      isRequested,
+      wipeTime,
+      alarms: HIGH_PRIORITY_ALARMS,
+    })
     .from(servers)
     .leftJoin(connections, CONNECTION_JOIN_CONDITION)
     .where(matchSharedServers(members))
     .orderBy(servers.name, servers.id);
-  const alarms = await listSharedAlarms(db, members);
+  const currentTime = Date.now();
   return members.flatMap((member) =>
     rows
       .filter(({ server }) => server.accountId === member.accountId)
-      .map(({ server, ...connection }) => {
+      .map(({ server, alarms, ...connection }) => {
         const report = member.phoneReport?.servers.find(
           ({ serverId }) => serverId === server.id,
         );
@@ -83,10 +79,9 @@ async function listSharedServers(
           watchedBy: isLive ? 'service' : phoneWatcher,
           wipeTime: Math.max(connection.wipeTime ?? 0, report?.wipeTime ?? 0),
           alarms: alarms.filter(
-            ({ accountId, serverId, entityId }) =>
-              accountId === server.accountId &&
-              serverId === server.id &&
-              !report?.missingEntityIds.includes(entityId),
+            (alarm) =>
+              !isDeviceMuted(alarm, currentTime) &&
+              !report?.missingEntityIds.includes(alarm.entityId),
           ),
           // Only the phone receives these alarms, so they stop when it does.
           titleAlarmCount:

@@ -27,7 +27,10 @@ export interface AlarmDevice extends AlarmSettings {
   name: string;
 }
 
-export function isDeviceMuted(device: AlarmSettings, time: number): boolean {
+export function isDeviceMuted(
+  device: Pick<AlarmSettings, 'muted' | 'mutedUntil'>,
+  time: number,
+): boolean {
   return (
     device.muted && (device.mutedUntil === null || time < device.mutedUntil)
   );
