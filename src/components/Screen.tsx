@@ -10,6 +10,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { useTheme } from '../hooks/useTheme';
 import { SPACING } from '../theme';
 import { GradientFill } from './GradientFill';
+import { StorageFailureBanner } from './StorageFailureBanner';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 interface ScreenProps extends PropsWithChildren {
@@ -79,7 +80,10 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps) {
   return (
     <Screen>
       {header}
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent>
+        <StorageFailureBanner />
+        {children}
+      </ScrollContent>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Screen>
   );

@@ -1,11 +1,13 @@
 import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
-import { action, makeObservable, observableRef, observableShallow } from 'mobx';
+import { action, makeObservable, observableShallow } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { logError } from '../../utils/logError';
 import { Timer } from '../time/Timer';
 import { PersistedRecord } from './PersistedRecord';
 import { getRecordKey, RecordCodec } from './RecordCodec';
+import { getBaseName } from './recordFormat';
+import { RecordWriter } from './RecordWriter';
 import type { PreparedWrite, ReadResult } from './RecordCodec';
 import type { AppServices } from '../platform/AppServices';
 
@@ -23,14 +25,13 @@ interface RecordRead {
  * transaction, so that related records agree after a crash.
  */
 export class RecordStorage {
-  hasWriteFailure = false;
   /** Names of the damaged records that were copied, until the player is told. */
   readonly unreadableRecordNames: PersistedRecord<string[]>;
   private readonly pendingReads = new Set<Promise<void>>();
   private readonly failedReads = new Map<string, RecordRead>();
   /** Names of the records that have changed since their read failed. */
   private readonly deferredWrites = new Set<string>();
-  private pendingWrites = new Map<string, () => PreparedWrite>();
+  private readonly writer;
   private lastFlush = Promise.resolve(true);
   private readonly retryTimer;
   private retryCount = 0;
@@ -43,22 +44,30 @@ export class RecordStorage {
     >,
     private readonly namespace: string,
   ) {
+    this.writer = new RecordWriter(services.keyValueStorage);
     this.retryTimer = new Timer(services.scheduler);
-    makeObservable<
+    makeObservable<this, 'failedReads' | 'deferredWrites' | 'setFailedRead'>(
       this,
-      'failedReads' | 'deferredWrites' | 'setFailedRead' | 'setWriteFailure'
-    >(this, {
-      hasWriteFailure: observableRef,
-      failedReads: observableShallow,
-      deferredWrites: observableShallow,
-      setFailedRead: action,
-      setWriteFailure: action,
-    });
+      {
+        failedReads: observableShallow,
+        deferredWrites: observableShallow,
+        setFailedRead: action,
+      },
+    );
     this.unreadableRecordNames = this.openRecord(
       'unreadableRecordNames',
       z.array(z.string()),
       [],
     );
+  }
+
+  get hasWriteFailure(): boolean {
+    return this.writer.hasFailure;
+  }
+
+  /** Names of the records whose read is being retried, without server IDs. */
+  get failedReadNames(): string[] {
+    return [...this.failedReads.keys()].map(getBaseName);
   }
 
   /** While it is true, a record can lack data that the phone still stores. */
@@ -124,7 +133,7 @@ export class RecordStorage {
           attemptRead: async () => {
             const result = await codec
               .readValue(this.services.keyValueStorage)
-              .catch((error: unknown) => logError(`Reading ${name}`, error));
+              .catch((error: unknown) => logError('readRecord', error));
             if (result) {
               applyResult(result);
             }
@@ -177,7 +186,7 @@ export class RecordStorage {
     this.isClosed = true;
     await this.flush();
     // A later retry of a failed write could undo "Delete my data".
-    this.pendingWrites.clear();
+    this.writer.discardWrites();
     this.retryTimer.cancel();
   }
 
@@ -210,10 +219,6 @@ export class RecordStorage {
     }
   }
 
-  private setWriteFailure(hasWriteFailure: boolean): void {
-    this.hasWriteFailure = hasWriteFailure;
-  }
-
   private updateRetryTimer(): void {
     if (this.isClosed || !(this.hasReadFailure || this.hasWriteFailure)) {
       this.retryCount = 0;
@@ -244,7 +249,7 @@ export class RecordStorage {
 
   private scheduleWrite(name: string, prepareWrite: () => PreparedWrite): void {
     if (!this.isClosed) {
-      this.pendingWrites.set(name, prepareWrite);
+      this.writer.addWrite(name, prepareWrite);
       void this.flush();
     }
   }
@@ -252,29 +257,8 @@ export class RecordStorage {
   private async writeChanges(): Promise<boolean> {
     // An update of a record that is still loading belongs to this transaction.
     await this.waitForReads();
-    const writes = [...this.pendingWrites];
-    this.pendingWrites.clear();
-    if (writes.length > 0) {
-      const isStored = await this.storeEntries(
-        writes.map(([, prepareWrite]) => prepareWrite()),
-      );
-      if (!isStored) {
-        this.pendingWrites = new Map([...writes, ...this.pendingWrites]);
-      }
-      this.setWriteFailure(!isStored);
-    }
+    await this.writer.storeWrites();
     this.updateRetryTimer();
     return !this.hasUnsavedChanges;
-  }
-
-  private async storeEntries(writes: PreparedWrite[]): Promise<boolean> {
-    const entries = writes.flatMap((write) => Object.entries(write.entries));
-    try {
-      await this.services.keyValueStorage.setMany(Object.fromEntries(entries));
-    } catch {
-      return false;
-    }
-    writes.forEach((write) => write.confirmWrite());
-    return true;
   }
 }

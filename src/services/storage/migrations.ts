@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getBaseName } from './recordFormat';
 import type { Envelope } from './recordFormat';
 
 const version1RaidsSchema = z.array(
@@ -32,7 +33,7 @@ export function migrateData(
   name: string,
   { formatVersion, data }: Envelope,
 ): unknown {
-  const [baseName = name] = name.split('/');
-  const migrate = formatVersion === 1 && VERSION_1_MIGRATIONS[baseName];
+  const migrate =
+    formatVersion === 1 && VERSION_1_MIGRATIONS[getBaseName(name)];
   return migrate ? migrate(data) : data;
 }

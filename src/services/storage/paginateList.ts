@@ -2,7 +2,7 @@
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 /** A single larger item has a page of its own. */
-export const MAX_PAGE_BYTES = 2_048;
+export const MAX_PAGE_BYTES = 1_536;
 
 /** Consecutive items of a list, which are stored under one key. */
 export interface Page {
@@ -48,13 +48,16 @@ function splitList(
   return segments;
 }
 
-/** Joins each changed segment with its neighbours, as far as they fit a page. */
-function joinSegments(segments: readonly Segment[]): Segment[] {
+/** Joins the neighbours that `canJoin` accepts, as far as they fit a page. */
+function joinSegments(
+  segments: readonly Segment[],
+  canJoin: (first: Segment, second: Segment) => boolean,
+): Segment[] {
   const joinedSegments: Segment[] = [];
   for (const segment of segments) {
     const previous = joinedSegments.at(-1);
     const byteCount =
-      previous && (previous.id === null || segment.id === null)
+      previous && canJoin(previous, segment)
         ? countBytes(previous) + countBytes(segment)
         : Infinity;
     if (previous && byteCount <= MAX_PAGE_BYTES) {
@@ -79,7 +82,15 @@ export function paginateList(
   items: readonly unknown[],
   storedPages: readonly Page[],
 ): Page[] {
-  const segments = joinSegments(splitList(items, storedPages));
+  const changedRuns = joinSegments(
+    splitList(items, storedPages),
+    (first, second) => first.id === null && second.id === null,
+  );
+  // An intact page is rewritten only if that saves a whole page.
+  const segments = joinSegments(
+    changedRuns,
+    (first, second) => first.id === null || second.id === null,
+  );
   const retainedIds = new Set(segments.map(({ id }) => id));
   const storedIds = new Set(storedPages.map(({ id }) => id));
   // Reusing them in order leaves the page index unchanged after most edits.

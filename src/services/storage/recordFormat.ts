@@ -12,6 +12,11 @@ const envelopeSchema = z.object({
 
 export type Envelope = z.infer<typeof envelopeSchema>;
 
+/** Returns a record's name without its server ID. */
+export function getBaseName(recordName: string): string {
+  return recordName.replace(/\/.*/, '');
+}
+
 export function serializeRecord(data: unknown): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, data });
 }

@@ -44,6 +44,8 @@ const dismissalSchema = z.object({
   dismissedAt: z.number(),
 });
 
+const PAIRED_RECORD_NAMES = ['servers', 'devices'];
+
 interface AcceptOptions {
   isShared?: boolean;
   deviceChoices?: DeviceChoices;
@@ -131,7 +133,13 @@ export class PairingStore {
 
   /** Returns why `request` cannot be accepted, in the player's words. */
   getLimitMessage(request: PairingRequest): string | null {
-    const { servers, devices } = this.dependencies;
+    const { servers, devices, storage } = this.dependencies;
+    // The server or device may be stored already, and would be added twice.
+    if (
+      storage.failedReadNames.some((name) => PAIRED_RECORD_NAMES.includes(name))
+    ) {
+      return "Breachbell can't read what you have paired so far. It keeps trying, and this request waits.";
+    }
     if (
       servers.isFull &&
       !findServerByIdentity(servers.listedServers, request.gameServer)

@@ -4,6 +4,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/Section';
 import { SkeletonList } from '../../../components/Skeleton';
+import { StorageFailureBanner } from '../../../components/StorageFailureBanner';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useClock } from '../../../hooks/useClock';
 import { useStores } from '../../../hooks/useStores';
@@ -53,6 +54,7 @@ export const HistoryList = observer(function HistoryList({
     const isFiltered = history.hasEvents(null);
     return (
       <ScrollContent>
+        <StorageFailureBanner />
         <EmptyState
           icon={isFiltered ? 'funnel-outline' : 'moon-outline'}
           title={isFiltered ? 'Nothing matches.' : 'All quiet.'}
@@ -68,6 +70,7 @@ export const HistoryList = observer(function HistoryList({
   return (
     <FlashList
       data={rows}
+      ListHeaderComponent={StorageFailureBanner}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item }) => renderRow(item, onOpenEvent)}

@@ -41,11 +41,21 @@ export const MapNotice = observer(function MapNotice({
   store,
   map,
 }: MapNoticeProps) {
-  const { backend, maps, markers } = useStores();
+  const { backend, maps, markers, storage } = useStores();
   const { server } = store;
   const retryFetch = () => maps.refreshMap(server, { isRetrying: true });
   const queuedCount = markers.getQueuedCount(server.id);
   const wipedCount = markers.getWipedMarkers(server).length;
+  if (storage.hasUnsavedChanges || storage.hasReadFailure) {
+    return (
+      <NoticeCard
+        tone="warning"
+        icon="save-outline"
+        title="Changes may not be saved"
+        message="Go back to see what is wrong with this phone's storage."
+      />
+    );
+  }
   if (store.connectionState !== 'live') {
     return <CachedMapNotice store={store} />;
   }

@@ -33,14 +33,6 @@ export const StatusBanners = observer(function StatusBanners() {
           }}
         />
       )}
-      {storage.hasWriteFailure && (
-        <Banner
-          tone="warning"
-          icon="save-outline"
-          title="Can't save on this phone"
-          message="Alerts still ring, but History and your changes aren't being saved. Free up some storage."
-        />
-      )}
       {storage.unreadableRecordNames.value.length > 0 && (
         <Banner
           tone="warning"
