@@ -46,7 +46,9 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
-  testTimeout: 30_000,
+  // `npm test` runs the other suites at the same time.
+  maxWorkers: '75%',
+  testTimeout: 60_000,
   // The ES module build reads `process.env`, which is slow in Jest's sandbox.
   moduleNameMapper: {
     '^mobx(-react-lite)?$': '<rootDir>/node_modules/mobx$1/dist/index.js',

@@ -1,5 +1,9 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
+
+// Each worker opens up to 15 of PostgreSQL's default 100 connections.
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -8,9 +12,9 @@ export default defineConfig({
   metadata: { previewMode: 'production' },
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  timeout: 130_000,
+  expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
@@ -18,7 +22,7 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     reducedMotion: 'reduce',
-    actionTimeout: 20_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
