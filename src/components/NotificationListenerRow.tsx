@@ -16,7 +16,7 @@ export const NotificationListenerRow = observer(
       <LinkRow
         leading={<IconTile icon="notifications-outline" tone={tone} />}
         title="Rust+ app alerts"
-        subtitle="Turn its notifications into a siren"
+        subtitle="Turn them into a siren"
         trailing={
           isListening ? (
             <Badge label="On" tone="success" icon="checkmark" />

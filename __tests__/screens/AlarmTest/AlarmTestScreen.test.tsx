@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createPairedApp } from '../../../test/createTestApp';
-import { buildLiveAlarmMessage } from '../../../test/factories';
+import {
+  buildAlarmSource,
+  buildLiveAlarmMessage,
+  buildSquad,
+} from '../../../test/factories';
 import { renderApp } from '../support/renderApp';
 
 async function openTest() {
@@ -25,4 +29,22 @@ it('ends the test when the screen closes', async () => {
 
   expect(stores.alarmTest.runningTest).toBeNull();
   expect(phone.output.isKeptAwake).toBe(false);
+});
+
+it('names a teammate who has paired the same alarm', async () => {
+  const { performAction, backend } = await openTest();
+  const [member] = buildAlarmSource().members;
+  const members = [{ ...member, alarmEntityIds: ['41'] }];
+
+  await performAction(() =>
+    backend.updateSquad({
+      squad: buildSquad(),
+      squadStatus: {
+        members: [],
+        alarmSources: [buildAlarmSource({ members })],
+      },
+    }),
+  );
+
+  expect(screen.getByText('Also paired by Moss')).toBeVisible();
 });

@@ -39,9 +39,9 @@ export const NotificationListenerScreen = observer(
             <StepList steps={getSetupSteps(store, clock)} />
             {!diagnostics.isAccessGranted && <RestrictedSettingHelp />}
             {store.status === 'awaitingAlarm' && (
-              <Hint text="Nothing arrives? In Rust+, turn on notifications for the alarm, and check that Android lets Rust+ show them." />
+              <Hint text="Nothing arrives? Check that the alarm's notifications are on in Rust+ and in Android." />
             )}
-            {store.isListening && (
+            {store.status === 'working' && (
               <Hint text="Breachbell keeps alarms and deaths, discards everything else, and sends Facepunch nothing." />
             )}
             {store.status === 'off' && diagnostics.isAccessGranted && (

@@ -69,7 +69,8 @@ export function getSetupSummary(
       return {
         icon: 'radio-outline',
         title: 'Waiting for the first alarm',
-        message: 'Trip one in the game. If Rust+ shows it, Breachbell rings.',
+        message:
+          'Trip one in the game. It rings like a raid, for your squad too if you have one.',
       };
     case 'working':
       return {

@@ -1,6 +1,7 @@
 import { describeProblem } from '../../services/connections/describeStatus';
 import { DAY_MS } from '../../utils/durations';
 import { formatDuration } from '../../utils/formatTime';
+import { checkListener } from './listenerChecks';
 import { isCoveredByListener } from './senderChecks';
 import { checkServer } from './serverChecks';
 import { getServerCoverages } from './serverCoverage';
@@ -92,7 +93,7 @@ function describeAbsentSenders(stores: ReadinessSources): ReadinessCheck {
       status: 'untested',
       title: 'No alarm from Rust+ yet',
       detail: 'Trip an alarm once to prove that it wakes you.',
-      fix: { type: 'openAlarmTest', label: 'Test it in the game' },
+      fix: { type: 'openNotificationListener', label: 'Show me how' },
     };
   }
   const failure = {
@@ -167,6 +168,7 @@ export function getGameChecks(
         ? { ...check, status: 'info' }
         : check,
     ),
+    ...checkListener(stores),
     ...(serverChecks.length > 0
       ? serverChecks
       : [describeAbsentSenders(stores)]),
