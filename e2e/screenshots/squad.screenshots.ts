@@ -41,6 +41,7 @@ test('squad tab and drill', async ({ app, installApp }) => {
   await wren.kill();
   await expect(app.getHeading('2 of 4 will wake up')).toBeVisible();
   await captureScreen(app, 'squad');
+  await bramble.updatePhone({ allowsNotifications: true });
 
   await app.pressButton('Run a drill');
   await app.confirmSheet('Start the drill');

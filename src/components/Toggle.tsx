@@ -32,7 +32,7 @@ function Track({ value, isBusy = false }: TrackProps) {
     <View
       style={[
         styles.track,
-        { backgroundColor: value ? colors.accent : colors.border },
+        { backgroundColor: value ? colors.switchTrack : colors.border },
       ]}
     >
       <Animated.View

@@ -8,6 +8,7 @@ const SHARED_COLORS = {
   onDestructive: '#FFFFFF',
   /** Keeps dark text readable over the sea, and barely shows on land. */
   mapLabelBackdrop: '#F4EEE473',
+  switchTrack: '#FF8B43',
   switchThumb: '#FFFFFF',
 };
 

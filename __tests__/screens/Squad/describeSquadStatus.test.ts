@@ -18,7 +18,7 @@ function buildMember(displayName, fields) {
 }
 
 it.each([
-  [{}, 'Ready', 'Connected now'],
+  [{}, 'Ready', 'Connected'],
   [
     { readinessCode: 'notificationsOff' },
     "Won't ring",

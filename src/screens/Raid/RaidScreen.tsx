@@ -62,6 +62,8 @@ export const RaidScreen = observer(function RaidScreen({
   const { currentTime } = useClock();
   const { raidId } = route.params;
   const raid = raids.findRaid(raidId);
+  const isActive = raid !== undefined && isRaidActive(raid, currentTime);
+  const guardStyle = usePressGuard(isActive);
 
   // Not on unmount: Android can destroy the activity while the alarm plays.
   useEffect(
@@ -70,10 +72,14 @@ export const RaidScreen = observer(function RaidScreen({
     [navigation, raids, raidId],
   );
 
-  return raid && isRaidActive(raid, currentTime) ? (
-    <ActiveRaid key={raidId} raid={raid} />
-  ) : (
-    <RaidTimeline raidId={raidId} />
+  return (
+    <View style={[styles.fill, guardStyle]}>
+      {isActive ? (
+        <ActiveRaid key={raidId} raid={raid} />
+      ) : (
+        <RaidTimeline raidId={raidId} />
+      )}
+    </View>
   );
 });
 

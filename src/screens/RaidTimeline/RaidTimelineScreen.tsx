@@ -65,7 +65,7 @@ const SavedRaid = observer(function SavedRaid({ raid }: { raid: Raid }) {
           icon="flame-outline"
           title="Raid in progress"
           inlineAction={{
-            label: 'Answer',
+            label: raid.response ? 'Open' : 'Answer',
             onPress: () =>
               navigation.navigate('Raid', { raidId }, { pop: true }),
           }}

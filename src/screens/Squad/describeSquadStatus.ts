@@ -34,7 +34,7 @@ const BADGES = {
 } satisfies Record<string, BadgeProps>;
 
 const READINESS_DESCRIPTIONS: Record<ReadinessCode, StatusDescription> = {
-  ready: { detail: 'Connected now', badge: BADGES.ready },
+  ready: { detail: 'Connected', badge: BADGES.ready },
   foregroundOnly: {
     detail: 'Rings only while the app is open',
     badge: BADGES.foregroundOnly,

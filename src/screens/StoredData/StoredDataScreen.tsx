@@ -62,7 +62,7 @@ const SECTIONS = [
         icon: 'megaphone-outline',
         title: 'Only what you share',
         subtitle:
-          'Your display name, raids on servers you share, your answers and markers you share.',
+          'Your display name, whether your phone would ring, the servers you share and their raids, your answers and notes, and markers you share.',
       },
     ],
   },

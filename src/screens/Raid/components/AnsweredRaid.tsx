@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { KeyboardInset } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { SquadResponses } from '../../../components/SquadResponses';
@@ -13,13 +12,13 @@ import { SHORT_RESPONSE_LABELS } from '../../../services/alerts/raidResponseLabe
 import { SPACING } from '../../../theme';
 import { hasCredentials } from '../../../types/server';
 import { SECOND_MS } from '../../../utils/durations';
-import { joinParts, shortenName } from '../../../utils/formatText';
 import { formatDuration } from '../../../utils/formatTime';
 import { groupAlarmRuns } from '../alarmSequence';
 import { useRaidEvents } from '../useRaidEvents';
 import { AlarmSequence } from './AlarmSequence';
 import { Defences } from './Defences';
 import { NoteField } from './NoteField';
+import { RaidContent } from './RaidContent';
 import { RaidFooter } from './RaidFooter';
 import { RaidHeader } from './RaidHeader';
 import type { Raid } from '../../../types/raid';
@@ -27,7 +26,6 @@ import type { RaidResponse } from '@breachbell/domain';
 
 /** The timeline has the rest. */
 const MAX_RUN_COUNT = 20;
-const MAX_SERVER_NAME_LENGTH = 20;
 
 interface AnsweredRaidProps {
   raid: Raid;
@@ -50,12 +48,19 @@ const RaidTitle = observer(function RaidTitle({ raid }: { raid: Raid }) {
       >
         {raid.lastAlarm.title}
       </Typography>
-      <Typography variant="caption" color="textSecondary" align="center">
-        {joinParts(
-          server && shortenName(server.name, MAX_SERVER_NAME_LENGTH),
-          `raid for ${formatDuration(currentTime - raid.startedAt)}`,
-        )}
-      </Typography>
+      <View style={styles.subtitle}>
+        <Typography
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.serverName}
+        >
+          {server?.name}
+        </Typography>
+        <Typography variant="caption" color="textSecondary">
+          · raid for {formatDuration(currentTime - raid.startedAt)}
+        </Typography>
+      </View>
     </>
   );
 });
@@ -77,10 +82,7 @@ export const AnsweredRaid = observer(function AnsweredRaid({
       <RaidHeader raidId={raid.id}>
         <RaidTitle raid={raid} />
       </RaidHeader>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <RaidContent>
         {server && <Defences server={server} />}
         <SquadResponses raid={raid} />
         {runs.length > 0 && (
@@ -88,7 +90,7 @@ export const AnsweredRaid = observer(function AnsweredRaid({
             <AlarmSequence runs={runs} />
           </Section>
         )}
-      </ScrollView>
+      </RaidContent>
       <RaidFooter>
         {squadRaid && squadRaid.members.length > 1 && (
           <NoteField
@@ -97,33 +99,36 @@ export const AnsweredRaid = observer(function AnsweredRaid({
             onDraftChange={onNoteDraftChange}
           />
         )}
-        <ButtonRow>
+        <View style={styles.buttons}>
           <Button
             label={`${SHORT_RESPONSE_LABELS[response]} · Change`}
             variant="secondary"
             icon="checkmark-circle-outline"
             onPress={onChangeResponse}
+            style={styles.responseButton}
           />
           {server && hasCredentials(server) && (
             <Button
               label="Map"
               variant="secondary"
               icon="map-outline"
+              style={styles.mapButton}
               onPress={() =>
                 navigation.navigate('Map', { serverId: server.id })
               }
             />
           )}
-        </ButtonRow>
+        </View>
       </RaidFooter>
     </KeyboardInset>
   );
 });
 
 const styles = StyleSheet.create({
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
-  },
+  subtitle: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
+  serverName: { flexShrink: 1 },
+  // Unlike `ButtonRow`, it never stacks, which would crowd out the defences.
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+  responseButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+  mapButton: { flexGrow: 2 },
 });

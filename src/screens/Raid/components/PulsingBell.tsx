@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -10,18 +10,23 @@ import Svg, { Circle } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
 import { useTheme } from '../../../hooks/useTheme';
 
-const HEIGHT_FRACTION = 0.3;
+/** Fractions of the window's height. */
+const MIN_HEIGHT_FRACTION = 0.16;
+const MAX_HEIGHT_FRACTION = 0.3;
 const PULSE_DURATION_MS = 700;
 const MIN_SCALE = 0.88;
 const CIRCLES = [
   { radius: '50%', opacity: 0.04 },
-  { radius: '36%', opacity: 0.07 },
-  { radius: '23%', opacity: 0.12 },
+  { radius: '39%', opacity: 0.07 },
+  { radius: '28%', opacity: 0.12 },
 ];
 
 export function PulsingBell({ isAnimated }: { isAnimated: boolean }) {
   const { colors } = useTheme();
-  const size = Math.round(useWindowDimensions().height * HEIGHT_FRACTION);
+  const { height } = useWindowDimensions();
+  const minHeight = height * MIN_HEIGHT_FRACTION;
+  const maxHeight = height * MAX_HEIGHT_FRACTION;
+  const [size, setSize] = useState(minHeight);
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
@@ -37,10 +42,11 @@ export function PulsingBell({ isAnimated }: { isAnimated: boolean }) {
   }, [isAnimated, scale]);
 
   return (
-    // It takes the space that is left, and its outer circles may overflow.
+    // It takes the space that is left.
     <View
       aria-hidden
-      style={[styles.container, { minHeight: size * 0.56, maxHeight: size }]}
+      style={[styles.container, { minHeight, maxHeight }]}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.height)}
     >
       <Animated.View style={[styles.circles, scaleStyle]}>
         <Svg width={size} height={size}>
@@ -56,7 +62,7 @@ export function PulsingBell({ isAnimated }: { isAnimated: boolean }) {
           ))}
         </Svg>
       </Animated.View>
-      <Icon name="notifications-outline" size={Math.round(size * 0.24)} />
+      <Icon name="notifications-outline" size={Math.round(size * 0.3)} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
-import { ScrollContent } from '../../../components/Screen';
 import { groupAlarmRuns } from '../alarmSequence';
 import { useRaidEvents } from '../useRaidEvents';
 import { AlarmSequence } from './AlarmSequence';
 import { RaidActions } from './RaidActions';
+import { RaidContent } from './RaidContent';
 import { RaidFooter } from './RaidFooter';
 import { RaidHeader } from './RaidHeader';
 import { RaidSummary } from './RaidSummary';
@@ -26,7 +26,7 @@ export const UnansweredRaid = observer(function UnansweredRaid({
   return (
     <>
       <RaidHeader raidId={raid.id} />
-      <ScrollContent>
+      <RaidContent>
         <RaidSummary raid={raid} />
         {events.length > 1 && (
           <AlarmSequence
@@ -34,7 +34,7 @@ export const UnansweredRaid = observer(function UnansweredRaid({
           />
         )}
         <SquadLine raid={raid} />
-      </ScrollContent>
+      </RaidContent>
       <RaidFooter>
         <RaidActions raid={raid} onRespond={onRespond} />
       </RaidFooter>
