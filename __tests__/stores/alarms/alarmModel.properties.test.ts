@@ -148,9 +148,12 @@ function checkQuietTripsDidNotRing(model, server) {
 function checkOneEventPerTrip(model, server, events) {
   const trips = model.trips.filter((trip) => trip.server === server);
   const distinctTrips = trips.filter((trip) => !mayBeMerged(model, trip));
-  // After an outage, a new title that another alarm has could be that alarm's.
+  // After an outage or a restart, a late push could be another alarm's if its
+  // title is new, or if another alarm tripped within 10 s.
   const ambiguousTrips = trips.filter(
-    (trip) => isRetitled(trip) && trip.isInterrupted,
+    (trip) =>
+      trip.isInterrupted &&
+      (isRetitled(trip) || getNeighbours(model, trip).length > 0),
   );
   expect(events.length).toBeGreaterThanOrEqual(distinctTrips.length);
   expect(events.length).toBeLessThanOrEqual(

@@ -47,12 +47,18 @@ export type LogEntry = z.infer<typeof logEntrySchema>;
 export interface PushContext {
   /** Any paired alarm that tripped at that time would have broadcast. */
   wasLive: boolean;
+  /** The connection became live between the push and the broadcast. */
+  precedesConnection: boolean;
   /** Another alarm, which would not have broadcast, has the push's title. */
   isTitleTaken: boolean;
 }
 
 function getIntervalMs(entry: LogEntry, other: LogEntry): number {
   return Math.abs(entry.occurredAt - other.occurredAt);
+}
+
+export function areDistant(entry: LogEntry, other: LogEntry): boolean {
+  return getIntervalMs(entry, other) > COUNTERPART_DELAY_MS;
 }
 
 function sortByInterval(entry: LogEntry, others: LogEntry[]): LogEntry[] {
@@ -136,7 +142,7 @@ function isInPushCooldown(broadcast: LogEntry, log: readonly LogEntry[]) {
 function canBeCounterparts(
   broadcast: LogEntry,
   push: LogEntry,
-  { wasLive, isTitleTaken }: PushContext,
+  { wasLive, precedesConnection, isTitleTaken }: PushContext,
   log: readonly LogEntry[],
 ): boolean {
   if (push.entityId !== null) {
@@ -146,8 +152,11 @@ function canBeCounterparts(
     push.priority,
     broadcast.priority,
   );
-  const isDistant = getIntervalMs(broadcast, push) > COUNTERPART_DELAY_MS;
-  if (wouldLowerPriority && isDistant && !wasLive) {
+  const isFromOutage = precedesConnection && !broadcast.isPolled;
+  if (
+    areDistant(broadcast, push) &&
+    (isFromOutage || (wouldLowerPriority && !wasLive))
+  ) {
     return false;
   }
   if (push.title === broadcast.title) {
@@ -178,7 +187,7 @@ function getMismatch(
   const isSameTitle = entry.title === other.title;
   return [
     !isSameTitle && entry.title !== '' && other.title !== '',
-    getIntervalMs(entry, other) > COUNTERPART_DELAY_MS,
+    areDistant(entry, other),
     !isSameTitle,
     other.isRepeat !== isRepeat,
   ].reduce((mismatch, applies) => 2 * mismatch + Number(applies), 0);

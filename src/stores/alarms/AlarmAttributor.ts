@@ -126,8 +126,11 @@ export class AlarmAttributor {
       isDevice(source)
         ? source.entityId !== broadcast.entityId
         : source.firstAlarmAt !== occurredAt;
+    const liveSince = this.liveSinceByServerId.get(serverId) ?? Infinity;
     return {
       wasLive: this.wasLive(serverId, occurredAt),
+      precedesConnection:
+        occurredAt < liveSince && liveSince <= broadcast.occurredAt,
       isTitleTaken: this.findSources(serverId, push).some(
         (source) => source.alarmTitle === title && isOtherAlarm(source),
       ),

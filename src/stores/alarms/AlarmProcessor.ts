@@ -7,6 +7,7 @@ import {
 import { action, makeObservable } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import {
+  areDistant,
   findCopy,
   findCounterpart,
   findRepeatedEntries,
@@ -155,10 +156,12 @@ export class AlarmProcessor {
     const entry = createLogEntry(alarm, currentTime);
     const broadcast = this.findCounterpart(entry);
     if (broadcast) {
-      // The device that is known by this title may be about to broadcast too.
-      return (
+      // The alarm that it fits better may be about to broadcast too.
+      const isOthersTitle =
         broadcast.title !== title &&
-        liveAlarms.some(({ alarmTitle }) => alarmTitle === title)
+        liveAlarms.some(({ alarmTitle }) => alarmTitle === title);
+      return (
+        isOthersTitle || (liveAlarms.length > 0 && areDistant(broadcast, entry))
       );
     }
     // An alarm that a response covers is as silent as a muted one.

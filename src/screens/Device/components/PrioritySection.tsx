@@ -10,7 +10,7 @@ const PRIORITY_OPTIONS = [
     alertPriority: 'high',
     icon: 'alarm-outline',
     title: 'Wakes me',
-    subtitle: 'Rings for up to 10 minutes, even on silent',
+    subtitle: 'Rings for 10 minutes, even on silent',
   },
   {
     alertPriority: 'normal',
