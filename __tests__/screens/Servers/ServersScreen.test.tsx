@@ -108,7 +108,7 @@ it("lists a server's name, last alarm time and connection state", async () => {
     await createPairedApp({ alertPriority: 'normal' }),
   );
 
-  await deliverMessage(buildAlarmMessage());
+  await deliverMessage(buildLiveAlarmMessage());
 
   expect(
     screen.getByRole('button', { name: 'Ironwood EU Main' }),

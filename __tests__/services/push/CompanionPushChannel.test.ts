@@ -1,3 +1,4 @@
+import { RINGING_DURATION_MS } from '../../../src/services/alerts/raidRules';
 import {
   DAY_MS,
   HOUR_MS,
@@ -211,7 +212,7 @@ describe('entries', () => {
   it('are each processed once across a restart', async () => {
     const firstRun = await createSignedInApp();
     firstRun.companion.addHistoryEntry(buildAlarmEntry({ title: 'First' }));
-    await firstRun.advanceTime(10 * MINUTE_MS);
+    await firstRun.advanceTime(INTERVAL_MS + RINGING_DURATION_MS);
 
     const { companion, notifier, advanceTime, getEvents } =
       await firstRun.restartApp();

@@ -52,6 +52,15 @@ describe('the records of format version 1', () => {
     ).toEqual([]);
   });
 
+  it('let a declined server ring for the squad', async () => {
+    const { stores } = await loadFixture();
+
+    expect(stores.servers.unpairedServers).toMatchObject([
+      { alarmsEnabled: false, isDismissed: true },
+      { alarmsEnabled: true, isDismissed: false },
+    ]);
+  });
+
   it("restore the player's data", async () => {
     const { stores, getEvents } = await loadFixture();
 

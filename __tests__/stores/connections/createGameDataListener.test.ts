@@ -1,3 +1,4 @@
+import { RINGING_DURATION_MS } from '../../../src/services/alerts/raidRules';
 import { MINUTE_MS } from '../../../src/utils/durations';
 import { createPairedApp } from '../../../test/createTestApp';
 import { MAP_SIZE, WIPE_TIME } from '../../../test/factories';
@@ -41,7 +42,7 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
       route,
     });
     game.updateEntity(device.entityId, { value: true });
-    await advanceTime(5 * MINUTE_MS);
+    await advanceTime(RINGING_DURATION_MS + MINUTE_MS);
 
     const { notifier } = await restartApp();
 

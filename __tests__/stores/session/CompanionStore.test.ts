@@ -4,7 +4,7 @@ import { START_TIME, TOKEN_LIFETIME_MS } from '../../../test/factories';
 
 it.each([
   ['a sign-in', 0],
-  ['a renewal', DAY_MS],
+  ['a renewal', 10.5 * DAY_MS],
 ])(
   'schedules reminders 72 h and 24 h before the expiry after %s',
   async (_, elapsedMs) => {
