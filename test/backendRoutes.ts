@@ -132,7 +132,11 @@ export function createBackendRoutes(backend) {
     'PUT /squad/members/me/report': () => {},
     'GET /squad/status': () => backend.squadStatus,
     'POST /squad/invite-code': () =>
-      setSquad({ ...backend.squad, inviteCode: 'ZYXW9876TSRQ' }),
+      setSquad({
+        ...backend.squad,
+        inviteCode: 'ZYXW9876TSRQ',
+        inviteCodeExpiresAt: buildSquad().inviteCodeExpiresAt,
+      }),
     'GET /squad/markers': ({ path }) => {
       const response = listSquadMarkers(backend.squadMarkers, path);
       backend.sentSquadMarkerCount += response.markers.length;
