@@ -46,6 +46,22 @@ export function sortNewestFirst<Item extends { occurredAt: number }>(
   return items.sort((first, second) => second.occurredAt - first.occurredAt);
 }
 
+/**
+ * Returns `items`, which are sorted newest first, with `item` and without those
+ * beyond `maxLength`. Unlike a sort, it compares only the items that are newer.
+ */
+export function insertNewestFirst<Item>(
+  items: readonly Item[],
+  item: Item,
+  getTime: (item: Item) => number,
+  maxLength: number,
+): Item[] {
+  const index = items.findIndex((other) => getTime(other) <= getTime(item));
+  const newItems = items.slice();
+  newItems.splice(index === -1 ? items.length : index, 0, item);
+  return newItems.slice(0, maxLength);
+}
+
 /** Returns the item of a list that has exactly one. */
 export function getOnlyItem<Item>(items: readonly Item[]): Item | undefined {
   return items.length === 1 ? items[0] : undefined;

@@ -53,3 +53,18 @@ it("keeps the target's value if it is not a list", async () => {
 
   expect(value).toBe('light');
 });
+
+it('migrates the items of a version 1 list that it appends', async () => {
+  const oldRaid = { id: 'old', answer: { response: 'confirmed' } };
+  const storage = new MemoryKeyValueStorage({
+    'source/raids': JSON.stringify({ formatVersion: 1, data: [oldRaid] }),
+    'target/raids': JSON.stringify({ formatVersion: 2, data: [{ id: 'new' }] }),
+  });
+
+  await mergeNamespaces(storage, 'source', 'target');
+
+  expect(JSON.parse(storage.items.get('target/raids'))).toEqual({
+    formatVersion: 2,
+    data: [{ id: 'new' }, { id: 'old', response: 'confirmed' }],
+  });
+});

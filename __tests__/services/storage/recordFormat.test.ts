@@ -61,6 +61,20 @@ describe('the records of format version 1', () => {
     ]);
   });
 
+  it('load the same once they have been rewritten as version 2', async () => {
+    const { stores, storage, restartApp } = await loadFixture();
+    const raidsText = storage.items.get(`users/${stores.userId}/raids`);
+
+    const { stores: restartedStores } = await restartApp();
+
+    expect(JSON.parse(raidsText).formatVersion).toBe(2);
+    expect(restartedStores.raids.allRaids).toEqual(stores.raids.allRaids);
+    expect(restartedStores.devices.allDevices).toEqual(
+      stores.devices.allDevices,
+    );
+    expect(restartedStores.storage.unreadableRecordNames.value).toEqual([]);
+  });
+
   it("restore the player's data", async () => {
     const { stores, getEvents } = await loadFixture();
 

@@ -3,7 +3,7 @@ import {
   logEntrySchema,
   POLLED_WINDOW_MS,
 } from '../../services/alerts/alarmMatching';
-import { sortNewestFirst } from '../../utils/collections';
+import { insertNewestFirst } from '../../utils/collections';
 import type { LogEntry } from '../../services/alerts/alarmMatching';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 
@@ -22,16 +22,27 @@ export class AlarmLog {
 
   /** Returns the entries that can describe the same trip as `entry`. */
   getRelatedEntries({ serverId, occurredAt }: LogEntry): LogEntry[] {
-    return this.record.value.filter(
-      (other) =>
-        other.serverId === serverId &&
-        Math.abs(other.occurredAt - occurredAt) <= POLLED_WINDOW_MS,
+    const log = this.record.value;
+    const endIndex = log.findIndex(
+      (other) => other.occurredAt < occurredAt - POLLED_WINDOW_MS,
     );
+    return log
+      .slice(0, endIndex === -1 ? log.length : endIndex)
+      .filter(
+        (other) =>
+          other.serverId === serverId &&
+          other.occurredAt <= occurredAt + POLLED_WINDOW_MS,
+      );
   }
 
   addEntry(entry: LogEntry): void {
     this.record.update((log) =>
-      sortNewestFirst([entry, ...log]).slice(0, MAX_LOG_ENTRIES),
+      insertNewestFirst(
+        log,
+        entry,
+        ({ occurredAt }) => occurredAt,
+        MAX_LOG_ENTRIES,
+      ),
     );
   }
 

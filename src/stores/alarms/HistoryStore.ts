@@ -120,7 +120,7 @@ export class HistoryStore {
 
   private selectEvents({ serverId, type }: HistoryFilter): HistoryEvent[] {
     return this.getRecords(serverId).flatMap(({ value }) =>
-      value.filter((event) => matchesType(event, type)),
+      type === null ? value : value.filter((event) => event.type === type),
     );
   }
 

@@ -19,7 +19,11 @@ import {
 } from '../../services/alerts/raidRules';
 import { Timer } from '../../services/time/Timer';
 import { raidSchema } from '../../types/raid';
-import { removeById, updateById } from '../../utils/collections';
+import {
+  insertNewestFirst,
+  removeById,
+  updateById,
+} from '../../utils/collections';
 import type { AlertStore } from './AlertStore';
 import type { RaidAlarm } from '../../services/alerts/raidRules';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
@@ -253,9 +257,12 @@ export class RaidStore {
 
   private saveRaid(raid: Raid): Raid {
     this.record.update((raids) =>
-      [raid, ...removeById(raids, raid.id)]
-        .sort((first, second) => second.lastAlarmAt - first.lastAlarmAt)
-        .slice(0, MAX_RAIDS),
+      insertNewestFirst(
+        removeById(raids, raid.id),
+        raid,
+        ({ lastAlarmAt }) => lastAlarmAt,
+        MAX_RAIDS,
+      ),
     );
     return raid;
   }
