@@ -71,9 +71,8 @@ export class ForwardingClient {
 
   /** A host name is checked on each connection, because its address can change. */
   parseUrl(text: string): URL {
-    const url = URL.parse(
-      /^[a-z]+:\/\//i.test(text) ? text : `https://${text}`,
-    );
+    const isSchemeOmitted = /^[\w-]+\.\w/.test(text);
+    const url = URL.parse(isSchemeOmitted ? `https://${text}` : text);
     const protocols = ['https:', this.network.isHttpAllowed && 'http:'];
     if (!url || !protocols.includes(url.protocol) || /\s/.test(text)) {
       throw createFieldError('forwardingUrl', 'must be an https URL');

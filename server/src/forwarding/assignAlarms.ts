@@ -4,7 +4,7 @@ import {
   findRaidForAlarm,
   getAlarmKey,
   getClosingTime,
-  getGameServerKey,
+  getRaidServerKey,
 } from '@breachbell/domain';
 import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
 import { forwardedRaids, forwardings, pendingForwards } from '../db/schema';
@@ -49,7 +49,7 @@ async function recordAlarm(
   alarm: ForwardedAlarm,
 ): Promise<string | null> {
   const { gameServer, occurredAt, squadRaidId, kind: lastAlarmKind } = alarm;
-  const serverKey = getGameServerKey(gameServer) ?? gameServer.name;
+  const serverKey = getRaidServerKey(gameServer);
   const raids = await transaction
     .select()
     .from(forwardedRaids)

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { findTablesContaining, setUpBackend } from '../support/backend';
+import { ALARM_ID, createLivePlayer, triggerAlarm } from '../support/game';
 import {
   createPlayer,
   expectError,
@@ -212,6 +214,27 @@ describe('a raid', () => {
     await saveDevice(player, server, deviceFields);
 
     await uploadAlarm(player, server, alarmFields);
+
+    expect(await flushPosts(player, receiver)).toEqual([]);
+  });
+
+  it('is not started by a drill', async () => {
+    const { owner, teammate } = await createSquadOfTwo(backend);
+    const receiver = await startForwarding(teammate);
+
+    await owner.sendRequest('POST', '/squad/drill');
+
+    expect(await flushPosts(teammate, receiver)).toEqual([]);
+  });
+
+  it('is not started by a private test', async () => {
+    const { game, player, phone, server } = await createLivePlayer(backend);
+    const receiver = await startForwarding(player);
+    const testPath = `/servers/${server.id}/alarm-tests/${randomUUID()}`;
+    await player.sendRequest('PUT', testPath, { alarmKeys: [`entity:${ALARM_ID}`] });
+
+    triggerAlarm(game);
+    await expect.poll(() => phone.listAlarms()).toHaveLength(1);
 
     expect(await flushPosts(player, receiver)).toEqual([]);
   });

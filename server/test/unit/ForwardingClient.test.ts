@@ -35,6 +35,7 @@ describe('parseUrl', () => {
 
   it.each([
     ['', 'must be an https URL'],
+    ['mytopic', 'must be an https URL'],
     ['http://push.example.com/', 'must be an https URL'],
     ['ftp://push.example.com/', 'must be an https URL'],
     ['https://push.example.com/a and more', 'must be an https URL'],

@@ -29,7 +29,7 @@ export const forwardedRaids = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     accountId: createAccountIdColumn(),
-    /** The game server's key, or its name if it has none. */
+    /** From `getRaidServerKey`. */
     serverKey: text().notNull(),
     squadRaidId: uuid(),
     startedAt: epochTime().notNull(),
