@@ -88,14 +88,14 @@ async function recordAlarm(
 }
 
 /**
- * Assigns one account's unassigned alarms to raids, and deletes the repeats.
- * Returns whether there was such an account.
+ * Assigns a batch of unassigned alarms to raids, and deletes the repeats.
+ * Returns whether there were any.
  */
 export async function assignNextAlarms(
   transaction: Queryable,
 ): Promise<boolean> {
   const isUnassigned = isNull(pendingForwards.raidId);
-  const [forwarding] = await transaction
+  const lockedRows = await transaction
     .select({ accountId: forwardings.accountId })
     .from(forwardings)
     .where(
@@ -107,17 +107,16 @@ export async function assignNextAlarms(
           .where(isUnassigned),
       ),
     )
-    .limit(1)
+    .limit(MAX_ALARMS_PER_TRANSACTION)
     .for('update', { skipLocked: true });
-  if (!forwarding) {
+  if (lockedRows.length === 0) {
     return false;
   }
+  const accountIds = lockedRows.map(({ accountId }) => accountId);
   const rows = await transaction
     .select()
     .from(pendingForwards)
-    .where(
-      and(eq(pendingForwards.accountId, forwarding.accountId), isUnassigned),
-    )
+    .where(and(inArray(pendingForwards.accountId, accountIds), isUnassigned))
     .orderBy(pendingForwards.id)
     .limit(MAX_ALARMS_PER_TRANSACTION);
   for (const { id, accountId, alarm } of rows) {

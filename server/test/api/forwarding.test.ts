@@ -231,7 +231,9 @@ describe('a raid', () => {
     const { game, player, phone, server } = await createLivePlayer(backend);
     const receiver = await startForwarding(player);
     const testPath = `/servers/${server.id}/alarm-tests/${randomUUID()}`;
-    await player.sendRequest('PUT', testPath, { alarmKeys: [`entity:${ALARM_ID}`] });
+    await player.sendRequest('PUT', testPath, {
+      alarmKeys: [`entity:${ALARM_ID}`],
+    });
 
     triggerAlarm(game);
     await expect.poll(() => phone.listAlarms()).toHaveLength(1);

@@ -58,9 +58,10 @@ function getWarnings(stores: AccountStores, server: Server, clock: Clock) {
     },
     alarmTest.isTesting(server.id) &&
       alarmTest.lease.hasRenewalFailed &&
-      squad.squad !== null && {
+      (squad.squad !== null || stores.forwarding.isEnabled) && {
         title: "Can't reach Breachbell's service",
-        message: "It doesn't know of this test, so it may wake your squad.",
+        message:
+          "It doesn't know of this test, so it may wake your squad or be forwarded.",
       },
     hasCredentials(server) &&
       !connections.isLive(server) && {
