@@ -121,7 +121,7 @@ export const ServerLinks = observer(function ServerLinks({
         <LinkRow
           leading={<IconTile icon="checkmark-done-outline" tone="brand" />}
           title="Test in the game"
-          subtitle={describeProgress(testProgress)}
+          subtitle={testProgress.arrivedCount > 0 ? describeProgress(testProgress) : 'Check each alarm without a raid'}
           onPress={() => navigation.navigate('AlarmTest', { serverId })}
         />
       )}
