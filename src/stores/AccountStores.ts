@@ -43,7 +43,10 @@ import { TeamStore } from './map/TeamStore';
 import { DeliveryLog } from './readiness/DeliveryLog';
 import { PairingStore } from './servers/PairingStore';
 import { PresenceChecker } from './servers/PresenceChecker';
-import { reconcileServers } from './servers/reconcileServers';
+import {
+  reconcileServers,
+  unlistDuplicateServers,
+} from './servers/reconcileServers';
 import { ServerInfoStore } from './servers/ServerInfoStore';
 import { ServerStore } from './servers/ServerStore';
 import { SnoozeMonitor } from './servers/SnoozeMonitor';
@@ -457,6 +460,7 @@ export class AccountStores {
     if (this.api.backendUrl === UNKNOWN_BACKEND_URL) {
       backend.markRejected();
     }
+    unlistDuplicateServers(this.servers);
     this.syncQueue.start(() => reconcileServers(this));
     this.markers.start();
     this.squad.start();

@@ -1,5 +1,6 @@
+import { enableListener } from '../../../test/companionApp';
 import { createPairedApp } from '../../../test/createTestApp';
-import { GAME_SERVERS } from '../../../test/factories';
+import { buildLogin, GAME_SERVERS } from '../../../test/factories';
 
 async function damageServersRecord() {
   const testApp = await createPairedApp();
@@ -34,4 +35,18 @@ it('deletes the old row of a server that was paired again offline', async () => 
   await waitUntilIdle();
 
   expect([...backend.account.servers.keys()]).toEqual([server.id]);
+});
+
+it('lists a server once when its player returns from the Rust+ app route', async () => {
+  const testApp = await createPairedApp();
+  await testApp.app.signOut();
+  await testApp.app.completeSignIn(null);
+  await (await enableListener(testApp)).postNotification();
+
+  await testApp.app.completeSignIn(buildLogin());
+  await testApp.waitUntilIdle();
+
+  const { servers, notificationListener } = testApp.stores;
+  expect(servers.listedServers).toMatchObject([{ id: testApp.server.id }]);
+  expect(notificationListener.isListening).toBe(true);
 });

@@ -1,4 +1,5 @@
 import { findServerByIdentity } from '@breachbell/domain';
+import { hasCredentials } from '../../types/server';
 import type { ServerStore } from './ServerStore';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
@@ -25,6 +26,18 @@ async function uploadServer(stores: Dependencies, serverId: string) {
     devices.uploadDevice(device);
   }
   markers.uploadMarkers(markers.getMarkers(serverId));
+}
+
+/**
+ * A sign-in merges the records of two users, which can list one game server
+ * twice: paired, and as known from the Rust+ app. The second keeps its History.
+ */
+export function unlistDuplicateServers(servers: ServerStore): void {
+  for (const server of servers.listedServers) {
+    if (!hasCredentials(server) && servers.findPairedServer(server)) {
+      servers.unpairServer(server);
+    }
+  }
 }
 
 /**

@@ -121,7 +121,11 @@ export const ServerLinks = observer(function ServerLinks({
         <LinkRow
           leading={<IconTile icon="checkmark-done-outline" tone="brand" />}
           title="Test in the game"
-          subtitle={testProgress.arrivedCount > 0 ? describeProgress(testProgress) : 'Check each alarm without a raid'}
+          subtitle={
+            testProgress.arrivedCount > 0
+              ? describeProgress(testProgress)
+              : 'Check each alarm without a raid'
+          }
           onPress={() => navigation.navigate('AlarmTest', { serverId })}
         />
       )}
