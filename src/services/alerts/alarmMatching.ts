@@ -47,8 +47,8 @@ export type LogEntry = z.infer<typeof logEntrySchema>;
 export interface PushContext {
   /** Any paired alarm that tripped at that time would have broadcast. */
   wasLive: boolean;
-  /** The connection became live between the push and the broadcast. */
-  precedesConnection: boolean;
+  /** Another paired alarm could have sent the push. */
+  hasOtherDevice: boolean;
   /** Another alarm, which would not have broadcast, has the push's title. */
   isTitleTaken: boolean;
 }
@@ -142,7 +142,7 @@ function isInPushCooldown(broadcast: LogEntry, log: readonly LogEntry[]) {
 function canBeCounterparts(
   broadcast: LogEntry,
   push: LogEntry,
-  { wasLive, precedesConnection, isTitleTaken }: PushContext,
+  { wasLive, hasOtherDevice, isTitleTaken }: PushContext,
   log: readonly LogEntry[],
 ): boolean {
   if (push.entityId !== null) {
@@ -152,11 +152,8 @@ function canBeCounterparts(
     push.priority,
     broadcast.priority,
   );
-  const isFromOutage = precedesConnection && !broadcast.isPolled;
-  if (
-    areDistant(broadcast, push) &&
-    (isFromOutage || (wouldLowerPriority && !wasLive))
-  ) {
+  const isDoubtful = wouldLowerPriority || (hasOtherDevice && !broadcast.isPolled);
+  if (isDoubtful && !wasLive && areDistant(broadcast, push)) {
     return false;
   }
   if (push.title === broadcast.title) {

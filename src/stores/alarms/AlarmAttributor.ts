@@ -122,18 +122,15 @@ export class AlarmAttributor {
   getPushContext(push: LogEntry, broadcast: LogEntry): PushContext {
     const { serverId, title, occurredAt } = push;
     // A push that arrives before its broadcast lists its own title.
-    const isOtherAlarm = (source: AlarmSource) =>
+    const otherSources = this.findSources(serverId, push).filter((source) =>
       isDevice(source)
         ? source.entityId !== broadcast.entityId
-        : source.firstAlarmAt !== occurredAt;
-    const liveSince = this.liveSinceByServerId.get(serverId) ?? Infinity;
+        : source.firstAlarmAt !== occurredAt,
+    );
     return {
       wasLive: this.wasLive(serverId, occurredAt),
-      precedesConnection:
-        occurredAt < liveSince && liveSince <= broadcast.occurredAt,
-      isTitleTaken: this.findSources(serverId, push).some(
-        (source) => source.alarmTitle === title && isOtherAlarm(source),
-      ),
+      hasOtherDevice: otherSources.some(isDevice),
+      isTitleTaken: otherSources.some(({ alarmTitle }) => alarmTitle === title),
     };
   }
 
