@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { BACKEND_HELD_SERVER, PHONE_HELD_SERVER } from '../support/Simulator';
+import { createSquad } from '../support/squads';
 import { captureScreen } from './captureScreen';
 
 const server = BACKEND_HELD_SERVER;
@@ -37,4 +38,21 @@ test('alarms known by title', async ({ app, simulator }) => {
   await captureScreen(app, 'devices-title-alarms');
   await app.pressRow('Killed while asleep');
   await captureScreen(app, 'title-alarm');
+});
+
+test('a shared title', async ({ app, simulator }) => {
+  await app.setUpAlarm(server);
+  await app.pairDevice(server, server.secondAlarmKey);
+  await createSquad(app, 'Rook');
+  for (const deviceKey of [server.alarmKey, server.secondAlarmKey]) {
+    await simulator.controlDevice(server, deviceKey, 'trigger', {
+      title: 'Alarm',
+    });
+  }
+  await expect(app.getHeading('Alarm')).toBeVisible();
+  await closeAsFalseAlarm(app);
+  await app.openDevices(server);
+  await app.pressRow('Smart Alarm');
+  await expect(app.getText('Shared title')).toBeVisible();
+  await captureScreen(app, 'device-shared-title');
 });

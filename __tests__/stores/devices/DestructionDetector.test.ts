@@ -76,3 +76,14 @@ it.each([
 
   expect(testApp.stores.raids.allRaids).toEqual([]);
 });
+
+it('does not ring while a restarted game server loads its devices', async () => {
+  const testApp = await createApp();
+  testApp.game.closeSockets();
+  await destroyAlarm(testApp, 2 * MINUTE_MS);
+
+  testApp.game.destroyedEntityIds.clear();
+  await testApp.advanceTime(3 * MINUTE_MS);
+
+  expect(testApp.stores.raids.allRaids).toEqual([]);
+});

@@ -152,7 +152,8 @@ function canBeCounterparts(
     push.priority,
     broadcast.priority,
   );
-  const isDoubtful = wouldLowerPriority || (hasOtherDevice && !broadcast.isPolled);
+  const isDoubtful =
+    wouldLowerPriority || (hasOtherDevice && !broadcast.isPolled);
   if (isDoubtful && !wasLive && areDistant(broadcast, push)) {
     return false;
   }
