@@ -7,7 +7,7 @@ import { getRecordKey } from '../services/storage/RecordCodec';
 import { RecordStorage } from '../services/storage/RecordStorage';
 import { Timer } from '../services/time/Timer';
 import { logError, runDetached } from '../utils/logError';
-import { AccountStores, getUserNamespace } from './AccountStores';
+import { createAccountStores } from './AccountStores';
 import { CleanupWorker } from './session/CleanupWorker';
 import {
   CompanionLockStore,
@@ -19,6 +19,8 @@ import { PhoneStore } from './session/PhoneStore';
 import { SessionStore } from './session/SessionStore';
 import { SignInStore } from './session/SignInStore';
 import { UiStore } from './session/UiStore';
+import { getUserNamespace } from './session/userNamespace';
+import type { AccountStores } from './AccountStores';
 import type { Invitation } from '../services/api/inviteLinks';
 import type { AppServices } from '../services/platform/AppServices';
 import type { GameLogin, User } from '../types/user';
@@ -273,7 +275,14 @@ export class AppStore {
     const { user } = session;
     const account =
       user &&
-      new AccountStores({ services, session, companionLock, phone, ui, user });
+      createAccountStores({
+        services,
+        session,
+        companionLock,
+        phone,
+        ui,
+        user,
+      });
     if (account) {
       await account.start();
     } else {

@@ -41,7 +41,11 @@ export class MapContentStore {
     private readonly dependencies: ContentDependencies,
     private readonly screen: { server: Server; draft: MarkerDraft | null },
   ) {
-    makeAutoObservable<this, 'camera' | 'gameItems' | 'screen'>(this, {
+    makeAutoObservable<
+      this,
+      'dependencies' | 'camera' | 'gameItems' | 'screen'
+    >(this, {
+      dependencies: false,
       screen: false,
       viewport: observableStruct,
       camera: observableRef,

@@ -37,11 +37,15 @@ export class MapScreenStore {
     private readonly initialServer: Server,
   ) {
     this.content = new MapContentStore(dependencies, this);
-    makeAutoObservable<this, 'initialServer' | 'pendingDraft'>(this, {
-      pendingDraft: observableRef,
-      initialServer: false,
-      sheet: observableRef,
-    });
+    makeAutoObservable<this, 'dependencies' | 'initialServer' | 'pendingDraft'>(
+      this,
+      {
+        dependencies: false,
+        pendingDraft: observableRef,
+        initialServer: false,
+        sheet: observableRef,
+      },
+    );
   }
 
   /** A removed server is read once more before its screen unmounts. */

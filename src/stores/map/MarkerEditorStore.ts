@@ -48,7 +48,8 @@ export class MarkerEditorStore {
     readonly closeEditor: () => void,
   ) {
     this.draft = initialDraft;
-    makeAutoObservable(this, {
+    makeAutoObservable<this, 'dependencies'>(this, {
+      dependencies: false,
       initialDraft: false,
       draft: observableRef,
       activeField: observableRef,
