@@ -5,6 +5,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { ListCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { StorageFailureBanner } from '../../components/StorageFailureBanner';
 import { ToggleRow } from '../../components/Toggle';
 import { WipeBanner } from '../../components/WipeBanner';
 import { useCachedServerData, usePolling } from '../../hooks/useServerData';
@@ -39,6 +40,7 @@ export const ServerScreen = observer(function ServerScreen({
     <Screen hasGradient={false}>
       <ServerHeader server={server} onOpenMenu={() => setOpenSheet('menu')} />
       <ScrollContent>
+        <StorageFailureBanner />
         {hasCredentials(server) ? (
           <ConnectionBanner server={server} />
         ) : (
