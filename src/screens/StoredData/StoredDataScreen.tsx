@@ -17,11 +17,6 @@ const SECTIONS = [
           'Kept in secure storage and sent only to Facepunch. Breachbell never sees your Steam password.',
       },
       {
-        icon: 'paper-plane-outline',
-        title: 'Your forwarding address',
-        subtitle: 'Encrypted, and only if you use Forward raids.',
-      },
-      {
         icon: 'notifications-outline',
         title: 'Rust+ app alerts',
         subtitle:
@@ -52,6 +47,11 @@ const SECTIONS = [
         icon: 'notifications-outline',
         title: 'Recent alarms',
         subtitle: 'So that one reaches you after your phone was offline.',
+      },
+      {
+        icon: 'paper-plane-outline',
+        title: 'Your forwarding address',
+        subtitle: 'Encrypted, and only if you use Forward raids.',
       },
     ],
   },
@@ -84,7 +84,7 @@ export function StoredDataScreen() {
           </ListCard>
         </Section>
       ))}
-      <Hint text="No ads and no analytics. An account that isn't used for 180 days is deleted. Facepunch keeps its own list of your recent Rust+ notifications, so those return if you sign in again." />
+      <Hint text="No ads and no analytics. The service keeps your phone's internet address for about an hour after you sign up or join a squad. An account that isn't used for 180 days is deleted. Facepunch keeps its own list of your recent Rust+ notifications, so those return if you sign in again." />
     </ScrollScreen>
   );
 }
