@@ -51,6 +51,7 @@ test('a shared title', async ({ app, simulator }) => {
   }
   await expect(app.getHeading('Alarm')).toBeVisible();
   await closeAsFalseAlarm(app);
+  await app.openTab('Servers');
   await app.openDevices(server);
   await app.pressRow('Smart Alarm');
   await expect(app.getText('Shared title')).toBeVisible();
