@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import manifest from '../package.json';
 
 // The workspace packages are TypeScript sources, so they are bundled. So are
@@ -12,6 +12,7 @@ const EXTERNAL_PACKAGES = Object.keys(manifest.dependencies).filter(
 export async function bundleEntryPoints(
   entryPoints: string[],
   outputDirectory: string,
+  overrides: BuildOptions = {},
 ): Promise<void> {
   await build({
     absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
@@ -24,5 +25,6 @@ export async function bundleEntryPoints(
     target: 'node20',
     format: 'esm',
     external: EXTERNAL_PACKAGES,
+    ...overrides,
   });
 }
