@@ -1,11 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import {
-  openMarkerEditor,
-  restartOffline,
-  setUpMap,
-  tapMarker,
-  waitForCamera,
-} from '../support/maps';
+import { openMarkerEditor, restartOffline, seedMarkers, setUpMap, tapMarker, waitForCamera } from '../support/maps';
 import { BACKEND_HELD_SERVER } from '../support/Simulator';
 import { captureScreen } from './captureScreen';
 
@@ -27,12 +21,7 @@ async function closeSheet({ page }) {
 
 test('map and team', async ({ app }) => {
   await setUpMap(app, server);
-  await app.page.evaluate((drafts) => {
-    const { markers, servers } = window.preview.app.account;
-    drafts.forEach((draft) =>
-      markers.saveMarker(servers.pairedServers[0], { ...draft, id: null }),
-    );
-  }, MARKERS);
+  await seedMarkers(app, MARKERS);
   await captureScreen(app, 'map');
   await tapMarker(app, /Main base/);
   await expect(app.getButton('Edit marker')).toBeVisible();
