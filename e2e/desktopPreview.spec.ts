@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { createSquad, getMemberRow } from './support/squads';
+import { createSquad } from './support/squads';
 
 test.use({
   viewport: { width: 1280, height: 800 },
@@ -51,5 +51,5 @@ test('a teammate from the control page joins the squad and answers', async ({
 
   await clickCurrentStep(app, 'Trigger alarm');
 
-  await expect(getMemberRow(app, 'Moss')).toContainText("Can't come");
+  await expect(app.getText("Moss can't come")).toBeVisible();
 });

@@ -67,11 +67,13 @@ export const SystemOverlay = observer(function SystemOverlay({
   phone: FakePhone;
 }) {
   const { visibleNotifications, displayedNotifications } = phone.notifier;
-  const latestNotification = displayedNotifications.at(-1);
+  // An update replaces the visible notification and keeps its ID.
+  const latestNotification = visibleNotifications.find(
+    ({ id }) => id === displayedNotifications.at(-1)?.id,
+  );
   if (phone.settings.isForeground) {
     return (
-      latestNotification &&
-      visibleNotifications.includes(latestNotification) && (
+      latestNotification && (
         <HeadsUpNotification
           key={displayedNotifications.length}
           phone={phone}

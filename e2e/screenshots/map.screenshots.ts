@@ -1,5 +1,12 @@
 import { expect, test } from '../support/fixtures';
-import { openMarkerEditor, restartOffline, seedMarkers, setUpMap, tapMarker, waitForCamera } from '../support/maps';
+import {
+  openMarkerEditor,
+  restartOffline,
+  seedMarkers,
+  setUpMap,
+  tapMarker,
+  waitForCamera,
+} from '../support/maps';
 import { BACKEND_HELD_SERVER } from '../support/Simulator';
 import { captureScreen } from './captureScreen';
 
