@@ -5,6 +5,7 @@ import {
   getAlarmKey,
   getClosingTime,
   getRaidServerKey,
+  type AlarmKind,
 } from '@breachbell/domain';
 import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
 import { forwardedRaids, forwardings, pendingForwards } from '../db/schema';
@@ -33,13 +34,22 @@ function canBelongToRaid(alarm: ForwardedAlarm, raid: ForwardedRaid): boolean {
   );
 }
 
-function isNewToRaid(alarm: ForwardedAlarm, raid: ForwardedRaid): boolean {
-  const isPushOfLastBroadcast =
-    alarm.kind === 'smartAlarm' &&
-    alarm.entityId === null &&
-    raid.lastAlarmKind === 'live' &&
-    Math.abs(alarm.occurredAt - raid.lastAlarmAt) <= DUPLICATE_WINDOW_MS;
-  return !isPushOfLastBroadcast && !raid.alarmKeys.includes(getAlarmKey(alarm));
+/** A push whose device is known counts as that device's broadcast. */
+function getMatchingKind({ kind, entityId }: ForwardedAlarm): AlarmKind {
+  return kind === 'smartAlarm' && entityId !== null ? 'live' : kind;
+}
+
+/** The broadcast and the push of one trip can arrive in either order. */
+function isCounterpartOfLastAlarm(
+  alarm: ForwardedAlarm,
+  raid: ForwardedRaid,
+): boolean {
+  const kinds = [getMatchingKind(alarm), raid.lastAlarmKind];
+  return (
+    kinds.includes('live') &&
+    kinds.includes('smartAlarm') &&
+    Math.abs(alarm.occurredAt - raid.lastAlarmAt) <= DUPLICATE_WINDOW_MS
+  );
 }
 
 /** Returns the ID of the raid that `alarm` starts or is new to, else `null`. */
@@ -48,7 +58,7 @@ async function recordAlarm(
   accountId: string,
   alarm: ForwardedAlarm,
 ): Promise<string | null> {
-  const { gameServer, occurredAt, squadRaidId, kind: lastAlarmKind } = alarm;
+  const { gameServer, occurredAt, squadRaidId } = alarm;
   const serverKey = getRaidServerKey(gameServer);
   const raids = await transaction
     .select()
@@ -68,23 +78,26 @@ async function recordAlarm(
         squadRaidId,
         startedAt: occurredAt,
         lastAlarmAt: occurredAt,
-        lastAlarmKind,
+        lastAlarmKind: getMatchingKind(alarm),
         alarmKeys: [getAlarmKey(alarm)],
       })
       .returning({ id: forwardedRaids.id });
     return newRaid?.id ?? null;
   }
+  const isCounterpart = isCounterpartOfLastAlarm(alarm, raid);
   const alarmKeys = new Set([...raid.alarmKeys, getAlarmKey(alarm)]);
   await transaction
     .update(forwardedRaids)
     .set({
       ...extendRaidPeriod(raid, occurredAt),
       squadRaidId: squadRaidId ?? raid.squadRaidId,
-      lastAlarmKind,
+      // A matched push must not also match the next device's broadcast.
+      lastAlarmKind: isCounterpart ? 'live' : getMatchingKind(alarm),
       alarmKeys: [...alarmKeys].slice(-MAX_ALARM_KEYS_PER_RAID),
     })
     .where(eq(forwardedRaids.id, raid.id));
-  return isNewToRaid(alarm, raid) ? raid.id : null;
+  const isRepeat = raid.alarmKeys.includes(getAlarmKey(alarm));
+  return isCounterpart || isRepeat ? null : raid.id;
 }
 
 /**

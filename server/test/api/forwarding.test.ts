@@ -194,6 +194,36 @@ describe('a raid', () => {
     expect(await flushPosts(player, receiver)).toEqual(['Roof', 'Gate · Core']);
   });
 
+  it('is posted once if the push of a trip precedes its broadcast', async () => {
+    const { player, server, receiver } = await createForwardingPlayer();
+    await uploadAlarm(player, server, { kind: 'smartAlarm', entityId: null });
+    await waitUntilEmpty('pending_forwards', player);
+
+    await uploadAlarm(player, server);
+    await uploadAlarm(player, server, { entityId: '42', title: 'Gate' });
+    await waitUntilEmpty('pending_forwards', player, 'raid_id is null');
+
+    expect(await flushPosts(player, receiver)).toEqual(['Roof', 'Gate']);
+  });
+
+  it("is posted once if a teammate's phone cannot tell the push's device", async () => {
+    const { owner, teammate, server } = await createSquadOfTwo(backend);
+    const teammateServer = await saveServer(teammate, {
+      gameServerId: server.gameServerId,
+    });
+    const receiver = await startForwarding(teammate);
+    await uploadAlarm(owner, server);
+    await waitUntilEmpty('pending_forwards', teammate);
+
+    await uploadAlarm(owner, server, { kind: 'smartAlarm' });
+    await uploadAlarm(teammate, teammateServer, {
+      kind: 'smartAlarm',
+      entityId: null,
+    });
+
+    expect(await flushPosts(teammate, receiver)).toEqual(['Roof']);
+  });
+
   it('is posted again after "False alarm"', async () => {
     const { player, server, receiver } = await createForwardingPlayer();
     await uploadAlarm(player, server);
