@@ -31,7 +31,13 @@ export function createBackendRoutes(backend) {
       return { appAccountId, sessionToken };
     },
     'DELETE /account': ({ account }) => backend.deleteAccount(account),
-    'POST /account/merge': ({ account }) => {
+    'POST /account/merge': ({ account, body }) => {
+      const target = backend.accounts.find(
+        ({ sessionToken }) => sessionToken === body.targetSessionToken,
+      );
+      if (target) {
+        target.forwarding ??= account.forwarding;
+      }
       backend.deleteAccount(account);
       return { leftSquadName: null };
     },

@@ -52,6 +52,8 @@ export class AppStore {
       scheduler,
       session,
       ui: this.ui,
+      // The backend moves the forwarding address to the active account.
+      onAccountMerged: () => this.account?.forwarding.refreshState(),
     });
     const pendingAccount = new PendingAccount({
       scheduler,

@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '../../../src/utils/durations';
 import { createPairedApp } from '../../../test/createTestApp';
+import { buildLogin } from '../../../test/factories';
 
 async function createForwardingApp() {
   const testApp = await createPairedApp({ route: 'companion' });
@@ -49,4 +51,30 @@ it('learns on connecting that the backend has lost the address', async () => {
   const { stores } = await restartApp();
 
   expect(stores.forwarding.isEnabled).toBe(false);
+});
+
+it('learns on connecting of an address whose response was lost', async () => {
+  const { backend, restartApp } = await createPairedApp();
+  backend.account.forwarding = { host: 'push.example.com', lastResult: null };
+
+  const { stores } = await restartApp();
+
+  expect(stores.forwarding.isEnabled).toBe(true);
+});
+
+it('learns of the address that a delayed account merge has moved', async () => {
+  const { app, backend, advanceTime, waitUntilIdle } =
+    await createForwardingApp();
+  await app.signOut();
+  await app.completeSignIn(null);
+  const restoreRoute = backend.overrideRoute('POST /account/merge', {
+    status: 503,
+  });
+  await app.completeSignIn(buildLogin());
+  await waitUntilIdle();
+
+  restoreRoute();
+  await advanceTime(MINUTE_MS);
+
+  expect(app.account.forwarding.host).toBe('push.example.com');
 });

@@ -47,7 +47,7 @@ export class ForwardingStore {
     const { backend } = this.dependencies;
     return reaction(
       () => backend.status === 'connected',
-      (isConnected) => isConnected && this.isEnabled && this.refreshState(),
+      (isConnected) => isConnected && this.refreshState(),
     );
   }
 

@@ -18,6 +18,7 @@ interface Dependencies {
   scheduler: Scheduler;
   session: SessionStore;
   ui: UiStore;
+  onAccountMerged(): void;
 }
 
 /** Sends the session's cleanup requests until each has completed. */
@@ -72,6 +73,7 @@ export class CleanupWorker {
       const { leftSquadName } = await api.mergeAccount(
         request.targetSessionToken,
       );
+      this.dependencies.onAccountMerged();
       if (leftSquadName !== null) {
         this.dependencies.ui.showToast(
           `You stay in the squad you joined last, and have left ${leftSquadName}.`,
