@@ -127,10 +127,17 @@ export class AppStore {
     }
   }
 
-  /** `login` is `null` for "Continue without Steam". */
-  async completeSignIn(login: GameLogin | null): Promise<void> {
+  /**
+   * `login` is `null` for "Continue without Steam". `backendUrl` defaults to the
+   * selected backend.
+   */
+  async completeSignIn(
+    login: GameLogin | null,
+    backendUrl?: string,
+  ): Promise<void> {
     const user = await this.signIn.resolveUser(login, {
       isSessionRejected: this.needsAppAccount,
+      backendUrl,
     });
     this.pendingAccount.discardAccount();
     await this.replaceAccount(async () => {
@@ -181,10 +188,11 @@ export class AppStore {
     if (!pendingAccount.isPreparedFor(backendUrl)) {
       throw new Error(`The invitation to ${backendUrl} was cancelled`);
     }
-    await this.changeBackend(backendUrl);
-    if (!this.account) {
-      await this.completeSignIn(null);
-    }
+    // Selecting the backend first would unmount the address form, which discards
+    // the pending account, and the membership with it.
+    await (this.account
+      ? this.changeBackend(backendUrl)
+      : this.completeSignIn(null, backendUrl));
   }
 
   signOut(): Promise<void> {

@@ -1,3 +1,4 @@
+import { reaction } from 'mobx';
 import { MINUTE_MS } from '../../../src/utils/durations';
 import {
   createPairedApp,
@@ -120,6 +121,24 @@ it('stays on its backend if the new one creates no account', async () => {
     backend.url,
     'live',
   ]);
+});
+
+it('keeps the account that joined if Sign-in renders again for the new backend', async () => {
+  const { app, backend, waitUntilIdle } = await createTestApp();
+  // The address form discards the pending account when it unmounts.
+  reaction(
+    () => app.signIn.backendUrl,
+    () => app.pendingAccount.discardAccount(),
+  );
+
+  await app.joinWithNewAccount(
+    { backendUrl: getOtherUrl(backend), inviteCode: 'ZYXW9876TSRQ' },
+    'Kestrel',
+  );
+  await waitUntilIdle();
+
+  const [{ headers }] = backend.getRequests('POST /squad/members');
+  expect(headers.authorization).toContain(app.session.user.sessionToken);
 });
 
 it('names the backend that a returning player would leave', async () => {

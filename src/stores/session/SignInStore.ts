@@ -80,10 +80,12 @@ export class SignInStore {
   /** Returns the user to activate. `login` is `null` without Steam. */
   async resolveUser(
     login: GameLogin | null,
-    { isSessionRejected }: { isSessionRejected: boolean },
+    {
+      isSessionRejected,
+      backendUrl = this.requireBackendUrl(),
+    }: { isSessionRejected: boolean; backendUrl?: string },
   ): Promise<User> {
     const { session, pendingAccount, services } = this.dependencies;
-    const backendUrl = this.requireBackendUrl();
     const user = this.isSamePlayer(login)
       ? session.user
       : login && session.findSignedOutUser(login.platformId);
