@@ -143,6 +143,48 @@ describe('a player with only the Rust+ app', () => {
   });
 });
 
+describe("after the next Thursday's weekly wipes", () => {
+  const NEXT_FRIDAY_TIME = START_TIME + 6 * DAY_MS;
+
+  it('a player with only the Rust+ app is asked to test again', async () => {
+    const testApp = await createListeningApp();
+
+    await testApp.postNotification();
+
+    expect(readReadiness(testApp, NEXT_FRIDAY_TIME).worstCheck).toMatchObject({
+      status: 'untested',
+      title: 'Not tested this week',
+    });
+  });
+
+  it('a live server that has not wiped stays ready', async () => {
+    const testApp = await createPairedApp();
+
+    await testApp.pushChannel.deliverMessage(buildLiveAlarmMessage());
+
+    expect(readStatus(testApp, NEXT_FRIDAY_TIME)).toBe('passed');
+  });
+
+  it.each([
+    [['42'], 'passed'],
+    [[], 'untested'],
+  ])(
+    'a squad whose paired alarms are %j gives %s',
+    async (alarmEntityIds, expectedStatus) => {
+      const testApp = await createMemberApp();
+      const source = buildAlarmSource();
+      const members = [{ ...source.members[0], alarmEntityIds }];
+      await testApp.updateSquad(buildSquadStatus({ ...source, members }));
+
+      await testApp.pushChannel.deliverMessage(
+        buildAlarmMessage({ origin: 'squad' }),
+      );
+
+      expect(readStatus(testApp, NEXT_FRIDAY_TIME)).toBe(expectedStatus);
+    },
+  );
+});
+
 describe('a player with only the webhook', () => {
   async function createWebhookApp() {
     const testApp = await createSignedInApp({ login: null });

@@ -8,6 +8,8 @@ import {
   checkSquadSource,
   describeAbsentAlarms,
 } from './senderChecks';
+import { getWeeklyWipeTime } from './serverCoverage';
+import type { Delivery } from './DeliveryLog';
 import type { ReadinessCheck } from './ReadinessCheck';
 import type { ReadinessSources } from './ReadinessSources';
 import type { ServerCoverage } from './serverCoverage';
@@ -58,17 +60,38 @@ function findSilence(
   return undefined;
 }
 
+/** Only a game connection reports a wipe, and only a paired alarm has one. */
+function canDetectWipe(
+  { connections }: ReadinessSources,
+  { listedServer, squadSource }: ServerCoverage,
+  sender: Delivery['sender'],
+): boolean {
+  const isLive = listedServer !== undefined && connections.isLive(listedServer);
+  const members = sender === 'squad' ? (squadSource?.members ?? []) : [];
+  return (
+    isLive ||
+    members.some(
+      ({ watchedBy, alarmEntityIds }) => watchedBy && alarmEntityIds.length > 0,
+    )
+  );
+}
+
 function checkLastAlarm(
-  { deliveries }: ReadinessSources,
-  { name: fullName, server, lastRangAt, wipeTime }: ServerCoverage,
-  sender: 'game' | 'webhook' | 'squad',
+  stores: ReadinessSources,
+  coverage: ServerCoverage,
+  sender: Delivery['sender'],
   clock: Clock,
 ): ReadinessCheck {
+  const { name: fullName, server, lastRangAt, wipeTime } = coverage;
+  const isWipeKnown = canDetectWipe(stores, coverage, sender);
+  const startTime = isWipeKnown
+    ? wipeTime
+    : Math.max(wipeTime, getWeeklyWipeTime(clock.currentTime));
   const name = shortenName(fullName);
   const describeTime = (time: number) =>
     capitalizeText(formatDayAndTime(time, clock));
   const serverId = server?.id;
-  if (lastRangAt !== null) {
+  if (lastRangAt !== null && lastRangAt >= startTime) {
     return {
       status: 'passed',
       title: 'An alarm got through',
@@ -79,8 +102,8 @@ function checkLastAlarm(
           : undefined,
     };
   }
-  const drillTime = deliveries.lastDrillAt;
-  if (sender === 'squad' && drillTime !== null && drillTime >= wipeTime) {
+  const drillTime = sender === 'squad' ? stores.deliveries.lastDrillAt : null;
+  if (drillTime !== null && drillTime >= startTime) {
     const detail = describeTime(drillTime);
     return { status: 'passed', title: 'A drill got through', detail };
   }
@@ -98,8 +121,16 @@ function checkLastAlarm(
       fix: { type: 'openSquad', label: 'Open Squad' },
     },
   } as const;
-  const title = 'Not tested this wipe';
-  return { status: 'untested', title, ...descriptions[sender] };
+  const { detail, fix } = descriptions[sender];
+  const wasTested = (lastRangAt ?? drillTime ?? -1) >= wipeTime;
+  return wasTested
+    ? {
+        status: 'untested',
+        title: 'Not tested this week',
+        detail: `${name} may have wiped on Thursday, and Breachbell can't see that. Check that its alarms still stand, and test again.`,
+        fix,
+      }
+    : { status: 'untested', title: 'Not tested this wipe', detail, fix };
 }
 
 /**

@@ -47,6 +47,12 @@ export function getForcedWipeTime(currentTime: number): number {
   return thisMonth <= currentTime ? thisMonth : lastMonth;
 }
 
+/** Most servers that wipe more often do so on Thursdays too. */
+export function getWeeklyWipeTime(currentTime: number): number {
+  const elapsedMs = currentTime - getForcedWipeTime(currentTime);
+  return currentTime - (elapsedMs % (DAYS_PER_WEEK * DAY_MS));
+}
+
 function getWipeTime(
   { connections }: ReadinessSources,
   server: Server | undefined,
