@@ -2,7 +2,6 @@ import { BACKOFF_DELAYS_MS, getBackoffDelay } from '@breachbell/companion';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { z } from 'zod';
 import { BackendApi } from '../services/api/BackendApi';
-import { mergeNamespaces } from '../services/storage/mergeNamespaces';
 import { getRecordKey } from '../services/storage/RecordCodec';
 import { RecordStorage } from '../services/storage/RecordStorage';
 import { Timer } from '../services/time/Timer';
@@ -14,6 +13,7 @@ import {
   LOCK_RECORD_NAME,
 } from './session/CompanionLockStore';
 import { eraseAllRecords, eraseNamespace } from './session/eraseRecords';
+import { mergeUserRecords } from './session/mergeUserRecords';
 import { PendingAccount } from './session/PendingAccount';
 import { PhoneStore } from './session/PhoneStore';
 import { SessionStore } from './session/SessionStore';
@@ -224,10 +224,13 @@ export class AppStore {
 
   private async activateUser(user: User): Promise<void> {
     const hadCleanupRequest = this.session.dueCleanupRequests.some(
-      ({ sessionToken }) => sessionToken === user.sessionToken,
+      (request) =>
+        request.sessionToken === user.sessionToken ||
+        request.operation === 'mergeAccount',
     );
     await this.session.activateUser(user);
     // A webhook deletion in flight would stop the connections that start next.
+    // Before a merge, the backend reports no squad, which reads as a removal.
     if (hadCleanupRequest) {
       await this.cleanupWorker.sendRequests();
     } else {
@@ -251,11 +254,7 @@ export class AppStore {
     const previousUser =
       user.platformId && this.session.findSignedOutUser(user.platformId);
     if (previousUser && previousUser.id !== user.id) {
-      await mergeNamespaces(
-        this.services.keyValueStorage,
-        getUserNamespace(previousUser),
-        getUserNamespace(user),
-      );
+      await mergeUserRecords(this.services, previousUser, user);
       await this.session.mergeUser(previousUser, user);
     }
   }

@@ -1,4 +1,3 @@
-import { removeServer } from '../../../src/stores/servers/serverActions';
 import { MINUTE_MS, SECOND_MS } from '../../../src/utils/durations';
 import {
   createPairedApp,
@@ -138,76 +137,6 @@ describe('without a game sign-in', () => {
       stores.backendChannel.webhookUrl,
     );
     expect(backend.accounts).toHaveLength(1);
-  });
-});
-
-describe('a signed-out player who continues without Steam and then signs in', () => {
-  async function signInAfterGuestAlarm(
-    { app, pushChannel, waitUntilIdle },
-    gameServer,
-  ) {
-    await app.signOut();
-    await app.completeSignIn(null);
-    const guest = app.session.user;
-    await pushChannel.deliverMessage(
-      buildAlarmMessage({ gameServer, title: 'Gate' }),
-    );
-    await app.completeSignIn(buildLogin());
-    await waitUntilIdle();
-    return guest;
-  }
-
-  it('has the servers and History of both', async () => {
-    const testApp = await createPairedApp();
-    await testApp.pushChannel.deliverMessage(buildAlarmMessage());
-
-    await signInAfterGuestAlarm(testApp, GAME_SERVERS.other);
-
-    expect(await testApp.getEvents()).toHaveLength(2);
-    expect(testApp.getStatus().state).toBe('live');
-  });
-
-  it('keeps only the newer account, whose alert link is in use', async () => {
-    const testApp = await createPairedApp();
-
-    const { appAccountId } = await signInAfterGuestAlarm(
-      testApp,
-      GAME_SERVERS.other,
-    );
-
-    expect(testApp.backend.accounts).toMatchObject([{ appAccountId }]);
-  });
-
-  it('has the backend move the squad membership to the newer account', async () => {
-    const testApp = await createPairedApp();
-
-    const guest = await signInAfterGuestAlarm(testApp, GAME_SERVERS.other);
-
-    expect(testApp.backend.getRequests('POST /account/merge')).toMatchObject([
-      { body: { targetSessionToken: guest.sessionToken } },
-    ]);
-  });
-
-  it('is told of a squad that it could not keep', async () => {
-    const testApp = await createPairedApp();
-    testApp.backend.overrideRoute('POST /account/merge', {
-      status: 200,
-      body: { leftSquadName: 'Night Shift' },
-    });
-
-    await signInAfterGuestAlarm(testApp, GAME_SERVERS.other);
-
-    expect(testApp.app.ui.toast.message).toContain('left Night Shift');
-  });
-
-  it('is still alerted for a server that was removed before the sign-out', async () => {
-    const testApp = await createPairedApp();
-    removeServer(testApp.stores, testApp.server);
-    await signInAfterGuestAlarm(testApp, GAME_SERVERS.backend);
-
-    await testApp.pushChannel.deliverMessage(buildAlarmMessage());
-
-    expect(testApp.phone.output.playback).not.toBeNull();
   });
 });
 

@@ -44,3 +44,22 @@ export async function mergeNamespaces(
   await storage.setMany(entries);
   await storage.removeMany(sourceKeys);
 }
+
+/** Replaces `oldId` in every key and value of `namespace`. */
+export async function replaceUuid(
+  storage: KeyValueStorage,
+  namespace: string,
+  oldId: string,
+  newId: string,
+): Promise<void> {
+  const prefix = getRecordKey(namespace, '');
+  const allKeys = await storage.getAllKeys();
+  const keys = allKeys.filter((key) => key.startsWith(prefix));
+  const entries: Record<string, string> = {};
+  for (const key of keys) {
+    const text = (await storage.getItem(key)) ?? '';
+    entries[key.replace(oldId, newId)] = text.replaceAll(oldId, newId);
+  }
+  await storage.setMany(entries);
+  await storage.removeMany(keys.filter((key) => !(key in entries)));
+}

@@ -30,16 +30,16 @@ interface Dependencies {
   ui: UiStore;
 }
 
+export function openMarkerRecords(storage: RecordStorage) {
+  return storage.openServerRecords('markers', z.array(userMarkerSchema), []);
+}
+
 /** The player's own markers. */
 export class MarkerStore {
   private readonly getRecord;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.getRecord = dependencies.storage.openServerRecords(
-      'markers',
-      z.array(userMarkerSchema),
-      [],
-    );
+    this.getRecord = openMarkerRecords(dependencies.storage);
     // Each sent deletion would otherwise rebuild the map's cluster index.
     makeAutoObservable(this, { queuedMarkerIds: computedStruct });
   }

@@ -49,22 +49,25 @@ interface Dependencies {
   syncQueue: SyncQueue;
 }
 
+export function openServerLists(storage: RecordStorage) {
+  return {
+    listedRecord: storage.openRecord('servers', z.array(serverSchema), []),
+    unpairedRecord: storage.openRecord(
+      'unpairedServers',
+      z.array(knownServerSchema),
+      [],
+    ),
+  };
+}
+
 export class ServerStore {
   private readonly listedRecord;
   private readonly unpairedRecord;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { storage } = dependencies;
-    this.listedRecord = storage.openRecord(
-      'servers',
-      z.array(serverSchema),
-      [],
-    );
-    this.unpairedRecord = storage.openRecord(
-      'unpairedServers',
-      z.array(knownServerSchema),
-      [],
-    );
+    const records = openServerLists(dependencies.storage);
+    this.listedRecord = records.listedRecord;
+    this.unpairedRecord = records.unpairedRecord;
     makeAutoObservable(this);
   }
 

@@ -18,6 +18,10 @@ interface Dependencies {
   servers: ServerStore;
 }
 
+export function openSquadRecord(storage: RecordStorage) {
+  return storage.openRecord('squad', squadSchema.nullable(), null);
+}
+
 /** A cache of the player's squad. The backend announces each change. */
 export class SquadStore {
   private readonly squadRecord;
@@ -30,11 +34,7 @@ export class SquadStore {
 
   constructor(private readonly dependencies: Dependencies) {
     const { storage } = dependencies;
-    this.squadRecord = storage.openRecord(
-      'squad',
-      squadSchema.nullable(),
-      null,
-    );
+    this.squadRecord = openSquadRecord(storage);
     this.removalRecord = storage.openRecord(
       'removedSquadName',
       z.string().nullable(),
