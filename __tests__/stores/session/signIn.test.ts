@@ -8,7 +8,6 @@ import {
   buildAlarmMessage,
   buildErrorResponse,
   buildLogin,
-  GAME_SERVERS,
   PLATFORM_ID,
 } from '../../../test/factories';
 
