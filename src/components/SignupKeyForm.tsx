@@ -1,5 +1,4 @@
 import { MAX_SIGNUP_KEY_LENGTH, normalizeText } from '@breachbell/domain';
-import { useState } from 'react';
 import { useRequest } from '../hooks/useRequest';
 import { useAppStore } from '../hooks/useStores';
 import { BackendError } from '../services/api/BackendError';
@@ -12,6 +11,8 @@ import { Typography } from './Typography';
 
 interface SignupKeyFormProps {
   backendUrl: string;
+  text: string;
+  onTextChange: (text: string) => void;
   /** Called once the pending account exists. */
   onAccepted: () => void;
   onCancel: () => void;
@@ -20,11 +21,12 @@ interface SignupKeyFormProps {
 /** Sheet content that asks for the key of a private backend. */
 export function SignupKeyForm({
   backendUrl,
+  text,
+  onTextChange,
   onAccepted,
   onCancel,
 }: SignupKeyFormProps) {
   const { pendingAccount, services } = useAppStore();
-  const [text, setText] = useState('');
   const { runRequest, isPending, errorMessage } = useRequest();
 
   async function submitKey(): Promise<void> {
@@ -52,7 +54,7 @@ export function SignupKeyForm({
         autoCorrect={false}
         value={text}
         errorMessage={errorMessage}
-        onChangeText={setText}
+        onChangeText={onTextChange}
         onSubmitEditing={() => runRequest(submitKey)}
       />
       <ButtonRow>

@@ -24,6 +24,10 @@ export function useScreenDiscardGuard(hasChanges: boolean) {
     null,
   );
   const keepEditing = () => setBlockedAction(null);
+  // Otherwise the question could cover a raid that rings again.
+  if (blockedAction && !hasChanges) {
+    keepEditing();
+  }
 
   // An action that has been prevented once passes when it is dispatched again.
   usePreventRemove(hasChanges && isFocused, ({ data }) => {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { BottomSheet } from '../components/BottomSheet';
 import { SignupKeyForm } from '../components/SignupKeyForm';
 import { convertToBackendError } from '../services/api/BackendError';
+import { useSheetDiscardGuard } from './useDiscardGuard';
 import { usePendingAccount } from './usePendingAccount';
 import { useRequest } from './useRequest';
 
@@ -20,6 +21,11 @@ export function useSignupRequest() {
   const [blockedRequest, setBlockedRequest] = useState<SignupRequest | null>(
     null,
   );
+  const [keyText, setKeyText] = useState('');
+  const { requestClose, discardConfirmation } = useSheetDiscardGuard(
+    keyText.trim() !== '',
+    cancelSignup,
+  );
 
   function cancelSignup(): void {
     pendingAccount.discardAccount();
@@ -32,6 +38,7 @@ export function useSignupRequest() {
         if (convertToBackendError(error).code !== 'signupKeyRequired') {
           throw error;
         }
+        setKeyText('');
         setBlockedRequest(request);
       }),
     );
@@ -42,17 +49,20 @@ export function useSignupRequest() {
     isPending,
     errorMessage,
     signupKeySheet: (
-      <BottomSheet onClose={cancelSignup}>
-        {blockedRequest && (
-          <SignupKeyForm
-            backendUrl={blockedRequest.backendUrl}
-            onCancel={cancelSignup}
-            onAccepted={() => {
-              setBlockedRequest(null);
-              void runSignupRequest(blockedRequest);
-            }}
-          />
-        )}
+      <BottomSheet onClose={requestClose}>
+        {blockedRequest &&
+          (discardConfirmation ?? (
+            <SignupKeyForm
+              backendUrl={blockedRequest.backendUrl}
+              text={keyText}
+              onTextChange={setKeyText}
+              onCancel={cancelSignup}
+              onAccepted={() => {
+                setBlockedRequest(null);
+                void runSignupRequest(blockedRequest);
+              }}
+            />
+          ))}
       </BottomSheet>
     ),
   };

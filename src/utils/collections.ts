@@ -62,6 +62,15 @@ export function insertNewestFirst<Item>(
   return newItems.slice(0, maxLength);
 }
 
+/** Returns the items before the first one that fails `isIncluded`. */
+export function takeWhile<Item>(
+  items: readonly Item[],
+  isIncluded: (item: Item) => boolean,
+): readonly Item[] {
+  const endIndex = items.findIndex((item) => !isIncluded(item));
+  return endIndex === -1 ? items : items.slice(0, endIndex);
+}
+
 /** Returns the item of a list that has exactly one. */
 export function getOnlyItem<Item>(items: readonly Item[]): Item | undefined {
   return items.length === 1 ? items[0] : undefined;

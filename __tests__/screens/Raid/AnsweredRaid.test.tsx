@@ -64,6 +64,15 @@ it('sends a note', async () => {
   });
 });
 
+it('asks before it closes over an unsent note', async () => {
+  const { pressButton } = await answerRaid();
+
+  typeText('Note for the squad', 'North side');
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('keeps a note that could not be sent', async () => {
   const { pressButton, performAction, backend } = await answerRaid();
   await performAction(() => backend.setReachable(false));

@@ -1,7 +1,5 @@
-import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { BackendAddressForm } from './components/BackendAddressForm';
 
 export function BackendAddressScreen() {
-  const closeScreen = useCloseScreen();
-  return <BackendAddressForm title="Change service" onSaved={closeScreen} />;
+  return <BackendAddressForm title="Change service" closesWhenSaved />;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GradientFill } from '../../components/GradientFill';
 import { Screen } from '../../components/Screen';
 import { useClock } from '../../hooks/useClock';
+import { useScreenDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useStores } from '../../hooks/useStores';
 import { isRaidActive } from '../../services/alerts/raidRules';
@@ -26,31 +27,38 @@ function ActiveRaid({ raid }: { raid: Raid }) {
   const [noteDraft, setNoteDraft] = useState('');
   const response = isChangingResponse ? null : raid.response;
   const guardStyle = usePressGuard(response === null);
+  // An unanswered raid, which may be ringing, always closes at once.
+  const { discardSheet } = useScreenDiscardGuard(
+    response !== null && noteDraft.trim() !== '',
+  );
   return (
-    <ThemeContext value={THEMES.raid}>
-      <Screen hasGradient={false}>
-        <GradientFill stops={GRADIENT_STOPS} />
-        <View style={[styles.fill, guardStyle]}>
-          {response === null ? (
-            <UnansweredRaid
-              raid={raid}
-              onRespond={(newResponse) => {
-                raids.respondToRaid(raid.id, newResponse);
-                setIsChangingResponse(false);
-              }}
-            />
-          ) : (
-            <AnsweredRaid
-              raid={raid}
-              response={response}
-              noteDraft={noteDraft}
-              onNoteDraftChange={setNoteDraft}
-              onChangeResponse={() => setIsChangingResponse(true)}
-            />
-          )}
-        </View>
-      </Screen>
-    </ThemeContext>
+    <>
+      <ThemeContext value={THEMES.raid}>
+        <Screen hasGradient={false}>
+          <GradientFill stops={GRADIENT_STOPS} />
+          <View style={[styles.fill, guardStyle]}>
+            {response === null ? (
+              <UnansweredRaid
+                raid={raid}
+                onRespond={(newResponse) => {
+                  raids.respondToRaid(raid.id, newResponse);
+                  setIsChangingResponse(false);
+                }}
+              />
+            ) : (
+              <AnsweredRaid
+                raid={raid}
+                response={response}
+                noteDraft={noteDraft}
+                onNoteDraftChange={setNoteDraft}
+                onChangeResponse={() => setIsChangingResponse(true)}
+              />
+            )}
+          </View>
+        </Screen>
+      </ThemeContext>
+      {discardSheet}
+    </>
   );
 }
 

@@ -3,7 +3,7 @@ import {
   logEntrySchema,
   POLLED_WINDOW_MS,
 } from '../../services/alerts/alarmMatching';
-import { insertNewestFirst } from '../../utils/collections';
+import { insertNewestFirst, takeWhile } from '../../utils/collections';
 import type { LogEntry } from '../../services/alerts/alarmMatching';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 
@@ -22,17 +22,14 @@ export class AlarmLog {
 
   /** Returns the entries that can describe the same trip as `entry`. */
   getRelatedEntries({ serverId, occurredAt }: LogEntry): LogEntry[] {
-    const log = this.record.value;
-    const endIndex = log.findIndex(
-      (other) => other.occurredAt < occurredAt - POLLED_WINDOW_MS,
+    return takeWhile(
+      this.record.value,
+      (other) => other.occurredAt >= occurredAt - POLLED_WINDOW_MS,
+    ).filter(
+      (other) =>
+        other.serverId === serverId &&
+        other.occurredAt <= occurredAt + POLLED_WINDOW_MS,
     );
-    return log
-      .slice(0, endIndex === -1 ? log.length : endIndex)
-      .filter(
-        (other) =>
-          other.serverId === serverId &&
-          other.occurredAt <= occurredAt + POLLED_WINDOW_MS,
-      );
   }
 
   addEntry(entry: LogEntry): void {

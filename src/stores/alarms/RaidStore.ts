@@ -22,6 +22,7 @@ import { raidSchema } from '../../types/raid';
 import {
   insertNewestFirst,
   removeById,
+  takeWhile,
   updateById,
 } from '../../utils/collections';
 import type { AlertStore } from './AlertStore';
@@ -110,7 +111,10 @@ export class RaidStore {
   }
 
   findRaidForAlarm(serverId: string, occurredAt: number): Raid | undefined {
-    const raids = this.allRaids.filter((raid) => raid.serverId === serverId);
+    const raids = takeWhile(
+      this.allRaids,
+      ({ lastAlarmAt }) => occurredAt < lastAlarmAt + RAID_GAP_MS,
+    ).filter((raid) => raid.serverId === serverId);
     return findRaidForAlarm(raids, occurredAt, getClosingTime);
   }
 

@@ -9,6 +9,7 @@ import { StackHeader } from '../../../components/Header';
 import { Hint } from '../../../components/Hint';
 import { ScrollScreen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
+import { useScreenDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsMounted } from '../../../hooks/useIsMounted';
 import { useSignupRequest } from '../../../hooks/useSignupRequest';
 import { useAppStore } from '../../../hooks/useStores';
@@ -28,12 +29,12 @@ const PROBLEM_MESSAGES = {
 
 interface BackendAddressFormProps {
   title: string;
-  onSaved?: () => void;
+  closesWhenSaved?: boolean;
 }
 
 export const BackendAddressForm = observer(function BackendAddressForm({
   title,
-  onSaved,
+  closesWhenSaved = false,
 }: BackendAddressFormProps) {
   const app = useAppStore();
   const { config, scheduler } = app.services;
@@ -45,6 +46,10 @@ export const BackendAddressForm = observer(function BackendAddressForm({
   const { runSignupRequest, isPending, errorMessage, signupKeySheet } =
     useSignupRequest();
   const { backendUrl, problem } = parseBackendUrl(text, config);
+  const { discardSheet, closeSavedForm } = useScreenDiscardGuard(
+    text.trim() !== '',
+  );
+  const onSaved = closesWhenSaved ? closeSavedForm : null;
   const fieldError = problem ? PROBLEM_MESSAGES[problem] : errorMessage;
 
   async function changeBackend(url: string): Promise<void> {
@@ -126,6 +131,7 @@ export const BackendAddressForm = observer(function BackendAddressForm({
         )}
       </BottomSheet>
       {signupKeySheet}
+      {discardSheet}
     </ScrollScreen>
   );
 });
