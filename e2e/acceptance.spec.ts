@@ -46,7 +46,7 @@ for (const server of GAME_SERVERS) {
     await app.signIn();
     const stateLabels = await recordStateLabels(app.page);
 
-    await app.pairServer(server);
+    await app.pairServerThroughSheet(server);
 
     await expect(app.getRow(server.name)).toContainText('Live');
     expect(await stateLabels.evaluate((labels) => [...labels])).toEqual([

@@ -42,7 +42,8 @@ test('an alarm that is paired after a wipe rings', async ({
   await simulator.controlServer(SERVER, 'wipe');
   await expect(app.getRow('Smart Alarm')).toContainText('Gone with the wipe');
 
-  await app.pairDevice(SERVER, SERVER.alarmKey);
+  await simulator.controlDevice(SERVER, SERVER.alarmKey, 'pair');
+  await app.acceptPairing();
 
   await app.expectLiveAlarmToRing(SERVER);
 });

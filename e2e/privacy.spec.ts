@@ -52,7 +52,7 @@ test('no companion token reaches the backend during sign-in and pairing', async 
 
   await app.signInThroughLoginPage();
   for (const server of [PHONE_HELD_SERVER, BACKEND_HELD_SERVER]) {
-    await app.pairServer(server);
+    await app.pairServerThroughSheet(server);
     await app.pairDevice(server, server.alarmKey);
   }
   await app.expectLiveAlarmToRing(BACKEND_HELD_SERVER);

@@ -154,17 +154,39 @@ export class AppDriver {
   }
 
   /** The simulator pairs for the player who signed in last. */
-  async pairServer(server) {
+  async pairServerThroughSheet(server) {
     await this.simulator.controlServer(server, 'pair');
     await this.acceptPairing();
+  }
+
+  async pairServer(server) {
+    await this.seedPairing(await this.simulator.createPairing(server));
+  }
+
+  /** Accepts `pairing` with the sheet's defaults, without showing the sheet. */
+  seedPairing(pairing) {
+    return this.frame.evaluate((fields) => {
+      const { pairings, squad } = window.preview.app.account;
+      const time = Date.now();
+      pairings.acceptRequest(
+        {
+          ...fields,
+          origin: 'companionHistory',
+          occurredAt: time,
+          pairedAt: time,
+        },
+        { isShared: squad.squad !== null },
+      );
+    }, pairing);
   }
 
   /** Returns once the device's live connection has subscribed to it. */
   async pairDevice(server, deviceKey) {
     const getCount = () => this.simulator.getSubscriberCount(server, deviceKey);
     const previousCount = await getCount();
-    await this.simulator.controlDevice(server, deviceKey, 'pair');
-    await this.acceptPairing();
+    await this.seedPairing(
+      await this.simulator.createPairing(server, deviceKey),
+    );
     await expect.poll(getCount).toBeGreaterThan(previousCount);
   }
 

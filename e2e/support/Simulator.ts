@@ -43,14 +43,27 @@ export class Simulator {
     return (await fetch(`${this.url}/control/${path}`)).json();
   }
 
+  async createResource(path, body) {
+    const response = await fetch(`${this.url}/control/${path}`, {
+      method: 'POST',
+      body: JSON.stringify(body),
+    });
+    expect(response.status, path).toBe(200);
+    return response.json();
+  }
+
+  /** Pairs without a notification, and returns what that would carry. */
+  createPairing(server, deviceKey) {
+    return this.createResource('pairings', {
+      serverKey: server.key,
+      deviceKey,
+    });
+  }
+
   /** Returns what the login page would hand to the app. */
   async signIn(playerName) {
     const { steamId } = await this.getAccount(playerName);
-    const response = await fetch(`${this.url}/control/account/sign-in`, {
-      method: 'POST',
-      body: JSON.stringify({ steamId }),
-    });
-    const { token } = await response.json();
+    const { token } = await this.createResource('account/sign-in', { steamId });
     return { platformId: steamId, companionToken: token };
   }
 

@@ -58,14 +58,27 @@ export class SampleDevice {
     return this.server.gameServer.world.devices.get(this.entityId);
   }
 
-  /** Rebuilds a destroyed device first, which gives it a new entity ID. */
-  pair(account: CompanionAccount): void {
+  /**
+   * Pairs without a notification. A destroyed device is rebuilt first, which
+   * gives it a new entity ID.
+   */
+  registerPairing(account: CompanionAccount) {
     if (!this.state) {
       this.entityId = String(Number(this.entityId) + REBUILD_ENTITY_ID_STEP);
       this.addToWorld();
     }
-    const fields = PAIRING_FIELDS[this.definition.type];
     this.pairedAccounts.add(account);
+    const { type } = this.definition;
+    return {
+      entityId: this.entityId,
+      type,
+      name: PAIRING_FIELDS[type].entityName,
+    };
+  }
+
+  pair(account: CompanionAccount): void {
+    this.registerPairing(account);
+    const fields = PAIRING_FIELDS[this.definition.type];
     this.server.sendPairing(account, {
       title: fields.entityName,
       message: 'Tap to pair with this device.',

@@ -161,18 +161,28 @@ export class SampleServer {
     });
   }
 
+  /** Pairs without a notification, and returns what that would carry. */
+  registerPairing(account: CompanionAccount) {
+    const platformId = account.player.steamId;
+    this.pairedAccounts.add(account);
+    const playerToken = this.playerTokens.get(platformId);
+    return { gameServer: this.identity, platformId, playerToken };
+  }
+
   sendPairing(
     account: CompanionAccount,
     pairing: Omit<Notification, 'channel' | 'sentAt'>,
   ): void {
-    const playerId = account.player.steamId;
-    const playerToken = String(this.playerTokens.get(playerId));
-    this.pairedAccounts.add(account);
+    const { platformId, playerToken } = this.registerPairing(account);
     this.sendNotification(account, {
       ...pairing,
       channel: 'pairing',
       sentAt: Date.now(),
-      data: { ...pairing.data, playerId, playerToken },
+      data: {
+        ...pairing.data,
+        playerId: platformId,
+        playerToken: String(playerToken),
+      },
     });
   }
 

@@ -20,6 +20,10 @@ const handshakeSchema = z.object({
   protocols: z.array(z.string()),
 });
 const signInSchema = z.strictObject({ steamId: z.string() });
+const pairingSchema = z.strictObject({
+  serverKey: z.string(),
+  deviceKey: z.string().optional(),
+});
 
 export function createControlRoutes(simulation: Simulation) {
   const { requestLog } = simulation;
@@ -45,6 +49,20 @@ export function createControlRoutes(simulation: Simulation) {
       const { url, protocols } = await parseBody(context.req, handshakeSchema);
       const { status } = evaluateHandshake(simulation, url, protocols);
       return context.json({ status });
+    })
+    .post('/pairings', async (context) => {
+      const { serverKey, deviceKey } = await parseBody(
+        context.req,
+        pairingSchema,
+      );
+      const account = simulation.accountRegistry.getAccount();
+      const device = deviceKey
+        ? simulation.getDevice(serverKey, deviceKey)
+        : null;
+      return context.json({
+        ...simulation.getServer(serverKey).registerPairing(account),
+        device: device?.registerPairing(account) ?? null,
+      });
     })
     .post('/account/sign-in', async (context) => {
       const { steamId } = await parseBody(context.req, signInSchema);
