@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../../src/utils/durations';
+import { createListeningApp } from '../../../test/companionApp';
 import { createPairedApp } from '../../../test/createTestApp';
 import {
   buildAlarmSource,
@@ -47,4 +49,16 @@ it('names a teammate who has paired the same alarm', async () => {
   );
 
   expect(screen.getByText('Also paired by Moss')).toBeVisible();
+});
+
+it('warns that alarms with one title count as one', async () => {
+  const testApp = await createListeningApp();
+  await testApp.postNotification();
+  await testApp.advanceTime(11 * MINUTE_MS);
+  testApp.stores.ui.setNavigationTarget(null);
+  const [server] = testApp.stores.servers.listedServers;
+
+  await renderApp(testApp, server.name, 'Test in the game');
+
+  expect(screen.getByText(/Give each its own title/)).toBeVisible();
 });

@@ -104,6 +104,46 @@ it('rings for an alarm that is not listed', async () => {
   expect(phone.output.playback).not.toBeNull();
 });
 
+describe.each([
+  ['smartAlarm', 'Loot room'],
+  ['death', 'Moss was killed while asleep'],
+])("a teammate's alarm of the kind %s", (kind, title) => {
+  async function startTestAfterAlarm() {
+    const testApp = await createPairedApp();
+    const { stores, server, pushChannel, scheduler } = testApp;
+    const deliverAlarm = () =>
+      pushChannel.deliverMessage(
+        buildAlarmMessage({
+          origin: 'squad',
+          kind,
+          title,
+          occurredAt: scheduler.getTime(),
+        }),
+      );
+    await deliverAlarm();
+    await testApp.advanceTime(11 * MINUTE_MS);
+    stores.alarmTest.startTest(server.id);
+    return Object.assign(testApp, { deliverAlarm });
+  }
+
+  it('is not listed', async () => {
+    const { stores, server, device } = await startTestAfterAlarm();
+
+    expect(stores.alarmTest.getAlarms(server.id)).toMatchObject([
+      { id: device.id },
+    ]);
+  });
+
+  it('rings during a test', async () => {
+    const { deliverAlarm, advanceTime, phone } = await startTestAfterAlarm();
+
+    await deliverAlarm();
+    await advanceTime(5 * SECOND_MS);
+
+    expect(phone.output.playback).not.toBeNull();
+  });
+});
+
 it.each([
   ['10 minutes pass', ({ advanceTime }) => advanceTime(10 * MINUTE_MS)],
   [

@@ -84,6 +84,7 @@ export function createAlarmStores(stores: SquadStores) {
     servers,
     devices,
     titleAlarms,
+    deliveries,
     raids,
     alerts,
     eventReporter,

@@ -10,6 +10,7 @@ import { useClock } from '../../../hooks/useClock';
 import { usePressGuard } from '../../../hooks/usePressGuard';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
+import { isDevice } from '../../../types/device';
 import { TestedAlarmRow } from './TestedAlarmRow';
 import { TestProgress } from './TestProgress';
 import { TestWarnings } from './TestWarnings';
@@ -53,6 +54,9 @@ export const AlarmChecklist = observer(function AlarmChecklist({
           ))}
         </ListCard>
       </Section>
+      {isRunning && !alarms.every(isDevice) && (
+        <Hint text="Alarms that are listed by title count as one if they share it, so the second rings as a raid. Give each its own title in the game." />
+      )}
       {isRunning && (
         <Hint text="An alarm that isn't listed rings as a raid. Stay on this screen: leaving it ends the test." />
       )}
