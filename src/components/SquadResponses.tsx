@@ -22,6 +22,9 @@ import type { Raid } from '../types/raid';
 import type { SquadRaidMember } from '../types/squad';
 import type { Clock } from '../utils/formatTime';
 
+const RING_LIMIT_HINT =
+  'The squad has one Ring a minute, whoever gets it. “Ring all” reaches everyone without an answer.';
+
 function describeMember(
   member: SquadRaidMember,
   isActive: boolean,
@@ -124,7 +127,7 @@ export const SquadResponses = observer(function SquadResponses({
           />
         ))}
       </ListCard>
-      {offlineHint}
+      {offlineHint || (waitingCount > 1 && <Hint text={RING_LIMIT_HINT} />)}
     </Section>
   );
 });

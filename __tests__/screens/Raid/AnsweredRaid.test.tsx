@@ -53,6 +53,12 @@ it('rings the teammate whose phone made no sound', async () => {
   ).toHaveLength(1);
 });
 
+it('says that ringing one teammate delays ringing another', async () => {
+  await answerRaid({ teammates: [{}, { displayName: 'Kestrel' }] });
+
+  expect(screen.getByText(/one Ring a minute, whoever gets it/)).toBeVisible();
+});
+
 it('sends a note', async () => {
   const { pressButton, backend } = await answerRaid();
 
