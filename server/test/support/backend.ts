@@ -10,7 +10,7 @@ import {
 import { startBackend } from '../../src/backend';
 import { createLogger } from '../../src/logger';
 
-async function openDatabase() {
+export async function openDatabase() {
   const { url, drop } = await createTemporaryDatabase();
   const client = new pg.Client(url);
   await client.connect();
