@@ -103,3 +103,34 @@ it('closes the settings of a removed member, and says why', async () => {
 
   expect(screen.getByText("You're no longer in Night Shift")).toBeVisible();
 });
+
+describe("a squad that has only a teammate's alert link", () => {
+  async function openSquadWithWebhook() {
+    const testApp = await openSquad();
+    const { performAction, backend } = testApp;
+    const members = backend.squad.members.map((member) => ({
+      ...member,
+      isConnected: true,
+      readinessCode: 'ready',
+      hasSharedWebhook: !member.isSelf,
+    }));
+    await performAction(() =>
+      backend.updateSquad({ squadStatus: { members, alarmSources: [] } }),
+    );
+    return testApp;
+  }
+
+  it('lists the link', async () => {
+    await openSquadWithWebhook();
+
+    expect(screen.getByText("Moss's alert link")).toBeVisible();
+  });
+
+  it('is named as the only sender in Readiness', async () => {
+    const { pressText } = await openSquadWithWebhook();
+
+    await pressText('Alerts', 'Readiness check');
+
+    expect(screen.getByText('Only an alert link')).toBeVisible();
+  });
+});

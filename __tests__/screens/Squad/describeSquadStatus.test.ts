@@ -76,6 +76,13 @@ it.each([
   ],
   [{}, [], false, 'No alarm is being watched', 'Nobody shares a server yet.'],
   [
+    { hasSharedWebhook: true },
+    [],
+    false,
+    '2 of 2 will wake up',
+    "Alarms come only through Moss's alert link. Breachbell can't tell if a sender stops.",
+  ],
+  [
     {},
     [{ watchedBy: null }],
     false,

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../../src/utils/durations';
+import { createListeningApp } from '../../../test/companionApp';
 import { createSignedInApp } from '../../../test/createTestApp';
-import { buildAlarmMessage } from '../../../test/factories';
+import { buildAlarmMessage, buildSquad } from '../../../test/factories';
 import { createMemberApp, createPairedMemberApp } from './support';
 
 function getReports({ backend }) {
@@ -19,7 +20,7 @@ it('reports once while nothing changes', async () => {
   await testApp.advanceTime(3 * MINUTE_MS);
 
   expect(getReports(testApp)).toEqual([
-    { readinessCode: 'ready', servers: [] },
+    { readinessCode: 'ready', hasSharedWebhook: false, servers: [] },
   ]);
 });
 
@@ -66,5 +67,63 @@ it.each([
     expect(getReports(testApp).at(-1).servers).toMatchObject([
       { titleAlarmCount },
     ]);
+  },
+);
+
+describe('a phone with only Rust+ app alerts', () => {
+  async function createWatchingApp() {
+    const testApp = await createListeningApp();
+    testApp.backend.updateSquad({ squad: buildSquad() });
+    await testApp.waitUntilIdle();
+    await testApp.postNotification();
+    return testApp;
+  }
+
+  it('watches the server of its first alarm', async () => {
+    const testApp = await createWatchingApp();
+
+    expect(getReports(testApp).at(-1).servers).toMatchObject([
+      { isWatching: true, titleAlarmCount: 1 },
+    ]);
+  });
+
+  it('stops watching when notification access is revoked', async () => {
+    const testApp = await createWatchingApp();
+
+    testApp.phone.updateSettings({ allowsNotificationAccess: false });
+    await testApp.waitUntilIdle();
+
+    expect(getReports(testApp).at(-1).servers).toMatchObject([
+      { isWatching: false, titleAlarmCount: 0 },
+    ]);
+  });
+
+  it('neither counts nor shares a muted alarm', async () => {
+    const testApp = await createWatchingApp();
+    const { servers, titleAlarms } = testApp.stores;
+    const [alarm] = titleAlarms.getAlarms(servers.listedServers[0].id);
+    titleAlarms.updateAlarm(alarm, { muted: true });
+    await testApp.advanceTime(MINUTE_MS);
+
+    await testApp.postNotification();
+
+    expect(testApp.backend.getRequests('POST /alarms')).toHaveLength(1);
+    expect(getReports(testApp).at(-1).servers).toMatchObject([
+      { titleAlarmCount: 0 },
+    ]);
+  });
+});
+
+it.each([true, false])(
+  'reports a used alert link with isWebhookShared %s',
+  async (isWebhookShared) => {
+    const testApp = await createMemberApp();
+    await testApp.updateSquad({ squad: { ...buildSquad(), isWebhookShared } });
+    expect(getReports(testApp).at(-1).hasSharedWebhook).toBe(false);
+
+    testApp.backend.emitAlarm();
+    await testApp.waitUntilIdle();
+
+    expect(getReports(testApp).at(-1).hasSharedWebhook).toBe(isWebhookShared);
   },
 );

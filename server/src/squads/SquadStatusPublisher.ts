@@ -53,6 +53,12 @@ export class SquadStatusPublisher {
   private trackSocket(socket: PhoneSocket): void {
     const { accountId } = socket.data;
     this.unsavedStates.set(accountId, true);
+    // A late announcement of an earlier connection can supersede a live socket.
+    socket.conn.on('heartbeat', () => {
+      if (socket.data.isSuperseded) {
+        this.unsavedStates.set(accountId, true);
+      }
+    });
     socket.on('disconnect', () => {
       if (
         !socket.data.isSuperseded &&

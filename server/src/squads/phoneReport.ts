@@ -10,6 +10,12 @@ import { idSchema, timeSchema } from '../schemas';
 export const phoneReportSchema = z
   .object({
     readinessCode: readinessCodeSchema,
+    hasSharedWebhook: z
+      .boolean()
+      .optional()
+      .describe(
+        'A shared alarm of the priority `high` has come through the webhook in this wipe',
+      ),
     servers: z
       .array(
         z.object({

@@ -81,6 +81,9 @@ export const squadStatusSchema = z
         readinessCode: readinessCodeSchema
           .nullable()
           .describe('Null until the phone has reported'),
+        hasSharedWebhook: z
+          .boolean()
+          .describe("The member's webhook exists and has sent a shared alarm"),
       }),
     ),
     alarmSources: z.array(alarmSourceSchema),

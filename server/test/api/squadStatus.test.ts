@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { setUpBackend, startInProcessBackend } from '../support/backend';
 import { ALARM_ID, createLivePlayer } from '../support/game';
 import { connectPhone } from '../support/phone';
@@ -33,6 +33,19 @@ async function expectStatusAnnounced({ phone }) {
     .toContainEqual({ change: 'status' });
 }
 
+/** An announcement can be that of an earlier change, so each one is followed. */
+async function expectAnnouncedOwnerStatus(teammate, expectedStatus) {
+  let status;
+  await expect
+    .poll(async () => {
+      if (teammate.phone.received.squad.splice(0).length > 0) {
+        status = await getOwnerStatus(teammate);
+      }
+      return status;
+    })
+    .toMatchObject(expectedStatus);
+}
+
 describe('a member', () => {
   it('has the readiness code that the phone reported', async () => {
     const { owner, teammate } = await createSquadOfTwo(backend);
@@ -51,8 +64,7 @@ describe('a member', () => {
 
     owner.phone.socket.close();
 
-    await expectStatusAnnounced(teammate);
-    expect(await getOwnerStatus(teammate)).toMatchObject({
+    await expectAnnouncedOwnerStatus(teammate, {
       isConnected: false,
       lastContactAt: expect.any(Number),
     });
@@ -80,6 +92,81 @@ describe('a member', () => {
     await (await startInProcessBackend(backend.database)).stop();
 
     expect((await getOwnerStatus(owner)).isConnected).toBe(false);
+  });
+});
+
+describe('a member with two backend processes', () => {
+  async function startOtherBackend(environment) {
+    const otherBackend = await startInProcessBackend(
+      backend.database,
+      environment,
+    );
+    onTestFinished(otherBackend.stop);
+    return otherBackend;
+  }
+
+  function markDisconnected({ accountId }) {
+    return backend.database.query(
+      'update squad_members set is_connected = false where account_id = $1',
+      accountId,
+    );
+  }
+
+  /** Resolves to a new phone, once `targetBackend` has stored its connection. */
+  async function moveOwner(owner, targetBackend) {
+    await markDisconnected(owner);
+    const phone = await connectPhone(targetBackend, owner);
+    await expect
+      .poll(() => getOwnerStatus(owner))
+      .toMatchObject({ isConnected: true });
+    return phone;
+  }
+
+  it('stays connected when the socket on the previous process closes', async () => {
+    const { owner, teammate } = await createSquadOfTwo(backend);
+    await moveOwner(owner, await startOtherBackend());
+
+    owner.phone.socket.close();
+    await reportPhone(owner);
+
+    await expectAnnouncedOwnerStatus(teammate, {
+      isConnected: true,
+      readinessCode: 'ready',
+    });
+  });
+
+  it('is connected while a superseded socket answers pings', async () => {
+    const owner = await createPlayer(backend);
+    await createSquad(owner);
+    const otherBackend = await startOtherBackend({ PING_INTERVAL_MS: '200' });
+    await moveOwner(owner, otherBackend);
+    const supersedingPhone = await moveOwner(owner, backend);
+
+    supersedingPhone.socket.close();
+    await markDisconnected(owner);
+
+    await expect
+      .poll(() => getOwnerStatus(owner))
+      .toMatchObject({ isConnected: true });
+  });
+});
+
+describe('a shared alert link', () => {
+  it('is listed for its owner', async () => {
+    const { owner, teammate } = await createSquadOfTwo(backend);
+
+    await reportPhone(owner, null, { hasSharedWebhook: true });
+
+    expect((await getOwnerStatus(teammate)).hasSharedWebhook).toBe(true);
+  });
+
+  it('is not listed after sign-out has deleted it', async () => {
+    const { owner, teammate } = await createSquadOfTwo(backend);
+    await reportPhone(owner, null, { hasSharedWebhook: true });
+
+    await owner.sendRequest('DELETE', '/push-route');
+
+    expect((await getOwnerStatus(teammate)).hasSharedWebhook).toBe(false);
   });
 });
 

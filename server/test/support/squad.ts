@@ -99,7 +99,7 @@ export function getSquadStatus(player) {
 export function reportPhone(
   player,
   server,
-  { readinessCode = 'ready', ...serverFields } = {},
+  { readinessCode = 'ready', hasSharedWebhook, ...serverFields } = {},
 ) {
   const serverReport = {
     serverId: server?.id,
@@ -111,6 +111,7 @@ export function reportPhone(
   };
   return player.sendRequest('PUT', '/squad/members/me/report', {
     readinessCode,
+    hasSharedWebhook,
     servers: server ? [serverReport] : [],
   });
 }

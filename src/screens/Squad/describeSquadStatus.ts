@@ -103,13 +103,22 @@ export function describeAlarmSource(source: AlarmSource): StatusDescription {
   };
 }
 
-function describeGap(sources: AlarmSource[]): string | null {
+export function getWebhookName({ isSelf, displayName }: MemberStatus): string {
+  return isSelf ? 'your alert link' : `${displayName}'s alert link`;
+}
+
+function describeGap(
+  sources: AlarmSource[],
+  webhookNames: string[],
+): string | null {
   const listNames = (items: AlarmSource[]) =>
     formatList(items.map(({ gameServer }) => shortenName(gameServer.name)));
   const unwatchedSources = sources.filter((source) => !isSourceWatched(source));
   const emptySources = sources.filter(({ alarmCount }) => alarmCount === 0);
   if (sources.length === 0) {
-    return 'Nobody shares a server yet.';
+    return webhookNames.length > 0
+      ? `Alarms come only through ${formatList(webhookNames)}. Breachbell can't tell if a sender stops.`
+      : 'Nobody shares a server yet.';
   }
   if (unwatchedSources.length > 0) {
     return `Nobody is watching ${listNames(unwatchedSources)}.`;
@@ -141,12 +150,16 @@ export function getSquadVerdict(
   members: MemberStatus[],
   sources: AlarmSource[],
 ): Verdict {
-  const problems = [describeGap(sources), describeAbsence(members)].filter(
-    (problem) => problem !== null,
-  );
-  const canRing = sources.some(
-    (source) => isSourceWatched(source) && source.alarmCount > 0,
-  );
+  const webhookNames = members
+    .filter(({ hasSharedWebhook }) => hasSharedWebhook)
+    .map(getWebhookName);
+  const problems = [
+    describeGap(sources, webhookNames),
+    describeAbsence(members),
+  ].filter((problem) => problem !== null);
+  const canRing =
+    webhookNames.length > 0 ||
+    sources.some((source) => isSourceWatched(source) && source.alarmCount > 0);
   const readyCount = members.filter(willWakeUp).length;
   return {
     isPassed: problems.length === 0,

@@ -96,6 +96,15 @@ function describeAbsentSenders(stores: ReadinessSources): ReadinessCheck {
       fix: { type: 'openNotificationListener', label: 'Show me how' },
     };
   }
+  if (squadStatus.members?.some(({ hasSharedWebhook }) => hasSharedWebhook)) {
+    return {
+      status: 'untested',
+      title: 'Only an alert link',
+      detail:
+        "Your squad's alarms come only through an alert link. Breachbell can't tell if its sender stops.",
+      fix: squadFix,
+    };
+  }
   const failure = {
     status: 'failed',
     title: 'Nothing sends you alarms',

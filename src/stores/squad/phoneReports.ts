@@ -54,6 +54,24 @@ function getServerReport(
   };
 }
 
+/** An alarm that names a listed server follows that server's sharing. */
+function hasSharedWebhook(stores: Dependencies): boolean {
+  const currentTime = stores.scheduler.getTime();
+  return stores.servers.knownServers.some((server) => {
+    const { listedServer, webhookAlarms } = getKnownServerCoverage(
+      stores,
+      server,
+      currentTime,
+    );
+    return (
+      (listedServer?.isShared ?? stores.squad.squad?.isWebhookShared) &&
+      webhookAlarms.some(
+        (alarm) => getAlarmPriority([alarm], currentTime) === 'high',
+      )
+    );
+  });
+}
+
 /** Returns `null` without a squad, and while the phone is being checked. */
 function getPhoneReport(stores: Dependencies): PhoneReport | null {
   // The clock's format affects only the checks' texts.
@@ -65,6 +83,7 @@ function getPhoneReport(stores: Dependencies): PhoneReport | null {
   return (
     readinessCode && {
       readinessCode,
+      hasSharedWebhook: hasSharedWebhook(stores),
       servers: stores.servers.listedServers
         .filter(({ isShared }) => isShared)
         .map((server) => getServerReport(stores, server)),

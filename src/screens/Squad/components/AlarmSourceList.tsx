@@ -6,17 +6,21 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { useStores } from '../../../hooks/useStores';
-import { describeAlarmSource } from '../describeSquadStatus';
+import { capitalizeText } from '../../../utils/formatText';
+import { describeAlarmSource, getWebhookName } from '../describeSquadStatus';
 import { StatusBadge } from './StatusBadge';
 
 export const AlarmSourceList = observer(function AlarmSourceList() {
-  const { alarmSources } = useStores().squadStatus;
-  if (!alarmSources) {
+  const { alarmSources, members } = useStores().squadStatus;
+  if (!alarmSources || !members) {
     return null;
   }
+  const webhookOwners = members.filter(
+    ({ hasSharedWebhook }) => hasSharedWebhook,
+  );
   return (
     <Section title="Who is watching">
-      {alarmSources.length === 0 ? (
+      {alarmSources.length + webhookOwners.length === 0 ? (
         <Hint text="A server appears here when a player who has its alarms shares it, in the squad's settings." />
       ) : (
         <ListCard>
@@ -33,6 +37,15 @@ export const AlarmSourceList = observer(function AlarmSourceList() {
               />
             );
           })}
+          {webhookOwners.map((member) => (
+            <ListRow
+              key={member.memberId}
+              leading={<IconTile icon="link-outline" />}
+              title={capitalizeText(getWebhookName(member))}
+              isTitleTruncated
+              subtitle="Has sent an alarm this wipe"
+            />
+          ))}
         </ListCard>
       )}
     </Section>
