@@ -8,7 +8,7 @@ import {
 } from '@breachbell/domain';
 import { z } from 'zod';
 import { messageOriginSchema } from '../../types/messages';
-import { HOUR_MS, SECOND_MS } from '../../utils/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/durations';
 
 // The rules that decide which messages describe the same trip of an alarm.
 
@@ -20,6 +20,8 @@ export const POLLED_WINDOW_MS = HOUR_MS;
 const PUSH_COOLDOWN_MS = 30 * SECOND_MS;
 /** After an outage, the origins deliver within this time of each other. */
 const RECONNECTION_WINDOW_MS = 30 * SECOND_MS;
+/** How long an online phone may take to show the Rust+ app's notification. */
+const MAX_POSTING_DELAY_MS = MINUTE_MS;
 
 /** One broadcast or one push, however many origins delivered it. */
 export const logEntrySchema = z.object({
@@ -68,15 +70,23 @@ function sortByInterval(entry: LogEntry, others: LogEntry[]): LogEntry[] {
   );
 }
 
-// The Rust+ app's notification has the time at which the phone showed it. After
-// an outage that is later than the trip, whose time the other origins report.
+// The Rust+ app's notification has the time at which the phone showed it. That
+// can be later than the trip, whose time the other origins report.
 function isDelayedPosting(posting: LogEntry, earlier: LogEntry): boolean {
+  // The Rust+ app may never show a teammate's alarm or a webhook's.
+  const isExpected =
+    getIntervalMs(posting, earlier) <= MAX_POSTING_DELAY_MS &&
+    earlier.origins.some(
+      (origin) => origin === 'connection' || origin === 'companionHistory',
+    );
+  const isAfterOutage =
+    earlier.receivedAt - earlier.occurredAt > DUPLICATE_WINDOW_MS &&
+    earlier.receivedAt >= posting.occurredAt - RECONNECTION_WINDOW_MS &&
+    !isStaleAlarm(earlier.occurredAt, posting.occurredAt);
   return (
     posting.origins[0] === 'notificationListener' &&
     posting.title === earlier.title &&
-    earlier.receivedAt - earlier.occurredAt > DUPLICATE_WINDOW_MS &&
-    earlier.receivedAt >= posting.occurredAt - RECONNECTION_WINDOW_MS &&
-    !isStaleAlarm(earlier.occurredAt, posting.occurredAt)
+    (isExpected || isAfterOutage)
   );
 }
 
@@ -108,13 +118,29 @@ export function getCounterpart(entry: LogEntry, log: readonly LogEntry[]) {
   );
 }
 
+/** A teammate's push can name a louder device than the one that sent `other`. */
+function namesLouderDevice(
+  entry: LogEntry,
+  other: LogEntry,
+  log: readonly LogEntry[],
+): boolean {
+  const { entityId, priority } =
+    other.entityId === null ? (getCounterpart(other, log) ?? other) : other;
+  return (
+    entry.entityId !== null &&
+    entry.entityId !== entityId &&
+    isHigherPriority(entry.priority, priority)
+  );
+}
+
 /** Finds the same broadcast or push, as another origin has delivered it. */
 export function findCopy(entry: LogEntry, log: readonly LogEntry[]) {
   const copies = log.filter(
     (other) =>
       haveSameContent(entry, other) &&
       areConcurrent(entry, other) &&
-      !other.origins.some((origin) => entry.origins.includes(origin)),
+      !other.origins.some((origin) => entry.origins.includes(origin)) &&
+      !namesLouderDevice(entry, other, log),
   );
   return sortByInterval(entry, copies)[0];
 }
@@ -125,7 +151,8 @@ export function findRepeatedEntries(entry: LogEntry, log: readonly LogEntry[]) {
     (other) =>
       !other.isRepeat &&
       haveSameContent(entry, other) &&
-      getIntervalMs(entry, other) <= getDuplicateWindowMs(entry.kind),
+      getIntervalMs(entry, other) <= getDuplicateWindowMs(entry.kind) &&
+      !namesLouderDevice(entry, other, log),
   );
 }
 
@@ -158,7 +185,15 @@ function canBeCounterparts(
     return false;
   }
   if (push.title === broadcast.title) {
-    return true;
+    const isLate = push.occurredAt > broadcast.occurredAt + DUPLICATE_WINDOW_MS;
+    // A broadcast in the cooldown has no push that could be late.
+    return (
+      !isLate ||
+      !isInPushCooldown(
+        broadcast,
+        log.filter((other) => other !== push),
+      )
+    );
   }
   if (push.kind !== 'smartAlarm') {
     return false;

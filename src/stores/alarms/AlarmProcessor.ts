@@ -70,7 +70,7 @@ function isRepeat(
   return findRepeatedEntries(entry, log).some((other) => {
     const broadcast = entry.kind !== 'live' && getCounterpart(other, log);
     if (!broadcast) {
-      return true;
+      return !isHigherPriority(priority, other.priority);
     }
     const isLouder = isHigherPriority(priority, broadcast.priority);
     return sources.every(
