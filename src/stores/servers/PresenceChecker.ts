@@ -38,10 +38,26 @@ export class PresenceChecker {
 
   /** Whether the stored team has shown the user online at `time` or later. */
   wasUserOnline(serverId: string, time: number): boolean {
+    const currentTime = this.dependencies.scheduler.getTime();
+    const lastSeenAt = this.findStoredUser(serverId)?.lastSeenAt ?? 0;
+    // A time in the future was stored before the phone's clock was set back.
+    return (
+      lastSeenAt >= time - DUPLICATE_WINDOW_MS && lastSeenAt <= currentTime
+    );
+  }
+
+  /** Whether a live connection last reported the user online. Observable. */
+  isUserReportedOnline(serverId: string): boolean {
+    return (
+      this.canCheck(serverId) &&
+      this.findStoredUser(serverId)?.isOnline === true
+    );
+  }
+
+  private findStoredUser(serverId: string) {
     const { servers, teams } = this.dependencies;
-    const platformId = servers.findServer(serverId)?.platformId ?? '';
-    const lastSeenAt = teams.findMember(serverId, platformId)?.lastSeenAt ?? 0;
-    return lastSeenAt >= time - DUPLICATE_WINDOW_MS;
+    const platformId = servers.findServer(serverId)?.platformId ?? null;
+    return teams.findMember(serverId, platformId);
   }
 
   /** Never rejects. Also updates the stored team. */
