@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+import { runInAction } from 'mobx';
 import { MINUTE_MS } from '../../../src/utils/durations';
 import {
   createPairedApp,
@@ -44,6 +46,38 @@ describe('a raid alarm', () => {
     ]);
   });
 
+  it('starts its sound when the quiet hours end', async () => {
+    const { stores, phone, pushChannel, scheduler, advanceTime } =
+      await createPairedApp();
+    const startTime = dayjs(scheduler.getTime());
+    stores.alertSettings.updateSettings({
+      quietHoursEnabled: true,
+      quietStart: 23 * 60,
+      quietEnd: startTime.hour() * 60 + startTime.minute() + 2,
+    });
+    await pushChannel.deliverMessage(buildAlarmMessage());
+
+    await advanceTime(2 * MINUTE_MS - 1);
+    expect(phone.output.playback).toMatchObject({ soundId: null });
+
+    await advanceTime(1);
+    expect(phone.output.playback).toMatchObject({ soundId: 'air_raid' });
+  });
+
+  it('rings in the background before the notification permission is known', async () => {
+    const { stores, phone, pushChannel } = await createPairedApp({
+      phone: { isForeground: false },
+    });
+    jest
+      .spyOn(stores.services.notifier, 'getPermission')
+      .mockReturnValue(new Promise(() => {}));
+    runInAction(() => (stores.phone.notificationPermission = null));
+
+    await pushChannel.deliverMessage(buildAlarmMessage());
+
+    expect(phone.output.playback).not.toBeNull();
+  });
+
   it('only notifies for a device set to "Notifies me"', async () => {
     const { stores, phone, pushChannel, notifier } = await createPairedApp({
       alertPriority: 'normal',
@@ -73,6 +107,24 @@ describe('a raid alarm', () => {
 
     expect(notifier.visibleNotifications).toHaveLength(17);
     expect(notifier.visibleNotifications[0].title).toBe('Roof');
+  });
+
+  it("stays within Android's notification limit after many unanswered raids", async () => {
+    const { scheduler, pushChannel, notifier, advanceTime } =
+      await createPairedApp({ phone: { hasNetwork: false } });
+
+    for (let index = 0; index < 20; index += 1) {
+      await advanceTime(10 * MINUTE_MS);
+      await pushChannel.deliverMessage(
+        buildAlarmMessage({ occurredAt: scheduler.getTime() }),
+      );
+    }
+
+    // Android adds a group summary to the notification of each raid.
+    expect(notifier.visibleNotifications).toHaveLength(8);
+    expect(notifier.visibleNotifications.at(-1).timestamp).toBe(
+      scheduler.getTime(),
+    );
   });
 
   it('holds a wake lock while it is processed', async () => {

@@ -1,4 +1,5 @@
 import { decideAlert } from '../../services/alerts/decideAlert';
+import { RINGING_DURATION_MS } from '../../services/alerts/raidRules';
 import { removeById, updateById } from '../../utils/collections';
 import { logError, runDetached } from '../../utils/logError';
 import type { AlertSettingsStore } from './AlertSettingsStore';
@@ -23,6 +24,12 @@ function getRaidId({ target }: AlertContent): string | null {
   return target.type === 'raid' ? target.raidId : null;
 }
 
+/** Android displays a group summary for each raid, which counts too. */
+function countSystemNotifications(notifications: AppNotification[]): number {
+  const raidIds = notifications.map(getRaidId).filter((id) => id !== null);
+  return notifications.length + new Set(raidIds).size;
+}
+
 export function getAlarmConditions(level: RaidAlertLevel): AlertConditions {
   return {
     eventType: 'raid',
@@ -35,6 +42,7 @@ export function getAlarmConditions(level: RaidAlertLevel): AlertConditions {
 /** Displays every notification. `PlaybackStore` plays the looping sound. */
 export class AlertStore {
   private displayedAlerts: AppNotification[] = [];
+  private readonly displayTimes = new Map<string, number>();
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -118,6 +126,7 @@ export class AlertStore {
     this.displayedAlerts = this.displayedAlerts.filter(
       ({ id }) => !notificationIds.includes(id),
     );
+    notificationIds.forEach((id) => this.displayTimes.delete(id));
     runDetached(
       'cancelNotifications',
       this.dependencies.services.notifier.cancelNotifications(notificationIds),
@@ -134,18 +143,27 @@ export class AlertStore {
   }
 
   private trackNotification(notification: AppNotification): void {
+    const currentTime = this.dependencies.services.scheduler.getTime();
+    this.displayTimes.set(notification.id, currentTime);
     this.displayedAlerts = [
       ...removeById(this.displayedAlerts, notification.id),
       notification,
     ];
+    const canStillRing = ({ id, style }: AppNotification) =>
+      style.type === 'alarm' &&
+      currentTime - (this.displayTimes.get(id) ?? 0) < RINGING_DURATION_MS;
     // The last of a raid's alarm notifications has the buttons that stop it.
     const keptAlerts = new Map(
       this.displayedAlerts
-        .filter(({ style }) => style.type === 'alarm')
+        .filter(canStillRing)
         .map((item) => [getRaidId(item), item]),
     );
     const excessIds = this.displayedAlerts
-      .slice(0, -MAX_DISPLAYED_NOTIFICATIONS)
+      .filter(
+        (_, index, items) =>
+          countSystemNotifications(items.slice(index)) >
+          MAX_DISPLAYED_NOTIFICATIONS,
+      )
       .filter((item) => keptAlerts.get(getRaidId(item)) !== item)
       .map(({ id }) => id);
     if (excessIds.length > 0) {

@@ -6,6 +6,7 @@ import {
 } from 'mobx';
 import { decideAlert } from '../../services/alerts/decideAlert';
 import { FlashingLight } from '../../services/alerts/FlashingLight';
+import { isDuringQuietHours } from '../../services/alerts/quietHours';
 import {
   getRingingEndTime,
   RINGING_DURATION_MS,
@@ -48,6 +49,7 @@ export class PlaybackStore {
   readonly flashingLight;
   private testPeriod: RingingPeriod | null = null;
   private readonly testTimer;
+  private readonly quietHoursTimer;
 
   constructor(private readonly dependencies: Dependencies) {
     const { services, alertSettings } = dependencies;
@@ -55,6 +57,7 @@ export class PlaybackStore {
       alertSettings.handleCameraDenial(),
     );
     this.testTimer = new Timer(services.scheduler);
+    this.quietHoursTimer = new Timer(services.scheduler);
     makeAutoObservable<this, 'testPeriod'>(this, { testPeriod: observableRef });
   }
 
@@ -165,13 +168,16 @@ export class PlaybackStore {
     return this.canUserStopPlayback ? this.requestedPeriod : null;
   }
 
-  /** In the background, only the notification has a control that stops it. */
+  /**
+   * In the background, only the notification has a control that stops it. A
+   * permission that has not been read yet must not delay the sound.
+   */
   private get canUserStopPlayback(): boolean {
     const { isForeground, notificationPermission } = this.dependencies.phone;
     return (
       isForeground ||
-      notificationPermission === 'granted' ||
-      notificationPermission === 'channelBlocked'
+      (notificationPermission !== 'denied' &&
+        notificationPermission !== 'undetermined')
     );
   }
 
@@ -208,6 +214,22 @@ export class PlaybackStore {
     if (effects?.flashLight && isNewAlert) {
       runDetached('flashingLight.start', this.flashingLight.start());
     }
+    this.quietHoursTimer.cancel();
+    if (settings.sound && !effects?.sound) {
+      this.applyPeriodAfterQuietHours(period);
+    }
+  }
+
+  private applyPeriodAfterQuietHours(period: RingingPeriod): void {
+    const { services, alertSettings } = this.dependencies;
+    const currentTime = services.scheduler.getTime();
+    if (isDuringQuietHours(alertSettings.settings, currentTime)) {
+      this.quietHoursTimer.start(MINUTE_MS - (currentTime % MINUTE_MS), () =>
+        this.applyPeriodAfterQuietHours(period),
+      );
+    } else {
+      this.applyPeriod(period, period);
+    }
   }
 
   private endTestPeriod(): void {
@@ -216,6 +238,7 @@ export class PlaybackStore {
   }
 
   private stopOutput(): void {
+    this.quietHoursTimer.cancel();
     this.flashingLight.stop();
     this.dependencies.services.alarmPlayer.stopAlarm();
   }

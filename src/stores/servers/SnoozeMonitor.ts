@@ -28,7 +28,10 @@ export class SnoozeMonitor {
   start(): () => void {
     const { presence } = this.dependencies;
     const disposeReaction = reaction(
-      () => this.getCheckedServerIds().filter((id) => !presence.isUserReportedOnline(id)),
+      () =>
+        this.getCheckedServerIds().filter(
+          (id) => !presence.isUserReportedOnline(id),
+        ),
       (serverIds) => serverIds.forEach((id) => this.endSnooze(id)),
       { fireImmediately: true },
     );
