@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../../src/utils/durations';
 import { launchApp } from '../../../test/createTestApp';
-import { PLATFORM_ID } from '../../../test/factories';
+import { buildAlarmMessage, PLATFORM_ID } from '../../../test/factories';
 import { MemoryKeyValueStorage } from '../../../test/memoryStorage';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 // Installed apps hold records like these. If one fails to load, add a
@@ -73,6 +73,24 @@ describe('the records of format version 1', () => {
       stores.devices.allDevices,
     );
     expect(restartedStores.storage.unreadableRecordNames.value).toEqual([]);
+  });
+
+  it.each([
+    ['was ringing', 0],
+    ['had a response', 1],
+  ])('let a raid that %s ring for its next alarm', async (_, raidIndex) => {
+    const { stores, scheduler, pushChannel } = await loadFixture();
+    const { id, serverId } = stores.raids.allRaids[raidIndex];
+
+    await pushChannel.deliverMessage(
+      buildAlarmMessage({
+        gameServer: stores.servers.findKnownServer(serverId),
+        title: 'Core',
+        occurredAt: scheduler.getTime(),
+      }),
+    );
+
+    expect(stores.raids.ringingRaids).toMatchObject([{ id, response: null }]);
   });
 
   it("restore the player's data", async () => {
