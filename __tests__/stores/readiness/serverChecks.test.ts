@@ -1,5 +1,5 @@
 import { getReadinessCode } from '../../../src/stores/readiness/getReadiness';
-import { getForcedWipeTime } from '../../../src/stores/readiness/serverCoverage';
+import { getForcedWipeTime, getWeeklyWipeTime } from '../../../src/stores/readiness/serverCoverage';
 import { removeServer } from '../../../src/stores/servers/serverActions';
 import {
   DAY_MS,
@@ -333,6 +333,16 @@ it.each([
   ['2027-04-30T12:00:00Z', '2027-04-01T19:00:00Z'],
 ])('at %s the last forced wipe was at %s', (currentTime, expectedTime) => {
   expect(getForcedWipeTime(Date.parse(currentTime))).toBe(
+    Date.parse(expectedTime),
+  );
+});
+
+it.each([
+  ['2027-01-14T18:59:00Z', '2027-01-07T19:00:00Z'],
+  ['2027-01-14T19:00:00Z', '2027-01-14T19:00:00Z'],
+  ['2027-02-02T12:00:00Z', '2027-01-28T19:00:00Z'],
+])('at %s the last weekly wipe was at %s', (currentTime, expectedTime) => {
+  expect(getWeeklyWipeTime(Date.parse(currentTime))).toBe(
     Date.parse(expectedTime),
   );
 });

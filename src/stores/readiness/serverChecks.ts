@@ -127,7 +127,7 @@ function checkLastAlarm(
     ? {
         status: 'untested',
         title: 'Not tested this week',
-        detail: `${name} may have wiped on Thursday, and Breachbell can't see that. Check that its alarms still stand, and test again.`,
+        detail: `${name} may have wiped on Thursday. Check its alarms, and test again.`,
         fix,
       }
     : { status: 'untested', title: 'Not tested this wipe', detail, fix };
