@@ -217,6 +217,10 @@ export class AppStore {
   private async replaceAccount(changeUser: () => Promise<void>): Promise<void> {
     try {
       await changeUser();
+    } catch (error) {
+      // The failure can precede the step that stops the previous stores.
+      await this.account?.close();
+      throw error;
     } finally {
       await this.openAccount();
     }

@@ -158,6 +158,27 @@ describe('an incomplete deletion', () => {
     expect(getStatus().state).toBe('live');
   });
 
+  it('runs only one set of stores if a map image cannot be deleted', async () => {
+    const testApp = await createPairedApp();
+    const { app } = testApp;
+    await app.signOut();
+    await app.completeSignIn(buildLogin({ platformId: '76561198000000043' }));
+    await testApp.pairServer(GAME_SERVERS.other);
+    const previousStores = app.account;
+    jest
+      .spyOn(testApp.imageCache, 'deleteImage')
+      .mockRejectedValue(new Error('Disk I/O error'));
+
+    await expect(app.deleteAllData()).rejects.toThrow('Disk I/O error');
+    await testApp.waitUntilIdle();
+
+    expect(
+      [previousStores, app.account].map(
+        ({ backend }) => backend.socket.connected,
+      ),
+    ).toEqual([false, true]);
+  });
+
   it('finishes at the next start if the keychain cannot be written', async () => {
     const testApp = await createPairedApp();
     testApp.keychain.isLocked = true;
