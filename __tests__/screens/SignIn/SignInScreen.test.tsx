@@ -27,7 +27,7 @@ async function failLoginPage(httpStatus) {
 it.each([
   [null, /Check your connection/],
   [403, /Facepunch refused/],
-  [423, /Facepunch has locked/],
+  [423, /Facepunch has locked .* You can try again tomorrow/],
 ])(
   'explains a login page that fails with the status %s',
   async (httpStatus, explanation) => {

@@ -11,6 +11,7 @@ import {
   ScrollContent,
 } from '../../../components/Screen';
 import { TextButton } from '../../../components/TextButton';
+import { useClock } from '../../../hooks/useClock';
 import { useAppStore } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import {
@@ -18,6 +19,7 @@ import {
   findLoginOrigin,
   getLoginUrl,
 } from '../../../services/companion/login';
+import { formatDayAndTime } from '../../../utils/formatTime';
 import { runDetached } from '../../../utils/logError';
 import type { GameLogin } from '../../../types/user';
 
@@ -25,7 +27,7 @@ const HTTP_STATUS_LOCKED = 423;
 
 const FAILURE_MESSAGES = {
   network: "The sign-in page didn't load. Check your connection.",
-  locked: 'Facepunch has locked Rust+ for your account. Try again in a day.',
+  locked: 'Facepunch has locked Rust+ for your account.',
   rejected: 'Facepunch refused the sign-in page. Try again later.',
   incomplete: "Steam didn't confirm the sign-in. Nothing was saved.",
 };
@@ -38,6 +40,8 @@ export function LoginBrowser({ onLogin }: { onLogin(login: GameLogin): void }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const clock = useClock();
+  const { lockedUntil } = companionLock;
   const [origin, setOrigin] = useState<string>();
   const [failure, setFailure] = useState<LoginFailure | null>(null);
 
@@ -81,7 +85,11 @@ export function LoginBrowser({ onLogin }: { onLogin(login: GameLogin): void }) {
           <EmptyState
             icon="alert-outline"
             title="You're not signed in."
-            message={FAILURE_MESSAGES[failure]}
+            message={
+              lockedUntil === null
+                ? FAILURE_MESSAGES[failure]
+                : `${FAILURE_MESSAGES[failure]} You can try again ${formatDayAndTime(lockedUntil, clock)}.`
+            }
           />
           {failure !== 'locked' && (
             <Button label="Try again" onPress={() => setFailure(null)} />
