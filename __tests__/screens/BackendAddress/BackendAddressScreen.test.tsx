@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createPairedApp, launchApp } from '../../../test/createTestApp';
 import { buildErrorResponse } from '../../../test/factories';
 import { createTestEnvironment } from '../../../test/testEnvironment';
@@ -80,6 +81,22 @@ describe('changing the service', () => {
     await pressText('Move');
 
     expect(screen.getByText(otherUrl)).toBeVisible();
+  });
+
+  it('keeps a typed key when the window is resized', async () => {
+    const { backend, pressText, performAction } = await enterOtherAddress();
+    backend.overrideRoute(
+      'POST /auth/session',
+      buildErrorResponse(403, 'signupKeyRequired'),
+    );
+    await pressText('Move');
+    typeText('Key or invite code', 'night shift');
+
+    await performAction(() =>
+      Dimensions.set({ window: { ...Dimensions.get('window'), height: 900 } }),
+    );
+
+    expect(screen.getByDisplayValue('night shift')).toBeOnTheScreen();
   });
 
   it('continues with the key of a private service', async () => {

@@ -50,6 +50,26 @@ it.each([
   expect(stores.servers.pairedServers).toMatchObject([{ isShared }]);
 });
 
+it('keeps a server private if a raid interrupts its request', async () => {
+  const {
+    performAction,
+    deliverMessage,
+    pressText,
+    pressButton,
+    backend,
+    stores,
+  } = await renderApp(await createSignedInApp());
+  await performAction(() => backend.updateSquad({ squad: buildSquad() }));
+  await deliverMessage(buildPairingMessage());
+  await pressText('Share with squad');
+  await deliverMessage(buildAlarmMessage());
+  await pressButton('Close');
+
+  await pressText('Accept');
+
+  expect(stores.servers.pairedServers).toMatchObject([{ isShared: false }]);
+});
+
 describe('on wipe day', () => {
   const occurredAt = START_TIME + 5_000;
 

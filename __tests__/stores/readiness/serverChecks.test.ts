@@ -1,5 +1,8 @@
 import { getReadinessCode } from '../../../src/stores/readiness/getReadiness';
-import { getForcedWipeTime, getWeeklyWipeTime } from '../../../src/stores/readiness/serverCoverage';
+import {
+  getForcedWipeTime,
+  getWeeklyWipeTime,
+} from '../../../src/stores/readiness/serverCoverage';
 import { removeServer } from '../../../src/stores/servers/serverActions';
 import {
   DAY_MS,

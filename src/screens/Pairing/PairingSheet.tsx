@@ -4,7 +4,7 @@ import { ModalSheet } from '../../components/BottomSheet';
 import { useStores } from '../../hooks/useStores';
 import { getRequestKey } from '../../stores/servers/PairingStore';
 import { PairingPrompt } from './components/PairingPrompt';
-import type { DeviceChoices } from '../../stores/servers/DevicePresetStore';
+import type { PairingChoices } from './components/PairingPrompt';
 
 export const PairingSheet = observer(function PairingSheet({
   isAllowed,
@@ -15,8 +15,8 @@ export const PairingSheet = observer(function PairingSheet({
   const { pendingRequests, decidedCount } = pairings;
   const [request] = pendingRequests;
   const requestKey = request ? getRequestKey(request) + request.occurredAt : '';
-  // Kept here, so that closing the sheet does not discard a typed name.
-  const [drafts, setDrafts] = useState<Record<string, DeviceChoices>>({});
+  // Kept here, so that closing the sheet does not discard the choices.
+  const [drafts, setDrafts] = useState<Record<string, PairingChoices>>({});
   const choices = drafts[requestKey] ?? {};
   return (
     <ModalSheet onClose={() => pairings.setPostponed(true)}>

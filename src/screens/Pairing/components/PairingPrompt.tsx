@@ -31,25 +31,28 @@ const ACCEPT_EFFECTS = {
   storage: 'see how full it is, and its upkeep',
 };
 
+export interface PairingChoices extends DeviceChoices {
+  isShared?: boolean;
+}
+
 interface PairingPromptProps {
   request: PairingRequest;
   /** Starts at 1, and counts the requests decided since the queue was empty. */
   position: number;
   requestCount: number;
-  choices: DeviceChoices;
-  onChange: (changes: DeviceChoices) => void;
+  choices: PairingChoices;
+  onChange: (changes: PairingChoices) => void;
 }
 
 export const PairingPrompt = observer(function PairingPrompt({
   request,
   position,
   requestCount,
-  choices,
+  choices: { isShared = true, ...choices },
   onChange,
 }: PairingPromptProps) {
   const { pairings, servers, squad, scheduler, services } = useStores();
   const { gameServer, device } = request;
-  const [isShared, setIsShared] = useState(true);
   const pressGuard = usePressGuard();
   const deviceName = normalizeText(choices.name ?? '');
   const nameError = deviceName
@@ -129,7 +132,7 @@ export const PairingPrompt = observer(function PairingPrompt({
             title="Share with squad"
             subtitle="Raids here wake them too"
             value={isShared}
-            onValueChange={setIsShared}
+            onValueChange={(value) => onChange({ isShared: value })}
           />
         </ListCard>
       )}
