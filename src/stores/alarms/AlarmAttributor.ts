@@ -2,6 +2,7 @@ import {
   findAlarmSources,
   getAlarmPriority,
   getAlarmKey,
+  isDeviceMuted,
 } from '@breachbell/domain';
 import { reaction } from 'mobx';
 import {
@@ -18,6 +19,7 @@ import type {
 } from '../../services/alerts/alarmMatching';
 import type { AlarmSource, Device } from '../../types/device';
 import type { Alarm } from '../../types/messages';
+import type { Raid } from '../../types/raid';
 import type { KnownServer } from '../../types/server';
 import type { ConnectionStore } from '../connections/ConnectionStore';
 import type { DeviceStore } from '../devices/DeviceStore';
@@ -117,6 +119,22 @@ export class AlarmAttributor {
       isShareable: priority === 'high',
       isBacklog,
     };
+  }
+
+  /** A resend repeats the squad's last alarm, which may not be that of `raid`. */
+  isResendMuted(resend: AttributedAlarm, raid: Raid | undefined): boolean {
+    const { devices, titleAlarms } = this.dependencies;
+    if (!raid || resend.priority !== 'muted') {
+      return resend.priority === 'muted';
+    }
+    const { deviceId } = raid.lastAlarm;
+    const source =
+      devices.findDevice(deviceId) ?? titleAlarms.findAlarm(deviceId);
+    return (
+      this.isSilenced(resend.server, resend) ||
+      source === undefined ||
+      isDeviceMuted(source, resend.occurredAt)
+    );
   }
 
   getPushContext(push: LogEntry, broadcast: LogEntry): PushContext {

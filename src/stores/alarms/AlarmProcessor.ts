@@ -124,13 +124,13 @@ export class AlarmProcessor {
   processResend(message: Alarm): void {
     const { attributor, dispatcher, raids, scheduler } = this.dependencies;
     const alarm = attributor.attributeAlarm(message);
+    const raid = raids.findLatestRaid(alarm.server.id, alarm.occurredAt);
     if (
-      alarm.priority === 'muted' ||
+      attributor.isResendMuted(alarm, raid) ||
       isStaleAlarm(alarm.occurredAt, scheduler.getTime())
     ) {
       return;
     }
-    const raid = raids.findLatestRaid(alarm.server.id, alarm.occurredAt);
     if (raid) {
       dispatcher.dispatchResend(alarm, raid);
     } else {
