@@ -31,7 +31,8 @@ test('servers, devices and History', async ({ app, simulator }) => {
   await app.pairDevice(PHONE_HELD_SERVER, PHONE_HELD_SERVER.alarmKey);
   await simulator.controlServer(server, 'plugin-alarm', { ageMs: 240_000 });
   await simulator.triggerAlarm(server);
-  await expect(app.getText('2 alarms')).toBeVisible();
+  await expect(app.getText("You're getting raided!")).toBeVisible();
+  await expect(app.getHeading(server.alarmTitle)).toBeVisible();
   await app.pressButton('False alarm');
   await captureScreen(app, 'raid-false-alarm');
   await app.pressButton('Back');
