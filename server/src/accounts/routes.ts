@@ -1,6 +1,7 @@
 import { MAX_SIGNUP_KEY_LENGTH } from '@breachbell/domain';
 import { createRoute } from '@hono/zod-openapi';
 import { z } from 'zod';
+import { allowEmptyBody } from '../http/allowEmptyBody';
 import {
   describeEmptyResponse,
   describeJsonBody,
@@ -27,6 +28,7 @@ export const createSession = createRoute({
   method: 'post',
   path: '/auth/session',
   security: [],
+  middleware: allowEmptyBody,
   request: { body: { ...describeJsonBody(signupSchema), required: false } },
   responses: describeJsonResponse(sessionSchema, 'A new anonymous account'),
 });

@@ -75,3 +75,11 @@ it('serves the invite page without a session', async () => {
 
   expect(await response.text()).toContain('Open in Breachbell');
 });
+
+it('takes an empty JSON body as a request without a key', async () => {
+  const response = await sendRequest(backend, 'POST', '/auth/session', {
+    headers: { 'Content-Type': 'application/json' },
+  });
+
+  expectError(response, 403, { code: 'signupKeyRequired' });
+});
