@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../../../src/utils/durations';
 import { createPairedApp } from '../../../test/createTestApp';
 import {
+  buildAlarmMessage,
   buildLiveAlarmMessage,
   GAME_SERVERS,
   START_TIME,
@@ -204,4 +205,23 @@ describe('"False alarm"', () => {
     expect(raids.allRaids).toHaveLength(2);
     expect(phone.output.playback).not.toBeNull();
   });
+});
+
+it('ends the ringing of 120 raids that expired while the app was closed', async () => {
+  const { pushChannel, scheduler, appProcess, restartApp } = await startRaid();
+  for (let index = 0; index < 120; index += 1) {
+    const gameServer = {
+      name: `Server ${index}`,
+      gameServerId: null,
+      ip: null,
+      port: null,
+    };
+    await pushChannel.deliverMessage(buildAlarmMessage({ gameServer }));
+  }
+  appProcess.kill();
+  scheduler.skipTime(11 * MINUTE_MS);
+
+  const { stores } = await restartApp();
+
+  expect(stores.raids.ringingRaids).toEqual([]);
 });

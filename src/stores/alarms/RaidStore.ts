@@ -238,24 +238,21 @@ export class RaidStore {
   }
 
   private scheduleRingingEnd(): void {
+    const currentTime = this.dependencies.scheduler.getTime();
+    // One update per reaction would exceed MobX's limit of 100 iterations.
+    this.ringingRaids
+      .filter((raid) => getRingingEndTime(raid) <= currentTime)
+      .forEach(({ id }) => this.updateRaid(id, { ringingSince: null }));
     const [raid] = [...this.ringingRaids].sort(
       (first, second) => getRingingEndTime(first) - getRingingEndTime(second),
     );
     this.ringingTimer.cancel();
-    if (!raid) {
-      return;
-    }
-    const endRinging = () => this.updateRaid(raid.id, { ringingSince: null });
-    const delayMs =
-      getRingingEndTime(raid) - this.dependencies.scheduler.getTime();
-    if (delayMs > 0) {
+    if (raid) {
       // The delay is longer only after the phone's clock was set back.
       this.ringingTimer.start(
-        Math.min(delayMs, RINGING_DURATION_MS),
-        endRinging,
+        Math.min(getRingingEndTime(raid) - currentTime, RINGING_DURATION_MS),
+        () => this.updateRaid(raid.id, { ringingSince: null }),
       );
-    } else {
-      endRinging();
     }
   }
 
