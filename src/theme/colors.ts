@@ -6,8 +6,6 @@ const SHARED_COLORS = {
   cardGradientEnd: '#C49A66',
   destructive: '#B3261E',
   onDestructive: '#FFFFFF',
-  /** Keeps dark text readable over the sea, and barely shows on land. */
-  mapLabelBackdrop: '#F4EEE473',
   switchTrack: '#FF8B43',
   switchThumb: '#FFFFFF',
 };

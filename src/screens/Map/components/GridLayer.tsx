@@ -127,16 +127,17 @@ const styles = StyleSheet.create({
   label: {
     position: 'absolute',
     paddingHorizontal: 2,
-    borderBottomRightRadius: 4,
     transformOrigin: 'left top',
-    backgroundColor: DARK_COLORS.mapLabelBackdrop,
-    color: DARK_COLORS.onAccent,
-    fontFamily: FONTS.regular,
+    // Light text is legible on the sea, and its dark shadow on snow.
+    color: DARK_COLORS.textPrimary,
+    textShadowColor: DARK_COLORS.onAccent,
+    textShadowOffset: { width: 0, height: 0.5 },
+    textShadowRadius: 1.5,
+    fontFamily: FONTS.strong,
     fontSize: 9,
     lineHeight: 11,
   },
   plainLabel: {
-    backgroundColor: DARK_COLORS.surfaceRaised,
     color: DARK_COLORS.textSecondary,
   },
 });
