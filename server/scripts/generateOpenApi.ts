@@ -20,7 +20,7 @@ const document = app.getOpenAPI31Document({
   openapi: '3.1.0',
   info: {
     title: 'Breachbell backend',
-    version: '1.0.0',
+    version: '1.1.0',
     description:
       'ClientEvents and ServerEvents map each Socket.IO event name to its payload.',
   },
