@@ -96,15 +96,13 @@ async function extendOrCreateRaid(
   const raid = await findRaid(db, scope, occurredAt);
   if (!raid) {
     const id = randomUUID();
-    await db
-      .insert(raids)
-      .values({
-        id,
-        ...scope,
-        startedAt: occurredAt,
-        lastAlarmAt: occurredAt,
-        lastAlarm: alarm,
-      });
+    await db.insert(raids).values({
+      id,
+      ...scope,
+      startedAt: occurredAt,
+      lastAlarmAt: occurredAt,
+      lastAlarm: alarm,
+    });
     return id;
   }
   await db
