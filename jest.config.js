@@ -21,8 +21,8 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
-  // Vitest, which `npm test` runs at the same time, mostly waits for processes.
-  maxWorkers: '100%',
+  // `npm test` runs the other suites at the same time.
+  maxWorkers: '75%',
   testTimeout: 120_000,
   // The ES module build reads `process.env`, which is slow in Jest's sandbox.
   moduleNameMapper: {
