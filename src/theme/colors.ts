@@ -2,6 +2,7 @@ const SHARED_COLORS = {
   accent: '#FF8B43',
   onAccent: '#1F1A16',
   onAccentDivider: '#1F1A1626',
+  mapLabelBackdrop: '#1F1A1645',
   cardGradientStart: '#EDB675',
   cardGradientEnd: '#C49A66',
   destructive: '#B3261E',

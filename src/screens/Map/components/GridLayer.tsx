@@ -128,7 +128,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     paddingHorizontal: 2,
     transformOrigin: 'left top',
-    // Light text is legible on the sea, and its dark shadow on snow.
+    borderBottomRightRadius: 4,
+    // The text is legible on the sea, and its backdrop and shadow on snow.
+    backgroundColor: DARK_COLORS.mapLabelBackdrop,
     color: DARK_COLORS.textPrimary,
     textShadowColor: DARK_COLORS.onAccent,
     textShadowOffset: { width: 0, height: 0.5 },
@@ -138,6 +140,7 @@ const styles = StyleSheet.create({
     lineHeight: 11,
   },
   plainLabel: {
+    backgroundColor: DARK_COLORS.surfaceRaised,
     color: DARK_COLORS.textSecondary,
   },
 });
