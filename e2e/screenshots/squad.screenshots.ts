@@ -1,6 +1,10 @@
 import { expect, test } from '../support/fixtures';
 import { BACKEND_HELD_SERVER } from '../support/Simulator';
-import { getInviteCode, joinSquad } from '../support/squads';
+import {
+  createSquad as createSoloSquad,
+  getInviteCode,
+  joinSquad,
+} from '../support/squads';
 import { captureScreen } from './captureScreen';
 import { createSquad, pairNamedDevices } from './sampleSetup';
 
@@ -84,4 +88,29 @@ test('raid with a squad', async ({ app, simulator }) => {
   await app.pressButton('Send the note');
   await app.pressButton('Timeline');
   await captureScreen(app, 'raid-timeline');
+});
+
+test('a destroyed alarm', async ({ app, simulator }) => {
+  await app.signIn();
+  await pairNamedDevices(app);
+  await simulator.controlDevice(BACKEND_HELD_SERVER, 'gate-sensor', 'trigger');
+  await simulator.controlDevice(BACKEND_HELD_SERVER, 'gate-sensor', 'destroy');
+  // The connection reads the device again 30 s after its trip, three times.
+  await expect(app.getText('Destroyed').first()).toBeVisible({
+    timeout: 120_000,
+  });
+  await captureScreen(app, 'raid-destroyed');
+});
+
+test('a squad with only an alert link', async ({ app }) => {
+  await app.continueWithoutSteam();
+  await createSoloSquad(app, 'Rook');
+  await app.openTab('Alerts');
+  await app.pressRow('Alert link');
+  await app.getSwitch('Share with squad').click();
+  await captureScreen(app, 'alert-link-shared');
+  await app.goBack();
+  await app.openTab('Squad');
+  await expect(app.getText(/alert link/i).first()).toBeVisible();
+  await captureScreen(app, 'squad-alert-link');
 });
