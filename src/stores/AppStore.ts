@@ -87,6 +87,15 @@ export class AppStore {
       () => this.phone.connectivityVersion,
       () => this.cleanupWorker.startRequests(),
     );
+    // The squad's alarms do not arrive before the merge, so it skips the backoff.
+    reaction(
+      () => this.account?.backend.status === 'connected',
+      (isConnected) => {
+        if (isConnected && this.session.isMergePending) {
+          this.cleanupWorker.startRequests();
+        }
+      },
+    );
     runDetached('load', this.load());
   }
 
@@ -228,14 +237,12 @@ export class AppStore {
 
   private async activateUser(user: User): Promise<void> {
     const hadCleanupRequest = this.session.dueCleanupRequests.some(
-      (request) =>
-        request.sessionToken === user.sessionToken ||
-        request.operation === 'mergeAccount',
+      ({ sessionToken }) => sessionToken === user.sessionToken,
     );
     await this.session.activateUser(user);
     // A webhook deletion in flight would stop the connections that start next.
-    // Before a merge, the backend reports no squad, which reads as a removal.
-    if (hadCleanupRequest) {
+    // The stores that start next would fetch no squad data before a merge.
+    if (hadCleanupRequest || this.session.isMergePending) {
       await this.cleanupWorker.sendRequests();
     } else {
       this.cleanupWorker.startRequests();

@@ -4,6 +4,7 @@ import { enableListener } from '../../../test/companionApp';
 import { createPairedApp } from '../../../test/createTestApp';
 import {
   buildAlarmMessage,
+  buildErrorResponse,
   buildLogin,
   buildSquad,
   GAME_SERVERS,
@@ -177,6 +178,50 @@ describe('a squad member with a shared marker', () => {
     await signIn;
 
     expect(removedSquadName).toBeNull();
+  });
+
+  describe('whose merge request fails', () => {
+    async function failMerge() {
+      const testApp = await createGuest();
+      const restoreRoute = testApp.backend.overrideRoute(
+        'POST /account/merge',
+        buildErrorResponse(503, 'unavailable'),
+      );
+      await testApp.app.completeSignIn(buildLogin());
+      await testApp.waitUntilIdle();
+      restoreRoute();
+      return testApp;
+    }
+
+    it('keeps the squad and the marker until the retry', async () => {
+      const testApp = await failMerge();
+
+      expect(testApp.stores.squad).toMatchObject({
+        squad: { name: 'Night Shift' },
+        removedSquadName: null,
+      });
+      expect(getMarkerUploads(testApp)).toMatchObject([
+        { body: { isShared: true } },
+      ]);
+    });
+
+    it('retries as soon as the backend is connected again', async () => {
+      const { app, stores, waitUntilIdle } = await failMerge();
+
+      stores.backend.disconnect();
+      stores.backend.connect();
+      await waitUntilIdle();
+
+      expect(app.session.isMergePending).toBe(false);
+    });
+
+    it('is told of a real removal after the retry', async () => {
+      const { stores, advanceTime } = await failMerge();
+
+      await advanceTime(2 * MINUTE_MS);
+
+      expect(stores.squad.removedSquadName).toBe('Night Shift');
+    });
   });
 
   it('does not show it to the squad that the guest joined', async () => {

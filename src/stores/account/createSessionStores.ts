@@ -63,6 +63,7 @@ export function createSessionStores({
   return {
     userId: user.id,
     platformId: user.platformId,
+    session,
     services,
     scheduler,
     ui,

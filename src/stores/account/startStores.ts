@@ -36,9 +36,9 @@ export function startStores(stores: MonitorStores): (() => void)[] {
   unlistDuplicateServers(stores.servers);
   stores.syncQueue.start(() => reconcileServers(stores));
   stores.markers.start();
-  stores.squad.start();
   // These must run before the first channel can deliver an alarm.
   const alarmDisposers = [
+    stores.squad.start(),
     stores.squadMarkers.start(),
     stores.raids.start(),
     stores.playback.start(),

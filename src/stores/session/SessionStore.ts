@@ -53,6 +53,15 @@ export class SessionStore {
     );
   }
 
+  /** The backend has yet to move a squad membership to the active user. */
+  get isMergePending(): boolean {
+    return this.data.cleanupRequests.some(
+      (request) =>
+        request.operation === 'mergeAccount' &&
+        request.targetSessionToken === this.user?.sessionToken,
+    );
+  }
+
   findSignedOutUser(platformId: string): User | undefined {
     return this.signedOutUsers.find((user) => user.platformId === platformId);
   }

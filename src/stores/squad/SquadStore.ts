@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx';
+import { makeAutoObservable, reaction } from 'mobx';
 import { z } from 'zod';
 import { squadSchema } from '../../types/squad';
 import { SquadTask } from './SquadTask';
@@ -8,6 +8,7 @@ import type { BackendSocket } from '../../services/api/BackendSocket';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Squad } from '../../types/squad';
 import type { ServerStore } from '../servers/ServerStore';
+import type { SessionStore } from '../session/SessionStore';
 import type { Scheduler } from '@breachbell/companion';
 
 interface Dependencies {
@@ -15,6 +16,7 @@ interface Dependencies {
   scheduler: Scheduler;
   api: BackendApi;
   backend: BackendSocket;
+  session: SessionStore;
   servers: ServerStore;
 }
 
@@ -47,8 +49,13 @@ export class SquadStore {
     });
   }
 
-  start(): void {
+  /** Returns the function that stops the store. */
+  start(): () => void {
     this.fetchTask.start('members');
+    return reaction(
+      () => this.dependencies.session.isMergePending,
+      () => this.fetchTask.run(),
+    );
   }
 
   get squad(): Squad | null {
@@ -130,9 +137,14 @@ export class SquadStore {
 
   private async fetchSquad(): Promise<void> {
     const { changeCount } = this;
+    const { isMergePending } = this.dependencies.session;
     const { squad } = await this.dependencies.api.getSquad();
     if (changeCount !== this.changeCount) {
       return this.fetchSquad();
+    }
+    // Until the merge, the membership belongs to the player's previous account.
+    if (!squad && isMergePending) {
+      return;
     }
     if (!squad && this.squad && this.squad.id !== this.leftSquadId) {
       this.removalRecord.set(this.squad.name);
