@@ -6,6 +6,7 @@ import { MessageReceiver } from '../alarms/MessageReceiver';
 import { PlaybackStore } from '../alarms/PlaybackStore';
 import { RaidAlerter } from '../alarms/RaidAlerter';
 import { RaidStore } from '../alarms/RaidStore';
+import { ResendProcessor } from '../alarms/ResendProcessor';
 import { WebhookTestAlerter } from '../alarms/WebhookTestAlerter';
 import { AlarmTestStore } from '../alarmTest/AlarmTestStore';
 import { NotificationListenerStore } from '../listener/NotificationListenerStore';
@@ -140,6 +141,13 @@ export function createAlarmStores(stores: SquadStores) {
     services,
     storage,
     alarmProcessor,
+    resendProcessor: new ResendProcessor({
+      scheduler,
+      raids,
+      squadRaids,
+      attributor: alarmAttributor,
+      dispatcher,
+    }),
     webhookTestAlerter: new WebhookTestAlerter({
       attributor: alarmAttributor,
       alerts,

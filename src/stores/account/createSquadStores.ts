@@ -11,7 +11,14 @@ export type SquadStores = ReturnType<typeof createSquadStores>;
 /** What the player shares, with the squad or a forwarding address. */
 export function createSquadStores(stores: GameStores) {
   const { scheduler, storage, api, backend, session, servers, alerts } = stores;
-  const squad = new SquadStore({ storage, scheduler, api, backend, session, servers });
+  const squad = new SquadStore({
+    storage,
+    scheduler,
+    api,
+    backend,
+    session,
+    servers,
+  });
   const squadMarkers = new SquadMarkerStore({
     storage,
     scheduler,

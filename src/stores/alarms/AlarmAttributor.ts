@@ -2,7 +2,6 @@ import {
   findAlarmSources,
   getAlarmPriority,
   getAlarmKey,
-  isDeviceMuted,
 } from '@breachbell/domain';
 import { reaction } from 'mobx';
 import {
@@ -19,7 +18,6 @@ import type {
 } from '../../services/alerts/alarmMatching';
 import type { AlarmSource, Device } from '../../types/device';
 import type { Alarm } from '../../types/messages';
-import type { Raid } from '../../types/raid';
 import type { KnownServer } from '../../types/server';
 import type { ConnectionStore } from '../connections/ConnectionStore';
 import type { DeviceStore } from '../devices/DeviceStore';
@@ -42,6 +40,8 @@ export interface AttributedAlarm extends Alarm {
   alarmKey: string;
   /** On this phone, where the server's switch and snooze apply too. */
   priority: AlarmPriority;
+  /** The server's alarms are off or snoozed on this phone. */
+  isServerSilenced: boolean;
   isShareable: boolean;
   isBacklog: boolean;
 }
@@ -109,32 +109,18 @@ export class AlarmAttributor {
     const priority = isBacklog
       ? 'muted'
       : getAlarmPriority(sources, occurredAt);
+    const isSilenced = this.isSilenced(server, alarm);
     return {
       ...alarm,
       server,
       sources,
       source,
       alarmKey: getAlarmKey({ ...alarm, entityId }),
-      priority: this.isSilenced(server, alarm) ? 'muted' : priority,
+      priority: isSilenced ? 'muted' : priority,
+      isServerSilenced: isSilenced,
       isShareable: priority === 'high',
       isBacklog,
     };
-  }
-
-  /** A resend repeats the squad's last alarm, which may not be that of `raid`. */
-  isResendMuted(resend: AttributedAlarm, raid: Raid | undefined): boolean {
-    const { devices, titleAlarms } = this.dependencies;
-    if (!raid || resend.priority !== 'muted') {
-      return resend.priority === 'muted';
-    }
-    const { deviceId } = raid.lastAlarm;
-    const source =
-      devices.findDevice(deviceId) ?? titleAlarms.findAlarm(deviceId);
-    return (
-      this.isSilenced(resend.server, resend) ||
-      source === undefined ||
-      isDeviceMuted(source, resend.occurredAt)
-    );
   }
 
   getPushContext(push: LogEntry, broadcast: LogEntry): PushContext {

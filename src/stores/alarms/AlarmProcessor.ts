@@ -121,24 +121,6 @@ export class AlarmProcessor {
     }
   }
 
-  processResend(message: Alarm): void {
-    const { attributor, dispatcher, raids, scheduler } = this.dependencies;
-    const alarm = attributor.attributeAlarm(message);
-    const raid = raids.findLatestRaid(alarm.server.id, alarm.occurredAt);
-    if (
-      attributor.isResendMuted(alarm, raid) ||
-      isStaleAlarm(alarm.occurredAt, scheduler.getTime())
-    ) {
-      return;
-    }
-    if (raid) {
-      dispatcher.dispatchResend(alarm, raid);
-    } else {
-      // The player joined the squad after the alarm, or the raid has ended.
-      this.processAlarm(message);
-    }
-  }
-
   /** A push waits only if its broadcast can arrive and change the outcome. */
   private shouldWaitForBroadcast(alarm: AttributedAlarm): boolean {
     const { attributor, raids, scheduler, alarmTest } = this.dependencies;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { MAX_PROCESSED_MESSAGE_IDS } from '../../services/push/PushChannel';
 import { SECOND_MS } from '../../utils/durations';
 import type { AlarmProcessor } from './AlarmProcessor';
+import type { ResendProcessor } from './ResendProcessor';
 import type { WebhookTestAlerter } from './WebhookTestAlerter';
 import type { AppServices } from '../../services/platform/AppServices';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
@@ -22,6 +23,7 @@ interface Dependencies {
   storage: RecordStorage;
   services: Pick<AppServices, 'scheduler' | 'backgroundService'>;
   alarmProcessor: AlarmProcessor;
+  resendProcessor: ResendProcessor;
   webhookTestAlerter: WebhookTestAlerter;
   pairings: PairingStore;
   deliveries: DeliveryLog;
@@ -86,7 +88,7 @@ export class MessageReceiver {
   }
 
   private processMessage({ type, payload, isBacklog }: PushMessage): void {
-    const { alarmProcessor, pairings, notificationListener } =
+    const { alarmProcessor, resendProcessor, pairings, notificationListener } =
       this.dependencies;
     switch (type) {
       case 'alarm':
@@ -97,7 +99,7 @@ export class MessageReceiver {
           { isBacklog },
         );
       case 'resentAlarm':
-        return alarmProcessor.processResend(payload);
+        return resendProcessor.processResend(payload);
       case 'testAlarm':
         return this.processTestAlarm(payload);
       case 'pairing':

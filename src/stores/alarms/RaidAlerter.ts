@@ -43,6 +43,10 @@ function getLastAlarm(raid: Raid): NotifiedAlarm {
   return { serverId, occurredAt: lastAlarmAt, summary: lastAlarm };
 }
 
+export function describeResend(senderName: string | null): string {
+  return `${senderName} is waiting for your answer`;
+}
+
 /** Builds the notifications of alarms, and opens the raid that rings. */
 export class RaidAlerter {
   private notifiedAlarms: NotifiedAlarm[] = [];
@@ -80,7 +84,7 @@ export class RaidAlerter {
 
   alertForResend(raid: Raid, senderName: string | null): void {
     const alarm = getLastAlarm(raid);
-    const message = `${senderName} is waiting for your answer`;
+    const message = describeResend(senderName);
     const summary = { ...alarm.summary, senderName: null, message };
     this.showRaidAlert({ ...alarm, summary }, raid, 'ringing');
   }

@@ -26,6 +26,8 @@ interface Dependencies {
 /** The squad's recent raids, with what each member did about them. */
 export class SquadRaidStore {
   raids: SquadRaid[] = [];
+  /** Server ID to when its switch or snooze last kept a resend from ringing. */
+  readonly silencedResendTimes = new Map<string, number>();
   private readonly fetchTask;
 
   constructor(private readonly dependencies: Dependencies) {
@@ -71,6 +73,11 @@ export class SquadRaidStore {
     return this.refreshAfter(
       memberId ? api.resendAlertToMember(id, memberId) : api.resendAlert(id),
     );
+  }
+
+  recordSilencedResend(serverId: string): void {
+    const { scheduler } = this.dependencies;
+    this.silencedResendTimes.set(serverId, scheduler.getTime());
   }
 
   saveReport(

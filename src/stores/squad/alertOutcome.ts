@@ -17,6 +17,7 @@ const OUTCOME_LABELS: Record<AlertOutcome, string> = {
   notified: 'Notified, without ringing',
   silent: 'Shown without sound',
   hidden: 'Not shown',
+  alarmsOff: "Didn't ring: alarms off or snoozed",
 };
 
 /** A phone that dies while it rings never reports that it has stopped. */

@@ -1,4 +1,8 @@
-import { DUPLICATE_WINDOW_MS, getAlarmPriority } from '@breachbell/domain';
+import {
+  DUPLICATE_WINDOW_MS,
+  getAlarmPriority,
+  RAID_GAP_MS,
+} from '@breachbell/domain';
 import { compareStructural, reaction } from 'mobx';
 import { isServerSilenced } from '../../services/alerts/snooze';
 import { getAlertOutcome, getNotificationOutcome } from './alertOutcome';
@@ -6,6 +10,7 @@ import { SquadTask } from './SquadTask';
 import type { OutcomeSources } from './alertOutcome';
 import type { SquadRaidStore } from './SquadRaidStore';
 import type { BackendSocket } from '../../services/api/BackendSocket';
+import type { Raid } from '../../types/raid';
 import type { SquadRaid, SquadRaidMember } from '../../types/squad';
 import type { RaidStore } from '../alarms/RaidStore';
 import type { DeviceStore } from '../devices/DeviceStore';
@@ -40,16 +45,45 @@ function hasNotified(
   );
 }
 
+/** A raid that a resend started has the time of that resend. */
+function findLocalRaid(
+  { raids, squadRaids }: Dependencies,
+  squadRaid: SquadRaid,
+): Raid | undefined {
+  const { lastAlarmAt, lastResendAt } = squadRaid;
+  const server = squadRaids.findLocalServer(squadRaid);
+  return (
+    server &&
+    (raids.findRaidForAlarm(server.id, lastAlarmAt) ??
+      raids.findRaidForAlarm(server.id, lastResendAt ?? lastAlarmAt))
+  );
+}
+
+/** Whether the raid's resend was silenced, and nothing has alerted since. */
+function wasResendSilenced(
+  { squadRaids }: Dependencies,
+  squadRaid: SquadRaid,
+  raid: Raid | undefined,
+): boolean {
+  const server = squadRaids.findLocalServer(squadRaid);
+  const silencedAt = server && squadRaids.silencedResendTimes.get(server.id);
+  return (
+    silencedAt !== undefined &&
+    Math.abs(silencedAt - (squadRaid.lastResendAt ?? 0)) < RAID_GAP_MS &&
+    silencedAt > (raid?.lastAlertAt ?? 0)
+  );
+}
+
 function getRaidOutcome(
   stores: Dependencies,
   squadRaid: SquadRaid,
   self: SquadRaidMember,
 ): AlertOutcome | null {
-  const { raids, squadRaids } = stores;
   const { alertOutcome: lastOutcome, deliveredAt } = self;
-  const server = squadRaids.findLocalServer(squadRaid);
-  const raid =
-    server && raids.findRaidForAlarm(server.id, squadRaid.lastAlarmAt);
+  const raid = findLocalRaid(stores, squadRaid);
+  if (!raid?.ringingSince && wasResendSilenced(stores, squadRaid, raid)) {
+    return 'alarmsOff';
+  }
   if (raid?.lastAlertAt) {
     return getAlertOutcome(stores, {
       isActive: raid.ringingSince !== null,

@@ -50,7 +50,8 @@ export const inviteCodeSchema = z
 /**
  * What a member's phone did with an alarm. `rang` follows `ringing` when the
  * sound stops. `notified` is an ordinary notification, `silent` an alarm without
- * sound, and `hidden` nothing at all.
+ * sound, and `hidden` nothing at all. `alarmsOff` is a resend that did not ring,
+ * because the member has turned off or snoozed the server's alarms.
  */
 export const alertOutcomeSchema = z.enum([
   'ringing',
@@ -58,6 +59,7 @@ export const alertOutcomeSchema = z.enum([
   'notified',
   'silent',
   'hidden',
+  'alarmsOff',
 ]);
 
 export type AlertOutcome = z.infer<typeof alertOutcomeSchema>;
