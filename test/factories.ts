@@ -184,6 +184,8 @@ export function buildSquadRaid({ teammates = [{}], ...fields } = {}) {
 export function buildAlarmSource({ watchedBy = 'phone', ...fields } = {}) {
   return {
     gameServer: GAME_SERVERS.backend,
+    wipeTime: START_TIME - DAY_MS,
+    canDetectWipe: watchedBy !== null,
     alarmCount: 2,
     members: [
       { displayName: 'Moss', isSelf: false, watchedBy, alarmEntityIds: [] },

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { BACKEND_HELD_SERVER as SERVER } from '../support/Simulator';
+import { createSquad } from '../support/squads';
 import { captureScreen } from './captureScreen';
 
 async function captureState(app, text, screenName) {
@@ -24,6 +25,9 @@ test('Rust+ app alerts', async ({ app, simulator }) => {
   await app.pressButton('False alarm');
   await app.launch();
   await captureState(app, 'Through Rust+', 'listener-servers');
+  await app.pressRow('Rings unless the server wiped');
+  await captureState(app, "Can't see a wipe", 'readiness-wipe-unknown');
+  await app.goBack();
   await app.pressRow(SERVER.name);
   await captureState(app, 'Needs the Steam sign-in', 'listener-server');
   await app.pressRow('Map');
@@ -48,6 +52,29 @@ test('private test', async ({ app, simulator }) => {
   await simulator.triggerAlarm(SERVER);
   await app.pressButton('Close');
   await captureState(app, 'A raid is under way', 'alarm-test-raid');
+});
+
+test('private test by title, in a squad', async ({ app, simulator }) => {
+  await app.pressButton('Sign in');
+  await app.pressButton("Use the Rust+ app's alerts");
+  await app.pressButton('Allow notification access');
+  await simulator.controlDevice(SERVER, SERVER.alarmKey, 'pair');
+  await simulator.triggerAlarm(SERVER);
+  await app.pressButton('False alarm');
+  await app.launch();
+  await createSquad(app, 'Rook');
+  await captureState(app, '1 of 1 can ring', 'squad-wipe-unknown');
+  await app.openTab('Servers');
+  await app.pressRow(SERVER.name);
+  await app.pressRow('Test in the game');
+  await simulator.triggerAlarm(SERVER);
+  await simulator.triggerAlarm(SERVER);
+  await captureState(app, 'Was that you?', 'alarm-test-question');
+  await app.pressButton('That was me');
+  await captureState(app, '2 trips arrived', 'alarm-test-by-title');
+  await app.pressButton('End the test');
+  await app.pressRow('Test in the game');
+  await captureState(app, 'Last arrived', 'alarm-test-again');
 });
 
 test('wipe day', async ({ app, simulator }) => {

@@ -5,6 +5,7 @@ import {
   getInviteCode,
   joinSquad,
 } from '../support/squads';
+import { postWebhookAlarm } from '../support/webhook';
 import { captureScreen } from './captureScreen';
 import { createSquad, pairNamedDevices } from './sampleSetup';
 
@@ -90,6 +91,25 @@ test('raid with a squad', async ({ app, simulator }) => {
   await captureScreen(app, 'raid-timeline');
 });
 
+test('Ring for a teammate whose alarms are off', async ({
+  app,
+  installApp,
+}) => {
+  await app.setUpAlarm(BACKEND_HELD_SERVER);
+  const inviteCode = await createSoloSquad(app, 'Rook');
+  const wren = await installApp();
+  await wren.setUpAlarm(BACKEND_HELD_SERVER, 'Moss');
+  await wren.pressRow(BACKEND_HELD_SERVER.name);
+  await wren.getSwitch('Alarms').click();
+  await wren.goBack();
+  await joinSquad(wren, inviteCode, 'Wren');
+  await app.simulator.triggerAlarm(BACKEND_HELD_SERVER);
+  await app.pressButton("It's real, I'm on it");
+  await app.pressButton('Ring Wren');
+  await expect(app.getText("Didn't ring")).toBeVisible();
+  await captureScreen(app, 'raid-ring-silenced');
+});
+
 test('a destroyed alarm', async ({ app, simulator }) => {
   await app.signIn();
   await pairNamedDevices(app);
@@ -109,4 +129,11 @@ test('a shared alert link', async ({ app }) => {
   await app.pressRow('Alert link');
   await app.getSwitch('Share with squad').click();
   await captureScreen(app, 'alert-link-shared');
+  await app.pressButton('Copy link');
+  await postWebhookAlarm((await app.getPhoneOutput()).clipboardText, 'Gate');
+  await app.pressButton('False alarm');
+  await app.launch();
+  await app.openTab('Squad');
+  await expect(app.getText('Alarms come only through')).toBeVisible();
+  await captureScreen(app, 'squad-alert-link');
 });

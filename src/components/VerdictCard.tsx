@@ -1,26 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { RADIUS, SPACING, TONE_COLORS } from '../theme';
+import { RADIUS, SPACING, STRONG_TONE_COLORS } from '../theme';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
+const ICONS = {
+  success: 'shield-checkmark-outline',
+  neutral: 'eye-off-outline',
+  warning: 'warning-outline',
+} as const;
+
 export interface Verdict {
-  isPassed: boolean;
+  tone: keyof typeof ICONS;
   title: string;
   message: string;
 }
 
-export function VerdictCard({ isPassed, title, message }: Verdict) {
+export function VerdictCard({ tone, title, message }: Verdict) {
   const { colors } = useTheme();
-  const { foreground, background } =
-    TONE_COLORS[isPassed ? 'success' : 'warning'];
+  const { foreground, background } = STRONG_TONE_COLORS[tone];
   return (
     <View style={[styles.card, { backgroundColor: colors[background] }]}>
-      <Icon
-        name={isPassed ? 'shield-checkmark-outline' : 'warning-outline'}
-        size={28}
-        color={foreground}
-      />
+      <Icon name={ICONS[tone]} size={28} color={foreground} />
       <View style={styles.text}>
         <Typography role="heading" variant="heading" color={foreground}>
           {title}

@@ -31,6 +31,9 @@ export function openTarget(
       return navigation.getCurrentRoute()?.name === 'Raid'
         ? undefined
         : navigation.navigate('KeepAwake', undefined, { pop: true });
+    case 'alarmTest':
+      // Its screen is open for as long as it is displayed, and leaving ends the test.
+      return undefined;
     case 'drill':
       return navigation.navigate('Drill');
     case 'squad':

@@ -14,6 +14,7 @@ export const notificationTargetSchema = z.discriminatedUnion('type', [
       'drill',
       'account',
       'testAlert',
+      'alarmTest',
       'keepAwake',
     ]),
   }),

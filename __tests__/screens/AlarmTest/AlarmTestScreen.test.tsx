@@ -51,14 +51,23 @@ it('names a teammate who has paired the same alarm', async () => {
   expect(screen.getByText('Also paired by Moss')).toBeVisible();
 });
 
-it('warns that alarms with one title count as one', async () => {
+it('asks about a second trip of one title, and counts it', async () => {
   const testApp = await createListeningApp();
   await testApp.postNotification();
   await testApp.advanceTime(11 * MINUTE_MS);
   testApp.stores.ui.setNavigationTarget(null);
   const [server] = testApp.stores.servers.listedServers;
 
-  await renderApp(testApp, server.name, 'Test in the game');
+  const { performAction, pressButton } = await renderApp(
+    testApp,
+    server.name,
+    'Test in the game',
+  );
+  for (const key of ['first', 'second']) {
+    await performAction(() => testApp.postNotification({ key }));
+  }
 
-  expect(screen.getByText(/Give each its own title/)).toBeVisible();
+  await pressButton('That was me');
+
+  expect(screen.getByText('2 trips arrived')).toBeVisible();
 });

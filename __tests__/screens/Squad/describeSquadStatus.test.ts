@@ -33,10 +33,20 @@ it.each([
   [{ isConnected: false }, 'Offline', 'Last connected 3 h ago'],
 ])('describes the member %o as %s', (fields, label, detail) => {
   expect(
-    describeMemberStatus(buildMember('Moss', fields), {
+    describeMemberStatus(buildMember('Moss', fields), [buildAlarmSource()], {
       currentTime: START_TIME,
     }),
   ).toMatchObject({ badge: { label }, detail });
+});
+
+it.each([
+  ['no server', []],
+  ['a server without an alarm', [{ alarmCount: 0 }]],
+  ['a server whose wipe would go unseen', [{ canDetectWipe: false }]],
+])('does not call a member ready with %s', (_, sources) => {
+  expect(
+    describeMemberStatus(buildMember('Moss'), sources.map(buildAlarmSource)),
+  ).toMatchObject({ badge: { label: 'Can ring', tone: 'neutral' } });
 });
 
 it.each([
@@ -59,53 +69,66 @@ it.each([
 });
 
 it.each([
-  [{}, [{}], true, '2 of 2 will wake up', 'A raid rings every phone.'],
+  [{}, [{}], 'success', '2 of 2 will wake up', 'A raid rings every phone.'],
   [
     { isConnected: false },
     [{}],
-    false,
+    'warning',
     '1 of 2 will wake up',
     'Moss would miss a raid.',
   ],
   [
     { readinessCode: 'foregroundOnly' },
     [{}],
-    false,
+    'warning',
     '1 of 2 will wake up',
     'Moss could miss a raid.',
   ],
-  [{}, [], false, 'No alarm is being watched', 'Nobody shares a server yet.'],
+  [
+    {},
+    [{ canDetectWipe: false }],
+    'neutral',
+    '2 of 2 can ring',
+    "Breachbell can't see a wipe on Ironwood EU Main. Test the alarms again after one.",
+  ],
+  [
+    {},
+    [],
+    'warning',
+    'No alarm is being watched',
+    'Nobody shares a server yet.',
+  ],
   [
     { hasSharedWebhook: true },
     [],
-    false,
-    '2 of 2 will wake up',
+    'warning',
+    '2 of 2 can ring',
     "Alarms come only through Moss's alert link. Breachbell can't tell if a sender stops.",
   ],
   [
     {},
     [{ watchedBy: null }],
-    false,
+    'warning',
     'No alarm is being watched',
     'Nobody is watching Ironwood EU Main.',
   ],
   [
     {},
     [{}, { alarmCount: 0 }],
-    false,
+    'warning',
     '2 of 2 will wake up',
     'No alarm is set up on Ironwood EU Main.',
   ],
 ])(
   'judges the teammate %o with the sources %o',
-  (fields, sources, isPassed, title, message) => {
+  (fields, sources, tone, title, message) => {
     const members = [
       buildMember('Rook', { isSelf: true }),
       buildMember('Moss', fields),
     ];
 
     expect(getSquadVerdict(members, sources.map(buildAlarmSource))).toEqual({
-      isPassed,
+      tone,
       title,
       message,
     });

@@ -38,11 +38,11 @@ it('notes revoked access beside a working pairing', async () => {
   });
 });
 
-it('is ready on the listener alone until access is revoked', async () => {
+it('can ring on the listener alone until access is revoked', async () => {
   const testApp = await createListeningApp();
   await testApp.postNotification();
   await testApp.advanceTime(11 * MINUTE_MS);
-  expect(readReadiness(testApp).readinessStatus).toBe('passed');
+  expect(readReadiness(testApp).readinessStatus).toBe('wipeUnknown');
 
   await revokeAccess(testApp);
 

@@ -17,6 +17,7 @@ type SharedAlarm = Pick<
 interface SharedServer extends GameServer {
   member: Member;
   watchedBy: 'service' | 'phone' | null;
+  isLive: boolean;
   /** 0 if it is unknown. */
   wipeTime: number;
   alarms: SharedAlarm[];
@@ -69,14 +70,16 @@ async function listSharedServers(
         const report = member.phoneReport?.servers.find(
           ({ serverId }) => serverId === server.id,
         );
-        const isLive =
+        const isServiceLive =
           connection.isRequested && connection.status?.state === 'live';
         const phoneWatcher =
           member.isConnected && report?.isWatching ? 'phone' : null;
         return {
           ...getGameServer(server),
           member,
-          watchedBy: isLive ? 'service' : phoneWatcher,
+          watchedBy: isServiceLive ? 'service' : phoneWatcher,
+          isLive:
+            isServiceLive || (member.isConnected && report?.isLive === true),
           wipeTime: Math.max(connection.wipeTime ?? 0, report?.wipeTime ?? 0),
           alarms: alarms.filter(
             (alarm) =>
@@ -85,7 +88,7 @@ async function listSharedServers(
           ),
           // Only the phone receives these alarms, so they stop when it does.
           titleAlarmCount:
-            phoneWatcher || !isLive ? (report?.titleAlarmCount ?? 0) : 0,
+            phoneWatcher || !isServiceLive ? (report?.titleAlarmCount ?? 0) : 0,
         };
       }),
   );
@@ -120,6 +123,10 @@ function describeAlarmSource(
   const countedPairings = watchers.length > 0 ? watchers : pairings;
   return {
     gameServer,
+    wipeTime: wipeTime || null,
+    canDetectWipe: pairings.some(
+      (pairing) => pairing.isLive && pairing.wipeTime > 0,
+    ),
     // One member's title can belong to another's device, so they are not added.
     alarmCount: Math.max(
       new Set(countedPairings.flatMap(listEntityIds)).size,

@@ -14,7 +14,7 @@ export const phoneReportSchema = z
       .boolean()
       .optional()
       .describe(
-        'A shared alarm of the priority `high` has come through the webhook in this wipe',
+        'A shared alarm of the priority `high` has come through the webhook since the last known wipe',
       ),
     servers: z
       .array(
@@ -23,6 +23,10 @@ export const phoneReportSchema = z
           isWatching: z
             .boolean()
             .describe("The phone receives this server's alarms by itself"),
+          isLive: z
+            .boolean()
+            .optional()
+            .describe('The phone has a live connection, which reports a wipe'),
           wipeTime: timeSchema.nullable(),
           missingEntityIds: z.array(entityIdSchema),
           titleAlarmCount: z

@@ -56,10 +56,16 @@ export const squadSchema = z
 const alarmSourceSchema = z
   .object({
     gameServer: alarmPayloadSchema.shape.gameServer,
+    wipeTime: timeSchema
+      .nullable()
+      .describe('The latest wipe that a member or the service has seen'),
+    canDetectWipe: z
+      .boolean()
+      .describe('A watcher has a live connection, so `wipeTime` is current'),
     alarmCount: z
       .int()
       .describe(
-        'Unmuted alarms of the priority `high` that exist in this wipe',
+        'Unmuted alarms of the priority `high` that exist, unless a wipe went undetected',
       ),
     members: z
       .array(

@@ -205,6 +205,29 @@ describe('a shared server', () => {
       .toEqual([ALARM_ID]);
   });
 
+  it('can detect a wipe while the service is live', async () => {
+    const { player } = await createLivePlayer(backend);
+
+    await createSquad(player);
+
+    await expect
+      .poll(() => getAlarmSource(player))
+      .toMatchObject({ canDetectWipe: true });
+  });
+
+  it.each([true, false])(
+    "can detect a wipe if its watcher's phone is live: %s",
+    async (isLive) => {
+      const { owner, teammate, server } = await createSquadOfTwo(backend);
+
+      await reportPhone(owner, server, { isLive, wipeTime: 2 });
+
+      await expect
+        .poll(() => getAlarmSource(teammate))
+        .toMatchObject({ canDetectWipe: isLive, wipeTime: 2 });
+    },
+  );
+
   it('is listed once, with the distinct alarms of all its watchers', async () => {
     const { owner, teammate, server } = await createSquadOfTwo(backend);
     const copy = await saveServer(teammate, {

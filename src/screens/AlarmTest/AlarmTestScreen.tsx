@@ -6,10 +6,12 @@ import { IconTile } from '../../components/IconTile';
 import { LinkRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useClock } from '../../hooks/useClock';
 import { useStores } from '../../hooks/useStores';
 import { getOnlyItem } from '../../utils/collections';
 import { AlarmChecklist } from './components/AlarmChecklist';
-import { describeProgress } from './describeProgress';
+import { TripConfirmation } from './components/TripConfirmation';
+import { summarizeTest } from './describeProgress';
 import type { ScreenProps } from '../../navigation/routes';
 
 export const AlarmTestScreen = observer(function AlarmTestScreen({
@@ -17,6 +19,8 @@ export const AlarmTestScreen = observer(function AlarmTestScreen({
   route,
 }: ScreenProps<'AlarmTest'>) {
   const { servers, alarmTest } = useStores();
+  const clock = useClock();
+  const { deadline } = alarmTest.heldTrips;
   const serverId = route.params?.serverId;
   const testableServers = servers.listedServers.filter(
     ({ id }) => (serverId ?? id) === id && alarmTest.getAlarms(id).length > 0,
@@ -26,6 +30,7 @@ export const AlarmTestScreen = observer(function AlarmTestScreen({
   return (
     <ScrollScreen
       header={<StackHeader title="Test in the game" subtitle={server?.name} />}
+      footer={deadline !== null && <TripConfirmation deadline={deadline} />}
     >
       {server && <AlarmChecklist key={server.id} server={server} />}
       {testableServers.length > 1 && (
@@ -37,7 +42,7 @@ export const AlarmTestScreen = observer(function AlarmTestScreen({
                 leading={<IconTile icon="globe-outline" tone="brand" />}
                 title={item.name}
                 isTitleTruncated
-                subtitle={describeProgress(alarmTest.getProgress(item.id))}
+                subtitle={summarizeTest(alarmTest, item.id, clock)}
                 onPress={() =>
                   navigation.push('AlarmTest', { serverId: item.id })
                 }

@@ -9,7 +9,7 @@ import { useClock } from '../../hooks/useClock';
 import { useReadiness } from '../../hooks/useReadiness';
 import { useStores } from '../../hooks/useStores';
 import { VERDICTS } from '../../stores/readiness/getReadiness';
-import { SPACING, ThemeContext, THEMES } from '../../theme';
+import { SPACING, STRONG_TONE_COLORS, ThemeContext, THEMES } from '../../theme';
 import { SECOND_MS } from '../../utils/durations';
 import { formatTimeOfDay } from '../../utils/formatTime';
 import { STATUS_APPEARANCES } from '../Readiness/statusAppearances';
@@ -32,7 +32,9 @@ export const KeepAwakeScreen = observer(function KeepAwakeScreen({
   const { keepAwake, phone } = useStores();
   const clock = useClock(SECOND_MS);
   const { readinessStatus: status, worstCheck, problemCount } = useReadiness();
-  const color = status === 'passed' ? 'success' : 'warning';
+  const { tone, verdictIcon } = STATUS_APPEARANCES[status];
+  const color =
+    STRONG_TONE_COLORS[tone === 'danger' ? 'warning' : tone].foreground;
 
   useLayoutEffect(() => {
     keepAwake.setActive(true);
@@ -61,11 +63,7 @@ export const KeepAwakeScreen = observer(function KeepAwakeScreen({
             >
               {formatTimeOfDay(clock.currentTime, clock)}
             </Typography>
-            <Icon
-              name={STATUS_APPEARANCES[status].verdictIcon}
-              size={28}
-              color={color}
-            />
+            <Icon name={verdictIcon} size={28} color={color} />
             <Typography variant="subheading" color={color} align="center">
               {VERDICTS[status]}
             </Typography>

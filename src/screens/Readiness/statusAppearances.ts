@@ -31,6 +31,11 @@ export const STATUS_APPEARANCES: Record<
     checkIcon: 'phone-portrait-outline',
     verdictIcon: 'phone-portrait-outline',
   },
+  wipeUnknown: {
+    tone: 'neutral',
+    checkIcon: 'eye-off-outline',
+    verdictIcon: 'eye-off-outline',
+  },
   passed: {
     tone: 'success',
     checkIcon: 'checkmark-outline',

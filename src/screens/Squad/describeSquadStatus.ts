@@ -1,8 +1,12 @@
-import { isSourceWatched } from '../../stores/squad/alarmSourceRules';
+import {
+  hasConfirmedAlarm,
+  isSourceWatched,
+} from '../../stores/squad/alarmSourceRules';
 import {
   capitalizeText,
   formatCount,
   formatList,
+  joinParts,
   shortenName,
 } from '../../utils/formatText';
 import { formatAge } from '../../utils/formatTime';
@@ -19,6 +23,11 @@ export interface StatusDescription {
 
 const BADGES = {
   ready: { label: 'Ready', tone: 'success', icon: 'shield-checkmark-outline' },
+  canRing: {
+    label: 'Can ring',
+    tone: 'neutral',
+    icon: 'notifications-outline',
+  },
   foregroundOnly: {
     label: 'While open',
     tone: 'warning',
@@ -57,6 +66,7 @@ export function willWakeUp({ isConnected, readinessCode }: MemberStatus) {
 
 export function describeMemberStatus(
   { isConnected, lastContactAt, readinessCode }: MemberStatus,
+  sources: AlarmSource[],
   clock: Clock,
 ): StatusDescription {
   if (!isConnected) {
@@ -67,9 +77,22 @@ export function describeMemberStatus(
       badge: BADGES.offline,
     };
   }
+  if (readinessCode === 'ready' && !hasConfirmedAlarm(sources)) {
+    return { ...READINESS_DESCRIPTIONS.ready, badge: BADGES.canRing };
+  }
   return readinessCode
     ? READINESS_DESCRIPTIONS[readinessCode]
     : { detail: 'No status from their app yet', badge: BADGES.unknown };
+}
+
+function isWipeUnknown(source: AlarmSource): boolean {
+  return isSourceWatched(source) && !source.canDetectWipe;
+}
+
+function listNames(sources: AlarmSource[]): string {
+  return formatList(
+    sources.map(({ gameServer }) => shortenName(gameServer.name)),
+  );
 }
 
 function describeWatchers({ members }: AlarmSource): string {
@@ -89,16 +112,20 @@ function describeWatchers({ members }: AlarmSource): string {
 }
 
 export function describeAlarmSource(source: AlarmSource): StatusDescription {
-  const { alarmCount, members } = source;
+  const { alarmCount, canDetectWipe, members } = source;
   const watchers = members.filter(({ watchedBy }) => watchedBy !== null);
   // A single phone stops watching when it is off or offline.
   const isReliable =
     watchers.length > 1 || watchers[0]?.watchedBy === 'service';
+  const reliableTone = canDetectWipe ? 'success' : 'neutral';
   return {
-    detail: describeWatchers(source),
+    detail: joinParts(
+      describeWatchers(source),
+      isWipeUnknown(source) && "can't see a wipe",
+    ),
     badge: {
       label: alarmCount === 0 ? 'No alarms' : formatCount(alarmCount, 'alarm'),
-      tone: isReliable && alarmCount > 0 ? 'success' : 'warning',
+      tone: isReliable && alarmCount > 0 ? reliableTone : 'warning',
     },
   };
 }
@@ -111,8 +138,6 @@ function describeGap(
   sources: AlarmSource[],
   webhookNames: string[],
 ): string | null {
-  const listNames = (items: AlarmSource[]) =>
-    formatList(items.map(({ gameServer }) => shortenName(gameServer.name)));
   const unwatchedSources = sources.filter((source) => !isSourceWatched(source));
   const emptySources = sources.filter(({ alarmCount }) => alarmCount === 0);
   if (sources.length === 0) {
@@ -146,10 +171,25 @@ function describeAbsence(members: MemberStatus[]): string | null {
     : null;
 }
 
+function getVerdictTitle(
+  members: MemberStatus[],
+  sources: AlarmSource[],
+): string {
+  const count = `${members.filter(willWakeUp).length} of ${members.length}`;
+  if (hasConfirmedAlarm(sources)) {
+    return `${count} will wake up`;
+  }
+  const canRing =
+    members.some(({ hasSharedWebhook }) => hasSharedWebhook) ||
+    sources.some((source) => isSourceWatched(source) && source.alarmCount > 0);
+  return canRing ? `${count} can ring` : 'No alarm is being watched';
+}
+
 export function getSquadVerdict(
   members: MemberStatus[],
   sources: AlarmSource[],
 ): Verdict {
+  const title = getVerdictTitle(members, sources);
   const webhookNames = members
     .filter(({ hasSharedWebhook }) => hasSharedWebhook)
     .map(getWebhookName);
@@ -157,19 +197,17 @@ export function getSquadVerdict(
     describeGap(sources, webhookNames),
     describeAbsence(members),
   ].filter((problem) => problem !== null);
-  const canRing =
-    webhookNames.length > 0 ||
-    sources.some((source) => isSourceWatched(source) && source.alarmCount > 0);
-  const readyCount = members.filter(willWakeUp).length;
-  return {
-    isPassed: problems.length === 0,
-    title: canRing
-      ? `${readyCount} of ${members.length} will wake up`
-      : 'No alarm is being watched',
-    message:
-      problems.join(' ') ||
-      (members.length > 1
-        ? 'A raid rings every phone.'
-        : 'Invite your team, so a raid wakes them too.'),
-  };
+  if (problems.length > 0) {
+    return { tone: 'warning', title, message: problems.join(' ') };
+  }
+  const unknownSources = sources.filter(isWipeUnknown);
+  if (unknownSources.length > 0) {
+    const message = `Breachbell can't see a wipe on ${listNames(unknownSources)}. Test the alarms again after one.`;
+    return { tone: 'neutral', title, message };
+  }
+  const message =
+    members.length > 1
+      ? 'A raid rings every phone.'
+      : 'Invite your team, so a raid wakes them too.';
+  return { tone: 'success', title, message };
 }

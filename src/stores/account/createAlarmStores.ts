@@ -85,6 +85,8 @@ export function createAlarmStores(stores: SquadStores) {
     servers,
     devices,
     titleAlarms,
+    connections,
+    squadStatus,
     deliveries,
     raids,
     alerts,

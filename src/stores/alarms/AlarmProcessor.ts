@@ -24,6 +24,7 @@ import type { LogEntry } from '../../services/alerts/alarmMatching';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
 import type { Alarm } from '../../types/messages';
 import type { AlarmTestStore } from '../alarmTest/AlarmTestStore';
+import type { TripDecision } from '../alarmTest/HeldTripStore';
 import type { PresenceChecker } from '../servers/PresenceChecker';
 import type { Scheduler } from '@breachbell/companion';
 
@@ -96,7 +97,14 @@ export class AlarmProcessor {
 
   /** Returns the function that stops the processor. */
   start(): () => void {
-    return this.heldAlarms.start();
+    const { attributor, alarmTest } = this.dependencies;
+    const disposers = [
+      this.heldAlarms.start(),
+      alarmTest.heldTrips.start((alarm, decision) =>
+        this.applyAlarm(attributor.attributeAlarm(alarm), decision),
+      ),
+    ];
+    return () => disposers.forEach((dispose) => dispose());
   }
 
   processAlarm(message: Alarm, { isBacklog = false } = {}): void {
@@ -167,7 +175,8 @@ export class AlarmProcessor {
     );
   }
 
-  private applyAlarm(alarm: AttributedAlarm): void {
+  /** `decision` is set for a trip that the private test has held. */
+  private applyAlarm(alarm: AttributedAlarm, decision?: TripDecision): void {
     const { scheduler, attributor, alarmTest } = this.dependencies;
     const newEntry = createLogEntry(alarm, scheduler.getTime());
     const log = this.log.getRelatedEntries(newEntry);
@@ -187,13 +196,22 @@ export class AlarmProcessor {
             (alarm.kind !== 'live' && counterpart !== undefined),
     };
     const isNewTrip = !entry.isRepeat && counterpart?.isRepeat !== false;
-    const isTestTrip = isNewTrip && alarmTest.claimTrip(alarm, entry.eventId);
+    if (isNewTrip && !decision && alarmTest.needsConfirmation(alarm)) {
+      alarmTest.requestConfirmation(alarm);
+      return;
+    }
+    const isTestTrip =
+      isNewTrip &&
+      (decision?.isTestTrip ?? alarmTest.claimTrip(alarm, entry.eventId));
     // Without an event, a test trip cannot make the next trip a repeat.
     entry.isRepeat ||= isTestTrip;
     this.log.addEntry(entry);
     this.updateAlarmTitles(entry, [entry, ...log]);
     if (isTestTrip) {
-      attributor.recordTrip(alarm);
+      const source = attributor.recordTrip(alarm);
+      if (decision && source) {
+        alarmTest.recordTrip(source, entry.eventId, alarm.occurredAt);
+      }
     } else if (!entry.isRepeat) {
       this.dispatchAlarm(alarm, entry, counterpart);
     }

@@ -35,6 +35,7 @@ export const CHECK_STATUSES = [
   'pending',
   'untested',
   'foregroundOnly',
+  'wipeUnknown',
   'passed',
   'info',
 ] as const;

@@ -134,6 +134,17 @@ function describeAbsentSenders(stores: ReadinessSources): ReadinessCheck {
       };
 }
 
+/** Takes a server whose wipe would go unseen out of the verdict, as a note. */
+function excludeUnknownWipe(checks: ReadinessCheck[]): ReadinessCheck[] {
+  return checks.some(({ status }) => status === 'wipeUnknown')
+    ? checks.map((check) => ({
+        ...check,
+        status: check.status === 'wipeUnknown' ? 'info' : check.status,
+        coverage: undefined,
+      }))
+    : checks;
+}
+
 function checkServers(
   stores: ReadinessSources,
   clock: Clock,
@@ -142,17 +153,23 @@ function checkServers(
   const hasOwnServer = coverages.some(
     ({ listedServer, squadSource }) => listedServer || !squadSource,
   );
-  const checks = coverages.flatMap((coverage) =>
-    checkServer(stores, coverage, clock).map((check): ReadinessCheck => {
-      // Only a teammate can resolve this, and may have stopped playing there.
-      const isTeammateProblem =
-        hasOwnServer &&
-        !coverage.listedServer &&
-        check.status === 'failed' &&
-        check.fix?.type === 'openSquad';
-      return isTeammateProblem ? { ...check, status: 'info' } : check;
-    }),
-  );
+  const hasListedServer = coverages.some(({ listedServer }) => listedServer);
+  const checks = coverages.flatMap((coverage) => {
+    const serverChecks = checkServer(stores, coverage, clock).map(
+      (check): ReadinessCheck => {
+        // Only a teammate can resolve this, and may have stopped playing there.
+        const isTeammateProblem =
+          hasOwnServer &&
+          !coverage.listedServer &&
+          check.status === 'failed' &&
+          check.fix?.type === 'openSquad';
+        return isTeammateProblem ? { ...check, status: 'info' } : check;
+      },
+    );
+    return hasListedServer && !coverage.listedServer
+      ? excludeUnknownWipe(serverChecks)
+      : serverChecks;
+  });
   // One drill tests all of the squad's servers, which then have the same check.
   const uniqueChecks = new Map(
     checks.map((check) => [

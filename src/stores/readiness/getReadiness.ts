@@ -14,6 +14,7 @@ export const VERDICTS: Record<ReadinessStatus, string> = {
   pending: 'Checking…',
   untested: 'Set up, not tested yet',
   foregroundOnly: 'Rings only while the app is open',
+  wipeUnknown: 'Rings unless the server wiped',
   passed: 'Ready to wake you',
 };
 

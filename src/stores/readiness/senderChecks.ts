@@ -132,7 +132,7 @@ export function checkAlarms(
   if (wakingAlarms.length === 0) {
     return describeSilentAlarms(server.id, name);
   }
-  const title = `${formatCount(alarms.length, 'alarm')} this wipe`;
+  const title = formatCount(alarms.length, 'alarm');
   const listedServer = stores.servers.findServer(server.id);
   const isUnanswered =
     listedServer &&

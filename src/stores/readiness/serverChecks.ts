@@ -8,9 +8,8 @@ import {
   checkSquadSource,
   describeAbsentAlarms,
 } from './senderChecks';
-import { getWeeklyWipeTime } from './serverCoverage';
 import type { Delivery } from './DeliveryLog';
-import type { ReadinessCheck } from './ReadinessCheck';
+import type { ReadinessCheck, ReadinessFix } from './ReadinessCheck';
 import type { ReadinessSources } from './ReadinessSources';
 import type { ServerCoverage } from './serverCoverage';
 import type { KnownServer } from '../../types/server';
@@ -60,53 +59,12 @@ function findSilence(
   return undefined;
 }
 
-/** Only a game connection reports a wipe, and only a paired alarm has one. */
-function canDetectWipe(
-  { connections }: ReadinessSources,
-  { listedServer, squadSource }: ServerCoverage,
+function describeUntestedSender(
+  { name: fullName, server }: ServerCoverage,
   sender: Delivery['sender'],
-): boolean {
-  const isLive = listedServer !== undefined && connections.isLive(listedServer);
-  const members = sender === 'squad' ? (squadSource?.members ?? []) : [];
-  return (
-    isLive ||
-    members.some(
-      ({ watchedBy, alarmEntityIds }) => watchedBy && alarmEntityIds.length > 0,
-    )
-  );
-}
-
-function checkLastAlarm(
-  stores: ReadinessSources,
-  coverage: ServerCoverage,
-  sender: Delivery['sender'],
-  clock: Clock,
 ): ReadinessCheck {
-  const { name: fullName, server, lastRangAt, wipeTime } = coverage;
-  const isWipeKnown = canDetectWipe(stores, coverage, sender);
-  const startTime = isWipeKnown
-    ? wipeTime
-    : Math.max(wipeTime, getWeeklyWipeTime(clock.currentTime));
   const name = shortenName(fullName);
-  const describeTime = (time: number) =>
-    capitalizeText(formatDayAndTime(time, clock));
   const serverId = server?.id;
-  if (lastRangAt !== null && lastRangAt >= startTime) {
-    return {
-      status: 'passed',
-      title: 'An alarm got through',
-      detail: joinParts(name, describeTime(lastRangAt)),
-      fix:
-        sender === 'game'
-          ? { type: 'openAlarmTest', serverId, label: 'Test again' }
-          : undefined,
-    };
-  }
-  const drillTime = sender === 'squad' ? stores.deliveries.lastDrillAt : null;
-  if (drillTime !== null && drillTime >= startTime) {
-    const detail = describeTime(drillTime);
-    return { status: 'passed', title: 'A drill got through', detail };
-  }
   const descriptions = {
     game: {
       detail: `Trip an alarm on ${name} once to prove that it wakes you.`,
@@ -121,16 +79,52 @@ function checkLastAlarm(
       fix: { type: 'openSquad', label: 'Open Squad' },
     },
   } as const;
-  const { detail, fix } = descriptions[sender];
-  const wasTested = (lastRangAt ?? drillTime ?? -1) >= wipeTime;
-  return wasTested
+  return {
+    status: 'untested',
+    title: 'Not tested this wipe',
+    ...descriptions[sender],
+  };
+}
+
+function checkLastAlarm(
+  { deliveries }: ReadinessSources,
+  coverage: ServerCoverage,
+  sender: Delivery['sender'],
+  clock: Clock,
+): ReadinessCheck {
+  const { server, lastRangAt, wipeTime, canDetectWipe } = coverage;
+  const rangAt =
+    lastRangAt ?? (sender === 'squad' ? deliveries.lastDrillAt : null);
+  if (rangAt === null || rangAt < wipeTime) {
+    return describeUntestedSender(coverage, sender);
+  }
+  const name = shortenName(coverage.name);
+  const time = formatDayAndTime(rangAt, clock);
+  const fix: ReadinessFix | undefined =
+    sender === 'game'
+      ? { type: 'openAlarmTest', serverId: server?.id, label: 'Test again' }
+      : undefined;
+  if (!canDetectWipe) {
+    const details = {
+      game: `${name} last rang ${time}. Test again after a wipe, which Breachbell can't see there.`,
+      webhook: `${name} last rang ${time}. Check your alert link's sender after a wipe, which Breachbell can't see there.`,
+      squad: `Nobody in your squad has a live connection to ${name}. After a wipe, ask them to test its alarms.`,
+    };
+    const detail = details[sender];
+    return { status: 'wipeUnknown', title: "Can't see a wipe", detail, fix };
+  }
+  return lastRangAt === null
     ? {
-        status: 'untested',
-        title: 'Not tested this week',
-        detail: `${name} may have wiped on Thursday. Check its alarms, and test again.`,
-        fix,
+        status: 'passed',
+        title: 'A drill got through',
+        detail: capitalizeText(time),
       }
-    : { status: 'untested', title: 'Not tested this wipe', detail, fix };
+    : {
+        status: 'passed',
+        title: 'An alarm got through',
+        detail: joinParts(name, capitalizeText(time)),
+        fix,
+      };
 }
 
 /**

@@ -1,17 +1,14 @@
 import { findServerForAlarm } from '@breachbell/domain';
-import { DAY_MS } from '../../utils/durations';
+import { getWipeState } from './wipeState';
 import type { Delivery } from './DeliveryLog';
 import type { ReadinessSources } from './ReadinessSources';
+import type { WipeState } from './wipeState';
 import type { AlarmSource } from '../../types/device';
 import type { KnownServer, Server } from '../../types/server';
 import type { AlarmSource as SquadSource } from '../../types/squad';
 
-const THURSDAY = 4;
-const DAYS_PER_WEEK = 7;
-const FORCED_WIPE_UTC_HOUR = 19;
-
 /** What can send this phone the alarms of one game server. */
-export interface ServerCoverage {
+export interface ServerCoverage extends WipeState {
   name: string;
   /** `undefined` for a squad's server that has never sent an alarm. */
   server: KnownServer | undefined;
@@ -23,45 +20,7 @@ export interface ServerCoverage {
   squadAlarms: AlarmSource[];
   /** Set if a teammate shares the server. */
   squadSource: SquadSource | undefined;
-  /** The start of the current wipe, as far as it is known. */
-  wipeTime: number;
   lastRangAt: number | null;
-}
-
-/** Every game server wipes at least on the first Thursday of a month. */
-export function getForcedWipeTime(currentTime: number): number {
-  const date = new Date(currentTime);
-  const [thisMonth = 0, lastMonth = 0] = [0, -1].map((monthOffset) => {
-    const month = date.getUTCMonth() + monthOffset;
-    const firstDay = Date.UTC(
-      date.getUTCFullYear(),
-      month,
-      1,
-      FORCED_WIPE_UTC_HOUR,
-    );
-    const weekday = new Date(firstDay).getUTCDay();
-    return (
-      firstDay + ((THURSDAY - weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK) * DAY_MS
-    );
-  });
-  return thisMonth <= currentTime ? thisMonth : lastMonth;
-}
-
-/** Most servers that wipe more often do so on Thursdays too. */
-export function getWeeklyWipeTime(currentTime: number): number {
-  const elapsedMs = currentTime - getForcedWipeTime(currentTime);
-  return currentTime - (elapsedMs % (DAYS_PER_WEEK * DAY_MS));
-}
-
-function getWipeTime(
-  { connections }: ReadinessSources,
-  server: Server | undefined,
-  currentTime: number,
-): number {
-  const reportedTime = server?.wipeTime ?? 0;
-  return server && connections.isLive(server)
-    ? reportedTime
-    : Math.max(reportedTime, getForcedWipeTime(currentTime));
 }
 
 export function getKnownServerCoverage(
@@ -71,7 +30,13 @@ export function getKnownServerCoverage(
 ): ServerCoverage {
   const { servers, devices, titleAlarms, backendChannel } = stores;
   const listedServer = servers.findServer(server.id);
-  const wipeTime = getWipeTime(stores, listedServer, currentTime);
+  const squadSource = stores.squadStatus.findTeammateSource(server);
+  const { wipeTime, canDetectWipe } = getWipeState(
+    stores.connections,
+    listedServer,
+    squadSource,
+    currentTime,
+  );
   const deliveries = stores.deliveries.getDeliveries(server.id, wipeTime);
   const listedAlarms =
     deliveries.length > 0 ? titleAlarms.getAlarms(server.id) : [];
@@ -102,8 +67,9 @@ export function getKnownServerCoverage(
         .getSubscribedDevices(server.id)
         .filter(({ isRemoved }) => isRemoved),
     ],
-    squadSource: stores.squadStatus.findTeammateSource(server),
+    squadSource,
     wipeTime,
+    canDetectWipe,
     lastRangAt: ringTimes.length > 0 ? Math.max(...ringTimes) : null,
   };
 }
@@ -134,7 +100,7 @@ export function getServerCoverages(
       webhookAlarms: [],
       squadAlarms: [],
       squadSource,
-      wipeTime: getForcedWipeTime(currentTime),
+      ...getWipeState(stores.connections, undefined, squadSource, currentTime),
       lastRangAt: null,
     }));
   return [...knownCoverages, ...squadCoverages];

@@ -40,6 +40,7 @@ function getServerReport(
     serverId: server.id,
     isWatching:
       notificationListener.isListening || connections.canReceiveAlarms(server),
+    isLive: connections.isLive(server),
     wipeTime: server.wipeTime,
     missingEntityIds: devices
       .getActiveDevices(server.id)

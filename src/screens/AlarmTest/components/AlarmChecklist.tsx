@@ -11,10 +11,16 @@ import { usePressGuard } from '../../../hooks/usePressGuard';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { isDevice } from '../../../types/device';
+import { describeProgress } from '../describeProgress';
 import { TestedAlarmRow } from './TestedAlarmRow';
 import { TestProgress } from './TestProgress';
 import { TestWarnings } from './TestWarnings';
 import type { ServerProps } from '../../../navigation/withServer';
+
+const DEVICE_HINT =
+  "An alarm that isn't listed can ring as a raid. Stay on this screen: leaving it ends the test.";
+const TITLE_HINT =
+  "Rust+ sends only an alarm's title, so alarms that share one have one row. Stay on this screen: leaving it ends the test.";
 
 /** Starts the test once, and ends it when its screen loses the focus. */
 export const AlarmChecklist = observer(function AlarmChecklist({
@@ -26,7 +32,9 @@ export const AlarmChecklist = observer(function AlarmChecklist({
   const alarms = alarmTest.getAlarms(server.id);
   const test = alarmTest.runningTest;
   const isRunning = test !== null;
-  const pressGuard = usePressGuard(isRunning);
+  const isConfirming = alarmTest.heldTrips.deadline !== null;
+  const hasOnlyDevices = alarms.every(isDevice);
+  const pressGuard = usePressGuard(`${isRunning}/${isConfirming}`);
 
   useEffect(() => alarmTest.startTest(server.id), [alarmTest, server.id]);
   useFocusEffect(useCallback(() => () => alarmTest.endTest(), [alarmTest]));
@@ -38,10 +46,22 @@ export const AlarmChecklist = observer(function AlarmChecklist({
     }
   }, [isRunning, services, keepAwake]);
 
+  function getInstruction(): string {
+    if (!isRunning) {
+      return alarmTest.results.canDetectWipe(server.id)
+        ? 'Every alarm rings as usual now. The ticks last until the wipe.'
+        : "Every alarm rings as usual now. Breachbell can't see a wipe here, so test again after one.";
+    }
+    return alarms.some(isDevice)
+      ? 'Trip each alarm once. Your phone chimes, and nothing is shared with your squad. A second trip rings as usual.'
+      : 'Trip each alarm once, with your phone at hand. It chimes, and nothing is shared with your squad. If it asks “Was that you?”, answer before it rings.';
+  }
+
   return (
     <>
       <TestProgress
-        progress={alarmTest.getProgress(server.id)}
+        progress={describeProgress(alarmTest, server.id)}
+        instruction={getInstruction()}
         remainingMs={
           test && test.endsAt - Math.max(clock.currentTime, test.startedAt)
         }
@@ -54,12 +74,7 @@ export const AlarmChecklist = observer(function AlarmChecklist({
           ))}
         </ListCard>
       </Section>
-      {isRunning && !alarms.every(isDevice) && (
-        <Hint text="Alarms that are listed by title count as one if they share it, so the second rings as a raid. Give each its own title in the game." />
-      )}
-      {isRunning && (
-        <Hint text="An alarm that isn't listed rings as a raid. Stay on this screen: leaving it ends the test." />
-      )}
+      {isRunning && <Hint text={hasOnlyDevices ? DEVICE_HINT : TITLE_HINT} />}
       <View style={[styles.actions, pressGuard]}>
         {!isRunning && (
           <Button
@@ -69,10 +84,12 @@ export const AlarmChecklist = observer(function AlarmChecklist({
             onPress={() => alarmTest.startTest(server.id)}
           />
         )}
-        <Button
-          label={isRunning ? 'End the test' : 'Done'}
-          onPress={navigation.goBack}
-        />
+        {!isConfirming && (
+          <Button
+            label={isRunning ? 'End the test' : 'Done'}
+            onPress={navigation.goBack}
+          />
+        )}
       </View>
     </>
   );

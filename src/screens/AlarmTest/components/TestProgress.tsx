@@ -5,24 +5,26 @@ import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../../theme';
 import { MINUTE_MS } from '../../../utils/durations';
-import { describeProgress } from '../describeProgress';
-import type { AlarmTestProgress } from '../../../stores/alarmTest/AlarmTestStore';
+import type { ProgressDescription } from '../describeProgress';
 
 interface TestProgressProps {
-  progress: AlarmTestProgress;
+  progress: ProgressDescription;
+  instruction: string;
   /** `null` while no test is running. */
   remainingMs: number | null;
 }
 
-export function TestProgress({ progress, remainingMs }: TestProgressProps) {
+export function TestProgress({
+  progress: { label, fraction },
+  instruction,
+  remainingMs,
+}: TestProgressProps) {
   const { colors } = useTheme();
-  const { arrivedCount, alarmCount } = progress;
-  const width = `${(100 * arrivedCount) / alarmCount}%` as const;
   return (
     <Card>
       <View style={styles.header}>
         <Typography role="heading" variant="heading" aria-live="polite">
-          {describeProgress(progress)}
+          {label}
         </Typography>
         <Badge
           tone="neutral"
@@ -34,18 +36,21 @@ export function TestProgress({ progress, remainingMs }: TestProgressProps) {
           }
         />
       </View>
-      <View
-        aria-hidden
-        style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
-      >
+      {fraction !== null && (
         <View
-          style={[styles.track, { width, backgroundColor: colors.success }]}
-        />
-      </View>
+          aria-hidden
+          style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
+        >
+          <View
+            style={[
+              styles.track,
+              { width: `${100 * fraction}%`, backgroundColor: colors.success },
+            ]}
+          />
+        </View>
+      )}
       <Typography variant="caption" color="textSecondary">
-        {remainingMs === null
-          ? 'Every alarm rings as usual now. The ticks last until the wipe.'
-          : 'Trip each alarm once. Your phone chimes, and nothing is shared with your squad. A second trip rings as usual.'}
+        {instruction}
       </Typography>
     </Card>
   );

@@ -5,7 +5,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { useStores } from '../../../hooks/useStores';
 import { joinParts } from '../../../utils/formatText';
-import { formatShortTime } from '../../../utils/formatTime';
+import { formatDayAndTime, formatShortTime } from '../../../utils/formatTime';
 import type { AlarmSource } from '../../../types/device';
 import type { Clock } from '../../../utils/formatTime';
 
@@ -25,15 +25,23 @@ export const TestedAlarmRow = observer(function TestedAlarmRow({
   clock,
 }: TestedAlarmRowProps) {
   const { alarmTest } = useStores();
-  const arrivedAt = alarmTest.getArrivalTime(alarm);
+  const result = alarmTest.results.findResult(alarm);
+  const isTicked = alarmTest.isTicked(alarm);
   const priority = getAlarmPriority([alarm], clock.currentTime);
   const note = PRIORITY_NOTES[priority];
 
   function describeState(): string {
-    if (arrivedAt !== null) {
+    if (result && !isTicked) {
+      return `Last arrived ${formatDayAndTime(result.arrivedAt, clock)}`;
+    }
+    if (result) {
+      const { arrivedAt, tripCount } = result;
       const time = formatShortTime(arrivedAt, clock);
       const isToday = dayjs(arrivedAt).isSame(clock.currentTime, 'day');
-      return isToday ? `Arrived at ${time}` : `Arrived ${time}`;
+      return joinParts(
+        isToday ? `Arrived at ${time}` : `Arrived ${time}`,
+        tripCount > 1 && `${tripCount} trips`,
+      );
     }
     if (!alarmTest.isTesting(alarm.serverId)) {
       return 'Not tested';
@@ -46,7 +54,7 @@ export const TestedAlarmRow = observer(function TestedAlarmRow({
   return (
     <ListRow
       leading={
-        arrivedAt === null ? (
+        !isTicked ? (
           <IconTile icon={waitingIcon} />
         ) : (
           <IconTile icon="checkmark-outline" tone="success" />

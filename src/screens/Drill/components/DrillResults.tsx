@@ -19,7 +19,11 @@ export function DrillResults({ drill }: { drill: Drill }) {
   return (
     <>
       <VerdictCard
-        isPassed={members.every(({ respondedAt }) => respondedAt !== null)}
+        tone={
+          members.every(({ respondedAt }) => respondedAt !== null)
+            ? 'success'
+            : 'warning'
+        }
         title={describeDrillResult(drill)}
         message={`The drill started ${formatAge(startedAt, clock)}.`}
       />

@@ -10,7 +10,7 @@ import { hasCredentials } from '../../../types/server';
 import { describeLastAlarm } from '../../../utils/describeLastAlarm';
 import { formatCount } from '../../../utils/formatText';
 import { formatDayAndTime } from '../../../utils/formatTime';
-import { describeProgress } from '../../AlarmTest/describeProgress';
+import { summarizeTest } from '../../AlarmTest/describeProgress';
 import type { ServerProps } from '../../../navigation/withServer';
 import type { TeamSnapshot } from '../../../stores/map/TeamStore';
 import type { Device } from '../../../types/device';
@@ -65,7 +65,6 @@ export const ServerLinks = observer(function ServerLinks({
   const isLive = stores.connections.isLive(server);
   const mapSavedAt = stores.maps.getSavedTime(serverId);
   const unreadCount = stores.history.getUnreadCount(serverId);
-  const testProgress = stores.alarmTest.getProgress(serverId);
   const markerCount =
     stores.markers.getMarkers(serverId).length +
     stores.squadMarkers.getMarkers(server).length;
@@ -117,15 +116,11 @@ export const ServerLinks = observer(function ServerLinks({
         }
         onPress={() => navigation.navigate('ServerHistory', { serverId })}
       />
-      {testProgress.alarmCount > 0 && (
+      {stores.alarmTest.getAlarms(serverId).length > 0 && (
         <LinkRow
           leading={<IconTile icon="checkmark-done-outline" tone="brand" />}
           title="Test in the game"
-          subtitle={
-            testProgress.arrivedCount > 0
-              ? describeProgress(testProgress)
-              : 'Check each alarm without a raid'
-          }
+          subtitle={summarizeTest(stores.alarmTest, serverId, clock)}
           onPress={() => navigation.navigate('AlarmTest', { serverId })}
         />
       )}

@@ -21,9 +21,9 @@ import type { AccountStores } from '../../../stores/AccountStores';
 import type { Clock } from '../../../utils/formatTime';
 
 const CARD_COLORS = {
-  passed: { title: 'onAccent', text: 'onAccent', surface: 'accent' },
-  pending: { title: 'textPrimary', text: 'textSecondary', surface: 'surface' },
-  other: { title: 'warning', text: 'textPrimary', surface: 'warningSurface' },
+  success: { title: 'onAccent', text: 'onAccent', surface: 'accent' },
+  neutral: { title: 'textPrimary', text: 'textSecondary', surface: 'surface' },
+  warning: { title: 'warning', text: 'textPrimary', surface: 'warningSurface' },
 } as const;
 
 function getStatistics(stores: AccountStores, clock: Clock): Statistic[] {
@@ -57,10 +57,8 @@ export const ReadinessCard = observer(function ReadinessCard() {
   const clock = useClock();
   const { readinessStatus, worstCheck, coverages } = useReadiness();
   const isReady = readinessStatus === 'passed';
-  const cardColors =
-    isReady || readinessStatus === 'pending'
-      ? CARD_COLORS[readinessStatus]
-      : CARD_COLORS.other;
+  const { tone, verdictIcon } = STATUS_APPEARANCES[readinessStatus];
+  const cardColors = CARD_COLORS[tone === 'danger' ? 'warning' : tone];
   return (
     <Touchable
       accessibilityHint="Opens the readiness check"
@@ -69,20 +67,12 @@ export const ReadinessCard = observer(function ReadinessCard() {
     >
       {isReady && <CardGradientFill />}
       <View style={styles.verdict}>
-        <Icon
-          name={STATUS_APPEARANCES[readinessStatus].verdictIcon}
-          size={42}
-          color={cardColors.title}
-        />
+        <Icon name={verdictIcon} size={42} color={cardColors.title} />
         <View style={styles.verdictText}>
           <Typography variant="heading" color={cardColors.title}>
             {VERDICTS[readinessStatus]}
           </Typography>
-          <Typography
-            variant="caption"
-            color={cardColors.text}
-            numberOfLines={3}
-          >
+          <Typography variant="caption" color={cardColors.text}>
             {worstCheck?.detail ?? describeCoverage(coverages)}
           </Typography>
         </View>

@@ -43,7 +43,7 @@ export const AlarmSourceList = observer(function AlarmSourceList() {
               leading={<IconTile icon="link-outline" />}
               title={capitalizeText(getWebhookName(member))}
               isTitleTruncated
-              subtitle="Has sent an alarm this wipe"
+              subtitle="Has sent an alarm before"
             />
           ))}
         </ListCard>

@@ -21,7 +21,9 @@ const MemberRow = observer(function MemberRow({
   const status = squadStatus.members?.find(
     (member) => member.memberId === memberId,
   );
-  const description = status && describeMemberStatus(status, clock);
+  const description =
+    status &&
+    describeMemberStatus(status, squadStatus.alarmSources ?? [], clock);
   const rowProps = {
     leading: (
       <Avatar
