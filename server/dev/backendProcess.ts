@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { bundleEntryPoints } from '../scripts/bundle';
-import type { BuildOptions } from 'esbuild';
 import type { Readable } from 'node:stream';
 
 const BUNDLE_PATH = fileURLToPath(new URL('../build/main.js', import.meta.url));
@@ -61,8 +60,8 @@ export async function spawnServer(
 }
 
 /** Compiles dev/main.ts, so that a spawned backend runs without tsx. */
-export function bundleBackend(overrides?: BuildOptions): Promise<void> {
-  return bundleEntryPoints(['dev/main.ts'], 'build', overrides);
+export function bundleBackend(): Promise<void> {
+  return bundleEntryPoints(['dev/main.ts'], 'build');
 }
 
 export function spawnBackend(

@@ -87,7 +87,12 @@ export async function startBackend({
     ),
   );
   const sockets = trackSockets(httpServer);
-  io.attach(httpServer);
+  io.attach(httpServer, {
+    allowRequest: async (_request, callback) => {
+      await services.handshakeGate.waitUntilOpen();
+      callback(null, true);
+    },
+  });
   const port = await listenOnPort(httpServer, config.HOST, config.PORT);
   const stopTasks = startTasks(services);
   logger.info({ host: config.HOST, port }, 'Listening');

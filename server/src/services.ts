@@ -1,7 +1,11 @@
+import { ConnectionClaimer } from './connections/ConnectionClaimer';
 import { ConnectionIndex } from './connections/ConnectionIndex';
 import { ConnectionManager } from './connections/ConnectionManager';
+import { ConnectionOpener } from './connections/ConnectionOpener';
 import { GameRequestRouter } from './connections/GameRequestRouter';
+import { HandshakeGate } from './connections/HandshakeGate';
 import { Lease } from './connections/Lease';
+import { createStatusQueue } from './connections/statusQueue';
 import { WatchRegistry } from './connections/WatchRegistry';
 import { EventDelivery } from './events/EventDelivery';
 import { EventWriter } from './events/EventWriter';
@@ -18,9 +22,11 @@ export interface Services extends CoreServices {
   forwarder: Forwarder;
   eventWriter: EventWriter;
   heldConnections: ConnectionIndex;
+  standbyConnections: ConnectionIndex;
   watches: WatchRegistry;
   gameRequests: GameRequestRouter;
   squadStatus: SquadStatusPublisher;
+  handshakeGate: HandshakeGate;
   connectionManager: ConnectionManager;
 }
 
@@ -32,24 +38,37 @@ export function createServices(core: CoreServices): Services {
   const heldConnections = new ConnectionIndex();
   const watches = new WatchRegistry({ ...core, heldConnections });
   const squadStatus = new SquadStatusPublisher(core);
-  return {
+  const handshakeGate = new HandshakeGate();
+  const connectionServices = {
     ...core,
     lease,
+    eventWriter,
     squadStatus,
+    watches,
+    handshakeGate,
+    heldConnections,
+    standbyConnections: new ConnectionIndex(),
+  };
+  const statusQueue = createStatusQueue(connectionServices);
+  const connectionOpener = new ConnectionOpener({
+    ...connectionServices,
+    statusQueue,
+  });
+  const connectionClaimer = new ConnectionClaimer({
+    ...connectionServices,
+    connectionOpener,
+  });
+  return {
+    ...connectionServices,
     eventDelivery,
     shareWorker,
-    eventWriter,
-    heldConnections,
-    watches,
     forwarder: new Forwarder(core),
-    gameRequests: new GameRequestRouter({ ...core, heldConnections }),
+    gameRequests: new GameRequestRouter(connectionServices),
     connectionManager: new ConnectionManager({
-      ...core,
-      lease,
-      eventWriter,
-      heldConnections,
-      watches,
-      squadStatus,
+      ...connectionServices,
+      statusQueue,
+      connectionOpener,
+      connectionClaimer,
     }),
   };
 }

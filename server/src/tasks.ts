@@ -1,3 +1,7 @@
+import {
+  allocateStandbys,
+  STANDBY_CHECK_INTERVAL_MS,
+} from './connections/allocateStandbys';
 import { LEASE_CHECK_INTERVAL_MS } from './connections/Lease';
 import { listLocalAccountIds } from './realtime/phones';
 import { applyRetention } from './retention';
@@ -23,6 +27,11 @@ function listTasks(services: Services): PeriodicTask[] {
       name: 'reconcileConnections',
       intervalMs: refreshIntervalMs,
       run: () => connectionManager.reconcileAll(),
+    },
+    {
+      name: 'allocateStandbys',
+      intervalMs: STANDBY_CHECK_INTERVAL_MS,
+      run: () => allocateStandbys(services),
     },
     {
       name: 'refreshWatches',

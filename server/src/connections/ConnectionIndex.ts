@@ -33,9 +33,8 @@ export class ConnectionIndex {
     );
   }
 
-  stopConnection(connection: HeldConnection): void {
+  removeConnection(connection: HeldConnection): void {
     const { id, accountId } = connection.row;
-    connection.session.stop();
     this.connectionsById.delete(id);
     const remaining = this.listByAccount(accountId).filter(
       (other) => other !== connection,
@@ -45,6 +44,11 @@ export class ConnectionIndex {
     } else {
       this.connectionsByAccountId.delete(accountId);
     }
+  }
+
+  stopConnection(connection: HeldConnection): void {
+    connection.session.stop();
+    this.removeConnection(connection);
   }
 
   stopAllConnections(): void {

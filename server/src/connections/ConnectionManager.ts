@@ -3,49 +3,83 @@ import { selectPhone } from '../realtime/phones';
 import { requireServer } from '../servers/queries';
 import { BatchQueue } from '../utils/BatchQueue';
 import { requireDestination } from './addressPolicy';
-import { HeldConnection } from './HeldConnection';
-import * as leaseQueries from './leaseQueries';
+import { markRequested, type StatusChange } from './leaseQueries';
 import { incrementVersion } from './queries';
-import { createStatusQueue, type StatusDependencies } from './statusQueue';
-import type { ConnectionSettings, StatusChange } from './leaseQueries';
-import type { WatchRegistry } from './WatchRegistry';
+import { Reconciler } from './Reconciler';
+import type { ConnectionClaimer } from './ConnectionClaimer';
+import type { ConnectionIndex } from './ConnectionIndex';
+import type { ConnectionOpener } from './ConnectionOpener';
+import type { Lease } from './Lease';
 import type { CoreServices } from '../coreServices';
 import type { EventWriter } from '../events/EventWriter';
 import type { ServerKey } from '../servers/schemas';
+import type { SquadStatusPublisher } from '../squads/SquadStatusPublisher';
 
-// Several processes share a takeover when each claims a part at a time.
-const CLAIM_BATCH_SIZE = 250;
 const ALL_ACCOUNTS = '*';
 
-interface Dependencies
-  extends Omit<CoreServices, 'config' | 'rateLimiters'>, StatusDependencies {
+interface Dependencies extends Pick<
+  CoreServices,
+  'db' | 'io' | 'logger' | 'isAddressAllowed'
+> {
+  lease: Lease;
   eventWriter: EventWriter;
-  watches: WatchRegistry;
+  statusQueue: BatchQueue<StatusChange>;
+  squadStatus: SquadStatusPublisher;
+  heldConnections: ConnectionIndex;
+  standbyConnections: ConnectionIndex;
+  connectionOpener: ConnectionOpener;
+  connectionClaimer: ConnectionClaimer;
 }
 
 /**
  * Keeps this process's game connections equal to the `connections` rows that
- * its lease owns. Messages between processes only make that happen sooner.
+ * name its lease. Messages between processes only make that happen sooner.
  */
 export class ConnectionManager {
-  private readonly statusQueue: BatchQueue<StatusChange>;
   private readonly reconcileQueue: BatchQueue<string>;
-  private isStopped = false;
+  private readonly reconcilers: Reconciler[];
+  private readonly shutdown = new AbortController();
 
   constructor(private readonly dependencies: Dependencies) {
-    const { io, logger, lease, heldConnections } = dependencies;
-    this.statusQueue = createStatusQueue(dependencies);
+    const {
+      io,
+      logger,
+      lease,
+      heldConnections,
+      standbyConnections,
+      connectionOpener,
+    } = dependencies;
+    // In this order, a standby whose row is now owned is promoted, not closed.
+    this.reconcilers = [
+      new Reconciler({
+        ...dependencies,
+        role: 'owner',
+        index: heldConnections,
+        openConnection: (settings) => {
+          const connection = connectionOpener.openOwned(settings);
+          connection?.forwarder.start();
+          connection?.forwarder.sendSnapshot();
+        },
+      }),
+      new Reconciler({
+        ...dependencies,
+        role: 'standby',
+        index: standbyConnections,
+        openConnection: (settings) => connectionOpener.openStandby(settings),
+      }),
+    ];
     this.reconcileQueue = new BatchQueue('connections', logger, (accountIds) =>
-      accountIds.includes(ALL_ACCOUNTS)
-        ? this.claimAndReconcile()
-        : this.reconcileAccounts(accountIds),
+      this.reconcileBatch(accountIds),
     );
     io.on('connectionsChanged', (accountId) =>
       this.reconcileQueue.addItem(accountId),
     );
     io.on('connectionRequested', (key) => this.startRequestedConnection(key));
     io.on('leaseReleased', () => this.reconcileAll());
-    lease.on('lost', () => heldConnections.stopAllConnections());
+    lease.on('lost', () => {
+      heldConnections.stopAllConnections();
+      standbyConnections.stopAllConnections();
+    });
     lease.on('connectionsReleased', () => {
       io.serverSideEmit('leaseReleased');
       void this.reconcileAll();
@@ -54,6 +88,10 @@ export class ConnectionManager {
 
   async reconcileAll(): Promise<void> {
     await this.reconcileQueue.addItem(ALL_ACCOUNTS);
+  }
+
+  async reconcileAccounts(accountIds: string[]): Promise<void> {
+    await Promise.all(accountIds.map((id) => this.reconcileQueue.addItem(id)));
   }
 
   /** Makes every process read the account's `connections` rows again. */
@@ -90,7 +128,7 @@ export class ConnectionManager {
   async requestConnection(key: ServerKey): Promise<void> {
     const { db, io, lease, isAddressAllowed } = this.dependencies;
     requireDestination(await requireServer(db, key), isAddressAllowed);
-    if (!(await leaseQueries.markRequested(db, key, lease.id))) {
+    if (!(await markRequested(db, key, lease.id))) {
       throw new ApiError(
         'credentialsMissing',
         `Server ${key.serverId} has no credentials`,
@@ -102,103 +140,50 @@ export class ConnectionManager {
 
   /** Stops all connections, stores what they reported, and hands them over. */
   async releaseConnections(): Promise<void> {
-    const { io, lease, eventWriter, heldConnections } = this.dependencies;
-    this.isStopped = true;
+    const {
+      io,
+      lease,
+      eventWriter,
+      statusQueue,
+      heldConnections,
+      standbyConnections,
+    } = this.dependencies;
+    this.shutdown.abort();
     await this.reconcileQueue.waitUntilEmpty();
+    standbyConnections.stopAllConnections();
+    await eventWriter.waitForStandbyAlarms();
     heldConnections.stopAllConnections();
     await eventWriter.flushWrites();
-    await this.statusQueue.waitUntilEmpty();
+    await statusQueue.waitUntilEmpty();
     await lease.close();
     io.serverSideEmit('leaseReleased');
   }
 
   private async startRequestedConnection(key: ServerKey): Promise<void> {
+    const { heldConnections } = this.dependencies;
+    const previousConnection = heldConnections.findByServer(key);
     await this.reconcileQueue.addItem(key.accountId);
-    const connection = this.dependencies.heldConnections.findByServer(key);
+    const connection = heldConnections.findByServer(key);
     connection?.session.start();
-    connection?.forwarder.sendSnapshot();
-  }
-
-  private async claimAndReconcile(): Promise<void> {
-    const { db, lease } = this.dependencies;
-    if (await this.hasMissedChange()) {
-      await this.reconcileAccounts(null);
-    }
-    while (!this.isStopped) {
-      const accountIds = await leaseQueries.claimConnections(
-        db,
-        lease.id,
-        CLAIM_BATCH_SIZE,
-      );
-      if (accountIds.length === 0) {
-        return;
-      }
-      await this.reconcileAccounts(accountIds);
+    // A new connection has just sent its snapshot.
+    if (connection === previousConnection) {
+      connection?.forwarder.sendSnapshot();
     }
   }
 
-  /** Comparing thousands of rows on every check would delay alarms. */
-  private async hasMissedChange(): Promise<boolean> {
-    const heldChecksum = this.dependencies.heldConnections
-      .listAll()
-      .reduce((sum, { row }) => sum + row.version + 1, 0);
-    const { db, lease } = this.dependencies;
-    return heldChecksum !== (await leaseQueries.getOwnedChecksum(db, lease.id));
-  }
-
-  /** `accountIds` null selects every account. */
-  private async reconcileAccounts(accountIds: string[] | null): Promise<void> {
-    if (this.isStopped) {
+  private async reconcileBatch(accountIds: string[]): Promise<void> {
+    const { signal } = this.shutdown;
+    if (signal.aborted) {
       return;
     }
-    const { db, lease, heldConnections } = this.dependencies;
-    const ownedRows = await leaseQueries.listOwnedVersions(
-      db,
-      lease.id,
-      accountIds,
-    );
-    const ownedIds = new Set(ownedRows.map(({ id }) => id));
-    const connections =
-      accountIds?.flatMap((accountId) =>
-        heldConnections.listByAccount(accountId),
-      ) ?? heldConnections.listAll();
-    connections
-      .filter(({ row }) => !ownedIds.has(row.id))
-      .forEach((connection) => heldConnections.stopConnection(connection));
-
-    const changedIds = ownedRows
-      .filter(
-        ({ id, version }) =>
-          heldConnections.findById(id)?.row.version !== version,
-      )
-      .map(({ id }) => id);
-    for (const settings of await leaseQueries.loadSettings(db, changedIds)) {
-      this.applySettings(settings);
+    const includesAll = accountIds.includes(ALL_ACCOUNTS);
+    if (includesAll) {
+      await this.dependencies.connectionClaimer.claimUnownedConnections(signal);
     }
-  }
-
-  private applySettings(settings: ConnectionSettings): void {
-    const { cipher, logger } = this.dependencies;
-    const { id, encryptedPlayerToken } = settings.connection;
-    const runningConnection = this.dependencies.heldConnections.findById(id);
-    if (runningConnection) {
-      runningConnection.applySettings(settings);
-      return;
+    for (const reconciler of this.reconcilers) {
+      await (includesAll
+        ? reconciler.reconcileAll()
+        : reconciler.reconcileAccounts(accountIds));
     }
-    const playerToken = cipher.decryptText(encryptedPlayerToken);
-    if (playerToken === null) {
-      logger.error(
-        { connectionId: id },
-        'TOKEN_ENCRYPTION_KEY does not decrypt the player token',
-      );
-      return;
-    }
-    const connection = new HeldConnection(
-      { ...this.dependencies, statusQueue: this.statusQueue },
-      settings,
-      Number(playerToken),
-    );
-    connection.setTopics(this.dependencies.watches.listTopics(connection.row));
-    this.dependencies.heldConnections.addConnection(connection);
   }
 }

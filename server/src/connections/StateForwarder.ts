@@ -50,6 +50,7 @@ export class StateForwarder {
   private readonly deferredEntityIds = new Set<string>();
   private readonly throttle: SendThrottle;
   private status: ConnectionStatus;
+  private isStarted = false;
   private isAtConnectionLimit = false;
   private info: ServerInfo | null = null;
   private team: CacheEntry<Team> | null = null;
@@ -84,7 +85,13 @@ export class StateForwarder {
   }
 
   private get phone() {
-    return selectPhone(this.dependencies.io, this.accountId);
+    const { io } = this.dependencies;
+    return this.isStarted ? selectPhone(io, this.accountId) : null;
+  }
+
+  /** Until this call, the state is only cached. */
+  start(): void {
+    this.isStarted = true;
   }
 
   sendSnapshot(): void {
@@ -179,7 +186,7 @@ export class StateForwarder {
   }
 
   private sendStatus(): void {
-    this.phone.emit('state', {
+    this.phone?.emit('state', {
       serverId: this.serverId,
       ...serializeStatus(this.status, this.isAtConnectionLimit),
     });
@@ -188,14 +195,14 @@ export class StateForwarder {
   private sendInfo(): void {
     const { serverId, info } = this;
     if (info) {
-      this.phone.emit('info', { serverId, info });
+      this.phone?.emit('info', { serverId, info });
     }
   }
 
   private sendDevice(entityId: string): void {
     const device = this.devices.get(entityId);
     if (device) {
-      this.phone.emit('device', { serverId: this.serverId, device });
+      this.phone?.emit('device', { serverId: this.serverId, device });
     }
   }
 
@@ -208,10 +215,10 @@ export class StateForwarder {
       this.sendInfo();
     }
     if (topic === 'team' && team && Date.now() < team.expiresAt) {
-      this.phone.emit('team', { serverId, team: team.value, lastSeenTimes });
+      this.phone?.emit('team', { serverId, team: team.value, lastSeenTimes });
     }
     if (topic === 'markers' && markers && Date.now() < markers.expiresAt) {
-      this.phone.emit('markers', { serverId, markers: markers.value });
+      this.phone?.emit('markers', { serverId, markers: markers.value });
     }
   }
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../db/expressions';
 import { connections, devices, leases, servers } from '../db/schema';
 import {
@@ -17,7 +17,7 @@ import type {
 export type ConnectionRow = typeof connections.$inferSelect;
 type ConnectionVersion = Pick<ConnectionRow, 'id' | 'version'>;
 
-/** What an owner reloads when a connection's version changes. */
+/** What a process reloads when a connection's version changes. */
 export interface ConnectionSettings {
   connection: ConnectionRow;
   gameServer: GameServer;
@@ -30,6 +30,14 @@ export interface StatusChange {
   wipeTime: number | null;
 }
 
+const LEASE_COLUMNS = {
+  owner: connections.leaseId,
+  standby: connections.standbyLeaseId,
+};
+
+export type ConnectionRole = keyof typeof LEASE_COLUMNS;
+
+const HAS_STANDBY = sql`${connections.standbyLeaseId} is not null`;
 const IS_REJECTED = sql`${connections.status} ->> 'state' = 'rejected'`;
 const CONNECTING_STATUS = sql`'{"state":"connecting"}'::jsonb`;
 
@@ -39,7 +47,8 @@ function selectLeaseId(leaseId: string) {
 }
 
 /**
- * Claims the connection unless it has an owner. Returns false without a row.
+ * Claims the connection unless it has an owner or a standby. Returns false
+ * without a row.
  */
 export async function markRequested(
   db: Queryable,
@@ -50,7 +59,7 @@ export async function markRequested(
     .update(connections)
     .set({
       isRequested: true,
-      leaseId: sql`coalesce(${connections.leaseId}, ${selectLeaseId(leaseId)})`,
+      leaseId: sql`coalesce(${connections.leaseId}, case when not ${HAS_STANDBY} then ${selectLeaseId(leaseId)} end)`,
       status: sql`case when ${IS_REJECTED} then ${CONNECTING_STATUS} else ${connections.status} end`,
     })
     .where(matchServerKey(connections, key))
@@ -59,7 +68,8 @@ export async function markRequested(
 }
 
 /**
- * Claims requested connections without an owner, and returns their accounts.
+ * Claims requested connections without an owner, and returns their IDs. One with
+ * a standby is left to that standby's process.
  */
 export async function claimConnections(
   db: Queryable,
@@ -71,7 +81,14 @@ export async function claimConnections(
       .select({ id: connections.id })
       .from(connections)
       .where(
-        and(isNull(connections.leaseId), eq(connections.isRequested, true)),
+        and(
+          isNull(connections.leaseId),
+          eq(connections.isRequested, true),
+          or(
+            isNull(connections.standbyLeaseId),
+            eq(connections.standbyLeaseId, leaseId),
+          ),
+        ),
       )
       .limit(maxCount)
       .for('update', { skipLocked: true }),
@@ -81,29 +98,32 @@ export async function claimConnections(
     .update(connections)
     .set({
       leaseId,
-      status: sql`case when ${IS_REJECTED} then ${connections.status} else ${CONNECTING_STATUS} end`,
+      standbyLeaseId: null,
+      status: sql`case when ${IS_REJECTED} or ${HAS_STANDBY} then ${connections.status} else ${CONNECTING_STATUS} end`,
     })
     .where(inArray(connections.id, db.select().from(unowned)))
-    .returning({ accountId: connections.accountId });
-  return rows.map(({ accountId }) => accountId);
+    .returning({ id: connections.id });
+  return rows.map(({ id }) => id);
 }
 
 /** Returns the row count plus the sum of the versions. */
-export async function getOwnedChecksum(
+export async function getVersionChecksum(
   db: Queryable,
   leaseId: string,
+  role: ConnectionRole,
 ): Promise<number> {
   const [result] = await db
     .select({ checksum: sql`sum(${connections.version} + 1)`.mapWith(Number) })
     .from(connections)
-    .where(eq(connections.leaseId, leaseId));
+    .where(eq(LEASE_COLUMNS[role], leaseId));
   return result?.checksum ?? 0;
 }
 
 /** `accountIds` null selects every account. */
-export async function listOwnedVersions(
+export async function listVersions(
   db: Queryable,
   leaseId: string,
+  role: ConnectionRole,
   accountIds: string[] | null,
 ): Promise<ConnectionVersion[]> {
   // Decoding thousands of separate rows would stall alarm delivery.
@@ -115,7 +135,7 @@ export async function listOwnedVersions(
     .from(connections)
     .where(
       and(
-        eq(connections.leaseId, leaseId),
+        eq(LEASE_COLUMNS[role], leaseId),
         accountIds ? isAnyOf(connections.accountId, accountIds) : undefined,
       ),
     );

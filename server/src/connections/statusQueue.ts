@@ -6,10 +6,7 @@ import type { Lease } from './Lease';
 import type { CoreServices } from '../coreServices';
 import type { SquadStatusPublisher } from '../squads/SquadStatusPublisher';
 
-export interface StatusDependencies extends Pick<
-  CoreServices,
-  'db' | 'logger'
-> {
+interface StatusDependencies extends Pick<CoreServices, 'db' | 'logger'> {
   lease: Lease;
   heldConnections: ConnectionIndex;
   squadStatus: SquadStatusPublisher;

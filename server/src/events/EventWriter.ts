@@ -1,11 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createDatabase, type Database } from '../db/database';
 import { BatchQueue } from '../utils/BatchQueue';
-import { dropSupersededAlarms } from './dropSupersededAlarms';
-import { serializeEvent, type StoredEvent } from './storedEvent';
+import { dropSupersededAlarms, STANDBY_DELAY_MS } from './dropSupersededAlarms';
+import {
+  serializeEvent,
+  type StoredAlarm,
+  type StoredEvent,
+} from './storedEvent';
 import { createWriterPool, writeBatch, type DeviceValue } from './writeBatch';
 import type { EventDelivery } from './EventDelivery';
 import type { CoreServices } from '../coreServices';
 import type { ShareWorker } from '../raids/ShareWorker';
-import type { Pool } from 'pg';
 
 // A value waits this long to share a batch with an event, because an event that
 // arrives during a value's own batch is delayed by it.
@@ -13,7 +18,7 @@ const MAX_VALUE_DELAY_MS = 100;
 
 interface Dependencies extends Pick<
   CoreServices,
-  'config' | 'db' | 'logger' | 'cipher'
+  'config' | 'logger' | 'cipher'
 > {
   eventDelivery: EventDelivery;
   shareWorker: ShareWorker;
@@ -21,16 +26,17 @@ interface Dependencies extends Pick<
 
 /** Stores events and device values in batches, then starts their delivery. */
 export class EventWriter {
-  private readonly pool: Pool;
+  private readonly db: Database;
   /** A null item requests a batch for `unsavedValues` alone. */
   private readonly queue: BatchQueue<StoredEvent | null>;
   private unsavedValues = new Map<string, DeviceValue>();
   private readonly eventsSentUnsaved = new WeakSet<StoredEvent>();
+  private lastStandbyWrite: Promise<unknown> = Promise.resolve();
   private valueTimer: NodeJS.Timeout | undefined;
 
   constructor(private readonly dependencies: Dependencies) {
     const { config, logger } = dependencies;
-    this.pool = createWriterPool(config.DATABASE_URL, logger);
+    this.db = createDatabase(createWriterPool(config.DATABASE_URL, logger));
     this.queue = new BatchQueue('events', logger, (items) =>
       this.storeBatch(items.filter((item) => item !== null)),
     );
@@ -42,6 +48,18 @@ export class EventWriter {
    */
   writeEvent(event: StoredEvent): Promise<boolean> {
     return this.queue.addItem(event);
+  }
+
+  /** Stores `alarm` only if its connection's owner fails to store it. */
+  writeStandbyAlarm(alarm: StoredAlarm): Promise<unknown> {
+    this.lastStandbyWrite = sleep(STANDBY_DELAY_MS).then(() =>
+      this.writeEvent(alarm),
+    );
+    return this.lastStandbyWrite;
+  }
+
+  async waitForStandbyAlarms(): Promise<void> {
+    await this.lastStandbyWrite;
   }
 
   /**
@@ -67,7 +85,7 @@ export class EventWriter {
 
   async close(): Promise<void> {
     await this.flushWrites();
-    await this.pool.end();
+    await this.db.$client.end();
   }
 
   private takeUnsavedValues(): Map<string, DeviceValue> {
@@ -79,12 +97,12 @@ export class EventWriter {
   }
 
   private async storeBatch(batch: StoredEvent[]): Promise<void> {
-    const { db, cipher } = this.dependencies;
+    const { cipher } = this.dependencies;
     const values = this.takeUnsavedValues();
     try {
-      const events = await dropSupersededAlarms(db, batch);
+      const events = await dropSupersededAlarms(this.db, batch);
       const rows = events.map((event) => serializeEvent(event, cipher));
-      const shareCount = await writeBatch(this.pool, rows, [
+      const shareCount = await writeBatch(this.db.$client, rows, [
         ...values.values(),
       ]);
       this.dependencies.eventDelivery.sendNewEvents(events);

@@ -1,53 +1,46 @@
-import { and, eq, gt, ne } from 'drizzle-orm';
-import { getDatabaseTime } from '../db/expressions';
-import { events } from '../db/schema';
-import type { AlarmObservation, StoredEvent } from './storedEvent';
+import { sql } from 'drizzle-orm';
+import type { StoredEvent } from './storedEvent';
 import type { Queryable } from '../db/database';
 
-// Copies that are closer together have times within the phone's duplicate
-// window, so the phone drops one.
-const MAX_CONFIRMATION_AGE_MS = 1_000;
-
-function getConfirmationAgeMs({ leaseConfirmedAt }: AlarmObservation): number {
-  return Date.now() - leaseConfirmedAt;
-}
-
-async function isSuperseded(
-  db: Queryable,
-  accountId: string,
-  observation: AlarmObservation,
-): Promise<boolean> {
-  const successorAlarmCount = await db.$count(
-    events,
-    and(
-      eq(events.accountId, accountId),
-      eq(events.deviceKey, observation.deviceKey),
-      ne(events.leaseId, observation.leaseId),
-      gt(events.createdAt, getDatabaseTime(-getConfirmationAgeMs(observation))),
-    ),
-  );
-  return successorAlarmCount > 0;
-}
+/** A standby's alarm waits this long for the owner to store its own copy. */
+export const STANDBY_DELAY_MS = 1_000;
 
 /**
- * A process that was frozen reads buffered broadcasts when it resumes. This
- * drops those of a device for which its successor has stored an alarm, and
- * keeps the pulses that only this process received.
+ * Drops the live alarms that another process has already stored: the copies of
+ * a standby, and the broadcasts that a frozen process reads when it resumes. A
+ * pulse that only this process received is kept.
  */
 export async function dropSupersededAlarms(
   db: Queryable,
   batch: StoredEvent[],
 ): Promise<StoredEvent[]> {
-  const remainingEvents: StoredEvent[] = [];
-  for (const event of batch) {
-    const { accountId, observation } = event;
-    const isDropped =
-      observation !== undefined &&
-      getConfirmationAgeMs(observation) > MAX_CONFIRMATION_AGE_MS &&
-      (await isSuperseded(db, accountId, observation));
-    if (!isDropped) {
-      remainingEvents.push(event);
-    }
+  const candidates = batch
+    .flatMap(({ accountId, payload, observation }) =>
+      observation
+        ? {
+            ...observation,
+            accountId,
+            eventId: payload.eventId,
+            ageMs: Date.now() - observation.earliestCopyAt,
+          }
+        : [],
+    )
+    // A newer alarm has no stored copy yet, and must not wait for the query.
+    .filter(({ ageMs }) => ageMs > STANDBY_DELAY_MS);
+  if (candidates.length === 0) {
+    return batch;
   }
-  return remainingEvents;
+  const { rows } = await db.execute<{ eventId: string }>(sql`
+    select alarm."eventId"
+    from json_to_recordset(${JSON.stringify(candidates)}) as alarm("eventId" uuid,
+      "accountId" uuid, "deviceKey" text, "leaseId" uuid, "ageMs" float)
+    where exists (
+      select from events
+      where account_id = alarm."accountId" and device_key = alarm."deviceKey"
+        and lease_id <> alarm."leaseId"
+        and created_at > now() - alarm."ageMs" * interval '1 millisecond'
+    )
+  `);
+  const supersededIds = new Set(rows.map(({ eventId }) => eventId));
+  return batch.filter(({ payload }) => !supersededIds.has(payload.eventId));
 }

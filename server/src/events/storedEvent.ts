@@ -24,7 +24,8 @@ export interface EventKey {
 export interface AlarmObservation {
   deviceKey: string;
   leaseId: string;
-  leaseConfirmedAt: number;
+  /** An alarm of the device that another process stored since then is a copy. */
+  earliestCopyAt: number;
 }
 
 export interface StoredAlarm {

@@ -13,7 +13,7 @@ export function createSocketServer(config: Config, logger: Logger) {
     config.DATABASE_URL,
     logger,
     () => {
-      announceLocalPhones();
+      announceLocalPhones(listLocalAccountIds(io));
       io.serverSideEmit('adapterRecovered');
     },
   );
@@ -27,15 +27,14 @@ export function createSocketServer(config: Config, logger: Logger) {
     pingTimeout: config.PING_TIMEOUT_MS,
   });
 
-  io.on('adapterRecovered', announceLocalPhones);
+  io.on('adapterRecovered', () => announceLocalPhones(listLocalAccountIds(io)));
+  io.on('connectionsClaimed', announceLocalPhones);
 
   /** Makes the other processes send their current state to these phones. */
-  function announceLocalPhones(): void {
+  function announceLocalPhones(accountIds: string[]): void {
     io.serverSideEmit(
       'phonesConnected',
-      listLocalAccountIds(io).filter((accountId) =>
-        isPhoneLocal(io, accountId),
-      ),
+      accountIds.filter((accountId) => isPhoneLocal(io, accountId)),
     );
   }
 

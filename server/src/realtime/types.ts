@@ -22,6 +22,7 @@ interface ClusterEvents {
   eventsStored(keys: EventKey[]): void;
   connectionsChanged(accountId: string): void;
   connectionRequested(key: ServerKey): void;
+  connectionsClaimed(accountIds: string[]): void;
   leaseReleased(): void;
   watchesChanged(watches: Watch[]): void;
   gameRequest(requestId: string, request: GameRequest): void;

@@ -1,7 +1,8 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { serializeStatus } from '../../src/connections/serializeStatus';
 import { setUpBackend } from '../support/backend';
 import {
+  addPlayer,
   ALARM_ID,
   createLivePlayer,
   createPairedPlayer,
@@ -219,20 +220,9 @@ describe('a held connection', () => {
 
 it("tells the sixth player of a game server about the game's limit per address", async () => {
   const { server } = await createLivePlayer(backend);
-  async function connectPlayer() {
-    const player = await createPlayer(backend);
-    await saveServer(player, server);
-    onTestFinished(() => player.tryRequest('DELETE', `/servers/${server.id}`));
-    await player.sendRequest(
-      'PUT',
-      `/servers/${server.id}/credentials`,
-      CREDENTIALS,
-    );
-    const phone = await connectPhone(backend, player);
-    await phone.emitEvent('server:connect', { serverId: server.id });
-    return phone;
-  }
-  await Promise.all(Array.from({ length: 4 }, connectPlayer));
+  await Promise.all(
+    Array.from({ length: 4 }, () => addPlayer(backend, server)),
+  );
   await expect
     .poll(() =>
       backend.database.query(
@@ -242,7 +232,7 @@ it("tells the sixth player of a game server about the game's limit per address",
     )
     .toHaveLength(5);
 
-  const sixthPhone = await connectPlayer();
+  const sixthPhone = await addPlayer(backend, server);
 
   await expect
     .poll(() => sixthPhone.received.state.at(-1))

@@ -11,6 +11,7 @@ import { AdjustableScheduler } from '../support/AdjustableScheduler';
 import {
   createTestDatabase,
   listPendingEvents,
+  preventStandbys,
   startBackendProcess,
   startInProcessBackend,
 } from '../support/backend';
@@ -38,6 +39,7 @@ function listAdvisoryLocks(database) {
  */
 async function startProxiedBackend(environment) {
   const database = await createTestDatabase();
+  await preventStandbys(database);
   const databaseProxy = await startTcpProxy(database.url);
   const backend = await startBackendProcess(databaseProxy, environment);
   return {

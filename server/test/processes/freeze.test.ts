@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createTestDatabase, startBackendProcess } from '../support/backend';
+import {
+  createTestDatabase,
+  preventStandbys,
+  startBackendProcess,
+} from '../support/backend';
 import {
   ALARM_ID,
   createLivePlayer,
@@ -15,6 +19,7 @@ describe('a process that resumes after losing its lease', () => {
   /** Calls `changeGame` between the freeze and the takeover. */
   async function freezeOwner(changeGame) {
     const database = await createTestDatabase();
+    await preventStandbys(database);
     const owner = await startBackendProcess(database, SHORT_LEASE);
     const { game, player, phone: firstPhone } = await createLivePlayer(owner);
     firstPhone.socket.close();

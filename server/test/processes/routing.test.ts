@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { spawnBackend } from '../../dev/backendProcess';
-import { setUpBackend } from '../support/backend';
+import { preventStandbys, setUpBackend } from '../support/backend';
 import {
   ALARM_ID,
   createLivePlayer,
@@ -18,6 +18,7 @@ let otherBackend;
 let game, server, ownerClient, otherClient, phone;
 
 beforeAll(async () => {
+  await preventStandbys(ownerBackend.database);
   otherBackend = await spawnBackend({
     DATABASE_URL: ownerBackend.database.url,
   });

@@ -2,7 +2,11 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { expect, it, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
-import { createTestDatabase, startBackendProcess } from '../support/backend';
+import {
+  createTestDatabase,
+  preventStandbys,
+  startBackendProcess,
+} from '../support/backend';
 import {
   ALARM_ID,
   createLivePlayer,
@@ -21,6 +25,7 @@ const LONG_LEASE = { LEASE_DURATION_MS: '300000' };
 
 async function startOwner(environment) {
   const database = await createTestDatabase();
+  await preventStandbys(database);
   const owner = await startBackendProcess(database, environment);
   return { database, owner, ...(await createLivePlayer(owner)) };
 }

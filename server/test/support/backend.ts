@@ -76,6 +76,13 @@ export async function startBackendProcess(database, environment) {
   return backend;
 }
 
+/** Leaves each connection with one socket, as on a game server at its limit. */
+export function preventStandbys(database) {
+  return database.query(`
+    alter table connections alter standby_retry_at set default '2100-01-01';
+    update connections set standby_retry_at = default`);
+}
+
 /** Returns the names of the tables in which any column contains `text`. */
 export async function findTablesContaining(database, text) {
   const tables = await database.query(

@@ -10,8 +10,9 @@ export const CREDENTIALS = {
 export const ALARM_ID = '5000000001';
 export const SWITCH_ID = '42';
 
-async function startGameServer() {
+async function startGameServer(limits) {
   const game = new SimulatedGameServer({
+    limits,
     world: {
       team: [
         {
@@ -33,9 +34,20 @@ async function startGameServer() {
   return { game, port };
 }
 
+/** A backend that outlives the test must not connect to a reassigned port. */
+function deleteServerAfterTest(backend, player, server) {
+  if (backend.database) {
+    onTestFinished(() => player.tryRequest('DELETE', `/servers/${server.id}`));
+  }
+}
+
 /** Uploads a server, its alarm and credentials, without `server:connect`. */
-export async function createPairedPlayer(backend, credentials = CREDENTIALS) {
-  const { game, port } = await startGameServer();
+export async function createPairedPlayer(
+  backend,
+  credentials = CREDENTIALS,
+  gameLimits,
+) {
+  const { game, port } = await startGameServer(gameLimits);
   const player = await createPlayer(backend);
   const server = await saveServer(player, { ip: '127.0.0.1', port });
   await saveDevice(player, server, { entityId: ALARM_ID });
@@ -44,10 +56,7 @@ export async function createPairedPlayer(backend, credentials = CREDENTIALS) {
     `/servers/${server.id}/credentials`,
     credentials,
   );
-  // A backend that outlives the test must not connect to a reassigned port.
-  if (backend.database) {
-    onTestFinished(() => player.tryRequest('DELETE', `/servers/${server.id}`));
-  }
+  deleteServerAfterTest(backend, player, server);
   return { game, player, server, phone: await connectPhone(backend, player) };
 }
 
@@ -58,13 +67,32 @@ export async function waitForStoredValue(player, expectedValue) {
 }
 
 /** Returns a player whose alarm is subscribed on a backend-held connection. */
-export async function createLivePlayer(backend) {
-  const pairedPlayer = await createPairedPlayer(backend);
+export async function createLivePlayer(backend, gameLimits) {
+  const pairedPlayer = await createPairedPlayer(
+    backend,
+    CREDENTIALS,
+    gameLimits,
+  );
   const { player, server, phone } = pairedPlayer;
   await phone.emitEvent('server:connect', { serverId: server.id });
   await phone.waitForState('live');
   await waitForStoredValue(player, false);
   return pairedPlayer;
+}
+
+/** Requests another account's connection to the game server of `server`. */
+export async function addPlayer(backend, server) {
+  const player = await createPlayer(backend);
+  await saveServer(player, server);
+  deleteServerAfterTest(backend, player, server);
+  await player.sendRequest(
+    'PUT',
+    `/servers/${server.id}/credentials`,
+    CREDENTIALS,
+  );
+  const phone = await connectPhone(backend, player);
+  await phone.emitEvent('server:connect', { serverId: server.id });
+  return phone;
 }
 
 export function triggerAlarm(game) {

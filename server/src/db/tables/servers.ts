@@ -172,6 +172,12 @@ export const connections = pgTable(
     /** As the game server last reported it, also while the phone is off. */
     wipeTime: epochTime(),
     leaseId: uuid().references(() => leases.id, { onDelete: 'set null' }),
+    /** Another process, which holds a second socket and succeeds the owner. */
+    standbyLeaseId: uuid().references(() => leases.id, {
+      onDelete: 'set null',
+    }),
+    /** After a standby's socket failed, no other is opened before this time. */
+    standbyRetryAt: epochTime(),
   },
   (table) => [
     unique('connections_server_unique').on(table.accountId, table.serverId),

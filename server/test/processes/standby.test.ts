@@ -1,0 +1,185 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { AdjustableScheduler } from '../support/AdjustableScheduler';
+import {
+  createTestDatabase,
+  preventStandbys,
+  startBackendProcess,
+  startInProcessBackend,
+} from '../support/backend';
+import {
+  addPlayer,
+  ALARM_ID,
+  createLivePlayer,
+  SWITCH_ID,
+  triggerAlarm,
+  waitForSocketCount,
+  waitForStoredValue,
+} from '../support/game';
+import { connectPhone } from '../support/phone';
+import { createClient, saveDevice } from '../support/player';
+
+// Neither expiry nor a periodic check happens within a test's timeout.
+const LONG_LEASE = { LEASE_DURATION_MS: '300000' };
+
+/** Stops it after the test, unless the test has. */
+async function startLocalBackend(database, options) {
+  const backend = await startInProcessBackend(database, options);
+  let stopping;
+  const stop = () => (stopping ??= backend.stop());
+  onTestFinished(stop);
+  return { url: backend.url, stop };
+}
+
+async function startPair(startOwner, gameLimits) {
+  const database = await createTestDatabase();
+  const owner = await startOwner(database, LONG_LEASE);
+  const livePlayer = await createLivePlayer(owner, gameLimits);
+  const standby = await startLocalBackend(database, LONG_LEASE);
+  return { ...livePlayer, database, owner, standby };
+}
+
+async function startSubscribedPair(startOwner, gameLimits) {
+  const pair = await startPair(startOwner, gameLimits);
+  await expect.poll(() => pair.game.getSubscriberCount(ALARM_ID)).toBe(2);
+  return pair;
+}
+
+const listEvents = (database) => database.query('select id from events');
+
+describe('a standby delivers a short pulse', () => {
+  it.each([
+    ['crashed', 'SIGKILL'],
+    ['frozen', 'SIGSTOP'],
+  ])('when its owner has just %s', async (_fault, signal) => {
+    const { owner, standby, game, player } =
+      await startSubscribedPair(startBackendProcess);
+    const phone = await connectPhone(standby, player);
+
+    process.kill(owner.pid, signal);
+    triggerAlarm(game);
+
+    expect(await phone.waitForAlarms(1)).toMatchObject([
+      { entityId: ALARM_ID, isPolled: false },
+    ]);
+  });
+
+  it('even if it is stopped right after the pulse', async () => {
+    const { database, owner, standby, game, player } =
+      await startSubscribedPair(startBackendProcess);
+    process.kill(owner.pid, 'SIGSTOP');
+    triggerAlarm(game);
+    await connectPhone(standby, player);
+
+    await standby.stop();
+
+    expect(await listEvents(database)).toHaveLength(1);
+  });
+});
+
+describe('one trip gives one event', () => {
+  it('when both processes receive its broadcast', async () => {
+    const { database, standby, game, phone } =
+      await startSubscribedPair(startLocalBackend);
+
+    triggerAlarm(game);
+    await phone.waitForAlarms(1);
+    await standby.stop();
+
+    expect(await listEvents(database)).toHaveLength(1);
+  });
+
+  it('when the owner reads it after replacing a half-open socket', async () => {
+    const scheduler = new AdjustableScheduler();
+    const database = await createTestDatabase();
+    const owner = await startLocalBackend(database, { scheduler });
+    const { game, player, phone } = await createLivePlayer(owner);
+    game.makeSocketsHalfOpen();
+    await startLocalBackend(database);
+    await expect.poll(() => game.getSubscriberCount(ALARM_ID)).toBe(1);
+    game.updateDevice(ALARM_ID, { value: true });
+    await phone.waitForAlarms(1);
+
+    await expect
+      .poll(() => {
+        scheduler.advanceTime(2_000);
+        return game.getSubscriberCount(ALARM_ID);
+      })
+      .toBe(2);
+    await waitForStoredValue(player, true);
+
+    expect(await listEvents(database)).toHaveLength(1);
+  });
+});
+
+describe('a promoted standby', () => {
+  it('keeps its socket, and reports to a phone on a third process', async () => {
+    const { database, owner, game, player } =
+      await startSubscribedPair(startLocalBackend);
+    await preventStandbys(database);
+    const phone = await connectPhone(await startLocalBackend(database), player);
+    await phone.waitForEvent('device');
+    phone.received.state.length = 0;
+
+    await owner.stop();
+
+    await phone.waitForState('live');
+    expect(game.requestCounts.get('handshake')).toBe(2);
+  });
+
+  it('stores the values that changed without an owner', async () => {
+    const { owner, standby, game, player } =
+      await startSubscribedPair(startBackendProcess);
+    process.kill(owner.pid, 'SIGSTOP');
+    game.updateDevice(ALARM_ID, { value: true });
+
+    await owner.stop('SIGKILL');
+
+    await waitForStoredValue(createClient(standby, player), true);
+  });
+});
+
+describe('a standby', () => {
+  it('subscribes a device that is paired later', async () => {
+    const { game, player, server } =
+      await startSubscribedPair(startLocalBackend);
+
+    await saveDevice(player, server, { entityId: SWITCH_ID, type: 'switch' });
+
+    await expect.poll(() => game.getSubscriberCount(SWITCH_ID)).toBe(2);
+  });
+
+  it('closes on server:disconnect', async () => {
+    const { game, phone, server } =
+      await startSubscribedPair(startLocalBackend);
+
+    await phone.emitEvent('server:disconnect', { serverId: server.id });
+
+    await waitForSocketCount(game, 0);
+  });
+
+  it("closes for another player at the game's limit per address", async () => {
+    const { owner, server } = await startSubscribedPair(startLocalBackend, {
+      maxConnectionsPerIp: 2,
+    });
+
+    const phone = await addPlayer(owner, server);
+
+    await phone.waitForState('live');
+  });
+
+  it('is postponed when the game rejects it, and the phone stays live', async () => {
+    const { database, phone } = await startPair(startLocalBackend, {
+      maxConnectionsPerIp: 1,
+    });
+
+    await expect
+      .poll(() =>
+        database.query(
+          'select id from connections where standby_lease_id is null and standby_retry_at > now()',
+        ),
+      )
+      .toHaveLength(1);
+
+    expect(phone.received.state.at(-1).status).toEqual({ state: 'live' });
+  });
+});
