@@ -67,9 +67,9 @@ test('private test by title, in a squad', async ({ app, simulator }) => {
   await app.openTab('Servers');
   await app.pressRow(SERVER.name);
   await app.pressRow('Test in the game');
-  await simulator.triggerAlarm(SERVER);
-  await simulator.triggerAlarm(SERVER);
-  await captureState(app, 'Was that you?', 'alarm-test-question');
+  await simulator.triggerAlarm(SERVER, { title: 'Alarm' });
+  await simulator.triggerAlarm(SERVER, { title: 'Alarm' });
+  await captureState(app, 'tripped 2 times', 'alarm-test-question');
   await app.pressButton('That was me');
   await captureState(app, '2 trips arrived', 'alarm-test-by-title');
   await app.pressButton('End the test');

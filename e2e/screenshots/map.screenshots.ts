@@ -59,17 +59,26 @@ test('map without an image', async ({ app, simulator }) => {
   await captureScreen(app, 'map-hidden');
 });
 
+async function captureMapAndTeam(app, state, mapText, teamText) {
+  await app.pressRow(server.name);
+  await app.pressRow('Map');
+  await captureScreen(app, `map-${state}`);
+  await expect(app.getText(mapText)).toBeVisible();
+  await app.goBack();
+  await app.pressRow('Team');
+  await captureScreen(app, `team-${state}`);
+  await expect(app.getText(teamText)).toBeVisible();
+}
+
 test('map and team without data', async ({ app }) => {
   await app.page.route('**/credentials', () => {});
   await app.signIn();
+  // The captures take longer than the timeout of the unanswered request.
+  await app.frame.evaluate(() => {
+    window.preview.app.services.scheduler.scheduleTimer = () => () => {};
+  });
   await app.pairServer(server);
-  for (const state of ['loading', 'never-loaded']) {
-    await app.pressRow(server.name);
-    await app.pressRow('Map');
-    await captureScreen(app, `map-${state}`);
-    await app.goBack();
-    await app.pressRow('Team');
-    await captureScreen(app, `team-${state}`);
-    await restartOffline(app);
-  }
+  await captureMapAndTeam(app, 'loading', 'Loading the map', 'Connecting');
+  await restartOffline(app);
+  await captureMapAndTeam(app, 'never-loaded', 'No saved map', 'No saved team');
 });

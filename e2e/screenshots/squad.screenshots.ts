@@ -71,6 +71,18 @@ test('squad tab and drill', async ({ app, installApp }) => {
   await captureScreen(app, 'squad-offline');
 });
 
+test('squad before a failed account merge is retried', async ({ app }) => {
+  await app.signIn();
+  await createSoloSquad(app, 'Rook');
+  await app.signOut();
+  await app.continueWithoutSteam();
+  await app.page.route('**/account/merge', (route) => route.abort());
+  await app.signIn();
+  await app.openTab('Squad');
+  await expect(app.getText('Moving your squad')).toBeVisible();
+  await captureScreen(app, 'squad-merge-pending');
+});
+
 test('raid with a squad', async ({ app, simulator }) => {
   await app.signIn();
   await pairNamedDevices(app);

@@ -116,7 +116,7 @@ describe('a held trip', () => {
 
     expect(getResult()).toMatchObject({
       isRinging: true,
-      progress: 'No trip yet',
+      progress: 'No ticks yet',
     });
   });
 
@@ -138,7 +138,7 @@ it('keeps only the time of a tick where a wipe would go unseen', async () => {
   stores.alarmTest.startTest(serverId);
 
   const clock = { currentTime: scheduler.getTime(), uses24HourClock: true };
-  expect(getResult().progress).toBe('No trip yet');
+  expect(getResult().progress).toBe('No ticks yet');
   expect(summarizeTest(stores.alarmTest, serverId, clock)).toBe(
     'Last tested today, 04:11',
   );

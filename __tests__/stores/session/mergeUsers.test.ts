@@ -205,6 +205,12 @@ describe('a squad member with a shared marker', () => {
       ]);
     });
 
+    it('shows no status of the squad, instead of an empty one', async () => {
+      const { stores } = await failMerge();
+
+      expect(stores.squadStatus.members).toBeNull();
+    });
+
     it('retries as soon as the backend is connected again', async () => {
       const { app, stores, waitUntilIdle } = await failMerge();
 

@@ -28,7 +28,7 @@ export function describeProgress(
   );
   const label =
     tripCount === 0
-      ? 'No trip yet'
+      ? 'No ticks yet'
       : `${formatCount(tripCount, 'trip')} arrived`;
   return { label, fraction: null };
 }

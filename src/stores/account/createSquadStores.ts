@@ -26,7 +26,13 @@ export function createSquadStores(stores: GameStores) {
     backend,
     squad,
   });
-  const squadStatus = new SquadStatusStore({ scheduler, api, backend, squad });
+  const squadStatus = new SquadStatusStore({
+    scheduler,
+    api,
+    backend,
+    session,
+    squad,
+  });
   const squadRaids = new SquadRaidStore({
     scheduler,
     api,

@@ -5,12 +5,14 @@ import type { SquadStore } from './SquadStore';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { BackendSocket } from '../../services/api/BackendSocket';
 import type { AlarmSource, MemberStatus, SquadStatus } from '../../types/squad';
+import type { SessionStore } from '../session/SessionStore';
 import type { GameServer, Scheduler } from '@breachbell/companion';
 
 interface Dependencies {
   scheduler: Scheduler;
   api: BackendApi;
   backend: BackendSocket;
+  session: SessionStore;
   squad: SquadStore;
 }
 
@@ -69,13 +71,14 @@ export class SquadStatusStore {
   }
 
   private async fetchStatus(): Promise<void> {
-    const { api, squad } = this.dependencies;
+    const { api, session, squad } = this.dependencies;
     const squadId = squad.squad?.id;
     if (!squadId) {
       return;
     }
     const { members, alarmSources } = await api.getSquadStatus();
-    if (squad.squad?.id === squadId) {
+    const isMembershipPending = session.isMergePending && members.length === 0;
+    if (squad.squad?.id === squadId && !isMembershipPending) {
       this.setStatus({
         alarmSources,
         members: members.map(({ lastContactAt, ...member }) => ({

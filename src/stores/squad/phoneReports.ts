@@ -11,6 +11,7 @@ import type { ApiSchemas } from '../../services/api/apiTypes';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { Server } from '../../types/server';
 import type { ReadinessSources } from '../readiness/ReadinessSources';
+import type { SessionStore } from '../session/SessionStore';
 import type { Scheduler } from '@breachbell/companion';
 
 /** The phone has no event for a change of volume or the end of a snooze. */
@@ -21,6 +22,7 @@ type PhoneReport = ApiSchemas['PhoneReport'];
 interface Dependencies extends ReadinessSources {
   scheduler: Scheduler;
   api: BackendApi;
+  session: SessionStore;
 }
 
 function getServerReport(
@@ -97,7 +99,7 @@ function getPhoneReport(stores: Dependencies): PhoneReport | null {
  * whenever that changes. Returns the function that stops the reports.
  */
 export function startPhoneReports(stores: Dependencies): () => void {
-  const { api, phone, scheduler, squad } = stores;
+  const { api, phone, scheduler, session, squad } = stores;
   const checkTimer = new Timer(scheduler);
   const checkSignal = createAtom('checkSignal');
   const uploadTask = new SquadTask(stores, async () => {
@@ -120,7 +122,12 @@ export function startPhoneReports(stores: Dependencies): () => void {
     reaction(
       () => {
         checkSignal.reportObserved();
-        return [squad.squad?.id, getPhoneReport(stores)];
+        // A merge brings the report of the player's previous account.
+        return [
+          squad.squad?.id,
+          session.isMergePending,
+          getPhoneReport(stores),
+        ];
       },
       () => uploadTask.run(),
       { equals: compareStructural },

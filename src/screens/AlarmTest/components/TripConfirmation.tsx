@@ -18,7 +18,9 @@ function describeTrips(titles: string[]): string {
     [...new Set(titles)].map((title) => {
       const tripCount = titles.filter((other) => other === title).length;
       const name = `“${shortenName(title)}”`;
-      return tripCount > 1 ? `${name} ${tripCount} times` : name;
+      return tripCount > 1
+        ? `${name} tripped ${tripCount} times`
+        : `${name} tripped`;
     }),
   );
 }
@@ -40,8 +42,8 @@ export const TripConfirmation = observer(function TripConfirmation({
           Was that you?
         </Typography>
         <Typography>
-          {describeTrips(heldTrips.titles)} just tripped. It counts as a real
-          alarm in {formatDuration(deadline - currentTime)}.
+          {describeTrips(heldTrips.titles)}. It counts as a real alarm in{' '}
+          {formatDuration(deadline - currentTime)}.
         </Typography>
         <ButtonRow>
           <Button

@@ -9,7 +9,7 @@ import { formatShortTime } from '../../../utils/formatTime';
 import { getSquadVerdict } from '../describeSquadStatus';
 
 export const SquadSummary = observer(function SquadSummary() {
-  const { squadStatus, backend } = useStores();
+  const { squadStatus, backend, session } = useStores();
   const clock = useClock();
   const { members, alarmSources, updatedAt } = squadStatus;
   if (backend.status === 'unreachable' || backend.status === 'rejected') {
@@ -22,6 +22,16 @@ export const SquadSummary = observer(function SquadSummary() {
           updatedAt !== null && `Saved ${formatShortTime(updatedAt, clock)}`,
         )}
         message="The squad's alarms can't reach this phone until it reconnects."
+      />
+    );
+  }
+  if (!members && session.isMergePending) {
+    return (
+      <Banner
+        tone="warning"
+        icon="sync-outline"
+        title="Moving your squad to this sign-in"
+        message="The squad's alarms can't reach this phone until the service answers. Breachbell keeps trying."
       />
     );
   }
