@@ -30,6 +30,8 @@ export async function createSquad(app, squadName, responses) {
     await app.simulator.sendControl('teammates', { inviteCode, response });
   }
   await expect(
-    app.getText(`of ${responses.length + 1} will wake up`),
+    app.getText(
+      new RegExp(`of ${responses.length + 1} (will wake up|can ring)`),
+    ),
   ).toBeVisible();
 }
