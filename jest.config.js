@@ -11,6 +11,19 @@ const ES_MODULE_PACKAGES = [
 // It equals UTC in January, and has daylight saving changes to test.
 process.env.TZ = 'Europe/London';
 
+// Workers inherit these V8 flags. Each test file runs its modules afresh, so most
+// optimized code and early garbage collection would be wasted.
+process.execArgv.push(
+  '--initial-old-space-size=512',
+  '--min-semi-space-size=32',
+  '--max-semi-space-size=32',
+  '--no-flush-bytecode',
+  '--single-threaded-gc',
+  process.versions.node.startsWith('20.')
+    ? '--interrupt-budget=1500000'
+    : '--invocation-count-for-turbofan=60000',
+);
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
@@ -24,8 +37,10 @@ module.exports = {
   // `npm test` runs the other suites at the same time.
   maxWorkers: '75%',
   testTimeout: 120_000,
-  // The ES module build reads `process.env`, which is slow in Jest's sandbox.
   moduleNameMapper: {
+    // The shared packages would load the backend's copy beside the app's.
+    '^zod$': require.resolve('zod'),
+    // The ES module build reads `process.env`, which is slow in Jest's sandbox.
     '^mobx(-react-lite)?$': '<rootDir>/node_modules/mobx$1/dist/index.js',
   },
   // So is every other global variable that is not listed here.

@@ -1,6 +1,7 @@
 // Compiles with SWC where it can. With an empty cache, Babel alone would need
 // over a minute in each worker.
 const path = require('node:path');
+const babel = require('@babel/core');
 const swcJest = require('@swc/jest');
 const babelJest = require('babel-jest').default;
 
@@ -36,6 +37,8 @@ function createSwcTransformers(module) {
       swcJest.createTransformer({
         jsc: { parser, transform, target: 'es2022' },
         module,
+        // An inline map would be parsed with the code in each test file.
+        sourceMaps: true,
       }),
     ]),
   );
@@ -46,10 +49,8 @@ const eagerTransformers = createSwcTransformers({ lazy: false });
 // Like Metro's inline requires, these load a module when it is first used.
 const lazyTransformers = createSwcTransformers({ lazy: { patterns: ['.'] } });
 
-function selectTransformer(source, filePath, { config }) {
-  const hasWorklets =
-    WORKLET_CODE.test(source) && !WORKLET_RUNTIME_PATH.test(filePath);
-  if (hasWorklets || BABEL_PATHS.some((pattern) => pattern.test(filePath))) {
+function selectTransformer(filePath, { config }) {
+  if (BABEL_PATHS.some((pattern) => pattern.test(filePath))) {
     return babelTransformer;
   }
   const isLazy = LAZY_PATH.test(path.relative(config.rootDir, filePath));
@@ -58,9 +59,30 @@ function selectTransformer(source, filePath, { config }) {
   ];
 }
 
+/** Applies only the worklets plugin, and leaves types, JSX and imports to SWC. */
+function compileWorklets(source, filePath) {
+  if (!WORKLET_CODE.test(source) || WORKLET_RUNTIME_PATH.test(filePath)) {
+    return source;
+  }
+  return babel.transformSync(source, {
+    filename: filePath,
+    babelrc: false,
+    configFile: false,
+    retainLines: true,
+    parserOpts: {
+      plugins: filePath.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'],
+    },
+    plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+  }).code;
+}
+
 module.exports = {
-  getCacheKey: (...parameters) =>
-    selectTransformer(...parameters).getCacheKey(...parameters),
-  process: (...parameters) =>
-    selectTransformer(...parameters).process(...parameters),
+  getCacheKey: (source, filePath, options) =>
+    selectTransformer(filePath, options).getCacheKey(source, filePath, options),
+  process: (source, filePath, options) =>
+    selectTransformer(filePath, options).process(
+      compileWorklets(source, filePath),
+      filePath,
+      options,
+    ),
 };

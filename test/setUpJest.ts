@@ -4,8 +4,9 @@ import { CountingXmlHttpRequest } from './CountingXmlHttpRequest';
 // React and axios record a stack for each element and request. Jest keeps 100.
 Error.stackTraceLimit = 10;
 global.XMLHttpRequest = CountingXmlHttpRequest;
-// The preset's mock would record each of React's calls, several per component.
-performance.now = Date.now;
+// React records the stacks of 10,000 elements per second of this clock. The
+// preset's mock would also record each of React's calls, several per component.
+performance.now = () => 0;
 
 // React reports a missing key or an update outside `act` only here.
 const loggedErrors = [];

@@ -16,6 +16,8 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    // As in Metro, the shared packages use the app's copy.
+    dedupe: ['zod'],
     extensions,
   },
   optimizeDeps: {
