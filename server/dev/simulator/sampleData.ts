@@ -56,8 +56,10 @@ export const SERVER_DEFINITIONS: ServerDefinition[] = [
     hasAddress: true,
     world: {
       name: 'Ironwood EU Main',
-      playerCount: 184,
+      playerCount: 250,
       maxPlayerCount: 250,
+      // A count of 0 is omitted on the wire, and rustplus.js requires the field.
+      queuedPlayerCount: 12,
       team: [
         { ...DEFAULT_PLAYER, ...ONLINE, x: 1725, y: 2475, orbitRadius: 50 },
         { ...MOSS, ...ONLINE, x: 2325, y: 2025, orbitRadius: 65 },
@@ -155,6 +157,7 @@ export const SERVER_DEFINITIONS: ServerDefinition[] = [
       name: 'Saltflats 2x Duo',
       playerCount: 62,
       maxPlayerCount: 100,
+      queuedPlayerCount: 0,
       team: [
         { ...DEFAULT_PLAYER, ...ONLINE, x: 2625, y: 825, orbitRadius: 50 },
         { ...MOSS, ...OFFLINE, x: 2470, y: 690 },

@@ -49,6 +49,7 @@ describe('the world', () => {
       headerImage: '',
       url: '',
       map: 'Procedural Map',
+      queuedPlayers: 12,
       timeScale: 1,
     });
   });

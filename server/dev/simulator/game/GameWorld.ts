@@ -45,6 +45,7 @@ export interface WorldSettings {
   name: string;
   playerCount: number;
   maxPlayerCount: number;
+  queuedPlayerCount: number;
   /** The first member is the leader. */
   team: MemberDefinition[];
   notes: Partial<AppMapNote>[];
@@ -57,6 +58,7 @@ const DEFAULT_SETTINGS: WorldSettings = {
   name: 'Simulated server',
   playerCount: 0,
   maxPlayerCount: 100,
+  queuedPlayerCount: 0,
   team: [],
   notes: [],
   markers: [],

@@ -45,6 +45,7 @@ export function buildInfo({ settings, map, wipeTime }: GameWorld): AppInfo {
     wipeTime: getUnixSeconds(wipeTime),
     players: settings.playerCount,
     maxPlayers: settings.maxPlayerCount,
+    queuedPlayers: settings.queuedPlayerCount,
     mapImageUrl: '',
   });
 }
