@@ -14,7 +14,7 @@ import {
   GAME_SERVERS,
   PHONE_HELD_SERVER,
 } from './support/Simulator';
-import { createSquad } from './support/squads';
+import { seedSquad } from './support/squads';
 import { postWebhookAlarm } from './support/webhook';
 
 const MAX_ALERT_DELAY_MS = 10_000;
@@ -206,7 +206,7 @@ test.describe('11. Delete my data', () => {
     simulator,
   }) => {
     await app.setUpAlarm(BACKEND_HELD_SERVER);
-    await createSquad(app, 'Rook');
+    await seedSquad(app, 'Rook');
     await simulator.triggerAlarm(BACKEND_HELD_SERVER);
     await app.pressButton("It's real, I'm on it");
     await app.pressButton('Close');

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { BACKEND_HELD_SERVER as SERVER } from './support/Simulator';
-import { createSquad, joinSquad } from './support/squads';
+import { seedMembership, seedSquad } from './support/squads';
 
 test('a private test wakes the squad only for the second trip', async ({
   installApp,
@@ -11,8 +11,7 @@ test('a private test wakes the squad only for the second trip', async ({
   await app.setUpAlarm(SERVER);
   const teammate = await installApp();
   await teammate.continueWithoutSteam();
-  await joinSquad(teammate, await createSquad(app, 'Rook'), 'Moss');
-  await app.openTab('Servers');
+  await seedMembership(teammate, await seedSquad(app, 'Rook'), 'Moss');
   await app.pressRow(SERVER.name);
   await app.pressRow('Test in the game');
   await expect.poll(() => database.readTable('alarm_tests')).toHaveLength(1);

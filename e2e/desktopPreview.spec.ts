@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { createSquad } from './support/squads';
+import { BACKEND_HELD_SERVER } from './support/Simulator';
+import { seedSquad } from './support/squads';
 
 test.use({
   viewport: { width: 1280, height: 800 },
@@ -20,17 +21,15 @@ async function clickCurrentStep(app, name) {
     .click();
 }
 
-test.beforeEach(async ({ app }) => {
+test('a newcomer gets a first alarm by following the control page', async ({
+  app,
+}) => {
   await app.signInThroughLoginPage();
   await clickCurrentStep(app, 'Pair server');
   await app.acceptPairing();
   await clickCurrentStep(app, 'Pair alarm');
   await app.acceptPairing();
-});
 
-test('a newcomer gets a first alarm by following the control page', async ({
-  app,
-}) => {
   await clickCurrentStep(app, 'Trigger alarm');
 
   await expect(app.getNotificationCard()).toBeInViewport();
@@ -40,16 +39,19 @@ test('a newcomer gets a first alarm by following the control page', async ({
 
 test('a teammate from the control page joins the squad and answers', async ({
   app,
+  simulator,
 }) => {
+  await app.setUpAlarm(BACKEND_HELD_SERVER);
   const controlPage = getControlPage(app);
   await controlPage
     .getByLabel('Invite code')
-    .fill(await createSquad(app, 'Rook'));
+    .fill(await seedSquad(app, 'Rook'));
   await controlPage.getByLabel('Answer to a raid').selectOption("Can't come");
   await controlPage.getByRole('button', { name: 'Add teammate' }).click();
+  await app.openTab('Squad');
   await expect(app.getText('Moss', { exact: true }).first()).toBeVisible();
 
-  await clickCurrentStep(app, 'Trigger alarm');
+  await simulator.triggerAlarm(BACKEND_HELD_SERVER);
 
   await expect(app.getText("Moss can't come")).toBeVisible();
 });

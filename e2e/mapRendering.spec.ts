@@ -52,23 +52,22 @@ async function visitZoomLevels(app, check) {
   }
 }
 
-// An init script would outlast its test.
-test.use({ reusesPages: false });
+async function openMapWithMarkers(app) {
+  await app.signIn();
+  await app.pairServer(BACKEND_HELD_SERVER);
+  await app.expectState('Live');
+  // Each finished upload would render the Map again.
+  await app.page.route('**/markers', () => {});
+  await seedMarkers(app, DRAFTS);
+  await openMap(app, BACKEND_HELD_SERVER);
+}
 
 test.describe(`with ${MARKER_COUNT} markers`, () => {
-  test.beforeEach(async ({ app }) => {
-    await app.page.addInitScript(installCommitCounter);
-    await app.launch();
-    await app.signIn();
-    await app.pairServer(BACKEND_HELD_SERVER);
-    await app.expectState('Live');
-    // Each finished upload would render the Map again.
-    await app.page.route('**/markers', () => {});
-    await seedMarkers(app, DRAFTS);
-    await openMap(app, BACKEND_HELD_SERVER);
-  });
-
   test('a pan causes no React render per frame', async ({ app }) => {
+    const initScript = await app.page.addInitScript(installCommitCounter);
+    await app.launch();
+    await initScript.dispose();
+    await openMapWithMarkers(app);
     const stepCount = 100;
     const getCommitCount = () => app.page.evaluate(() => window.commitCount);
     // Stops the polls, whose renders would depend on how long the pan takes.
@@ -85,6 +84,7 @@ test.describe(`with ${MARKER_COUNT} markers`, () => {
   });
 
   test('no two labels overlap', async ({ app }) => {
+    await openMapWithMarkers(app);
     const labels = app.frame.getByTestId('mapLabel');
 
     await visitZoomLevels(app, () =>

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { PHONE_HELD_SERVER as SERVER } from './support/Simulator';
-import { createSquad, joinSquad } from './support/squads';
+import { seedMembership, seedSquad } from './support/squads';
 
 test("the Rust+ app's alarm wakes a player without Steam, and the squad", async ({
   installApp,
@@ -13,7 +13,7 @@ test("the Rust+ app's alarm wakes a player without Steam, and the squad", async 
   await app.pressButton('Go to Servers');
   const teammate = await installApp();
   await teammate.continueWithoutSteam();
-  await joinSquad(teammate, await createSquad(app, 'Rook'), 'Moss');
+  await seedMembership(teammate, await seedSquad(app, 'Rook'), 'Moss');
   await simulator.controlDevice(SERVER, SERVER.alarmKey, 'pair');
 
   await simulator.triggerAlarm(SERVER);

@@ -5,6 +5,25 @@ import which from 'which';
 // Each worker opens up to 15 of PostgreSQL's default 100 connections.
 const MAX_WORKER_COUNT = 4;
 
+const DISABLED_FEATURES = [
+  // Each context would start renderers for an address bar and a spare page.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's. These entries of it concern navigation...
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  'ThirdPartyStoragePartitioning',
+  // ...and these the browser's own requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: '../test-results',
@@ -31,6 +50,9 @@ export default defineConfig({
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
         // Software compositing is cheaper than an emulated GPU.
         '--disable-gpu',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+        // A page is unloaded before optimized code repays its compilation.
+        '--js-flags=--max-opt=1',
       ],
     },
   },

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { recordTraffic } from './support/recordTraffic';
 import { BACKEND_HELD_SERVER, PHONE_HELD_SERVER } from './support/Simulator';
-import { createSquad } from './support/squads';
+import { seedSquad } from './support/squads';
 
 const BASE64_GROUP_LENGTH = 4;
 
@@ -79,7 +79,7 @@ test('an account without Steam is alerted without any request to Facepunch', asy
 }) => {
   const companionTraffic = await recordTraffic(app.page, simulator.url);
   await app.continueWithoutSteam();
-  const inviteCode = await createSquad(app, 'Rook');
+  const inviteCode = await seedSquad(app, 'Rook');
   await simulator.sendControl('teammates', { inviteCode });
   await app.launch();
 

@@ -1,16 +1,21 @@
 import { expect, test } from './support/fixtures';
 import { openMap, openMarkerEditor, tapMarker } from './support/maps';
 import { BACKEND_HELD_SERVER, PHONE_HELD_SERVER } from './support/Simulator';
-import { createSquad, getMemberRow, joinSquad } from './support/squads';
+import {
+  getMemberRow,
+  joinSquad,
+  seedMembership,
+  seedSquad,
+} from './support/squads';
 
 /** Rook has paired the alarm of `server`, and Kestrel has no game sign-in. */
 async function setUpSquad(installApp, server) {
   const rook = await installApp();
   await rook.setUpAlarm(server, 'Rook');
-  const inviteCode = await createSquad(rook, 'Rook');
+  const inviteCode = await seedSquad(rook, 'Rook');
   const kestrel = await installApp();
   await kestrel.continueWithoutSteam();
-  await joinSquad(kestrel, inviteCode, 'Kestrel');
+  await seedMembership(kestrel, inviteCode, 'Kestrel');
   return { rook, kestrel, inviteCode };
 }
 
@@ -84,6 +89,7 @@ test('a drill rings the squad and shows who answered', async ({
   installApp,
 }) => {
   const { rook, kestrel } = await setUpSquad(installApp, BACKEND_HELD_SERVER);
+  await rook.openTab('Squad');
   await expect(rook.getHeading('2 of 2 will wake up')).toBeVisible();
 
   await rook.pressButton('Run a drill');
@@ -106,9 +112,8 @@ test("a shared marker is on a member's Map, who cannot edit it", async ({
   const moss = await installApp();
   await moss.signIn('Moss');
   await moss.pairServer(server);
-  await joinSquad(moss, await createSquad(rook, 'Rook'), 'Moss');
+  await seedMembership(moss, await seedSquad(rook, 'Rook'), 'Moss');
   for (const app of [rook, moss]) {
-    await app.openTab('Servers');
     await openMap(app, server);
   }
 

@@ -70,7 +70,9 @@ function compileWorklets(source, filePath) {
     configFile: false,
     retainLines: true,
     parserOpts: {
-      plugins: filePath.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'],
+      plugins: filePath.endsWith('.ts')
+        ? ['typescript']
+        : ['jsx', 'typescript'],
     },
     plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
   }).code;

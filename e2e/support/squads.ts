@@ -27,6 +27,31 @@ export async function joinSquad(app, inviteCode, displayName) {
   await expect(app.getHeading('Night Watch')).toBeVisible();
 }
 
+/** Seeds the state after "Create squad". Returns the invite code. */
+export async function seedSquad(app, displayName) {
+  await app.frame.evaluate(
+    (input) => {
+      const { squad } = window.preview.app.account;
+      squad.shareServersExcept([]);
+      return squad.createSquad(input);
+    },
+    { name: 'Night Watch', displayName },
+  );
+  return getInviteCode(app);
+}
+
+/** Seeds the state after "Join squad". */
+export function seedMembership(app, inviteCode, displayName) {
+  return app.frame.evaluate(
+    (input) => {
+      const { squad } = window.preview.app.account;
+      squad.shareServersExcept([]);
+      return squad.joinSquad(input);
+    },
+    { inviteCode, displayName },
+  );
+}
+
 /** Returns a member's row among the responses to a raid. */
 export function getMemberRow(app, displayName) {
   return app.getText(displayName, { exact: true }).first().locator('../..');
