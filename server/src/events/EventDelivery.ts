@@ -22,9 +22,11 @@ const RECENT_EVENT_MAX_AGE_MS = 11_000;
 
 type Dependencies = Pick<CoreServices, 'db' | 'io' | 'logger' | 'cipher'>;
 
-/** Emits stored events until their phone acknowledges them. */
+/** Emits events until their phone acknowledges them. */
 export class EventDelivery {
   private readonly acknowledgementQueue: BatchQueue<EventKey>;
+  /** The writes of events that a phone has already received, by event ID. */
+  private readonly pendingWrites = new Map<string, Promise<unknown>>();
 
   constructor(private readonly dependencies: Dependencies) {
     const { io, logger } = dependencies;
@@ -40,10 +42,25 @@ export class EventDelivery {
     );
   }
 
+  /** A phone on this process does not wait for `write`, which stores `event`. */
+  sendUnsavedEvent(event: StoredEvent, write: Promise<unknown>): void {
+    const { eventId } = event.payload;
+    if (
+      hasLocalSocket(this.dependencies.io, event.accountId) &&
+      !this.pendingWrites.has(eventId)
+    ) {
+      this.pendingWrites.set(eventId, write);
+      void write.then(() => this.pendingWrites.delete(eventId));
+      this.emitLocally(event);
+    }
+  }
+
   /** Sends events that this process has just stored. */
   sendNewEvents(events: StoredEvent[]): void {
     const { io } = this.dependencies;
-    events.forEach((event) => this.emitLocally(event));
+    events
+      .filter(({ payload }) => !this.pendingWrites.has(payload.eventId))
+      .forEach((event) => this.emitLocally(event));
     // Other processes get only IDs, so no player token passes through NOTIFY.
     const remoteKeys = events
       .filter(({ accountId }) => !isPhoneLocal(io, accountId))
@@ -53,15 +70,6 @@ export class EventDelivery {
       }));
     if (remoteKeys.length > 0) {
       io.serverSideEmit('eventsStored', remoteKeys);
-    }
-  }
-
-  emitLocally({ accountId, name, payload }: StoredEvent): void {
-    const phone = this.dependencies.io.local.to(accountId);
-    if (name === 'alarm') {
-      phone.emit('alarm', payload);
-    } else {
-      phone.emit('pairing', payload);
     }
   }
 
@@ -79,8 +87,9 @@ export class EventDelivery {
     );
   }
 
-  acknowledgeEvent(key: EventKey): void {
-    void this.acknowledgementQueue.addItem(key);
+  async acknowledgeEvent(key: EventKey): Promise<void> {
+    await this.pendingWrites.get(key.eventId);
+    await this.acknowledgementQueue.addItem(key);
   }
 
   flushAcknowledgements(): Promise<void> {
@@ -94,6 +103,15 @@ export class EventDelivery {
       .map(({ eventId }) => eventId);
     if (eventIds.length > 0) {
       this.emitRows(await listPendingById(db, eventIds));
+    }
+  }
+
+  private emitLocally({ accountId, name, payload }: StoredEvent): void {
+    const phone = this.dependencies.io.local.to(accountId);
+    if (name === 'alarm') {
+      phone.emit('alarm', payload);
+    } else {
+      phone.emit('pairing', payload);
     }
   }
 

@@ -1,7 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createDatabase, type Database } from '../db/database';
 import { BatchQueue } from '../utils/BatchQueue';
-import { dropSupersededAlarms, STANDBY_DELAY_MS } from './dropSupersededAlarms';
+import {
+  canBeSuperseded,
+  dropSupersededAlarms,
+  STANDBY_DELAY_MS,
+} from './dropSupersededAlarms';
 import {
   serializeEvent,
   type StoredAlarm,
@@ -24,13 +28,12 @@ interface Dependencies extends Pick<
   shareWorker: ShareWorker;
 }
 
-/** Stores events and device values in batches, then starts their delivery. */
+/** Stores events and device values in batches, and starts their delivery. */
 export class EventWriter {
   private readonly db: Database;
   /** A null item requests a batch for `unsavedValues` alone. */
   private readonly queue: BatchQueue<StoredEvent | null>;
   private unsavedValues = new Map<string, DeviceValue>();
-  private readonly eventsSentUnsaved = new WeakSet<StoredEvent>();
   private lastStandbyWrite: Promise<unknown> = Promise.resolve();
   private valueTimer: NodeJS.Timeout | undefined;
 
@@ -47,7 +50,11 @@ export class EventWriter {
    * outage, or to false if the queue is full.
    */
   writeEvent(event: StoredEvent): Promise<boolean> {
-    return this.queue.addItem(event);
+    const write = this.queue.addItem(event);
+    if (!canBeSuperseded(event)) {
+      this.dependencies.eventDelivery.sendUnsavedEvent(event, write);
+    }
+    return write;
   }
 
   /** Stores `alarm` only if its connection's owner fails to store it. */
@@ -97,7 +104,7 @@ export class EventWriter {
   }
 
   private async storeBatch(batch: StoredEvent[]): Promise<void> {
-    const { cipher } = this.dependencies;
+    const { cipher, eventDelivery } = this.dependencies;
     const values = this.takeUnsavedValues();
     try {
       const events = await dropSupersededAlarms(this.db, batch);
@@ -105,24 +112,16 @@ export class EventWriter {
       const shareCount = await writeBatch(this.db.$client, rows, [
         ...values.values(),
       ]);
-      this.dependencies.eventDelivery.sendNewEvents(events);
+      eventDelivery.sendNewEvents(events);
       if (shareCount > 0) {
         void this.dependencies.shareWorker.processOutbox();
       }
     } catch (error) {
       this.unsavedValues = new Map([...values, ...this.unsavedValues]);
-      this.sendUnsavedEvents(batch);
+      // Without the database, a possible copy is sent rather than withheld.
+      const retry = this.queue.waitUntilEmpty();
+      batch.forEach((event) => eventDelivery.sendUnsavedEvent(event, retry));
       throw error;
-    }
-  }
-
-  /** A phone on this process need not wait for the database to return. */
-  private sendUnsavedEvents(events: StoredEvent[]): void {
-    for (const event of events) {
-      if (!this.eventsSentUnsaved.has(event)) {
-        this.eventsSentUnsaved.add(event);
-        this.dependencies.eventDelivery.emitLocally(event);
-      }
     }
   }
 }

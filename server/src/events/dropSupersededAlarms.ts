@@ -5,6 +5,14 @@ import type { Queryable } from '../db/database';
 /** A standby's alarm waits this long for the owner to store its own copy. */
 export const STANDBY_DELAY_MS = 1_000;
 
+/** Whether another process has had the time to store a copy of `event`. */
+export function canBeSuperseded({ observation }: StoredEvent): boolean {
+  return (
+    observation !== undefined &&
+    Date.now() - observation.earliestCopyAt > STANDBY_DELAY_MS
+  );
+}
+
 /**
  * Drops the live alarms that another process has already stored: the copies of
  * a standby, and the broadcasts that a frozen process reads when it resumes. A
@@ -15,30 +23,25 @@ export async function dropSupersededAlarms(
   batch: StoredEvent[],
 ): Promise<StoredEvent[]> {
   const candidates = batch
-    .flatMap(({ accountId, payload, observation }) =>
-      observation
-        ? {
-            ...observation,
-            accountId,
-            eventId: payload.eventId,
-            ageMs: Date.now() - observation.earliestCopyAt,
-          }
-        : [],
-    )
-    // A newer alarm has no stored copy yet, and must not wait for the query.
-    .filter(({ ageMs }) => ageMs > STANDBY_DELAY_MS);
+    .filter(canBeSuperseded)
+    .map(({ accountId, payload: { eventId }, observation }) => ({
+      ...observation,
+      accountId,
+      eventId,
+    }));
   if (candidates.length === 0) {
     return batch;
   }
   const { rows } = await db.execute<{ eventId: string }>(sql`
     select alarm."eventId"
     from json_to_recordset(${JSON.stringify(candidates)}) as alarm("eventId" uuid,
-      "accountId" uuid, "deviceKey" text, "leaseId" uuid, "ageMs" float)
+      "accountId" uuid, "deviceKey" text, "leaseId" uuid, "earliestCopyAt" bigint)
     where exists (
       select from events
       where account_id = alarm."accountId" and device_key = alarm."deviceKey"
         and lease_id <> alarm."leaseId"
-        and created_at > now() - alarm."ageMs" * interval '1 millisecond'
+        and created_at > now()
+          - (${Date.now()} - alarm."earliestCopyAt") * interval '1 millisecond'
     )
   `);
   const supersededIds = new Set(rows.map(({ eventId }) => eventId));

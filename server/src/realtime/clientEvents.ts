@@ -45,7 +45,8 @@ async function handleEvent(
     }
     case 'event:ack': {
       const { eventId } = parsePayload(payloadSchemas[name], payload);
-      return eventDelivery.acknowledgeEvent({ accountId, eventId });
+      void eventDelivery.acknowledgeEvent({ accountId, eventId });
+      return;
     }
     default:
       throw createFieldError(

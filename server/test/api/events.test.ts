@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { listPendingEvents, setUpBackend } from '../support/backend';
 import {
   ALARM_ID,
@@ -150,4 +150,38 @@ it('limits the alarms of an oscillating device without suppressing another devic
 
   await expect.poll(() => phone.listAlarms().at(-1)?.entityId).toBe('43');
   expect(phone.listAlarms().length).toBeLessThan(40);
+});
+
+describe('while the write of an alarm is blocked', () => {
+  async function receiveBlockedAlarm() {
+    const { game, player, phone } = await createLivePlayer(backend);
+    await backend.database.query('begin; lock table pending_shares');
+    triggerAlarm(game);
+    const alarms = await phone.waitForAlarms(1);
+    await phone.flushSocket();
+    const storedEvents = await listPendingEvents(backend.database, player);
+    await backend.database.query('commit');
+    return { alarms, storedEvents, phone };
+  }
+
+  it('a phone on the same process gets it', async () => {
+    const { alarms, storedEvents } = await receiveBlockedAlarm();
+
+    expect(alarms).toMatchObject([{ entityId: ALARM_ID }]);
+    expect(storedEvents).toEqual([]);
+  });
+
+  it('its acknowledgement is kept, so it is not sent again', async () => {
+    const { alarms, phone } = await receiveBlockedAlarm();
+
+    await expect
+      .poll(() =>
+        backend.database.query(
+          'select id from events where id = $1 and acknowledged_at is not null',
+          alarms[0].eventId,
+        ),
+      )
+      .toHaveLength(1);
+    expect(phone.received.alarm).toHaveLength(1);
+  });
 });
