@@ -25,6 +25,14 @@ async function triggerAndCountRaids() {
   triggerAlarm(game);
   await expect.poll(() => phone.listAlarms()).toHaveLength(expectedCount);
   await expect
+    .poll(() =>
+      backend.database.query(
+        'select from events where account_id = $1',
+        player.accountId,
+      ),
+    )
+    .toHaveLength(expectedCount);
+  await expect
     .poll(() => backend.database.query('select from pending_shares'))
     .toEqual([]);
   return (await listRaids(player)).length;
