@@ -27,6 +27,14 @@ async function startTest() {
         await postNotification({ title });
       }
     },
+    deliverAlarm: (fields) =>
+      testApp.pushChannel.deliverMessage(
+        buildAlarmMessage({
+          gameServer: GAME_SERVERS.companion,
+          occurredAt: testApp.scheduler.getTime(),
+          ...fields,
+        }),
+      ),
     async confirmTrips() {
       stores.alarmTest.heldTrips.releaseTrips({ isTestTrip: true });
       await advanceTime(MINUTE_MS);
@@ -63,28 +71,42 @@ it.each([
   expect(getResult()).toEqual({ ...PRIVATE, progress: '3 trips arrived' });
 });
 
-it("counts a held trip once with the notification history's copy", async () => {
-  const {
-    tripAlarms,
-    confirmTrips,
-    getResult,
-    pushChannel,
-    scheduler,
-    stores,
-  } = await startTest();
-  await tripAlarms('Roof');
-  await pushChannel.deliverMessage(
-    buildAlarmMessage({
-      gameServer: GAME_SERVERS.companion,
-      title: 'Roof',
-      occurredAt: scheduler.getTime(),
-    }),
-  );
-  expect(stores.alarmTest.heldTrips.titles).toEqual(['Roof']);
+it.each([
+  ['companionHistory', 'Roof'],
+  ['squad', 'Alarm'],
+])('counts a held trip once with its copy from %s', async (origin, title) => {
+  const { tripAlarms, deliverAlarm, confirmTrips, getResult, ...testApp } =
+    await startTest();
+  await tripAlarms('Alarm');
+  await testApp.advanceTime(2 * MINUTE_MS);
+  await tripAlarms(title);
+  await deliverAlarm({ origin, title });
+  expect(testApp.stores.alarmTest.heldTrips.titles).toEqual([title]);
 
   await confirmTrips();
 
-  expect(getResult()).toEqual({ ...PRIVATE, progress: '1 trip arrived' });
+  expect(getResult()).toEqual({ ...PRIVATE, progress: '2 trips arrived' });
+});
+
+it('asks about every held title, whichever origin delivered it', async () => {
+  const { tripAlarms, deliverAlarm, stores } = await startTest();
+  await tripAlarms('Roof');
+
+  await deliverAlarm({ origin: 'companionHistory', title: 'Gate' });
+
+  expect(stores.alarmTest.heldTrips.titles).toEqual(['Roof', 'Gate']);
+});
+
+it("rings for a teammate's unconfirmed alarm that has a listed title", async () => {
+  const { deliverAlarm, advanceTime, getResult } = await startTest();
+
+  await deliverAlarm({ origin: 'squad', title: 'Alarm' });
+  await advanceTime(30 * SECOND_MS);
+
+  expect(getResult()).toMatchObject({
+    isRinging: true,
+    progress: 'No ticks yet',
+  });
 });
 
 describe('a held trip', () => {
@@ -118,6 +140,16 @@ describe('a held trip', () => {
       isRinging: true,
       progress: 'No ticks yet',
     });
+  });
+
+  it('has a deadline no later than the end of the test', async () => {
+    const { tripAlarms, advanceTime, stores } = await startTest();
+    await advanceTime(10 * MINUTE_MS - 10 * SECOND_MS);
+
+    await tripAlarms('Roof');
+
+    const { heldTrips, runningTest } = stores.alarmTest;
+    expect(heldTrips.deadline).toBe(runningTest.endsAt);
   });
 
   it('rings after the process was killed', async () => {

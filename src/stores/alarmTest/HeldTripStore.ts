@@ -52,17 +52,26 @@ export class HeldTripStore {
   /** One title per trip, although a second origin can have repeated it. */
   get titles(): string[] {
     const alarms = this.record.value;
-    return alarms
-      .filter(({ origin }) => origin === alarms[0]?.origin)
-      .map(({ title }) => title);
+    return [...new Set(alarms.map(({ title }) => title))].flatMap((title) => {
+      const origins = alarms
+        .filter((alarm) => alarm.title === title)
+        .map(({ origin }) => origin);
+      const tripCounts = origins.map(
+        (origin) => origins.filter((other) => other === origin).length,
+      );
+      return Array<string>(Math.max(...tripCounts)).fill(title);
+    });
   }
 
-  holdTrip(alarm: Alarm): void {
+  holdTrip(alarm: Alarm, testEndsAt: number): void {
     this.record.update((alarms) => [...alarms, alarmSchema.parse(alarm)]);
     if (this.deadline === null) {
-      this.deadline =
-        this.dependencies.scheduler.getTime() + CONFIRMATION_TIMEOUT_MS;
-      this.timer.start(CONFIRMATION_TIMEOUT_MS, () =>
+      const currentTime = this.dependencies.scheduler.getTime();
+      this.deadline = Math.min(
+        currentTime + CONFIRMATION_TIMEOUT_MS,
+        testEndsAt,
+      );
+      this.timer.start(this.deadline - currentTime, () =>
         this.releaseTrips({ isTestTrip: false }),
       );
     }

@@ -34,7 +34,8 @@ export const TripConfirmation = observer(function TripConfirmation({
   const { colors } = useTheme();
   const { currentTime } = useClock(SECOND_MS);
   const paddingBottom = useBottomInset();
-  const pressGuard = usePressGuard();
+  // "That was me" must not answer for a trip that the player has not seen.
+  const pressGuard = usePressGuard(heldTrips.titles.length);
   return (
     <View style={[{ paddingBottom }, pressGuard]}>
       <Card style={{ borderColor: colors.warning }}>
