@@ -15,7 +15,9 @@ import {
 import {
   buildAlarmMessage,
   buildAlarmSource,
+  buildErrorResponse,
   buildLiveAlarmMessage,
+  buildSquad,
   GAME_SERVERS,
   START_TIME,
 } from '../../../test/factories';
@@ -125,6 +127,36 @@ describe('a paired server', () => {
       expect(readStatus(testApp)).toBe(expectedStatus);
     },
   );
+
+  describe('with the Rust+ app', () => {
+    async function createListenerApp() {
+      const testApp = await enableListener(
+        await createTestedApp({ route: 'companion' }),
+      );
+      await testApp.postNotification();
+      return testApp;
+    }
+
+    it('is being checked while it reconnects', async () => {
+      const testApp = await createListenerApp();
+      const { servers } = testApp.stores;
+      servers.setConnectionEnabled(testApp.server.id, false);
+
+      servers.setConnectionEnabled(testApp.server.id, true);
+
+      expect(readDetail(testApp)).toBe('Connecting to Ironwood EU Main.');
+    });
+
+    it('cannot see a wipe for as long as it is disconnected', async () => {
+      const testApp = await createListenerApp();
+
+      testApp.stores.servers.setConnectionEnabled(testApp.server.id, false);
+
+      expect(readDetail(testApp)).toBe(
+        "Ironwood EU Main isn't connected, so Breachbell can't see a wipe. It last rang today, 04:00.",
+      );
+    });
+  });
 });
 
 describe('a player with only the Rust+ app', () => {
@@ -224,6 +256,16 @@ describe('a player with only the squad', () => {
     expect(readStatus(testApp)).toBe(expectedStatus);
   });
 
+  it("does not trust a teammate's count for a wipe that only this phone can see", async () => {
+    const testApp = await createDrilledApp(
+      buildAlarmSource({ canDetectWipe: false }),
+    );
+
+    await testApp.pairServer(GAME_SERVERS.backend);
+
+    expect(readStatus(testApp)).toBe('wipeUnknown');
+  });
+
   it.each([
     ['Nobody in your squad shares a server yet.', []],
     [
@@ -239,6 +281,21 @@ describe('a player with only the squad', () => {
       expectedDetail,
     );
   });
+});
+
+it("is being checked until the squad's servers are known", async () => {
+  const testApp = await createPairedMemberApp();
+  await testApp.pushChannel.deliverMessage(buildLiveAlarmMessage());
+  testApp.backend.overrideRoute(
+    'GET /squad/status',
+    buildErrorResponse(503, 'unavailable'),
+  );
+
+  await testApp.updateSquad({ squad: buildSquad({ id: 'next-squad' }) });
+
+  expect(readDetail(testApp)).toBe(
+    "Checking who watches your squad's servers.",
+  );
 });
 
 it("stays ready if nobody watches a teammate's other server", async () => {

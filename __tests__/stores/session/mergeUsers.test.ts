@@ -9,6 +9,7 @@ import {
   buildSquad,
   GAME_SERVERS,
 } from '../../../test/factories';
+import { readReadiness } from '../readiness/support';
 import { createPairedMemberApp } from '../squad/support';
 
 describe('a signed-out player who continues without Steam and then signs in', () => {
@@ -209,6 +210,14 @@ describe('a squad member with a shared marker', () => {
       const { stores } = await failMerge();
 
       expect(stores.squadStatus.members).toBeNull();
+    });
+
+    it("is warned that the squad's alarms cannot arrive", async () => {
+      const { gameChecks } = readReadiness(await failMerge());
+
+      expect(gameChecks).toContainEqual(
+        expect.objectContaining({ status: 'warning', title: 'Night Shift' }),
+      );
     });
 
     it('retries as soon as the backend is connected again', async () => {

@@ -13,11 +13,13 @@ import type { NotificationListenerStore } from '../listener/NotificationListener
 import type { ServerStore } from '../servers/ServerStore';
 import type { CompanionStore } from '../session/CompanionStore';
 import type { PhoneStore } from '../session/PhoneStore';
+import type { SessionStore } from '../session/SessionStore';
 import type { SquadStatusStore } from '../squad/SquadStatusStore';
 import type { SquadStore } from '../squad/SquadStore';
 
 /** The state from which readiness is derived. */
 export interface ReadinessSources {
+  session: SessionStore;
   phone: PhoneStore;
   backend: BackendSocket;
   backendChannel: BackendPushChannel;

@@ -78,16 +78,38 @@ function checkHistory({
   ];
 }
 
+/** Until the squad's status is known, its servers have no checks. */
+function checkSquadStatus({
+  squad: { squad },
+  squadStatus,
+  session,
+}: ReadinessSources): ReadinessCheck[] {
+  if (!squad || squadStatus.alarmSources !== null) {
+    return [];
+  }
+  return [
+    session.isMergePending
+      ? {
+          status: 'warning',
+          title: squad.name,
+          detail:
+            "Your squad's alarms can't reach this phone until the service has moved it to this sign-in.",
+          fix: { type: 'openSquad', label: 'Open Squad' },
+        }
+      : {
+          status: 'pending',
+          title: squad.name,
+          detail: "Checking who watches your squad's servers.",
+        },
+  ];
+}
+
 /** Applies when the player expects alarms from no server. */
 function describeAbsentSenders(stores: ReadinessSources): ReadinessCheck {
   const { companion, backendChannel, notificationListener, squadStatus } =
     stores;
   const { squad } = stores.squad;
   const squadFix = { type: 'openSquad', label: 'Open Squad' } as const;
-  if (squad && squadStatus.alarmSources === null) {
-    const detail = "Checking who watches your squad's servers.";
-    return { status: 'pending', title: squad.name, detail };
-  }
   if (notificationListener.isListening) {
     return {
       status: 'untested',
@@ -184,7 +206,10 @@ export function getGameChecks(
   stores: ReadinessSources,
   clock: Clock,
 ): ReadinessCheck[] {
-  const serverChecks = checkServers(stores, clock);
+  const serverChecks = [
+    ...checkServers(stores, clock),
+    ...checkSquadStatus(stores),
+  ];
   const signInProblem = stores.companion.getSignInProblem(clock.currentTime);
   const isSignInOptional = isCoveredByListener(stores, signInProblem);
   const signInChecks = [...checkSignIn(stores, clock), ...checkHistory(stores)];

@@ -68,11 +68,11 @@ export function checkConnection(
   if (status.state === 'live') {
     return { status: 'passed', title, detail: 'Live' };
   }
-  if (isCoveredByListener(stores, problem)) {
-    return listenerCheck;
-  }
   if (status.state === 'connecting') {
     return { status: 'pending', title, detail: `Connecting to ${title}.` };
+  }
+  if (isCoveredByListener(stores, problem)) {
+    return listenerCheck;
   }
   const cause = problem && describeProblem(problem, null, clock).title;
   return {

@@ -1,5 +1,6 @@
 import { getRaidAlertLevel } from '../../services/alerts/raidRules';
 import { describeSnoozeEnd } from '../../services/alerts/snooze';
+import { hasCredentials } from '../../types/server';
 import { capitalizeText, joinParts, shortenName } from '../../utils/formatText';
 import { formatDayAndTime } from '../../utils/formatTime';
 import {
@@ -86,13 +87,31 @@ function describeUntestedSender(
   };
 }
 
+function describeUnknownWipe(
+  { name: fullName, listedServer }: ServerCoverage,
+  sender: Delivery['sender'],
+  time: string,
+): string {
+  const name = shortenName(fullName);
+  switch (sender) {
+    case 'game':
+      return listedServer && hasCredentials(listedServer)
+        ? `${name} isn't connected, so Breachbell can't see a wipe. It last rang ${time}.`
+        : `${name} last rang ${time}. Test again after a wipe, which Breachbell can't see there.`;
+    case 'webhook':
+      return `${name} last rang ${time}. Check your alert link's sender after a wipe, which Breachbell can't see there.`;
+    case 'squad':
+      return `No teammate has a live connection to ${name}. After a wipe, ask them to test its alarms.`;
+  }
+}
+
 function checkLastAlarm(
   { deliveries }: ReadinessSources,
   coverage: ServerCoverage,
   sender: Delivery['sender'],
   clock: Clock,
 ): ReadinessCheck {
-  const { server, lastRangAt, wipeTime, canDetectWipe } = coverage;
+  const { server, squadSource, lastRangAt, wipeTime } = coverage;
   const rangAt =
     lastRangAt ?? (sender === 'squad' ? deliveries.lastDrillAt : null);
   if (rangAt === null || rangAt < wipeTime) {
@@ -104,13 +123,11 @@ function checkLastAlarm(
     sender === 'game'
       ? { type: 'openAlarmTest', serverId: server?.id, label: 'Test again' }
       : undefined;
+  // A drill shows no alarm, so the squad's count of them has to be current.
+  const canDetectWipe =
+    lastRangAt === null ? squadSource?.canDetectWipe : coverage.canDetectWipe;
   if (!canDetectWipe) {
-    const details = {
-      game: `${name} last rang ${time}. Test again after a wipe, which Breachbell can't see there.`,
-      webhook: `${name} last rang ${time}. Check your alert link's sender after a wipe, which Breachbell can't see there.`,
-      squad: `Nobody in your squad has a live connection to ${name}. After a wipe, ask them to test its alarms.`,
-    };
-    const detail = details[sender];
+    const detail = describeUnknownWipe(coverage, sender, time);
     return { status: 'wipeUnknown', title: "Can't see a wipe", detail, fix };
   }
   return lastRangAt === null

@@ -11,7 +11,6 @@ import type { ApiSchemas } from '../../services/api/apiTypes';
 import type { BackendApi } from '../../services/api/BackendApi';
 import type { Server } from '../../types/server';
 import type { ReadinessSources } from '../readiness/ReadinessSources';
-import type { SessionStore } from '../session/SessionStore';
 import type { Scheduler } from '@breachbell/companion';
 
 /** The phone has no event for a change of volume or the end of a snooze. */
@@ -22,7 +21,6 @@ type PhoneReport = ApiSchemas['PhoneReport'];
 interface Dependencies extends ReadinessSources {
   scheduler: Scheduler;
   api: BackendApi;
-  session: SessionStore;
 }
 
 function getServerReport(

@@ -22,7 +22,11 @@ import type { Clock } from '../../../utils/formatTime';
 
 const CARD_COLORS = {
   success: { title: 'onAccent', text: 'onAccent', surface: 'accent' },
-  neutral: { title: 'textPrimary', text: 'textSecondary', surface: 'surface' },
+  neutral: {
+    title: 'textPrimary',
+    text: 'textPrimary',
+    surface: 'surfaceRaised',
+  },
   warning: { title: 'warning', text: 'textPrimary', surface: 'warningSurface' },
 } as const;
 
