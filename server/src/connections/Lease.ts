@@ -6,6 +6,7 @@ import { getDatabaseTime, NOW } from '../db/expressions';
 import { leases } from '../db/schema';
 import type { CoreServices } from '../coreServices';
 import type { ClientBase } from 'pg';
+import type { Logger } from 'pino';
 
 export const LEASE_CHECK_INTERVAL_MS = 250;
 // A database restart drops every lock; running processes take theirs again
@@ -29,12 +30,14 @@ export class Lease extends EventEmitter<LeaseEvents> {
   /** The last time at which no other process can have had its connections. */
   confirmedAt = Date.now();
   private readonly db: Database;
+  private readonly logger: Logger;
   private readonly durationMs: number;
   private hasConnected = false;
   private reconnectedAt = -Infinity;
 
   constructor({ config, logger }: Pick<CoreServices, 'config' | 'logger'>) {
     super();
+    this.logger = logger;
     this.durationMs = config.LEASE_DURATION_MS;
     this.db = createDatabase(
       createPool(config.DATABASE_URL, logger, {
@@ -66,7 +69,12 @@ export class Lease extends EventEmitter<LeaseEvents> {
   }
 
   async close(): Promise<void> {
-    await this.db.delete(leases).where(eq(leases.id, this.id));
+    // The deletion can deadlock with that of a standby's lease. The row is then
+    // left unlocked, so the next check of any process deletes it.
+    await this.db
+      .delete(leases)
+      .where(eq(leases.id, this.id))
+      .catch((error) => this.logger.warn({ error }, 'Deleting the lease failed'));
     await this.db.$client.end();
   }
 
