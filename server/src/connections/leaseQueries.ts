@@ -178,7 +178,7 @@ export async function loadSettings(
   return [...settingsById.values()];
 }
 
-/** Returns the accounts whose connection went live, went down or saw a wipe. */
+/** Returns the accounts whose connection changed its state or saw a wipe. */
 export async function saveStatuses(
   db: Queryable,
   leaseId: string,
@@ -196,8 +196,8 @@ export async function saveStatuses(
     join connections as previous using (id)
     where connections.id = change.id and connections.lease_id = ${leaseId}
     returning connections.account_id as "accountId",
-      (previous.status ->> 'state' = 'live', previous.wipe_time) is distinct from
-      (change.status ->> 'state' = 'live', connections.wipe_time) as "isChanged"
+      (previous.status ->> 'state', previous.wipe_time) is distinct from
+      (change.status ->> 'state', connections.wipe_time) as "isChanged"
   `);
   return rows.filter((row) => row.isChanged).map((row) => row.accountId);
 }
