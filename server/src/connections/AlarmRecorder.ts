@@ -4,7 +4,12 @@ import {
   type LiveAlarm,
 } from '@breachbell/companion';
 import { DUPLICATE_WINDOW_MS } from '@breachbell/domain';
-import { createStoredAlarm, type StoredAlarm } from '../events/storedEvent';
+import {
+  createStoredAlarm,
+  type AlarmContent,
+  type StoredAlarm,
+} from '../events/storedEvent';
+import { EventIdSequence } from './EventIdSequence';
 import type { Lease } from './Lease';
 import type { ConnectionSettings } from './leaseQueries';
 import type { CoreServices } from '../coreServices';
@@ -16,8 +21,8 @@ const ALARM_RATE_LIMIT = {
   capacity: 30,
   refillPerSecond: 1000 / DUPLICATE_WINDOW_MS,
 };
-// How much earlier another process can receive the same broadcast.
-const MAX_BROADCAST_SKEW_MS = 2_000;
+// How long before a reading another process can have seen the next change.
+const MAX_READING_DELAY_MS = 2_000;
 // Covers the replacement of a half-open socket. After a longer outage, an alarm
 // that is on can be a later trip than the one that another process stored.
 const MAX_POLLED_ALARM_AGE_MS = 120_000;
@@ -35,9 +40,14 @@ interface RecordedConnection {
   readonly isStandby: boolean;
 }
 
+interface DeviceTrips {
+  bucket: TokenBucket;
+  eventIds: EventIdSequence;
+}
+
 /** Stores the alarms and device values of one game connection. */
 export class AlarmRecorder {
-  private readonly alarmBuckets = new Map<string, TokenBucket>();
+  private readonly tripsByEntityId = new Map<string, DeviceTrips>();
   private readonly readings = new Map<
     string,
     { value: boolean; readAt: number }
@@ -51,11 +61,14 @@ export class AlarmRecorder {
 
   /** Returns the pending write, or null past the device's rate limit. */
   recordAlarm(liveAlarm: LiveAlarm): Promise<unknown> | null {
-    if (!this.isWithinRateLimit(liveAlarm.entityId)) {
+    const { bucket, eventIds } = this.getDeviceTrips(liveAlarm.entityId);
+    // A dropped trip takes an ID too, because another process may keep it.
+    const eventId = eventIds.createEventId(liveAlarm.occurredAt);
+    if (!bucket.tryConsume(1)) {
       return null;
     }
     const { eventWriter } = this.dependencies;
-    const alarm = this.createAlarm(liveAlarm);
+    const alarm = this.createAlarm(liveAlarm, eventId);
     return this.connection.isStandby
       ? eventWriter.writeStandbyAlarm(alarm)
       : eventWriter.writeEvent(alarm);
@@ -69,7 +82,9 @@ export class AlarmRecorder {
   }
 
   /** Stores the values that changed while the connection had no owner. */
-  writeAllValues(): void {
+  async writeAllValues(): Promise<void> {
+    // After a crash, a value stored without its alarm would hide that alarm.
+    await this.dependencies.eventWriter.waitForStandbyAlarms();
     this.readings.forEach(({ value }, entityId) =>
       this.writeValue(entityId, value),
     );
@@ -84,26 +99,36 @@ export class AlarmRecorder {
     }
   }
 
-  private isWithinRateLimit(entityId: string): boolean {
-    const bucket =
-      this.alarmBuckets.get(entityId) ??
-      new TokenBucket(ALARM_RATE_LIMIT, this.dependencies.scheduler);
-    this.alarmBuckets.set(entityId, bucket);
-    return bucket.tryConsume(1);
+  private getDeviceTrips(entityId: string): DeviceTrips {
+    const trips = this.tripsByEntityId.get(entityId) ?? {
+      bucket: new TokenBucket(ALARM_RATE_LIMIT, this.dependencies.scheduler),
+      eventIds: new EventIdSequence(
+        this.connection.settings.connection.id,
+        entityId,
+      ),
+    };
+    this.tripsByEntityId.set(entityId, trips);
+    return trips;
   }
 
-  private createAlarm(liveAlarm: LiveAlarm): StoredAlarm {
+  private createAlarm(liveAlarm: LiveAlarm, eventId: string): StoredAlarm {
     const { entityId } = liveAlarm;
     const { connection, gameServer, devices } = this.connection.settings;
     const device = devices.find((candidate) => candidate.entityId === entityId);
+    const content: AlarmContent = {
+      ...liveAlarm,
+      kind: 'live',
+      gameServer,
+      title: device?.name ?? '',
+      message: '',
+    };
     return {
-      ...createStoredAlarm(connection.accountId, 'connection', {
-        ...liveAlarm,
-        kind: 'live',
-        gameServer,
-        title: device?.name ?? '',
-        message: '',
-      }),
+      ...createStoredAlarm(
+        connection.accountId,
+        'connection',
+        content,
+        eventId,
+      ),
       observation: {
         deviceKey: `${connection.serverId}/${entityId}`,
         leaseId: this.dependencies.lease.id,
@@ -118,10 +143,12 @@ export class AlarmRecorder {
     if (isPolled) {
       const offAt = this.readings.get(entityId)?.readAt ?? this.createdAt;
       const onAt = Math.max(offAt, Date.now() - MAX_POLLED_ALARM_AGE_MS);
-      return Math.min(confirmedAt, onAt) - MAX_BROADCAST_SKEW_MS;
+      return Math.min(confirmedAt, onAt) - MAX_READING_DELAY_MS;
     }
+    // A standby's socket can lag behind the owner's. If the trips differ, the
+    // phone would drop the second one too.
     return this.connection.isStandby
-      ? confirmedAt - MAX_BROADCAST_SKEW_MS
+      ? confirmedAt - DUPLICATE_WINDOW_MS
       : confirmedAt;
   }
 }

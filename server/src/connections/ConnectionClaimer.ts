@@ -55,7 +55,9 @@ export class ConnectionClaimer {
         ids = await this.claimBatch(signal);
       }
       await Promise.race([
-        Promise.all(connections.map(({ firstAttempt }) => firstAttempt)),
+        Promise.all(
+          connections.map((connection) => connection.waitForFirstAttempt()),
+        ),
         setTimeout(MAX_OPENING_WAIT_MS),
       ]);
     } finally {

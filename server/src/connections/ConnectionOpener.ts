@@ -3,7 +3,7 @@ import {
   type HeldConnectionDependencies,
 } from './HeldConnection';
 import type { ConnectionIndex } from './ConnectionIndex';
-import type { ConnectionSettings } from './leaseQueries';
+import type { ConnectionRole, ConnectionSettings } from './leaseQueries';
 import type { WatchRegistry } from './WatchRegistry';
 import type { CoreServices } from '../coreServices';
 
@@ -19,7 +19,7 @@ export class ConnectionOpener {
   constructor(private readonly dependencies: Dependencies) {}
 
   openStandby(settings: ConnectionSettings): void {
-    const connection = this.createConnection(settings);
+    const connection = this.createConnection(settings, 'standby');
     if (connection) {
       this.dependencies.standbyConnections.addConnection(connection);
     }
@@ -29,23 +29,22 @@ export class ConnectionOpener {
   openOwned(settings: ConnectionSettings): HeldConnection | null {
     const { heldConnections, watches } = this.dependencies;
     const connection =
-      this.takeStandby(settings) ?? this.createConnection(settings);
+      this.promoteStandby(settings) ?? this.createConnection(settings, 'owner');
     if (connection) {
-      connection.promote();
       connection.setTopics(watches.listTopics(connection.row));
       heldConnections.addConnection(connection);
     }
     return connection;
   }
 
-  private takeStandby(
+  private promoteStandby(
     settings: ConnectionSettings,
   ): HeldConnection | undefined {
     const { standbyConnections } = this.dependencies;
     const standby = standbyConnections.findById(settings.connection.id);
     if (standby) {
       standbyConnections.removeConnection(standby);
-      standby.applySettings(settings);
+      standby.promote(settings);
     }
     return standby;
   }
@@ -53,6 +52,7 @@ export class ConnectionOpener {
   /** Returns null if the player token cannot be decrypted. */
   private createConnection(
     settings: ConnectionSettings,
+    role: ConnectionRole,
   ): HeldConnection | null {
     const { cipher, logger } = this.dependencies;
     const { id, encryptedPlayerToken, status } = settings.connection;
@@ -68,6 +68,7 @@ export class ConnectionOpener {
       this.dependencies,
       settings,
       Number(playerToken),
+      role,
     );
     // A rejected token is tried again only after `server:connect`.
     if (status.state !== 'rejected') {

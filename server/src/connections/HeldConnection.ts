@@ -9,6 +9,7 @@ import { AlarmRecorder, type AlarmRecorderDependencies } from './AlarmRecorder';
 import { openGameSocket } from './gameSocket';
 import { StateForwarder } from './StateForwarder';
 import type {
+  ConnectionRole,
   ConnectionRow,
   ConnectionSettings,
   StatusChange,
@@ -31,10 +32,8 @@ export interface HeldConnectionDependencies
 export class HeldConnection {
   readonly session: GameSession;
   readonly forwarder: StateForwarder;
-  /** Resolves when the session is first live, offline or rejected. */
-  readonly firstAttempt: Promise<void>;
   /** A standby reports nothing but the alarms that the owner did not store. */
-  isStandby = true;
+  isStandby: boolean;
   private readonly recorder: AlarmRecorder;
   private latestState: StatusChange;
 
@@ -42,7 +41,9 @@ export class HeldConnection {
     private readonly dependencies: HeldConnectionDependencies,
     public settings: ConnectionSettings,
     playerToken: number,
+    role: ConnectionRole,
   ) {
+    this.isStandby = role === 'standby';
     const { logger, scheduler, isAddressAllowed } = dependencies;
     const { id, status: initialStatus, wipeTime } = this.row;
     this.latestState = { id, status: initialStatus, wipeTime };
@@ -68,15 +69,8 @@ export class HeldConnection {
       .on('listenerError', (error) =>
         logger.error({ error }, 'Session listener failed'),
       );
-    this.firstAttempt = new Promise((resolve) => {
-      this.session.on('state', ({ state }) => {
-        if (state !== 'connecting') {
-          resolve();
-        }
-      });
-    });
     this.forwarder = new StateForwarder(dependencies, this.row, this.session);
-    this.session.setDevices(settings.devices);
+    this.applySettings(settings);
   }
 
   get row(): ConnectionRow {
@@ -87,17 +81,29 @@ export class HeldConnection {
     return this.latestState.status;
   }
 
+  /** Resolves when the session is live, offline or rejected. */
+  async waitForFirstAttempt(): Promise<void> {
+    if (this.status.state === 'connecting') {
+      await new Promise((resolve) => this.session.on('state', resolve));
+    }
+  }
+
   /** Makes this process the owner, and stores what the standby has seen. */
-  promote(): void {
+  promote(settings: ConnectionSettings): void {
     this.isStandby = false;
+    this.applySettings(settings);
     this.storeState({});
-    this.recorder.writeAllValues();
+    void this.recorder.writeAllValues();
   }
 
   applySettings(settings: ConnectionSettings): void {
+    // A standby's requests count against the owner's rate limit at the game.
+    const devices = this.isStandby
+      ? settings.devices.filter(({ type }) => type === 'alarm')
+      : settings.devices;
     this.settings = settings;
-    this.session.setDevices(settings.devices);
-    this.forwarder.retainDevices(settings.devices);
+    this.session.setDevices(devices);
+    this.forwarder.retainDevices(devices);
   }
 
   setTopics(topics: PollingTopic[]): void {

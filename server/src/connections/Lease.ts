@@ -74,7 +74,9 @@ export class Lease extends EventEmitter<LeaseEvents> {
     await this.db
       .delete(leases)
       .where(eq(leases.id, this.id))
-      .catch((error) => this.logger.warn({ error }, 'Deleting the lease failed'));
+      .catch((error) =>
+        this.logger.warn({ error }, 'Deleting the lease failed'),
+      );
     await this.db.$client.end();
   }
 

@@ -58,6 +58,7 @@ export function createStoredAlarm(
   accountId: string,
   origin: AlarmPayload['origin'],
   alarm: AlarmContent & Partial<AlarmPayload>,
+  eventId: string = randomUUID(),
 ): StoredAlarm {
   return {
     accountId,
@@ -68,7 +69,7 @@ export function createStoredAlarm(
       senderName: null,
       isResend: false,
       ...alarm,
-      eventId: randomUUID(),
+      eventId,
       origin,
     },
   };

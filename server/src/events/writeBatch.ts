@@ -8,7 +8,7 @@ export type DeviceValue = DeviceKey & { value: boolean };
 
 // One statement, so that a crash cannot separate an alarm from the device value
 // that caused it or from its outbox row. The join skips deleted accounts, and
-// `on conflict` makes a retry harmless after a lost commit response.
+// `on conflict` skips a standby's copy and a retry after a lost commit response.
 const WRITE_BATCH_SQL = `
   with inserted as (
     insert into events (id, account_id, name, payload, device_key, lease_id)

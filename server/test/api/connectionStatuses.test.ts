@@ -11,7 +11,9 @@ const backend = setUpBackend({ LEASE_DURATION_MS: '300000' });
 it('reports a change from connecting to offline, but no further failure', async () => {
   const { database } = backend;
   const { player } = await createPairedPlayer(backend);
-  const db = createDatabase(createPool(database.url, createLogger('silent'), {}));
+  const db = createDatabase(
+    createPool(database.url, createLogger('silent'), {}),
+  );
   onTestFinished(() => db.$client.end());
   const [{ id, lease_id: leaseId }] = await database.query(
     'update connections set lease_id = (select id from leases) returning *',

@@ -1,3 +1,4 @@
+import { DUPLICATE_WINDOW_MS } from '@breachbell/domain';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { AdjustableScheduler } from '../support/AdjustableScheduler';
 import {
@@ -12,6 +13,7 @@ import {
   createLivePlayer,
   SWITCH_ID,
   triggerAlarm,
+  waitForRequestCount,
   waitForSocketCount,
   waitForStoredValue,
 } from '../support/game';
@@ -77,12 +79,38 @@ describe('a standby delivers a short pulse', () => {
 });
 
 describe('one trip gives one event', () => {
-  it('when both processes receive its broadcast', async () => {
-    const { database, standby, game, phone } =
-      await startSubscribedPair(startLocalBackend);
-
+  it('when the standby stores an alarm that the phone already has from the owner', async () => {
+    const scheduler = new AdjustableScheduler();
+    const database = await createTestDatabase();
+    const owner = await startLocalBackend(database, { scheduler });
+    const { game, phone } = await createLivePlayer(owner);
+    const standby = await startLocalBackend(database, { scheduler });
+    await expect.poll(() => game.getSubscriberCount(ALARM_ID)).toBe(2);
+    // Discards the owner's write, as a crash before its commit would.
+    await database.query(`
+      create function skip_row() returns trigger language plpgsql as
+        'begin return case when new.lease_id not in (select lease_id from connections) then new end; end';
+      create trigger skip_row before insert on events
+        for each row execute function skip_row()`);
+    // Keeps both broadcasts in one period of `EventIdSequence`.
+    scheduler.offsetMs -= scheduler.getTime() % DUPLICATE_WINDOW_MS;
     triggerAlarm(game);
-    await phone.waitForAlarms(1);
+    const [{ eventId }] = await phone.waitForAlarms(1);
+
+    await standby.stop();
+
+    expect(await listEvents(database)).toEqual([{ id: eventId }]);
+  });
+
+  it('when the standby receives its broadcast 5 s after the owner', async () => {
+    const { database, standby, game } =
+      await startSubscribedPair(startLocalBackend);
+    triggerAlarm(game);
+    await expect.poll(() => listEvents(database)).toHaveLength(1);
+    await database.query(
+      "update events set id = gen_random_uuid(), created_at = created_at - interval '5 s'",
+    );
+
     await standby.stop();
 
     expect(await listEvents(database)).toHaveLength(1);
@@ -126,8 +154,8 @@ describe('a promoted standby', () => {
     expect(game.requestCounts.get('handshake')).toBe(2);
   });
 
-  it('stores the values that changed without an owner', async () => {
-    const { owner, standby, game, player } =
+  it('stores a value that changed without an owner, but not before its alarm', async () => {
+    const { database, owner, standby, game, player } =
       await startSubscribedPair(startBackendProcess);
     process.kill(owner.pid, 'SIGSTOP');
     game.updateDevice(ALARM_ID, { value: true });
@@ -135,17 +163,25 @@ describe('a promoted standby', () => {
     await owner.stop('SIGKILL');
 
     await waitForStoredValue(createClient(standby, player), true);
+    expect(await listEvents(database)).toHaveLength(1);
   });
 });
 
 describe('a standby', () => {
-  it('subscribes a device that is paired later', async () => {
-    const { game, player, server } =
+  it('subscribes an alarm that is paired later, and a switch only when promoted', async () => {
+    const { owner, game, player, server } =
       await startSubscribedPair(startLocalBackend);
+    game.world.addDevice({ entityId: '43', type: 'alarm' });
 
     await saveDevice(player, server, { entityId: SWITCH_ID, type: 'switch' });
+    await saveDevice(player, server, { entityId: '43' });
+    await expect.poll(() => game.getSubscriberCount('43')).toBe(2);
+    expect(game.getSubscriberCount(SWITCH_ID)).toBe(1);
+    game.requestCounts.clear();
+    await owner.stop();
 
-    await expect.poll(() => game.getSubscriberCount(SWITCH_ID)).toBe(2);
+    await waitForRequestCount(game, 'getEntityInfo', 1);
+    await expect.poll(() => game.getSubscriberCount(SWITCH_ID)).toBe(1);
   });
 
   it('closes on server:disconnect', async () => {
@@ -182,4 +218,21 @@ describe('a standby', () => {
 
     expect(phone.received.state.at(-1).status).toEqual({ state: 'live' });
   });
+});
+
+it("two processes that are each other's standby stop at the same time", async () => {
+  const { database, owner, standby, game, server } =
+    await startSubscribedPair(startLocalBackend);
+  await addPlayer(standby, server);
+  await waitForSocketCount(game, 4);
+  // Makes the deletions of the two leases overlap, as many rows would.
+  await database.query(`
+    create function delay_update() returns trigger language plpgsql
+      as 'begin perform pg_sleep(0.05); return new; end';
+    create trigger delay_update before update of lease_id on connections
+      for each row execute function delay_update()`);
+
+  const stops = Promise.all([owner.stop(), standby.stop()]);
+
+  await expect(stops).resolves.toBeDefined();
 });
