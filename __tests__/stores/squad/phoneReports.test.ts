@@ -1,7 +1,13 @@
 import { MINUTE_MS } from '../../../src/utils/durations';
 import { createListeningApp } from '../../../test/companionApp';
 import { createSignedInApp } from '../../../test/createTestApp';
-import { buildAlarmMessage, buildSquad } from '../../../test/factories';
+import {
+  ALARM_DEVICE,
+  buildAlarmMessage,
+  buildAlarmSource,
+  buildSquad,
+} from '../../../test/factories';
+import { buildSquadStatus } from '../readiness/support';
 import { createMemberApp, createPairedMemberApp } from './support';
 
 function getReports({ backend }) {
@@ -48,6 +54,39 @@ it('lists a server only once it is shared', async () => {
     { serverId: server.id, isWatching: true },
   ]);
 });
+
+it.each([
+  [true, 'snoozed'],
+  [false, 'ready'],
+])(
+  'reports the snooze of an own server with isShared %s as %s',
+  async (isShared, expectedCode) => {
+    const testApp = await createPairedMemberApp();
+    const { stores, server } = testApp;
+    stores.servers.updateAndUploadServer(server.id, { isShared });
+
+    stores.snooze.snoozeServer(server.id, 60 * MINUTE_MS);
+    await testApp.waitUntilIdle();
+
+    expect(getReports(testApp).at(-1).readinessCode).toBe(expectedCode);
+  },
+);
+
+it.each([
+  [ALARM_DEVICE.entityId, 'alarmsOff'],
+  ['42', 'ready'],
+])(
+  "reports a muted alarm beside a teammate's only alarm %s as %s",
+  async (entityId, expectedCode) => {
+    const testApp = await createPairedMemberApp({ muted: true });
+    const source = buildAlarmSource({ alarmCount: 1 });
+    source.members[0].alarmEntityIds = [entityId];
+
+    await testApp.updateSquad(buildSquadStatus(source));
+
+    expect(getReports(testApp).at(-1).readinessCode).toBe(expectedCode);
+  },
+);
 
 it.each([
   ['companionHistory', 1],

@@ -1,5 +1,6 @@
 import { getRaidAlertLevel } from '../../services/alerts/raidRules';
 import { describeSnoozeEnd } from '../../services/alerts/snooze';
+import { isDevice } from '../../types/device';
 import { hasCredentials } from '../../types/server';
 import { capitalizeText, joinParts, shortenName } from '../../utils/formatText';
 import { formatDayAndTime } from '../../utils/formatTime';
@@ -144,6 +145,20 @@ function checkLastAlarm(
       };
 }
 
+/** If so, the settings of this phone's devices apply to every squad alarm. */
+function hasPairedAllSquadAlarms({ squadSource, gameAlarms }: ServerCoverage) {
+  if (!squadSource?.alarmCount) {
+    return false;
+  }
+  const entityIds = squadSource.members.flatMap(
+    ({ alarmEntityIds }) => alarmEntityIds,
+  );
+  const pairedAlarms = gameAlarms.filter(
+    (alarm) => isDevice(alarm) && entityIds.includes(alarm.entityId),
+  );
+  return pairedAlarms.length >= squadSource.alarmCount;
+}
+
 /**
  * The player's own alarms have to work if there are any, because another sender
  * may have different ones. Otherwise one working sender is enough.
@@ -157,16 +172,20 @@ export function checkServer(
     coverage;
   const silence = server && findSilence(stores, server, clock);
   if (silence) {
-    // The squad is told only about the servers that it can ring this phone for.
-    return [{ ...silence, code: squadSource && silence.code }];
+    // The squad is told only about the servers that one of its members shares.
+    const isShared = squadSource !== undefined || listedServer?.isShared;
+    return [{ ...silence, code: isShared ? silence.code : undefined }];
   }
   const connectionChecks = listedServer
     ? [checkConnection(stores, listedServer, clock)]
     : [];
   if (server && !server.isDismissed && gameAlarms.length > 0) {
+    const alarmCheck = checkAlarms(stores, server, gameAlarms, clock);
+    const isSquadSilent =
+      alarmCheck.status === 'failed' && hasPairedAllSquadAlarms(coverage);
     return [
       ...connectionChecks,
-      checkAlarms(stores, server, gameAlarms, clock),
+      isSquadSilent ? { ...alarmCheck, code: 'alarmsOff' } : alarmCheck,
       checkLastAlarm(stores, coverage, 'game', clock),
     ];
   }
