@@ -28,6 +28,11 @@ test('Rust+ app alerts', async ({ app, simulator }) => {
   await app.pressRow('Rings unless the server wiped');
   await captureState(app, "Can't see a wipe", 'readiness-wipe-unknown');
   await app.goBack();
+  await app.openTab('Alerts');
+  await app.pressRow('Bedside mode');
+  await captureState(app, 'on its charger', 'bedside-mode-wipe-unknown');
+  await app.pressButton('Exit Bedside mode');
+  await app.openTab('Servers');
   await app.pressRow(SERVER.name);
   await captureState(app, 'Needs the Steam sign-in', 'listener-server');
   await app.pressRow('Map');
