@@ -5,7 +5,7 @@ import { GameSession } from '@breachbell/companion';
 export class ScriptedAccount {
   appAccountId = randomUUID();
   sessionToken = `session-${randomUUID()}`;
-  routeToken = null;
+  webhookToken = null;
   servers = new Map();
   /** Event ID to the arguments of `emit`, until it is acknowledged. */
   pendingEvents = new Map();
@@ -102,7 +102,7 @@ export class ScriptedAccount {
   }
 
   deleteWebhook() {
-    this.routeToken = null;
+    this.webhookToken = null;
     this.pendingEvents.clear();
     this.servers.forEach((_, serverId) => this.stopConnection(serverId));
   }

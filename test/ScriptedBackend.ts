@@ -97,7 +97,7 @@ export class ScriptedBackend extends ScriptedHttpServer {
     return this.account;
   }
 
-  /** Afterwards its session token is refused. */
+  /** Afterwards its session token is rejected. */
   deleteAccount(account = this.account) {
     this.accounts = this.accounts.filter((other) => other !== account);
     account.deleteWebhook();

@@ -9,7 +9,7 @@ export const UNREGISTER_ROUTE = 'DELETE /api/push/unregister';
 export class ScriptedCompanion extends ScriptedHttpServer {
   historyEntries = [];
   handshakes = [];
-  /** The HTTP status with which handshakes are refused, or `null`. */
+  /** The HTTP status with which handshakes are rejected, or `null`. */
   handshakeStatus = null;
   routes = {
     [HISTORY_ROUTE]: () =>

@@ -12,7 +12,7 @@ function encodeMessage(message) {
 export class ScriptedGameServer {
   isRunning = true;
   wipeTime = WIPE_TIME;
-  refusedPlayerTokens = new Set();
+  rejectedPlayerTokens = new Set();
   /** Entity ID to `AppEntityPayload`. Any other entity exists and is off. */
   payloads = new Map();
   destroyedEntityIds = new Set();
@@ -94,8 +94,8 @@ export class ScriptedGameServer {
     sockets.forEach((handlers) => handlers.onClose(null));
   }
 
-  refusePlayerToken(playerToken) {
-    this.refusedPlayerTokens.add(playerToken);
+  rejectPlayerToken(playerToken) {
+    this.rejectedPlayerTokens.add(playerToken);
     this.closeSockets();
   }
 
@@ -112,7 +112,7 @@ export class ScriptedGameServer {
     const request = AppRequest.decode(frame);
     this.requests.push(request);
     const operation = Object.keys(this.responders).find((key) => request[key]);
-    const response = this.refusedPlayerTokens.has(request.playerToken)
+    const response = this.rejectedPlayerTokens.has(request.playerToken)
       ? NOT_FOUND
       : this.responders[operation](request);
     if (response) {

@@ -10,8 +10,8 @@ export function createBackendRoutes(backend) {
     return squad;
   }
 
-  function setRouteToken(account, routeToken) {
-    account.routeToken = routeToken;
+  function setWebhookToken(account, routeToken) {
+    account.webhookToken = routeToken;
     return { routeToken };
   }
 
@@ -77,9 +77,9 @@ export function createBackendRoutes(backend) {
     'PUT /servers/:serverId/alarm-tests/:testId': () => {},
     'DELETE /servers/:serverId/alarm-tests/:testId': () => {},
     'PUT /push-route': ({ account }) =>
-      setRouteToken(account, account.routeToken ?? randomUUID()),
+      setWebhookToken(account, account.webhookToken ?? randomUUID()),
     'POST /push-route/token': ({ account }) =>
-      setRouteToken(account, randomUUID()),
+      setWebhookToken(account, randomUUID()),
     'DELETE /push-route': ({ account }) => account.deleteWebhook(),
     'POST /push/:routeToken': ({ body: { serverName = '', ...fields } }) => {
       const gameServer = {

@@ -31,7 +31,7 @@ it.each(['android', 'ios'])('switches the torch on %s', async (platform) => {
   ]);
 });
 
-it('rejects if Android refuses to switch the torch', async () => {
+it('rejects if Android fails to switch the torch', async () => {
   const torch = loadTorch('android', {
     switchState: (_isEnabled, _onSuccess, onFailure) => onFailure('in use'),
   });

@@ -7,7 +7,7 @@ import {
   writePhoneSettings,
 } from './storedSettings';
 
-// Browsers refuse sound and clipboard access without a recent user gesture.
+// Browsers reject sound and clipboard access without a recent user gesture.
 function ignoreRejection(): void {}
 
 function connectAudio(phone: FakePhone): void {

@@ -4,7 +4,7 @@ import type { CompanionSocketFactory } from '../../src/services/platform/system'
 
 const SWITCHING_PROTOCOLS_STATUS = 101;
 
-/** A browser hides the status of a refused handshake, so ask the simulator. */
+/** A browser hides the status of a rejected handshake, so ask the simulator. */
 async function fetchHandshakeStatus(url: string, protocols: string[]) {
   try {
     const { data } = await axios.post<{ status: number }>(

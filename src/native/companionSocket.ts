@@ -1,6 +1,6 @@
 import type { CompanionSocketFactory } from '../services/platform/system';
 
-/** React Native reports a refused handshake only in the close reason's text. */
+/** React Native reports a rejected handshake only in the close reason's text. */
 const HANDSHAKE_STATUS_PATTERN =
   /(?:Expected HTTP 101 response but was '|Received bad response code from server:? )(\d{3})/i;
 

@@ -71,7 +71,7 @@ export class AppStore {
       session,
       pendingAccount,
     });
-    this.companionLock = new CompanionLockStore(storage, scheduler);
+    this.companionLock = new CompanionLockStore({ storage, scheduler });
     this.themePreference = storage.openRecord(
       'themePreference',
       themePreferenceSchema,

@@ -22,7 +22,7 @@ export const markerInputSchema = markerFieldsSchema.extend({
 });
 
 export const userMarkerSchema = markerInputSchema.extend({
-  /** Why the backend refused the last save, in the player's words. */
+  /** Why the backend rejected the last save, in the player's words. */
   refusalMessage: z.string().nullable(),
 });
 

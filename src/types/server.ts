@@ -44,7 +44,7 @@ export const serverSchema = knownServerSchema.extend({
   hasWipeNotice: z.boolean(),
   isShared: z.boolean(),
   isConnectionEnabled: z.boolean(),
-  /** Stored, so that a restart does not retry a refused connection. */
+  /** Stored, so that a restart does not retry a rejected connection. */
   rejectionReason: rejectionReasonSchema.nullable(),
   rejectionRoute: connectionRouteSchema.default('backend'),
 });

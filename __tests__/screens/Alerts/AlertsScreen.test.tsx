@@ -20,7 +20,7 @@ it('does not tell an Android user to start Bedside mode', async () => {
   expect(screen.queryByText('Start Bedside mode')).toBeNull();
 });
 
-it('turns the light back off when the camera permission is refused', async () => {
+it('turns the light back off when the camera permission is denied', async () => {
   const { pressText } = await openAlerts({ allowsCamera: false });
 
   await pressText('Flashing light');

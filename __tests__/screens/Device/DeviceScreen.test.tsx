@@ -26,7 +26,7 @@ it.each([
     'x'.repeat(MAX_DEVICE_NAME_LENGTH + 1),
     /at most \d+ characters/,
   ],
-])('refuses %s and says why', async (_, name, expectedError) => {
+])('rejects %s and says why', async (_, name, expectedError) => {
   const device = await renameDevice(name);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedError);

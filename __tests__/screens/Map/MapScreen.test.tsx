@@ -55,7 +55,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('says why the backend refused a marker', async () => {
+it('says why the backend rejected a marker', async () => {
   const testApp = await createMapApp();
   const { backend, stores, server } = testApp;
   backend.overrideRoute(

@@ -15,7 +15,7 @@ async function openServer(route) {
   return renderApp(testApp, testApp.server.name);
 }
 
-function refuseHandshakes(status) {
+function rejectHandshakes(status) {
   return ({ companion, game }) => {
     companion.handshakeStatus = status;
     game.closeSockets();
@@ -26,20 +26,20 @@ const FAULTS = {
   noNetwork: ({ phone }) => phone.updateSettings({ hasNetwork: false }),
   backendUnreachable: ({ backend }) => backend.setReachable(false),
   gameServerUnreachable: ({ game }) => game.stop(),
-  companionUnreachable: refuseHandshakes(521),
-  playerTokenRefused: ({ game }) => game.refusePlayerToken(PLAYER_TOKEN),
+  companionUnreachable: rejectHandshakes(521),
+  playerTokenRefused: ({ game }) => game.rejectPlayerToken(PLAYER_TOKEN),
   sessionRefused: ({ backend }) => backend.deleteAccount(),
   companionTokenExpired(testApp) {
     testApp.scheduler.skipTime(TOKEN_LIFETIME_MS);
     testApp.companion.isReachable = false;
-    refuseHandshakes(403)(testApp);
+    rejectHandshakes(403)(testApp);
   },
   playerBanned({ game }) {
     game.responders.getInfo = () => ({ error: { error: 'banned' } });
     game.closeSockets();
   },
-  companionRefused: refuseHandshakes(418),
-  accountLocked: refuseHandshakes(423),
+  companionRefused: rejectHandshakes(418),
+  accountLocked: rejectHandshakes(423),
 };
 
 async function openFaultyServer(route, reason) {

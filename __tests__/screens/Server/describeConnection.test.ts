@@ -74,7 +74,7 @@ it.each([
     ['Rust+ is locked', /until tomorrow, 04:00\./, 'accountLocked'],
   ],
   [
-    'late alarms while only the socket is refused',
+    'late alarms while only the socket is rejected',
     { rejections: ['companionRefused'], otherSource: 'history' },
     ['Refused by Facepunch', /up to 2 minutes late\.$/, 'companionRefused'],
   ],

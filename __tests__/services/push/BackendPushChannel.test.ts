@@ -223,13 +223,13 @@ describe('the alert link', () => {
     await stores.backendChannel.replaceWebhookUrl();
 
     expect(stores.backendChannel.webhookUrl).toBe(
-      `${backend.url}/push/${backend.account.routeToken}`,
+      `${backend.url}/push/${backend.account.webhookToken}`,
     );
   });
 
   it('is the new one if the answer to the replacement is lost', async () => {
     const { stores, backend } = await createSignedInApp();
-    backend.account.routeToken = 'replaced';
+    backend.account.webhookToken = 'replaced';
     backend.overrideRoute('POST /push-route/token', { status: 504 });
 
     await stores.backendChannel.replaceWebhookUrl();
@@ -259,7 +259,7 @@ describe('the alert link', () => {
 
     await advanceTime(2_000);
 
-    expect(backend.account.routeToken).not.toBeNull();
+    expect(backend.account.webhookToken).not.toBeNull();
   });
 
   it('starts playback for a test without an event', async () => {

@@ -71,7 +71,7 @@ it.each([
   },
 );
 
-it('continues after a refused operation', async () => {
+it('continues after a rejected operation', async () => {
   const { stores, backend, game, server, device, waitUntilIdle } =
     await createPairedApp();
   backend.overrideRoute(DEVICE_ROUTE, buildErrorResponse(409, 'limitExceeded'));

@@ -5,7 +5,7 @@ import { createSignedInApp } from '../../../test/createTestApp';
 async function createAppWithPost() {
   const testApp = await createSignedInApp({ login: null });
   const { stores } = testApp;
-  await stores.api.postWebhook(testApp.backend.account.routeToken, {
+  await stores.api.postWebhook(testApp.backend.account.webhookToken, {
     title: 'Gate',
     serverName: 'My base',
   });

@@ -23,7 +23,7 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
 
   async function createRejectedApp() {
     const testApp = await createPairedApp({ route });
-    testApp.game.refusePlayerToken(PLAYER_TOKEN);
+    testApp.game.rejectPlayerToken(PLAYER_TOKEN);
     await testApp.advanceTime(2 * SECOND_MS);
     return testApp;
   }
@@ -71,7 +71,7 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
     });
   });
 
-  it('stops retrying a refused token, also after a restart', async () => {
+  it('stops retrying a rejected token, also after a restart', async () => {
     const { game, restartApp } = await createRejectedApp();
     game.requests = [];
 
@@ -91,7 +91,7 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
   ])('goes live after a re-pair with %s token', async (_, playerToken) => {
     const { game, pushChannel, waitUntilIdle, getStatus } =
       await createRejectedApp();
-    game.refusedPlayerTokens.delete(playerToken);
+    game.rejectedPlayerTokens.delete(playerToken);
 
     await pushChannel.deliverMessage(
       buildPairingMessage({
@@ -315,7 +315,7 @@ it("ignores the old token's rejection that the backend replays after a re-pair",
   const { phone, game, pushChannel, advanceTime, waitUntilIdle, getStatus } =
     await createPairedApp();
   phone.updateSettings({ hasNetwork: false });
-  game.refusePlayerToken(PLAYER_TOKEN);
+  game.rejectPlayerToken(PLAYER_TOKEN);
   await advanceTime(2 * SECOND_MS);
   await pushChannel.deliverMessage(buildPairingMessage({ playerToken: 2 }));
 
@@ -391,7 +391,7 @@ describe('a server whose address fails', () => {
     },
   );
 
-  it('moves at once if the backend refuses the address', async () => {
+  it('moves at once if the backend rejects the address', async () => {
     const { backend, companion, restartApp } = await createPairedApp();
     backend.overrideRoute(
       'PUT /servers/:serverId/credentials',

@@ -19,8 +19,8 @@ function countRequests(companion) {
   return companion.requests.length + companion.handshakes.length;
 }
 
-/** Refuses every request with `status`, and drops the open socket. */
-async function createRefusedApp(status, tokenAgeMs = 0) {
+/** Rejects every request with `status`, and drops the open socket. */
+async function createRejectedApp(status, tokenAgeMs = 0) {
   const testApp = await createPairedApp({ route: 'companion' });
   const { companion, game, scheduler, advanceTime } = testApp;
   companion.handshakeStatus = status;
@@ -38,16 +38,16 @@ async function createRefusedApp(status, tokenAgeMs = 0) {
   return Object.assign(testApp, { acceptRequests });
 }
 
-describe('a refused player token', () => {
-  async function createRejectedApp() {
+describe('a rejected player token', () => {
+  async function createAppWithRejectedToken() {
     const testApp = await createPairedApp();
-    testApp.game.refusePlayerToken(PLAYER_TOKEN);
+    testApp.game.rejectPlayerToken(PLAYER_TOKEN);
     await testApp.advanceTime(2 * SECOND_MS);
     return testApp;
   }
 
   it('notifies at once', async () => {
-    const { notifier, server } = await createRejectedApp();
+    const { notifier, server } = await createAppWithRejectedToken();
 
     expect(notifier.displayedNotifications).toMatchObject([
       { title: 'Token rejected', target: { serverId: server.id } },
@@ -55,7 +55,7 @@ describe('a refused player token', () => {
   });
 
   it('does not notify again after a restart', async () => {
-    const { restartApp } = await createRejectedApp();
+    const { restartApp } = await createAppWithRejectedToken();
 
     const { notifier } = await restartApp();
 
@@ -63,7 +63,8 @@ describe('a refused player token', () => {
   });
 
   it('does not notify again when the network returns', async () => {
-    const { phone, notifier, waitUntilIdle } = await createRejectedApp();
+    const { phone, notifier, waitUntilIdle } =
+      await createAppWithRejectedToken();
 
     phone.updateSettings({ hasNetwork: false });
     phone.updateSettings({ hasNetwork: true });
@@ -73,7 +74,7 @@ describe('a refused player token', () => {
   });
 
   it('loses its notification after a re-pair', async () => {
-    const { pushChannel, notifier } = await createRejectedApp();
+    const { pushChannel, notifier } = await createAppWithRejectedToken();
 
     await pushChannel.deliverMessage(buildPairingMessage({ playerToken: 2 }));
 
@@ -99,7 +100,7 @@ describe('an expired companion token', () => {
   });
 
   it('gives one notification for the account and its server', async () => {
-    const { notifier } = await createRefusedApp(403, TOKEN_LIFETIME_MS);
+    const { notifier } = await createRejectedApp(403, TOKEN_LIFETIME_MS);
 
     expect(notifier.displayedNotifications).toMatchObject([
       { title: 'Sign-in needed' },
@@ -107,7 +108,7 @@ describe('an expired companion token', () => {
   });
 
   it('stops all requests, also after a restart', async () => {
-    const { companion, restartApp } = await createRefusedApp(
+    const { companion, restartApp } = await createRejectedApp(
       403,
       TOKEN_LIFETIME_MS,
     );
@@ -120,7 +121,7 @@ describe('an expired companion token', () => {
   });
 
   it('is resolved by a sign-in, which keeps pairings and History', async () => {
-    const testApp = await createRefusedApp(403, TOKEN_LIFETIME_MS);
+    const testApp = await createRejectedApp(403, TOKEN_LIFETIME_MS);
     const {
       app,
       scheduler,
@@ -149,7 +150,7 @@ describe('a rejection of a fresh token', () => {
   it.each([403, 429])(
     'with status %i does not ask for a sign-in',
     async (status) => {
-      const { getStatus } = await createRefusedApp(status);
+      const { getStatus } = await createRejectedApp(status);
 
       expect(getStatus()).toEqual({
         state: 'rejected',
@@ -160,7 +161,7 @@ describe('a rejection of a fresh token', () => {
 
   it('is retried when the player asks', async () => {
     const { stores, acceptRequests, waitUntilIdle, getStatus } =
-      await createRefusedApp(403);
+      await createRejectedApp(403);
     acceptRequests();
 
     stores.retryRejectedRequests();
@@ -172,7 +173,7 @@ describe('a rejection of a fresh token', () => {
 
 describe('a locked account', () => {
   it('notifies at once', async () => {
-    const { notifier } = await createRefusedApp(423);
+    const { notifier } = await createRejectedApp(423);
 
     expect(notifier.displayedNotifications).toMatchObject([
       {
@@ -194,7 +195,7 @@ describe('a locked account', () => {
   ])(
     'sends nothing to Facepunch for 24 h despite %s',
     async (_, performAction) => {
-      const testApp = await createRefusedApp(423);
+      const testApp = await createRejectedApp(423);
       const requestCount = countRequests(testApp.companion);
 
       await performAction(testApp);
@@ -207,7 +208,7 @@ describe('a locked account', () => {
 
   it('reconnects and reads the history again after 24 h', async () => {
     const { companion, scheduler, acceptRequests, restartApp } =
-      await createRefusedApp(423);
+      await createRejectedApp(423);
     const { advanceTime, getStatus } = await restartApp();
     acceptRequests();
     companion.requests = [];
@@ -220,7 +221,7 @@ describe('a locked account', () => {
   });
 
   it('still starts playback for the alert link', async () => {
-    const { phone, backend, waitUntilIdle } = await createRefusedApp(423);
+    const { phone, backend, waitUntilIdle } = await createRejectedApp(423);
 
     backend.emitAlarm();
     await waitUntilIdle();

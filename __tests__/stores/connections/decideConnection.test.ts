@@ -15,7 +15,7 @@ const DEFAULT_INPUTS = {
 
 const EXPIRED = 'companionTokenExpired';
 const LOCKED = 'accountLocked';
-const REFUSED = 'companionRefused';
+const COMPANION_REJECTION = 'companionRefused';
 const BAD_TOKEN = 'playerTokenRefused';
 
 function testDecisions(groupInputs, rows) {
@@ -33,7 +33,7 @@ describe('with a working address', () =>
     [{ hasNetwork: false }, ['backend'], []],
     [{ hasCompanionToken: false }, ['backend'], []],
     [{ signInRejection: LOCKED }, ['backend'], []],
-    [{ serverRejection: REFUSED }, ['backend'], []],
+    [{ serverRejection: COMPANION_REJECTION }, ['backend'], []],
     [{ isSessionRejected: true }, [], ['sessionRefused']],
     [{ serverRejection: 'playerBanned' }, [], ['playerBanned']],
     [{ serverRejection: BAD_TOKEN }, [], [BAD_TOKEN]],
@@ -52,7 +52,11 @@ describe('with a failing address', () =>
     [{ hasNetwork: false }, ['backend'], []],
     [{ signInRejection: EXPIRED }, ['backend', 'companion'], [EXPIRED]],
     [{ signInRejection: LOCKED }, ['backend'], [LOCKED]],
-    [{ serverRejection: REFUSED }, ['backend'], [REFUSED]],
+    [
+      { serverRejection: COMPANION_REJECTION },
+      ['backend'],
+      [COMPANION_REJECTION],
+    ],
     [{ serverRejection: BAD_TOKEN }, [], [BAD_TOKEN]],
     [
       { serverRejection: BAD_TOKEN, serverRejectionRoute: 'companion' },
@@ -75,7 +79,7 @@ describe('without an address', () =>
 it.each([
   [null, true],
   [EXPIRED, false],
-  [REFUSED, false],
+  [COMPANION_REJECTION, false],
   [LOCKED, false],
 ])(
   'with signInRejection %s, canOpenCompanionSocket is %s',

@@ -32,7 +32,7 @@ describe.each(['backend', 'companion'])('on the %s route', (route) => {
 
   it.each([
     [
-      'the game refuses',
+      'the game rejects',
       ({ game }) => {
         game.responders.setEntityValue = () => ({
           error: { error: 'access_denied' },

@@ -76,7 +76,7 @@ it('excludes a hidden layer from clusters', async () => {
   expect(getEntries()).toMatchObject([{ title: 'Loot' }]);
 });
 
-it('labels a refused marker', async () => {
+it('labels a rejected marker', async () => {
   const { stores, server, backend, screen, waitUntilIdle } =
     await createMapApp();
   backend.overrideRoute(

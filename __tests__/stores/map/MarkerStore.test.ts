@@ -17,7 +17,7 @@ async function createOfflineApp() {
 }
 
 it.each([{ x: -1 }, { y: MAP_SIZE + 1 }, { x: NaN }])(
-  'refuses the position %p',
+  'rejects the position %p',
   async (position) => {
     const { stores, server } = await createMapApp();
 
@@ -117,7 +117,7 @@ it('does not backdate an edit when the clock moves backward', async () => {
   expect(updatedAt).toBe(marker.updatedAt);
 });
 
-describe('a refused marker', () => {
+describe('a rejected marker', () => {
   async function createAppWithRejection() {
     const testApp = await createMapApp();
     const { stores, server, backend } = testApp;

@@ -135,7 +135,11 @@ it.each([
     'reconnectBackend',
     ({ backend }) => backend.setReachable(false),
   ],
-  ['a refused session', 'openSignIn', ({ backend }) => backend.deleteAccount()],
+  [
+    'a rejected session',
+    'openSignIn',
+    ({ backend }) => backend.deleteAccount(),
+  ],
   [
     'failing history reads',
     'retryRejectedRequests',
@@ -144,9 +148,9 @@ it.each([
   ['a locked account', 'openSquad', ({ app }) => app.companionLock.startLock()],
   ['an offline server', 'openServer', ({ game }) => game.stop()],
   [
-    'a refused player token',
+    'a rejected player token',
     'openServer',
-    ({ game }) => game.refusePlayerToken(PLAYER_TOKEN),
+    ({ game }) => game.rejectPlayerToken(PLAYER_TOKEN),
   ],
   [
     'a disconnected server',

@@ -139,8 +139,8 @@ describe('without a game sign-in', () => {
   });
 });
 
-describe('when the backend refuses the session', () => {
-  async function createRefusedApp() {
+describe('when the backend rejects the session', () => {
+  async function createRejectedApp() {
     const testApp = await createPairedApp();
     testApp.backend.deleteAccount();
     await testApp.advanceTime(2 * SECOND_MS);
@@ -148,7 +148,7 @@ describe('when the backend refuses the session', () => {
   }
 
   it('rejects the connection and notifies', async () => {
-    const { notifier, getStatus } = await createRefusedApp();
+    const { notifier, getStatus } = await createRejectedApp();
 
     expect(getStatus()).toEqual({
       state: 'rejected',
@@ -161,7 +161,7 @@ describe('when the backend refuses the session', () => {
 
   it('alerts again through a new account after a sign-in', async () => {
     const { app, backend, game, device, waitUntilIdle, getEvents } =
-      await createRefusedApp();
+      await createRejectedApp();
     await app.completeSignIn(buildLogin());
     await waitUntilIdle();
 
@@ -172,7 +172,7 @@ describe('when the backend refuses the session', () => {
   });
 
   it('keeps the new account if Sign-in closes while it is being activated', async () => {
-    const { app, stores, backend, waitUntilIdle } = await createRefusedApp();
+    const { app, stores, backend, waitUntilIdle } = await createRejectedApp();
     await app.prepareSignIn();
     jest
       .spyOn(stores.storage, 'close')

@@ -51,7 +51,7 @@ it('unregisters every push channel', async () => {
   await app.signOut();
   await waitUntilIdle();
 
-  expect(backend.account.routeToken).toBeNull();
+  expect(backend.account.webhookToken).toBeNull();
   expect(companion.getRequests(UNREGISTER_ROUTE)).toHaveLength(1);
   expect(pushChannel.isRegistered).toBe(false);
 });

@@ -26,7 +26,7 @@ describe.each([
     expect(latest.device.value).toBe(true);
   });
 
-  it('is rejected after the player token is refused', async () => {
+  it('is rejected after the player token is revoked', async () => {
     const { simulator, session, latest, serverPath } = await startPairedSession(
       serverKey,
       alarmKey,

@@ -22,7 +22,7 @@ export function getUniqueDeviceName(
   for (let number = 2; usedNames.has(name); number += 1) {
     name = `${baseName} ${number}`;
   }
-  // The backend would refuse a name that is too long, and so never subscribe.
+  // The backend would reject a name that is too long, and so never subscribe.
   return deviceNameSchema.safeParse(name).success ? name : baseName;
 }
 

@@ -22,7 +22,7 @@ export function getPushChannels(stores: MonitorStores): PushChannel[] {
 }
 
 function resumeDelivery({ services, companionChannel }: MonitorStores): void {
-  // Android can refuse to start the service while the app is not visible.
+  // Android can reject the service's start while the app is not visible.
   services.backgroundService?.startService();
   void companionChannel?.requestRead();
 }

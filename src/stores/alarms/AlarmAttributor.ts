@@ -16,6 +16,7 @@ import type {
   LogEntry,
   PushContext,
 } from '../../services/alerts/alarmMatching';
+import type { AttributedAlarm } from '../../types/attributedAlarm';
 import type { AlarmSource, Device } from '../../types/device';
 import type { Alarm } from '../../types/messages';
 import type { KnownServer } from '../../types/server';
@@ -26,25 +27,9 @@ import type { DeliveryLog } from '../readiness/DeliveryLog';
 import type { ServerStore } from '../servers/ServerStore';
 import type { SquadStatusStore } from '../squad/SquadStatusStore';
 import type { Scheduler } from '@breachbell/companion';
-import type { AlarmPriority } from '@breachbell/domain';
 
 /** A connection subscribes to its alarms within this time of becoming live. */
 const SUBSCRIPTION_DELAY_MS = 5 * SECOND_MS;
-
-export interface AttributedAlarm extends Alarm {
-  server: KnownServer;
-  /** Every known alarm that could have sent it. */
-  sources: AlarmSource[];
-  /** The alarm that sent it, if that is certain. */
-  source: AlarmSource | undefined;
-  alarmKey: string;
-  /** On this phone, where the server's switch and snooze apply too. */
-  priority: AlarmPriority;
-  /** The server's alarms are off or snoozed on this phone. */
-  isServerSilenced: boolean;
-  isShareable: boolean;
-  isBacklog: boolean;
-}
 
 type AlarmIdentity = Pick<Alarm, 'kind' | 'entityId' | 'title' | 'occurredAt'>;
 

@@ -1,12 +1,12 @@
 import { isHigherPriority, isStaleAlarm } from '@breachbell/domain';
 import { isDevice } from '../../types/device';
-import type { AttributedAlarm } from './AlarmAttributor';
 import type { AlarmUploader } from './AlarmUploader';
 import type { HistoryStore } from './HistoryStore';
 import type { RaidAlerter } from './RaidAlerter';
 import type { RaidStore } from './RaidStore';
 import type { LogEntry } from '../../services/alerts/alarmMatching';
 import type { RaidAlarm } from '../../services/alerts/raidRules';
+import type { AttributedAlarm } from '../../types/attributedAlarm';
 import type { HistoryEvent } from '../../types/historyEvent';
 import type { AlarmSummary, Raid } from '../../types/raid';
 import type { Scheduler } from '@breachbell/companion';

@@ -16,7 +16,7 @@ export const MAX_LOG_ENTRIES = 500;
 export class AlarmLog {
   private readonly record;
 
-  constructor(storage: RecordStorage) {
+  constructor({ storage }: { storage: RecordStorage }) {
     this.record = storage.openRecord('alarmLog', z.array(logEntrySchema), []);
   }
 

@@ -17,11 +17,12 @@ import {
 import { isDevice } from '../../types/device';
 import { AlarmLog } from './AlarmLog';
 import { HeldAlarmQueue } from './HeldAlarmQueue';
-import type { AlarmAttributor, AttributedAlarm } from './AlarmAttributor';
+import type { AlarmAttributor } from './AlarmAttributor';
 import type { AlarmDispatcher } from './AlarmDispatcher';
 import type { RaidStore } from './RaidStore';
 import type { LogEntry } from '../../services/alerts/alarmMatching';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
+import type { AttributedAlarm } from '../../types/attributedAlarm';
 import type { Alarm } from '../../types/messages';
 import type { AlarmTestStore } from '../alarmTest/AlarmTestStore';
 import type { TripDecision } from '../alarmTest/HeldTripStore';
@@ -88,7 +89,7 @@ export class AlarmProcessor {
   private readonly heldAlarms;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.log = new AlarmLog(dependencies.storage);
+    this.log = new AlarmLog(dependencies);
     this.heldAlarms = new HeldAlarmQueue(dependencies, (alarm) =>
       this.applyAlarm(dependencies.attributor.attributeAlarm(alarm)),
     );

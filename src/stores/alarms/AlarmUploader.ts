@@ -1,8 +1,8 @@
 import { isStaleAlarm } from '@breachbell/domain';
 import { v4 as createUuid } from 'uuid';
 import { isDevice } from '../../types/device';
-import type { AttributedAlarm } from './AlarmAttributor';
 import type { SyncQueue } from '../../services/sync/SyncQueue';
+import type { AttributedAlarm } from '../../types/attributedAlarm';
 import type { MessageOrigin } from '../../types/messages';
 import type { AlarmTestStore } from '../alarmTest/AlarmTestStore';
 import type { ForwardingStore } from '../forwarding/ForwardingStore';

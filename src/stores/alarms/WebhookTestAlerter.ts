@@ -1,8 +1,9 @@
 import { isServerSnoozed } from '../../services/alerts/snooze';
 import { shortenName } from '../../utils/formatText';
-import type { AlarmAttributor, AttributedAlarm } from './AlarmAttributor';
+import type { AlarmAttributor } from './AlarmAttributor';
 import type { AlertStore } from './AlertStore';
 import type { PlaybackStore } from './PlaybackStore';
+import type { AttributedAlarm } from '../../types/attributedAlarm';
 import type { Alarm } from '../../types/messages';
 
 interface Dependencies {

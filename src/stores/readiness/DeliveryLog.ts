@@ -2,8 +2,8 @@ import { isStaleAlarm } from '@breachbell/domain';
 import { z } from 'zod';
 import { decideAlert } from '../../services/alerts/decideAlert';
 import type { RecordStorage } from '../../services/storage/RecordStorage';
+import type { AttributedAlarm } from '../../types/attributedAlarm';
 import type { MessageOrigin } from '../../types/messages';
-import type { AttributedAlarm } from '../alarms/AlarmAttributor';
 import type { AlertSettingsStore } from '../alarms/AlertSettingsStore';
 import type { Scheduler } from '@breachbell/companion';
 

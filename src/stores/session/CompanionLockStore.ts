@@ -7,6 +7,11 @@ import type { Scheduler } from '@breachbell/companion';
 export const LOCK_RECORD_NAME = 'companionLockedUntil';
 const LOCK_DURATION_MS = DAY_MS;
 
+interface Dependencies {
+  storage: RecordStorage;
+  scheduler: Scheduler;
+}
+
 /**
  * The pause of all requests to Facepunch after status 423. It belongs to the
  * phone, not to a user, so that neither a sign-out nor a deletion ends it.
@@ -15,10 +20,8 @@ export class CompanionLockStore {
   private readonly record;
   private readonly timer;
 
-  constructor(
-    storage: RecordStorage,
-    private readonly scheduler: Scheduler,
-  ) {
+  constructor(private readonly dependencies: Dependencies) {
+    const { storage, scheduler } = dependencies;
     this.record = storage.openRecord(
       LOCK_RECORD_NAME,
       z.number().nullable(),
@@ -32,12 +35,13 @@ export class CompanionLockStore {
   }
 
   startLock(): void {
-    this.record.set(this.scheduler.getTime() + LOCK_DURATION_MS);
+    this.record.set(this.dependencies.scheduler.getTime() + LOCK_DURATION_MS);
     this.scheduleUnlock();
   }
 
   scheduleUnlock(): void {
-    const remainingMs = (this.lockedUntil ?? 0) - this.scheduler.getTime();
+    const remainingMs =
+      (this.lockedUntil ?? 0) - this.dependencies.scheduler.getTime();
     if (remainingMs > 0) {
       this.timer.start(remainingMs, () => this.clearLock());
     } else {

@@ -4,7 +4,7 @@ import type { TestPlayer } from '../sampleData';
 import type { WebSocket } from 'ws';
 
 const TOKEN_LIFETIME_SECONDS = 14 * 24 * 3_600;
-// A client reads the refusal of a token under 30 minutes old as a restriction,
+// A client reads the rejection of a token under 30 minutes old as a restriction,
 // so tokens are backdated for "expire token" to appear as an expiry.
 const INITIAL_TOKEN_AGE_SECONDS = 3_600;
 const MAX_HISTORY_LENGTH = 200;

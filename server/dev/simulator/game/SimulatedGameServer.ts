@@ -109,7 +109,7 @@ export class SimulatedGameServer {
     return closeHttpServer(this.httpServer);
   }
 
-  /** Refuses connections but keeps the port, so that no process can take it. */
+  /** Rejects connections but keeps the port, so that no process can take it. */
   stop(): void {
     this.isRunning = false;
     this.terminateSockets();

@@ -4,7 +4,7 @@ import { DARK_COLORS } from '../../../theme';
 import type { Size } from '../../../stores/map/camera';
 import type { CachedMap } from '../../../stores/map/MapStore';
 
-/** Android refuses to draw a bitmap of more than 100 MB. */
+/** Android cannot draw a bitmap of more than 100 MB. */
 const MAX_UNSCALED_PIXEL_COUNT = 4_096 ** 2;
 /** The grey image's SVG surface has this size at every zoom. */
 const GREY_SURFACE_PIXELS = 2_048;
