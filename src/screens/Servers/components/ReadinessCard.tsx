@@ -67,7 +67,11 @@ export const ReadinessCard = observer(function ReadinessCard() {
     <Touchable
       accessibilityHint="Opens the readiness check"
       onPress={() => navigation.navigate('Readiness')}
-      style={[styles.card, { backgroundColor: colors[cardColors.surface] }]}
+      style={[
+        styles.card,
+        { backgroundColor: colors[cardColors.surface] },
+        tone === 'neutral' && [styles.outlined, { borderColor: colors.border }],
+      ]}
     >
       {isReady && <CardGradientFill />}
       <View style={styles.verdict}>
@@ -103,6 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
+  outlined: { borderWidth: 1, padding: SPACING.lg - 1 },
   verdict: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   verdictText: { flex: 1 },
   statistics: { paddingTop: SPACING.md, borderTopWidth: 1 },
