@@ -291,7 +291,7 @@ it("is being checked until the squad's servers are known", async () => {
     buildErrorResponse(503, 'unavailable'),
   );
 
-  await testApp.updateSquad({ squad: buildSquad({ id: 'next-squad' }) });
+  await testApp.updateSquad({ squad: buildSquad() });
 
   expect(readDetail(testApp)).toBe(
     "Checking who watches your squad's servers.",

@@ -166,3 +166,17 @@ it.each([true, false])(
     expect(getReports(testApp).at(-1).hasSharedWebhook).toBe(isWebhookShared);
   },
 );
+
+it("reports that the shared webhook's server is turned off", async () => {
+  const testApp = await createMemberApp();
+  const { servers } = testApp.stores;
+  testApp.backend.emitAlarm();
+  await testApp.updateSquad({
+    squad: { ...buildSquad(), isWebhookShared: true },
+  });
+
+  servers.setAlarmsEnabled(servers.unpairedServers[0].id, false);
+  await testApp.waitUntilIdle();
+
+  expect(getReports(testApp).at(-1).readinessCode).toBe('alarmsOff');
+});

@@ -173,7 +173,10 @@ export function checkServer(
   const silence = server && findSilence(stores, server, clock);
   if (silence) {
     // The squad is told only about the servers that one of its members shares.
-    const isShared = squadSource !== undefined || listedServer?.isShared;
+    const hasSharedWebhook =
+      webhookAlarms.length > 0 && stores.squad.squad?.isWebhookShared;
+    const isShared =
+      squadSource !== undefined || (listedServer?.isShared ?? hasSharedWebhook);
     return [{ ...silence, code: isShared ? silence.code : undefined }];
   }
   const connectionChecks = listedServer
