@@ -130,16 +130,32 @@ export class AlarmAttributor {
       : [];
   }
 
-  /** Records the time of a trip, and lists an alarm that has no device. */
-  recordTrip(alarm: AttributedAlarm): AlarmSource | undefined {
-    const { servers, deliveries } = this.dependencies;
-    servers.recordAlarmTime(alarm.server, alarm.occurredAt);
-    const source = this.updateSource(alarm);
-    deliveries.recordDelivery({ ...alarm, source });
-    return source;
+  /** Returns the alarm with its source, and lists one that has no device. */
+  listSource(alarm: AttributedAlarm): AttributedAlarm {
+    const { server, source, sources, occurredAt } = alarm;
+    if (sources.length > 0 && (!source || isDevice(source))) {
+      return alarm;
+    }
+    const { titleAlarms } = this.dependencies;
+    const title = getListedTitle(alarm);
+    return {
+      ...alarm,
+      source: titleAlarms.recordTrip(server.id, title, occurredAt),
+    };
   }
 
-  /** Undoes `recordTrip` for a push that a broadcast has now explained. */
+  /** Records the time of a trip. The alert does not depend on it. */
+  recordTrip(alarm: AttributedAlarm): void {
+    const { servers, devices, deliveries } = this.dependencies;
+    const { server, source, occurredAt } = alarm;
+    servers.recordAlarmTime(server, occurredAt);
+    if (source && isDevice(source) && occurredAt > (source.lastAlarmAt ?? 0)) {
+      devices.updateDeviceLocally(source.id, { lastAlarmAt: occurredAt });
+    }
+    deliveries.recordDelivery(alarm);
+  }
+
+  /** Undoes `listSource` for a push that a broadcast has now explained. */
   forgetTitleOfPush({ serverId, title, occurredAt }: LogEntry): void {
     const { titleAlarms } = this.dependencies;
     const titleAlarm = titleAlarms.findByTitle(serverId, title);
@@ -172,22 +188,6 @@ export class AlarmAttributor {
     if (titleAlarm) {
       titleAlarms.removeUnchangedAlarm(titleAlarm);
     }
-  }
-
-  private updateSource(alarm: AttributedAlarm): AlarmSource | undefined {
-    const { devices, titleAlarms } = this.dependencies;
-    const { server, source, sources, occurredAt } = alarm;
-    if (sources.length === 0 || (source && !isDevice(source))) {
-      return titleAlarms.recordTrip(
-        server.id,
-        getListedTitle(alarm),
-        occurredAt,
-      );
-    }
-    if (source && occurredAt > (source.lastAlarmAt ?? 0)) {
-      devices.updateDeviceLocally(source.id, { lastAlarmAt: occurredAt });
-    }
-    return source;
   }
 
   // The player's own copy of a squad's alarm can arrive first, and the squad's

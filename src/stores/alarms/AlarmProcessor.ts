@@ -209,9 +209,10 @@ export class AlarmProcessor {
     this.log.addEntry(entry);
     this.updateAlarmTitles(entry, [entry, ...log]);
     if (isTestTrip) {
-      const source = attributor.recordTrip(alarm);
-      if (decision && source) {
-        alarmTest.recordTrip(source, entry.eventId, alarm.occurredAt);
+      const trip = attributor.listSource(alarm);
+      attributor.recordTrip(trip);
+      if (decision && trip.source) {
+        alarmTest.recordTrip(trip.source, entry.eventId, alarm.occurredAt);
       }
     } else if (!entry.isRepeat) {
       this.dispatchAlarm(alarm, entry, counterpart);
@@ -231,12 +232,14 @@ export class AlarmProcessor {
     ) {
       dispatcher.dispatchOrdinaryDeath(alarm, eventId);
     } else if (!counterpart || counterpart.isRepeat) {
-      const source = attributor.recordTrip(alarm);
-      dispatcher.dispatchAlarm({ ...alarm, source }, eventId, counterpart);
+      const trip = attributor.listSource(alarm);
+      dispatcher.dispatchAlarm(trip, eventId, counterpart);
+      attributor.recordTrip(trip);
     } else if (alarm.kind === 'live') {
       attributor.forgetTitleOfPush(counterpart);
-      const source = attributor.recordTrip(alarm);
-      dispatcher.dispatchLateBroadcast({ ...alarm, source }, counterpart);
+      const trip = attributor.listSource(alarm);
+      dispatcher.dispatchLateBroadcast(trip, counterpart);
+      attributor.recordTrip(trip);
     } else {
       const { entityId } = counterpart;
       dispatcher.dispatchLateText(
