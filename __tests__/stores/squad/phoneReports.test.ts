@@ -180,3 +180,22 @@ it("reports that the shared webhook's server is turned off", async () => {
 
   expect(getReports(testApp).at(-1).readinessCode).toBe('alarmsOff');
 });
+
+it.each([
+  [true, 'alarmsOff'],
+  [false, 'ready'],
+])(
+  'reports a silenced server of a teammate with hasSharedWebhook %s as %s',
+  async (hasSharedWebhook, expectedCode) => {
+    const testApp = await createMemberApp();
+    const { servers } = testApp.stores;
+    testApp.backend.emitAlarm({ origin: 'squad' });
+    const members = [{ ...buildSquad().members[1], hasSharedWebhook }];
+    await testApp.updateSquad({ squadStatus: { members, alarmSources: [] } });
+
+    servers.setAlarmsEnabled(servers.unpairedServers[0].id, false);
+    await testApp.waitUntilIdle();
+
+    expect(getReports(testApp).at(-1).readinessCode).toBe(expectedCode);
+  },
+);

@@ -173,7 +173,8 @@ function checkServers(
 ): ReadinessCheck[] {
   const coverages = getServerCoverages(stores, clock.currentTime);
   const hasOwnServer = coverages.some(
-    ({ listedServer, squadSource }) => listedServer || !squadSource,
+    ({ listedServer, squadSource, hasTeammateWebhook }) =>
+      listedServer || !(squadSource || hasTeammateWebhook),
   );
   const hasListedServer = coverages.some(({ listedServer }) => listedServer);
   const checks = coverages.flatMap((coverage) => {

@@ -176,7 +176,9 @@ export function checkServer(
     const hasSharedWebhook =
       webhookAlarms.length > 0 && stores.squad.squad?.isWebhookShared;
     const isShared =
-      squadSource !== undefined || (listedServer?.isShared ?? hasSharedWebhook);
+      squadSource !== undefined ||
+      coverage.hasTeammateWebhook ||
+      (listedServer?.isShared ?? hasSharedWebhook);
     return [{ ...silence, code: isShared ? silence.code : undefined }];
   }
   const connectionChecks = listedServer

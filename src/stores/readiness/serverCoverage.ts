@@ -20,6 +20,8 @@ export interface ServerCoverage extends WipeState {
   squadAlarms: AlarmSource[];
   /** Set if a teammate shares the server. */
   squadSource: SquadSource | undefined;
+  /** The squad's alarms from it can have come only through a teammate's webhook. */
+  hasTeammateWebhook: boolean;
   lastRangAt: number | null;
 }
 
@@ -68,6 +70,10 @@ export function getKnownServerCoverage(
         .filter(({ isRemoved }) => isRemoved),
     ],
     squadSource,
+    hasTeammateWebhook:
+      !squadSource &&
+      stores.squadStatus.hasTeammateWebhook &&
+      deliveries.some(({ sender }) => sender === 'squad'),
     wipeTime,
     canDetectWipe,
     lastRangAt: ringTimes.length > 0 ? Math.max(...ringTimes) : null,
@@ -82,14 +88,17 @@ export function getServerCoverages(
   const { knownServers } = stores.servers;
   const knownCoverages = knownServers
     .map((server) => getKnownServerCoverage(stores, server, currentTime))
-    .filter(
-      ({ server, listedServer, squadSource, gameAlarms, webhookAlarms }) => {
-        const hasAlarms = gameAlarms.length + webhookAlarms.length > 0;
-        return (
-          listedServer || squadSource || (hasAlarms && !server?.isDismissed)
-        );
-      },
-    );
+    .filter((coverage) => {
+      const { server, listedServer, squadSource, gameAlarms, webhookAlarms } =
+        coverage;
+      const hasAlarms = gameAlarms.length + webhookAlarms.length > 0;
+      return (
+        listedServer ||
+        squadSource ||
+        coverage.hasTeammateWebhook ||
+        (hasAlarms && !server?.isDismissed)
+      );
+    });
   const squadCoverages = stores.squadStatus.teammateSources
     .filter(({ gameServer }) => !findServerForAlarm(knownServers, gameServer))
     .map((squadSource) => ({
@@ -100,6 +109,7 @@ export function getServerCoverages(
       webhookAlarms: [],
       squadAlarms: [],
       squadSource,
+      hasTeammateWebhook: false,
       ...getWipeState(stores.connections, undefined, squadSource, currentTime),
       lastRangAt: null,
     }));

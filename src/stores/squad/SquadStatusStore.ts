@@ -59,6 +59,12 @@ export class SquadStatusStore {
     );
   }
 
+  get hasTeammateWebhook(): boolean {
+    return (this.members ?? []).some(
+      ({ isSelf, hasSharedWebhook }) => hasSharedWebhook && !isSelf,
+    );
+  }
+
   findTeammateSource(server: GameServer): AlarmSource | undefined {
     return this.teammateSources.find(({ gameServer }) =>
       findServerForAlarm([server], gameServer),
