@@ -1,6 +1,7 @@
 import { ApiError } from '../errors';
 import { createRouter } from '../http/router';
 import { consumeRateLimit } from '../limits/rateLimiters';
+import { getOrCreateWebhookToken } from '../webhook/queries';
 import { notifyMembers, notifySquad } from './notices';
 import {
   createSquad,
@@ -28,6 +29,17 @@ async function publishSquad(
   return squad;
 }
 
+/**
+ * An account without a webhook counts as signed out and gets no squad alarm. A
+ * new phone joins before it has created its own.
+ */
+async function enableSquadAlarms(
+  { db, cipher }: Services,
+  accountId: string,
+): Promise<void> {
+  await getOrCreateWebhookToken(db, cipher, accountId);
+}
+
 export const squadsRouter = createRouter();
 
 squadsRouter.openapi(routes.getSquad, async (c) => {
@@ -37,6 +49,7 @@ squadsRouter.openapi(routes.getSquad, async (c) => {
 
 squadsRouter.openapi(routes.createSquad, async (c) => {
   const { services } = c.env;
+  await enableSquadAlarms(services, c.var.accountId);
   await createSquad(services.db, c.var.accountId, c.req.valid('json'));
   return c.json(await publishSquad(services, c.var.accountId), 200);
 });
@@ -46,6 +59,7 @@ squadsRouter.openapi(routes.joinSquad, async (c) => {
   const { accountId, clientAddress } = c.var;
   await consumeRateLimit(services.rateLimiters.accountJoins, accountId);
   await consumeRateLimit(services.rateLimiters.addressJoins, clientAddress);
+  await enableSquadAlarms(services, accountId);
   const formerMembers = await joinSquad(
     services.db,
     accountId,

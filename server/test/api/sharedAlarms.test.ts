@@ -2,12 +2,13 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { listPendingEvents, setUpBackend } from '../support/backend';
 import { ALARM_ID, createLivePlayer, triggerAlarm } from '../support/game';
 import { connectPhone } from '../support/phone';
-import { saveDevice, saveServer } from '../support/player';
+import { createPlayer, saveDevice, saveServer } from '../support/player';
 import {
   addMember,
   createSquad,
   createSquadOfTwo,
   listRaids,
+  tryJoinSquad,
   uploadAlarm,
 } from '../support/squad';
 
@@ -119,6 +120,16 @@ describe('an alarm from the phone or the webhook', () => {
     await uploadAlarm(owner, server);
 
     expect(await listSharedAlarms()).toHaveLength(1);
+  });
+
+  it('is stored for a member who joined before creating a webhook', async () => {
+    const newcomer = await createPlayer(backend);
+    await newcomer.sendRequest('DELETE', '/push-route');
+    await tryJoinSquad(newcomer, squad.inviteCode, 'Chen');
+
+    await uploadAlarm(owner, server);
+
+    expect(await listPendingEvents(backend.database, newcomer)).toHaveLength(1);
   });
 
   it('is not stored for a member who has signed out', async () => {
