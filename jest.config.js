@@ -38,7 +38,7 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
   // `npm test` runs the other suites at the same time.
-  maxWorkers: '75%',
+  maxWorkers: '50%',
   testTimeout: 120_000,
   moduleNameMapper: {
     // The shared packages would load the backend's copy beside the app's.

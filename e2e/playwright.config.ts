@@ -2,8 +2,9 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-// Each worker opens up to 15 of PostgreSQL's default 100 connections.
-const MAX_WORKER_COUNT = 4;
+// Each worker opens up to 15 of PostgreSQL's default 100 connections, and pays for
+// starting a browser and the backend's modules.
+const MAX_WORKER_COUNT = 3;
 
 const DISABLED_FEATURES = [
   // Each context would start renderers for an address bar and a spare page.

@@ -14,7 +14,10 @@ export class Database {
 
   async deleteAllRows() {
     const tableNames = await this.listTableNames();
-    await this.pool.query(`truncate ${tableNames.join()}`);
+    // `truncate` would create new files for each table and index.
+    await this.pool.query(
+      tableNames.map((name) => `delete from ${name}`).join(';'),
+    );
   }
 
   async listTableNames() {

@@ -54,11 +54,19 @@ export function prepareDatabase(databaseUrl: string): Promise<void> {
     .catch(throwDatabaseUrlError);
 }
 
-/** Creates a migrated database on the server that DATABASE_URL names. */
-export async function createTemporaryDatabase() {
+/**
+ * Creates a migrated database on the server that DATABASE_URL names. Copying the
+ * one at `templateUrl` is faster than migrating.
+ */
+export async function createTemporaryDatabase(templateUrl?: string) {
   const name = `breachbell_temporary_${randomUUID().slice(0, 8)}`;
   const url = replaceDatabaseName(DEVELOPMENT_DATABASE_URL, name);
-  await prepareDatabase(url);
+  await (templateUrl
+    ? runMaintenanceStatement(
+        url,
+        `create database ${name} template ${getQuotedName(templateUrl)}`,
+      )
+    : prepareDatabase(url));
   return {
     url,
     drop: () =>

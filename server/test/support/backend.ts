@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
 import { spawnBackend } from '../../dev/backendProcess';
 import { createTemporaryDatabase } from '../../dev/databases';
 import {
@@ -11,7 +11,9 @@ import { startBackend } from '../../src/backend';
 import { createLogger } from '../../src/logger';
 
 export async function openDatabase() {
-  const { url, drop } = await createTemporaryDatabase();
+  const { url, drop } = await createTemporaryDatabase(
+    inject('templateDatabaseUrl'),
+  );
   const client = new pg.Client(url);
   await client.connect();
   return {
