@@ -10,6 +10,7 @@ import {
   not,
   or,
   sql,
+  type Column,
   type SQL,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -21,7 +22,10 @@ const STANDBY_RETRY_DELAY_MS = 5 * 60_000;
 
 const peer = alias(connections, 'peer');
 const IS_PEER_WAITING = sql`${peer.status} ->> 'state' in ('connecting', 'offline')`;
-const IS_PEER_FAILING = sql`(${peer.status} ->> 'failedAttemptCount')::int > 0`;
+
+function hasFailedAttempt(status: Column): SQL {
+  return sql`(coalesce((${status} ->> 'failedAttemptCount')::int, 0) > 0)`;
+}
 
 /** Whether any connection to the same game server meets `condition`. */
 function hasPeer(db: Queryable, condition: SQL): SQL {
@@ -72,8 +76,31 @@ export async function claimStandbys(
 }
 
 /**
- * Releases the standbys in `failedIds`, and those on a game server where an
- * owner's attempt has failed. Returns their accounts.
+ * Makes `leaseId` the owner of those standbys in `liveIds` whose owner cannot
+ * connect. Returns their accounts.
+ */
+export async function replaceFailingOwners(
+  db: Queryable,
+  leaseId: string,
+  liveIds: string[],
+): Promise<string[]> {
+  const rows = await db
+    .update(connections)
+    .set({ leaseId, standbyLeaseId: null, status: { state: 'live' } })
+    .where(
+      and(
+        eq(connections.standbyLeaseId, leaseId),
+        hasFailedAttempt(connections.status),
+        isAnyOf(connections.id, liveIds),
+      ),
+    )
+    .returning({ accountId: connections.accountId });
+  return rows.map(({ accountId }) => accountId);
+}
+
+/**
+ * Releases the standbys in `failedIds`, and those on a game server where another
+ * connection's owner has failed to connect. Returns their accounts.
  */
 export async function releaseStandbys(
   db: Queryable,
@@ -92,7 +119,13 @@ export async function releaseStandbys(
         eq(connections.standbyLeaseId, leaseId),
         // Without an owner, the standby is about to be promoted.
         isNotNull(connections.leaseId),
-        or(hasFailed, hasPeer(db, IS_PEER_FAILING)),
+        or(
+          hasFailed,
+          and(
+            hasPeer(db, hasFailedAttempt(peer.status)),
+            not(hasFailedAttempt(connections.status)),
+          ),
+        ),
       ),
     )
     .returning({ accountId: connections.accountId });

@@ -139,6 +139,30 @@ describe('one trip gives one event', () => {
   });
 });
 
+it('a standby takes over from an owner that cannot reconnect', async () => {
+  const scheduler = new AdjustableScheduler();
+  const database = await createTestDatabase();
+  const owner = await startLocalBackend(database, { scheduler });
+  const { game, phone } = await createLivePlayer(owner);
+  const listOwners = () => database.query('select lease_id from connections');
+  const initialOwners = await listOwners();
+  game.makeSocketsHalfOpen();
+  await startLocalBackend(database);
+  await expect.poll(() => game.getSubscriberCount(ALARM_ID)).toBe(1);
+  game.isDirectRouteBlocked = true;
+
+  await expect
+    .poll(() => {
+      scheduler.advanceTime(2_000);
+      return listOwners();
+    })
+    .not.toEqual(initialOwners);
+  triggerAlarm(game);
+
+  expect(await phone.waitForAlarms(1)).toMatchObject([{ entityId: ALARM_ID }]);
+  await phone.waitForState('live');
+});
+
 describe('a promoted standby', () => {
   it('keeps its socket, and reports to a phone on a third process', async () => {
     const { database, owner, game, player } =
