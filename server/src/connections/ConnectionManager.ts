@@ -164,10 +164,13 @@ export class ConnectionManager {
     const previousConnection = heldConnections.findByServer(key);
     await this.reconcileQueue.addItem(key.accountId);
     const connection = heldConnections.findByServer(key);
-    connection?.session.start();
-    // A new connection has just sent its snapshot.
-    if (connection === previousConnection) {
-      connection?.forwarder.sendSnapshot();
+    // Starting it again would repeat a token that the game has just rejected.
+    const hasJustStarted =
+      connection !== previousConnection &&
+      connection?.row.status.state !== 'rejected';
+    if (connection && !hasJustStarted) {
+      connection.session.start();
+      connection.forwarder.sendSnapshot();
     }
   }
 
