@@ -43,6 +43,9 @@ interface RecordedConnection {
 interface DeviceTrips {
   bucket: TokenBucket;
   eventIds: EventIdSequence;
+  /** The lease's `confirmedAt` at the latest trip. */
+  confirmedAt: number;
+  unconfirmedTripCount: number;
 }
 
 /** Stores the alarms and device values of one game connection. */
@@ -61,14 +64,19 @@ export class AlarmRecorder {
 
   /** Returns the pending write, or null past the device's rate limit. */
   recordAlarm(liveAlarm: LiveAlarm): Promise<unknown> | null {
-    const { bucket, eventIds } = this.getDeviceTrips(liveAlarm.entityId);
+    const { eventWriter, lease } = this.dependencies;
+    const trips = this.getDeviceTrips(liveAlarm.entityId);
     // A dropped trip takes an ID too, because another process may keep it.
-    const eventId = eventIds.createEventId(liveAlarm.occurredAt);
-    if (!bucket.tryConsume(1)) {
+    const eventId = trips.eventIds.createEventId(liveAlarm.occurredAt);
+    if (!trips.bucket.tryConsume(1)) {
       return null;
     }
-    const { eventWriter } = this.dependencies;
-    const alarm = this.createAlarm(liveAlarm, eventId);
+    trips.unconfirmedTripCount =
+      trips.confirmedAt === lease.confirmedAt
+        ? trips.unconfirmedTripCount + 1
+        : 1;
+    trips.confirmedAt = lease.confirmedAt;
+    const alarm = this.createAlarm(liveAlarm, eventId, trips);
     return this.connection.isStandby
       ? eventWriter.writeStandbyAlarm(alarm)
       : eventWriter.writeEvent(alarm);
@@ -106,12 +114,18 @@ export class AlarmRecorder {
         this.connection.settings.connection.id,
         entityId,
       ),
+      confirmedAt: 0,
+      unconfirmedTripCount: 0,
     };
     this.tripsByEntityId.set(entityId, trips);
     return trips;
   }
 
-  private createAlarm(liveAlarm: LiveAlarm, eventId: string): StoredAlarm {
+  private createAlarm(
+    liveAlarm: LiveAlarm,
+    eventId: string,
+    { unconfirmedTripCount }: DeviceTrips,
+  ): StoredAlarm {
     const { entityId } = liveAlarm;
     const { connection, gameServer, devices } = this.connection.settings;
     const device = devices.find((candidate) => candidate.entityId === entityId);
@@ -133,6 +147,7 @@ export class AlarmRecorder {
         deviceKey: `${connection.serverId}/${entityId}`,
         leaseId: this.dependencies.lease.id,
         earliestCopyAt: this.getEarliestCopyTime(liveAlarm),
+        unconfirmedTripCount,
       },
     };
   }

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { LOCKED_LEASE_IDS } from '../db/leaseLock';
 import type { StoredEvent } from './storedEvent';
 import type { Queryable } from '../db/database';
 
@@ -16,7 +17,8 @@ export function canBeSuperseded({ observation }: StoredEvent): boolean {
 /**
  * Drops the live alarms that another process has already stored: the copies of
  * a standby, and the broadcasts that a frozen process reads when it resumes. A
- * pulse that only this process received is kept.
+ * pulse that only this process received is kept. If the other process has ended,
+ * it can have missed the later trips, so each of its alarms replaces only one.
  */
 export async function dropSupersededAlarms(
   db: Queryable,
@@ -35,9 +37,12 @@ export async function dropSupersededAlarms(
   const { rows } = await db.execute<{ eventId: string }>(sql`
     select alarm."eventId"
     from json_to_recordset(${JSON.stringify(candidates)}) as alarm("eventId" uuid,
-      "accountId" uuid, "deviceKey" text, "leaseId" uuid, "earliestCopyAt" bigint)
-    where exists (
-      select from events
+      "accountId" uuid, "deviceKey" text, "leaseId" uuid, "earliestCopyAt" bigint,
+      "unconfirmedTripCount" int)
+    where (
+      select count(*) >= alarm."unconfirmedTripCount"
+        or array_agg(lease_id) && ${LOCKED_LEASE_IDS}
+      from events
       where account_id = alarm."accountId" and device_key = alarm."deviceKey"
         and lease_id <> alarm."leaseId"
         and created_at > now()

@@ -26,6 +26,8 @@ export interface AlarmObservation {
   leaseId: string;
   /** An alarm of the device that another process stored since then is a copy. */
   earliestCopyAt: number;
+  /** The device's trips since the lease was last confirmed, including this one. */
+  unconfirmedTripCount: number;
 }
 
 export interface StoredAlarm {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   createTestDatabase,
+  listEvents,
   preventStandbys,
   startBackendProcess,
 } from '../support/backend';
@@ -15,6 +16,25 @@ import { connectPhone } from '../support/phone';
 
 const SHORT_LEASE = { LEASE_DURATION_MS: '2000' };
 
+/** A freeze longer than one period of `EventIdSequence` gives a copy another ID. */
+function changeEventIds(database) {
+  return database.query('update events set id = gen_random_uuid()');
+}
+
+/** A process reads its buffered broadcasts before it takes a new lease. */
+async function resumeAndStop(database, owner) {
+  const listLeaseIds = async () =>
+    (await database.query('select id from leases')).map(({ id }) => id);
+  const previousIds = await listLeaseIds();
+  process.kill(owner.pid, 'SIGCONT');
+  await expect
+    .poll(async () =>
+      (await listLeaseIds()).filter((id) => !previousIds.includes(id)),
+    )
+    .toHaveLength(1);
+  await owner.stop('SIGTERM');
+}
+
 describe('a process that resumes after losing its lease', () => {
   /** Calls `changeGame` between the freeze and the takeover. */
   async function freezeOwner(changeGame) {
@@ -28,7 +48,7 @@ describe('a process that resumes after losing its lease', () => {
     process.kill(owner.pid, 'SIGSTOP');
     changeGame(game);
     await waitForRequestCount(game, 'getEntityInfo', 2);
-    return { database, owner, game, phone };
+    return { database, owner, successor, game, phone };
   }
 
   it('closes its connection and takes a new lease', async () => {
@@ -48,11 +68,35 @@ describe('a process that resumes after losing its lease', () => {
     );
     await phone.waitForAlarms(1);
 
-    process.kill(owner.pid, 'SIGCONT');
-    await waitForSocketCount(game, 1);
-    await owner.stop('SIGTERM');
+    await resumeAndStop(database, owner);
 
-    expect(await database.query('select id from events')).toHaveLength(1);
+    expect(await listEvents(database)).toHaveLength(1);
+  });
+
+  it('adds no alarm to those of a running successor that saw fewer trips', async () => {
+    const { database, owner, game, phone } = await freezeOwner(triggerAlarm);
+    triggerAlarm(game);
+    await phone.waitForAlarms(1);
+    await changeEventIds(database);
+
+    await resumeAndStop(database, owner);
+
+    expect(await listEvents(database)).toHaveLength(1);
+  });
+
+  it('raises only the trip that followed the crash of its successor', async () => {
+    const { database, owner, successor, game, phone } = await freezeOwner(
+      () => {},
+    );
+    triggerAlarm(game);
+    await phone.waitForAlarms(1);
+    await changeEventIds(database);
+    await successor.stop('SIGKILL');
+    triggerAlarm(game);
+
+    await resumeAndStop(database, owner);
+
+    expect(await listEvents(database)).toHaveLength(2);
   });
 
   it('raises a pulse that ended before the takeover', async () => {

@@ -3,6 +3,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { AdjustableScheduler } from '../support/AdjustableScheduler';
 import {
   createTestDatabase,
+  listEvents,
   preventStandbys,
   startBackendProcess,
   startInProcessBackend,
@@ -11,6 +12,7 @@ import {
   addPlayer,
   ALARM_ID,
   createLivePlayer,
+  CREDENTIALS,
   SWITCH_ID,
   triggerAlarm,
   waitForRequestCount,
@@ -45,8 +47,6 @@ async function startSubscribedPair(startOwner, gameLimits) {
   await expect.poll(() => pair.game.getSubscriberCount(ALARM_ID)).toBe(2);
   return pair;
 }
-
-const listEvents = (database) => database.query('select id from events');
 
 describe('a standby delivers a short pulse', () => {
   it.each([
@@ -206,6 +206,50 @@ describe('a standby', () => {
 
     await waitForRequestCount(game, 'getEntityInfo', 1);
     await expect.poll(() => game.getSubscriberCount(SWITCH_ID)).toBe(1);
+  });
+
+  it('reconnects with a replaced player token', async () => {
+    const { game, player, server } =
+      await startSubscribedPair(startLocalBackend);
+    game.world.playerTokens.set(CREDENTIALS.platformId, 7);
+
+    await player.sendRequest('PUT', `/servers/${server.id}/credentials`, {
+      ...CREDENTIALS,
+      playerToken: 7,
+    });
+
+    await waitForRequestCount(game, 'getEntityInfo', 4);
+    await expect.poll(() => game.getSubscriberCount(ALARM_ID)).toBe(2);
+  });
+
+  it('applies a change whose announcement was lost', async () => {
+    const database = await createTestDatabase();
+    const owner = await startLocalBackend(database, LONG_LEASE);
+    const { game } = await createLivePlayer(owner);
+    await startLocalBackend(database, { LEASE_DURATION_MS: '3000' });
+    await expect.poll(() => game.getSubscriberCount(ALARM_ID)).toBe(2);
+    game.world.addDevice({ entityId: '43', type: 'alarm' });
+
+    await database.query("update devices set entity_id = '43'");
+    await database.query('update connections set version = version + 1');
+
+    await expect.poll(() => game.getSubscriberCount('43')).toBe(1);
+  });
+
+  it('does not subscribe an alarm that was paired before a wipe', async () => {
+    const database = await createTestDatabase();
+    const owner = await startLocalBackend(database, LONG_LEASE);
+    const { game, player } = await createLivePlayer(owner);
+    game.world.wipeTime = Date.now() + 1_000;
+    const phone = await connectPhone(await startLocalBackend(database), player);
+    await waitForRequestCount(game, 'getInfo', 2);
+
+    await owner.stop();
+
+    await expect
+      .poll(() => phone.received.info.at(-1)?.info.wipeTime)
+      .toBeCloseTo(game.world.wipeTime, -4);
+    expect(game.requestCounts.get('getEntityInfo')).toBe(1);
   });
 
   it('closes on server:disconnect', async () => {

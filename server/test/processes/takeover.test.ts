@@ -4,6 +4,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import {
   createTestDatabase,
+  listEvents,
   preventStandbys,
   startBackendProcess,
 } from '../support/backend';
@@ -99,7 +100,7 @@ it('does not repeat an alarm that is still on after a restart', async () => {
   game.updateDevice(ALARM_ID, { value: false });
   await waitForStoredValue(createClient(successor, player), false);
 
-  expect(await database.query('select id from events')).toHaveLength(1);
+  expect(await listEvents(database)).toHaveLength(1);
 });
 
 it('does not retry a rejected player token after a restart', async () => {

@@ -103,6 +103,10 @@ export async function findTablesContaining(database, text) {
   return tableNames;
 }
 
+export function listEvents(database) {
+  return database.query('select id from events');
+}
+
 export function listPendingEvents(database, player) {
   return database.query(
     'select id from events where account_id = $1 and acknowledged_at is null',
