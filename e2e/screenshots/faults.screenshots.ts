@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { PHONE_HELD_SERVER } from '../support/Simulator';
+import { BACKEND_HELD_SERVER, PHONE_HELD_SERVER } from '../support/Simulator';
 import { captureScreen } from './captureScreen';
 
 test('rejections by Facepunch', async ({ app, simulator }) => {
@@ -18,6 +18,21 @@ test('rejections by Facepunch', async ({ app, simulator }) => {
   await app.openTab('Account');
   await app.pressButton('Renew');
   await captureScreen(app, 'sign-in-locked');
+});
+
+test('the sixth player on a game server', async ({ installApp, simulator }) => {
+  const server = BACKEND_HELD_SERVER;
+  await simulator.controlServer(server, 'address-limit', {
+    maxConnectionCount: 5,
+  });
+  for (let playerCount = 1; playerCount <= 5; playerCount++) {
+    await (await installApp()).setUpAlarm(server);
+  }
+  const app = await installApp();
+  await app.setUpAlarm(server);
+  await app.pressRow(server.name);
+  await expect(app.getText('Only while this phone is on')).toBeVisible();
+  await captureScreen(app, 'server-connection-limit');
 });
 
 test('damaged storage and a rendering error', async ({ app }) => {

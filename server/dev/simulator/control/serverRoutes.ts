@@ -20,6 +20,9 @@ const restartSchema = z.strictObject({
 });
 const mapSchema = z.strictObject({ isHidden: z.boolean() });
 const directRouteSchema = z.strictObject({ isBlocked: z.boolean() });
+const addressLimitSchema = z.strictObject({
+  maxConnectionCount: z.int().min(0),
+});
 const onlineSchema = playerBodySchema.extend({ isOnline: z.boolean() });
 const aliveSchema = playerBodySchema.extend({ isAlive: z.boolean() });
 const killSchema = playerBodySchema.extend({
@@ -103,5 +106,8 @@ export function createServerRoutes(simulation: Simulation) {
   addAction('direct-route', directRouteSchema, (server, { isBlocked }) =>
     server.setDirectRouteBlocked(isBlocked),
   );
+  addAction('address-limit', addressLimitSchema, ({ gameServer }, body) => {
+    gameServer.limits.maxConnectionsPerIp = body.maxConnectionCount;
+  });
   return routes;
 }

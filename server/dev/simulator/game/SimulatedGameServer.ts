@@ -61,10 +61,10 @@ function decodeRequest(data: RawData): AppRequest | null {
 /** A game server's companion port. It works without the rest of the simulator. */
 export class SimulatedGameServer {
   readonly world: GameWorld;
+  readonly limits: GameServerLimits;
   readonly requestCounts = new Map<GameServerRequest['operation'], number>();
   isRunning = true;
   isDirectRouteBlocked = false;
-  private readonly limits: GameServerLimits;
   private readonly playerLimiter: KeyedRateLimiter;
   private readonly ipLimiter: KeyedRateLimiter;
   private readonly subscriptions = new EntitySubscriptions();
