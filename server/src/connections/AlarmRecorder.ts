@@ -41,6 +41,7 @@ interface RecordedConnection {
 }
 
 interface DeviceTrips {
+  deviceKey: string;
   bucket: TokenBucket;
   eventIds: EventIdSequence;
   /** The lease's `confirmedAt` at the latest trip. */
@@ -108,12 +109,12 @@ export class AlarmRecorder {
   }
 
   private getDeviceTrips(entityId: string): DeviceTrips {
+    const { accountId, serverId } = this.connection.settings.connection;
+    const deviceKey = `${serverId}/${entityId}`;
     const trips = this.tripsByEntityId.get(entityId) ?? {
+      deviceKey,
       bucket: new TokenBucket(ALARM_RATE_LIMIT, this.dependencies.scheduler),
-      eventIds: new EventIdSequence(
-        this.connection.settings.connection.id,
-        entityId,
-      ),
+      eventIds: new EventIdSequence(accountId, deviceKey),
       confirmedAt: 0,
       unconfirmedTripCount: 0,
     };
@@ -124,32 +125,33 @@ export class AlarmRecorder {
   private createAlarm(
     liveAlarm: LiveAlarm,
     eventId: string,
-    { unconfirmedTripCount }: DeviceTrips,
+    { deviceKey, unconfirmedTripCount }: DeviceTrips,
   ): StoredAlarm {
-    const { entityId } = liveAlarm;
+    const { entityId, isPolled, occurredAt } = liveAlarm;
     const { connection, gameServer, devices } = this.connection.settings;
     const device = devices.find((candidate) => candidate.entityId === entityId);
     const content: AlarmContent = {
-      ...liveAlarm,
       kind: 'live',
       gameServer,
+      entityId,
       title: device?.name ?? '',
       message: '',
+      occurredAt,
+      isPolled,
     };
-    return {
-      ...createStoredAlarm(
-        connection.accountId,
-        'connection',
-        content,
-        eventId,
-      ),
-      observation: {
-        deviceKey: `${connection.serverId}/${entityId}`,
-        leaseId: this.dependencies.lease.id,
-        earliestCopyAt: this.getEarliestCopyTime(liveAlarm),
-        unconfirmedTripCount,
-      },
+    const alarm = createStoredAlarm(
+      connection.accountId,
+      'connection',
+      content,
+      eventId,
+    );
+    alarm.observation = {
+      deviceKey,
+      leaseId: this.dependencies.lease.id,
+      earliestCopyAt: this.getEarliestCopyTime(liveAlarm),
+      unconfirmedTripCount,
     };
+    return alarm;
   }
 
   private getEarliestCopyTime({ entityId, isPolled }: LiveAlarm): number {

@@ -48,6 +48,16 @@ async function startSubscribedPair(startOwner, gameLimits) {
   return pair;
 }
 
+async function replacePlayerToken({ game, player, server }) {
+  const credentials = { ...CREDENTIALS, playerToken: 7 };
+  game.world.playerTokens.set(credentials.platformId, credentials.playerToken);
+  await player.sendRequest(
+    'PUT',
+    `/servers/${server.id}/credentials`,
+    credentials,
+  );
+}
+
 describe('a standby delivers a short pulse', () => {
   it.each([
     ['crashed', 'SIGKILL'],
@@ -113,6 +123,22 @@ describe('one trip gives one event', () => {
 
     await standby.stop();
 
+    expect(await listEvents(database)).toHaveLength(1);
+  });
+
+  it('when a connection with new credentials reads it before its value is stored', async () => {
+    const scheduler = new AdjustableScheduler();
+    const database = await createTestDatabase();
+    const backend = await startLocalBackend(database, { scheduler });
+    const { game, player, server } = await createLivePlayer(backend);
+    scheduler.offsetMs -= scheduler.getTime() % DUPLICATE_WINDOW_MS;
+    game.updateDevice(ALARM_ID, { value: true });
+    await waitForStoredValue(player, true);
+    await database.query('update devices set last_value = false');
+
+    await replacePlayerToken({ game, player, server });
+
+    await waitForStoredValue(player, true);
     expect(await listEvents(database)).toHaveLength(1);
   });
 
@@ -211,12 +237,8 @@ describe('a standby', () => {
   it('reconnects with a replaced player token', async () => {
     const { game, player, server } =
       await startSubscribedPair(startLocalBackend);
-    game.world.playerTokens.set(CREDENTIALS.platformId, 7);
 
-    await player.sendRequest('PUT', `/servers/${server.id}/credentials`, {
-      ...CREDENTIALS,
-      playerToken: 7,
-    });
+    await replacePlayerToken({ game, player, server });
 
     await waitForRequestCount(game, 'getEntityInfo', 4);
     await expect.poll(() => game.getSubscriberCount(ALARM_ID)).toBe(2);

@@ -2,12 +2,12 @@ import { expect, it } from 'vitest';
 import { EventIdSequence } from '../../src/connections/EventIdSequence';
 import { idSchema } from '../../src/schemas';
 
-function createEventIds(times, connectionId = 'first', entityId = '1') {
-  const sequence = new EventIdSequence(connectionId, entityId);
+function createEventIds(times, accountId = 'first', deviceKey = '1') {
+  const sequence = new EventIdSequence(accountId, deviceKey);
   return times.map((time) => sequence.createEventId(time));
 }
 
-it('gives every trip, device and connection its own valid ID', () => {
+it('gives every trip, device and account its own valid ID', () => {
   const eventIds = [
     ...createEventIds([1_000, 1_000, 2_000, 11_000]),
     ...createEventIds([1_000], 'first', '2'),
