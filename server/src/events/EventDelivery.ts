@@ -1,5 +1,9 @@
 import { listRaidMembers } from '../raids/queries';
-import { hasLocalSocket, isPhoneLocal } from '../realtime/phones';
+import {
+  hasLocalSocket,
+  isPhoneLocal,
+  listLocalSockets,
+} from '../realtime/phones';
 import { notifyMembers } from '../squads/notices';
 import { BatchQueue } from '../utils/BatchQueue';
 import {
@@ -107,11 +111,12 @@ export class EventDelivery {
   }
 
   private emitLocally({ accountId, name, payload }: StoredEvent): void {
-    const phone = this.dependencies.io.local.to(accountId);
-    if (name === 'alarm') {
-      phone.emit('alarm', payload);
-    } else {
-      phone.emit('pairing', payload);
+    for (const socket of listLocalSockets(this.dependencies.io, accountId)) {
+      if (name === 'alarm') {
+        socket.emit('alarm', payload);
+      } else {
+        socket.emit('pairing', payload);
+      }
     }
   }
 

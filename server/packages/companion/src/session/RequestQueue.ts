@@ -154,10 +154,10 @@ export class RequestQueue {
       () => this.handleResponse(createErrorResponse('request_timeout', seq)),
     );
     const message = AppRequest.create({
-      ...request.operation,
       seq,
       playerId: platformId,
       playerToken,
+      ...request.operation,
     });
     try {
       sendFrame(AppRequest.encode(message).finish());
