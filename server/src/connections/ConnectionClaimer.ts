@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { isPhoneLocal } from '../realtime/phones';
-import { claimConnections, loadSettings } from './leaseQueries';
+import { claimConnections } from './claimQueries';
+import { loadSettings } from './leaseQueries';
 import type { ConnectionIndex } from './ConnectionIndex';
 import type { ConnectionOpener } from './ConnectionOpener';
 import type { HandshakeGate } from './HandshakeGate';

@@ -1,13 +1,12 @@
-import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../db/expressions';
-import { connections, devices, leases, servers } from '../db/schema';
+import { connections, devices, servers } from '../db/schema';
 import {
   CONNECTION_JOIN_CONDITION,
   getGameServer,
   matchServerKey,
 } from '../servers/queries';
 import type { Queryable } from '../db/database';
-import type { ServerKey } from '../servers/schemas';
 import type {
   ConnectionStatus,
   GameServer,
@@ -36,75 +35,6 @@ const LEASE_COLUMNS = {
 };
 
 export type ConnectionRole = keyof typeof LEASE_COLUMNS;
-
-const HAS_STANDBY = sql`${connections.standbyLeaseId} is not null`;
-const IS_REJECTED = sql`${connections.status} ->> 'state' = 'rejected'`;
-const CONNECTING_STATUS = sql`'{"state":"connecting"}'::jsonb`;
-
-/** Evaluates to null if another process has deleted the lease. */
-function selectLeaseId(leaseId: string) {
-  return sql`(select id from ${leases} where id = ${leaseId})`;
-}
-
-/**
- * Claims the connection unless it has an owner or a standby. Returns false
- * without a row.
- */
-export async function markRequested(
-  db: Queryable,
-  key: ServerKey,
-  leaseId: string,
-): Promise<boolean> {
-  const rows = await db
-    .update(connections)
-    .set({
-      isRequested: true,
-      leaseId: sql`coalesce(${connections.leaseId}, case when not ${HAS_STANDBY} then ${selectLeaseId(leaseId)} end)`,
-      status: sql`case when ${IS_REJECTED} then ${CONNECTING_STATUS} else ${connections.status} end`,
-    })
-    .where(matchServerKey(connections, key))
-    .returning({ id: connections.id });
-  return rows.length > 0;
-}
-
-/**
- * Claims requested connections without an owner, and returns their IDs. One with
- * a standby is left to that standby's process.
- */
-export async function claimConnections(
-  db: Queryable,
-  leaseId: string,
-  maxCount: number,
-): Promise<string[]> {
-  const unowned = db.$with('unowned').as(
-    db
-      .select({ id: connections.id })
-      .from(connections)
-      .where(
-        and(
-          isNull(connections.leaseId),
-          eq(connections.isRequested, true),
-          or(
-            isNull(connections.standbyLeaseId),
-            eq(connections.standbyLeaseId, leaseId),
-          ),
-        ),
-      )
-      .limit(maxCount)
-      .for('update', { skipLocked: true }),
-  );
-  const rows = await db
-    .with(unowned)
-    .update(connections)
-    .set({
-      leaseId,
-      standbyLeaseId: null,
-      status: sql`case when ${IS_REJECTED} or ${HAS_STANDBY} then ${connections.status} else ${CONNECTING_STATUS} end`,
-    })
-    .where(inArray(connections.id, db.select().from(unowned)))
-    .returning({ id: connections.id });
-  return rows.map(({ id }) => id);
-}
 
 /** Returns the row count plus the sum of the versions. */
 export async function getVersionChecksum(
