@@ -114,7 +114,11 @@ export async function saveStatuses(
   leaseId: string,
   changes: StatusChange[],
 ): Promise<string[]> {
-  const latestChanges = new Map(changes.map((change) => [change.id, change]));
+  // As a constant, a new `leaseId` is estimated to match one row, and the planner
+  // then compares each of the lease's connections with each change.
+  const latestChanges = new Map(
+    changes.map((change) => [change.id, { leaseId, ...change }]),
+  );
   const { rows } = await db.execute<{
     accountId: string;
     isChanged: boolean;
@@ -122,9 +126,10 @@ export async function saveStatuses(
     update connections
     set status = change.status, wipe_time = to_timestamp(change."wipeTime" / 1000)
     from json_to_recordset(${JSON.stringify([...latestChanges.values()])})
-      as change(id uuid, status jsonb, "wipeTime" numeric)
+      as change(id uuid, "leaseId" uuid, status jsonb, "wipeTime" numeric)
     join connections as previous using (id)
-    where connections.id = change.id and connections.lease_id = ${leaseId}
+    where (connections.id, connections.lease_id) = (change.id, change."leaseId")
+      and ${isAnyOf(connections.id, [...latestChanges.keys()])}
     returning connections.account_id as "accountId",
       (previous.status ->> 'state', previous.wipe_time) is distinct from
       (change.status ->> 'state', connections.wipe_time) as "isChanged"
