@@ -63,7 +63,7 @@ describe('a process that resumes after losing its lease', () => {
   });
 
   it("does not repeat its successor's alarm", async () => {
-    const { database, owner, game, phone } = await freezeOwner((frozenGame) =>
+    const { database, owner, phone } = await freezeOwner((frozenGame) =>
       frozenGame.updateDevice(ALARM_ID, { value: true }),
     );
     await phone.waitForAlarms(1);
