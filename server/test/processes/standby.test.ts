@@ -1,18 +1,16 @@
-import { DUPLICATE_WINDOW_MS } from '@breachbell/domain';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { AdjustableScheduler } from '../support/AdjustableScheduler';
 import {
   createTestDatabase,
   listEvents,
   preventStandbys,
   startBackendProcess,
-  startInProcessBackend,
 } from '../support/backend';
 import {
   addPlayer,
   ALARM_ID,
   createLivePlayer,
-  CREDENTIALS,
+  replacePlayerToken,
   SWITCH_ID,
   triggerAlarm,
   waitForRequestCount,
@@ -21,42 +19,12 @@ import {
 } from '../support/game';
 import { connectPhone } from '../support/phone';
 import { createClient, saveDevice } from '../support/player';
-
-// Neither expiry nor a periodic check happens within a test's timeout.
-const LONG_LEASE = { LEASE_DURATION_MS: '300000' };
-
-/** Stops it after the test, unless the test has. */
-async function startLocalBackend(database, options) {
-  const backend = await startInProcessBackend(database, options);
-  let stopping;
-  const stop = () => (stopping ??= backend.stop());
-  onTestFinished(stop);
-  return { url: backend.url, stop };
-}
-
-async function startPair(startOwner, gameLimits) {
-  const database = await createTestDatabase();
-  const owner = await startOwner(database, LONG_LEASE);
-  const livePlayer = await createLivePlayer(owner, gameLimits);
-  const standby = await startLocalBackend(database, LONG_LEASE);
-  return { ...livePlayer, database, owner, standby };
-}
-
-async function startSubscribedPair(startOwner, gameLimits) {
-  const pair = await startPair(startOwner, gameLimits);
-  await expect.poll(() => pair.game.getSubscriberCount(ALARM_ID)).toBe(2);
-  return pair;
-}
-
-async function replacePlayerToken({ game, player, server }) {
-  const credentials = { ...CREDENTIALS, playerToken: 7 };
-  game.world.playerTokens.set(credentials.platformId, credentials.playerToken);
-  await player.sendRequest(
-    'PUT',
-    `/servers/${server.id}/credentials`,
-    credentials,
-  );
-}
+import {
+  LONG_LEASE,
+  startLocalBackend,
+  startPair,
+  startSubscribedPair,
+} from '../support/standby';
 
 describe('a standby delivers a short pulse', () => {
   it.each([
@@ -83,83 +51,6 @@ describe('a standby delivers a short pulse', () => {
     await connectPhone(standby, player);
 
     await standby.stop();
-
-    expect(await listEvents(database)).toHaveLength(1);
-  });
-});
-
-describe('one trip gives one event', () => {
-  it('when the standby stores an alarm that the phone already has from the owner', async () => {
-    const scheduler = new AdjustableScheduler();
-    const database = await createTestDatabase();
-    const owner = await startLocalBackend(database, { scheduler });
-    const { game, phone } = await createLivePlayer(owner);
-    const standby = await startLocalBackend(database, { scheduler });
-    await expect.poll(() => game.getSubscriberCount(ALARM_ID)).toBe(2);
-    // Discards the owner's write, as a crash before its commit would.
-    await database.query(`
-      create function skip_row() returns trigger language plpgsql as
-        'begin return case when new.lease_id not in (select lease_id from connections) then new end; end';
-      create trigger skip_row before insert on events
-        for each row execute function skip_row()`);
-    // Keeps both broadcasts in one period of `EventIdSequence`.
-    scheduler.offsetMs -= scheduler.getTime() % DUPLICATE_WINDOW_MS;
-    triggerAlarm(game);
-    const [{ eventId }] = await phone.waitForAlarms(1);
-
-    await standby.stop();
-
-    expect(await listEvents(database)).toEqual([{ id: eventId }]);
-  });
-
-  it('when the standby receives its broadcast 5 s after the owner', async () => {
-    const { database, standby, game } =
-      await startSubscribedPair(startLocalBackend);
-    triggerAlarm(game);
-    await expect.poll(() => listEvents(database)).toHaveLength(1);
-    await database.query(
-      "update events set id = gen_random_uuid(), created_at = created_at - interval '5 s'",
-    );
-
-    await standby.stop();
-
-    expect(await listEvents(database)).toHaveLength(1);
-  });
-
-  it('when a connection with new credentials reads it before its value is stored', async () => {
-    const scheduler = new AdjustableScheduler();
-    const database = await createTestDatabase();
-    const backend = await startLocalBackend(database, { scheduler });
-    const { game, player, server } = await createLivePlayer(backend);
-    scheduler.offsetMs -= scheduler.getTime() % DUPLICATE_WINDOW_MS;
-    game.updateDevice(ALARM_ID, { value: true });
-    await waitForStoredValue(player, true);
-    await database.query('update devices set last_value = false');
-
-    await replacePlayerToken({ game, player, server });
-
-    await waitForStoredValue(player, true);
-    expect(await listEvents(database)).toHaveLength(1);
-  });
-
-  it('when the owner reads it after replacing a half-open socket', async () => {
-    const scheduler = new AdjustableScheduler();
-    const database = await createTestDatabase();
-    const owner = await startLocalBackend(database, { scheduler });
-    const { game, player, phone } = await createLivePlayer(owner);
-    game.makeSocketsHalfOpen();
-    await startLocalBackend(database);
-    await expect.poll(() => game.getSubscriberCount(ALARM_ID)).toBe(1);
-    game.updateDevice(ALARM_ID, { value: true });
-    await phone.waitForAlarms(1);
-
-    await expect
-      .poll(() => {
-        scheduler.advanceTime(2_000);
-        return game.getSubscriberCount(ALARM_ID);
-      })
-      .toBe(2);
-    await waitForStoredValue(player, true);
 
     expect(await listEvents(database)).toHaveLength(1);
   });

@@ -95,6 +95,16 @@ export async function addPlayer(backend, server) {
   return phone;
 }
 
+export async function replacePlayerToken({ game, player, server }) {
+  const credentials = { ...CREDENTIALS, playerToken: 7 };
+  game.world.playerTokens.set(credentials.platformId, credentials.playerToken);
+  await player.sendRequest(
+    'PUT',
+    `/servers/${server.id}/credentials`,
+    credentials,
+  );
+}
+
 export function triggerAlarm(game) {
   game.updateDevice(ALARM_ID, { value: true });
   game.updateDevice(ALARM_ID, { value: false });
