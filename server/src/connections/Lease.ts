@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { and, eq, lt, ne, or } from 'drizzle-orm';
+import { and, eq, lt, ne, or, sql } from 'drizzle-orm';
 import { createDatabase, createPool, type Database } from '../db/database';
 import { getDatabaseTime, NOW } from '../db/expressions';
-import { acquireLeaseLock, IS_LEASE_UNLOCKED } from '../db/leaseLock';
 import { leases } from '../db/schema';
 import type { CoreServices } from '../coreServices';
 import type { ClientBase } from 'pg';
@@ -81,8 +80,12 @@ export class Lease extends EventEmitter<LeaseEvents> {
     await this.db.$client.end();
   }
 
+  // Shared, so that this process's own half-open session cannot block it.
   private async acquireLock(client: ClientBase): Promise<void> {
-    await acquireLeaseLock(client, this.id);
+    await client.query(
+      'select pg_advisory_lock_shared(hashtextextended($1, 0))',
+      [this.id],
+    );
     if (this.hasConnected) {
       this.reconnectedAt = performance.now();
     }
@@ -105,11 +108,12 @@ export class Lease extends EventEmitter<LeaseEvents> {
     if (connectedMs < LOCK_GRACE_PERIOD_MS) {
       return false;
     }
+    const isUnlocked = sql`pg_try_advisory_xact_lock(hashtextextended(${leases.id}::text, 0))`;
     const isExpired =
       connectedMs > this.durationMs ? lt(leases.expiresAt, NOW) : undefined;
     const rows = await this.db
       .delete(leases)
-      .where(and(ne(leases.id, this.id), or(IS_LEASE_UNLOCKED, isExpired)))
+      .where(and(ne(leases.id, this.id), or(isUnlocked, isExpired)))
       .returning({ id: leases.id });
     return rows.length > 0;
   }

@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import { LOCKED_LEASE_IDS } from '../db/leaseLock';
 import type { StoredEvent } from './storedEvent';
 import type { Queryable } from '../db/database';
 
@@ -17,8 +16,8 @@ export function canBeSuperseded({ observation }: StoredEvent): boolean {
 /**
  * Drops the live alarms that another process has already stored: the copies of
  * a standby, and the broadcasts that a frozen process reads when it resumes. A
- * pulse that only this process received is kept. If the other process has ended,
- * it can have missed the later trips, so each of its alarms replaces only one.
+ * pulse that only this process received is kept. The other process can have
+ * missed later trips, so each of its alarms replaces only one.
  */
 export async function dropSupersededAlarms(
   db: Queryable,
@@ -39,10 +38,8 @@ export async function dropSupersededAlarms(
     from json_to_recordset(${JSON.stringify(candidates)}) as alarm("eventId" uuid,
       "accountId" uuid, "deviceKey" text, "leaseId" uuid, "earliestCopyAt" bigint,
       "unconfirmedTripCount" int)
-    where (
-      select count(*) >= alarm."unconfirmedTripCount"
-        or array_agg(lease_id) && ${LOCKED_LEASE_IDS}
-      from events
+    where alarm."unconfirmedTripCount" <= (
+      select count(*) from events
       where account_id = alarm."accountId" and device_key = alarm."deviceKey"
         and lease_id <> alarm."leaseId"
         and created_at > now()

@@ -35,6 +35,11 @@ async function resumeAndStop(database, owner) {
   await owner.stop('SIGTERM');
 }
 
+function closeSuccessorSocket({ game }) {
+  game.isDirectRouteBlocked = true;
+  game.getSockets().at(-1).terminate();
+}
+
 describe('a process that resumes after losing its lease', () => {
   /** Calls `changeGame` between the freeze and the takeover. */
   async function freezeOwner(changeGame) {
@@ -73,31 +78,25 @@ describe('a process that resumes after losing its lease', () => {
     expect(await listEvents(database)).toHaveLength(1);
   });
 
-  it('adds no alarm to those of a running successor that saw fewer trips', async () => {
-    const { database, owner, game, phone } = await freezeOwner(triggerAlarm);
-    triggerAlarm(game);
-    await phone.waitForAlarms(1);
-    await changeEventIds(database);
+  it.each([
+    ['crashed', ({ successor }) => successor.stop('SIGKILL')],
+    ['lost its game socket', closeSuccessorSocket],
+  ])(
+    'raises only the trip after its successor %s',
+    async (_fault, injectFault) => {
+      const takeover = await freezeOwner(() => {});
+      const { database, owner, game } = takeover;
+      triggerAlarm(game);
+      await expect.poll(() => listEvents(database)).toHaveLength(1);
+      await changeEventIds(database);
+      await injectFault(takeover);
+      triggerAlarm(game);
 
-    await resumeAndStop(database, owner);
+      await resumeAndStop(database, owner);
 
-    expect(await listEvents(database)).toHaveLength(1);
-  });
-
-  it('raises only the trip that followed the crash of its successor', async () => {
-    const { database, owner, successor, game, phone } = await freezeOwner(
-      () => {},
-    );
-    triggerAlarm(game);
-    await phone.waitForAlarms(1);
-    await changeEventIds(database);
-    await successor.stop('SIGKILL');
-    triggerAlarm(game);
-
-    await resumeAndStop(database, owner);
-
-    expect(await listEvents(database)).toHaveLength(2);
-  });
+      expect(await listEvents(database)).toHaveLength(2);
+    },
+  );
 
   it('raises a pulse that ended before the takeover', async () => {
     const { owner, phone } = await freezeOwner(triggerAlarm);

@@ -172,7 +172,8 @@ export class SimulatedGameServer {
     }
   }
 
-  private getSockets(route?: SocketRoute): WebSocket[] {
+  /** Oldest first. */
+  getSockets(route?: SocketRoute): WebSocket[] {
     return [...this.routesBySocket.keys()].filter(
       (socket) => !route || this.routesBySocket.get(socket) === route,
     );
